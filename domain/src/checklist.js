@@ -1,0 +1,84 @@
+import { SPANS } from './limits.js';
+import { typeKey } from './text.js';
+
+/**
+ * @typedef {{id: string, key: string, section: string, label: string, required: boolean, allow_na: boolean}} Item
+ * @typedef {{item_id: string, value: 'pass'|'fail'|'na', fault?: {severity: string}}} Answer
+ */
+
+export const ANSWER_VALUES = Object.freeze(['pass', 'fail', 'na']);
+export const PRESTART_STATUSES = Object.freeze(['draft', 'passed', 'failed', 'unfit']);
+
+/** A Fail counts only once its fault is saved. */
+export const isAnswered = (answer) => answer != null && (answer.value !== 'fail' || answer.fault != null);
+
+/** @param {Answer[]} answers */
+export function prestartStatus(answers) {
+  if (answers.some((answer) => answer.fault?.severity === 'critical')) return 'unfit';
+  return answers.some((answer) => answer.value === 'fail') ? 'failed' : 'passed';
+}
+
+/**
+ * @param {Item[]} items
+ * @param {Record<string, Answer>} answersByItem
+ * @returns {{answered: number, total: number, percent: number, complete: boolean}} over required items. Gate on
+ *   `complete`: 199 of 200 rounds to 100%.
+ */
+export function checklistProgress(items, answersByItem) {
+  const required = items.filter((item) => item.required);
+  const total = required.length;
+  const answered = required.filter((item) => isAnswered(answersByItem[item.id])).length;
+  const percent = total === 0 ? 100 : Math.round((answered * 100) / total);
+  return { answered, total, percent, complete: answered === total };
+}
+
+/** Items under their section names, each section where its first item stands. */
+export function sectionsOf(items) {
+  const sections = new Map();
+  for (const item of items) {
+    if (!sections.has(item.section)) sections.set(item.section, { name: item.section, items: [] });
+    sections.get(item.section).items.push(item);
+  }
+  return [...sections.values()];
+}
+
+function answerProblem(answer, item, seen) {
+  if (!item) return ['item_id', 'This item is not on that version of the checklist.'];
+  if (seen.has(item.id)) return ['item_id', `"${item.label}" is answered twice.`];
+  if (answer.value === 'na' && !item.allow_na) return ['value', `N/A is not allowed for "${item.label}".`];
+  if (answer.value === 'fail' && !answer.fault) {
+    return ['fault', `A Fail on "${item.label}" needs a fault with a description and severity.`];
+  }
+  if (answer.value !== 'fail' && answer.fault) return ['fault', `"${item.label}" has a fault but is not failed.`];
+  return null;
+}
+
+/**
+ * What is wrong with a set of answers to one version of a checklist. Only an unfit pre-start may leave required
+ * items out, so that a Critical fault can be reported at once.
+ * @returns {Record<string, string>} messages by field path; empty when all is well
+ */
+export function answerProblems(items, answers) {
+  const itemsById = new Map(items.map((item) => [item.id, item]));
+  const seen = new Set();
+  const problems = {};
+  answers.forEach((answer, index) => {
+    const problem = answerProblem(answer, itemsById.get(answer.item_id), seen);
+    if (problem) problems[`answers[${index}].${problem[0]}`] = problem[1];
+    seen.add(answer.item_id);
+  });
+  const missing = items.find((item) => item.required && !seen.has(item.id));
+  if (missing && prestartStatus(answers) !== 'unfit') problems.answers = `"${missing.label}" needs an answer.`;
+  return problems;
+}
+
+export const isRushed = (durationMs, answerCount) => durationMs < answerCount * SPANS.rushedPerItem;
+
+/** The latest published checklist for a vehicle's type, else the latest for any vehicle, else null. */
+export function templateFor(templates, vehicleType) {
+  const newestFirst = templates
+    .filter((template) => template.published)
+    .sort((a, b) => Date.parse(b.published_at) - Date.parse(a.published_at));
+  const forType = (key) => newestFirst.find((template) => typeKey(template.vehicle_type) === key);
+  return forType(typeKey(vehicleType)) ?? forType('') ?? null;
+}

@@ -1,0 +1,69 @@
+import { boolean, number, string } from 'yup';
+
+import { LIMITS } from './limits.js';
+import { groupDigits, readOdometer } from './odometer.js';
+import { toE164 } from './phone.js';
+import { plainDigits, tidyLine, tidyText } from './text.js';
+
+// The rules for each thing that a person types. Every message names its field, so it reads well beside the input
+// and in an API error alike.
+
+const ifText = (clean) => (value) => (typeof value === 'string' ? clean(value) : value);
+
+const textField = (clean) => (label, max) =>
+  string()
+    .typeError(`${label} must be text.`)
+    .transform(ifText(clean))
+    .max(max, `${label} must be ${groupDigits(max)} characters or fewer.`);
+
+export const lineField = textField(tidyLine);
+export const paragraphField = textField(tidyText);
+
+export const requiredLine = (label, max) => lineField(label, max).required(`${label} is required.`);
+export const requiredParagraph = (label, max) => paragraphField(label, max).required(`${label} is required.`);
+
+/** Blank means none. */
+export const optionalLine = (label, max) =>
+  lineField(label, max)
+    .transform((value) => (value === '' ? null : value))
+    .nullable();
+
+export const flagField = (label) => boolean().typeError(`${label} must be true or false.`);
+
+export const choiceField = (label, choices) =>
+  string()
+    .typeError(`${label} must be text.`)
+    .transform(ifText((text) => text.trim().toLowerCase()))
+    .oneOf(choices, `${label} must be one of: ${choices.join(', ')}.`);
+
+export const phoneField = () =>
+  string()
+    .typeError('Phone number must be text.')
+    .transform(ifText((text) => toE164(text) ?? text.trim()))
+    .required('Phone number is required.')
+    .matches(/^\+\d{7,15}$/, {
+      message: 'Phone number must start with + and the country code, like +61 412 345 678.',
+      excludeEmptyString: true,
+    });
+
+export const codeField = () =>
+  string()
+    .typeError('Code must be 6 digits.')
+    .transform(ifText((text) => plainDigits(text).replace(/[\s-]/g, '')))
+    .required('Code must be 6 digits.')
+    .matches(/^\d{6}$/, 'Code must be 6 digits.');
+
+export function odometerField(label) {
+  const whole = `${label} must be a whole number, with no decimal point.`;
+  const range = `${label} must be between 0 and ${groupDigits(LIMITS.odometer)}.`;
+  return number()
+    .transform((_, typed) => {
+      if (typeof typed !== 'string') return typeof typed === 'number' || typed === null ? typed : NaN;
+      return typed.trim() === '' ? undefined : readOdometer(typed);
+    })
+    .typeError(whole)
+    .required(`${label} is required.`)
+    .integer(whole)
+    .min(0, range)
+    .max(LIMITS.odometer, range);
+}

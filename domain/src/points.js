@@ -1,0 +1,35 @@
+import { getDistance } from 'geolib';
+
+import { MINUTE, SECOND } from './limits.js';
+
+/** @typedef {{lat: number, lng: number, accuracy_m: number|null, recorded_at: string}} Point */
+
+export const POINT_RULES = Object.freeze({
+  everyMs: MINUTE,
+  everyMetres: 100,
+  worstAccuracyMetres: 100,
+  fastestMetresPerSecond: 70,
+});
+
+const metresBetween = (a, b) =>
+  getDistance({ latitude: a.lat, longitude: a.lng }, { latitude: b.lat, longitude: b.lng });
+
+const msBetween = (a, b) => Date.parse(b.recorded_at) - Date.parse(a.recorded_at);
+
+/** Whether a fix is accurate enough to move a marker or a route. */
+export const isAccurate = (point) => (point.accuracy_m ?? 0) <= POINT_RULES.worstAccuracyMetres;
+
+/**
+ * Whether to record a fix: one every 60 s or 100 m, whichever comes first. A jump that no vehicle could make is
+ * ignored until the 60 s are up, so that a wrong previous point can't block the track for good.
+ * @param {Point|null} last the last point kept
+ * @param {Point} fix
+ */
+export function shouldKeepPoint(last, fix) {
+  if (!isAccurate(fix)) return false;
+  if (!last) return true;
+  const elapsed = msBetween(last, fix);
+  if (elapsed >= POINT_RULES.everyMs) return true;
+  const metres = metresBetween(last, fix);
+  return metres >= POINT_RULES.everyMetres && metres <= (elapsed / SECOND) * POINT_RULES.fastestMetresPerSecond;
+}

@@ -1,0 +1,51 @@
+/** Sentences that the app, the server and their tests all rely on, letter for letter. */
+export const WORDS = Object.freeze({
+  vehicleUnfit: 'Vehicle unfit: contact admin',
+  vehicleInUse: 'Vehicle in use by another driver',
+  noAccess: 'No access',
+  noShifts: 'No shifts yet',
+  offline: 'Offline',
+  needsAttention: 'Needs attention',
+  locationUnavailable: 'location unavailable',
+  officeNotTold: 'Saved on this phone, office not told yet',
+  officeHasIt: 'Office has it',
+  declaration: 'By submitting, I declare that I checked this vehicle myself and that my answers are true.',
+});
+
+/** Why a shift did not start, by the code that the API gives. */
+export const SHIFT_REFUSALS = Object.freeze({
+  vehicle_unfit: WORDS.vehicleUnfit,
+  driver_on_shift: 'You are already on a shift. End it before you start another.',
+  vehicle_in_use: WORDS.vehicleInUse,
+  prestart_used: 'This pre-start has already started a shift. Do a new pre-start.',
+  prestart_expired: 'This pre-start is more than 12 hours old. Do a new pre-start.',
+  prestart_superseded: 'The vehicle has been driven since this pre-start. Do a new pre-start.',
+});
+
+export const SEVERITY_LABELS = Object.freeze({ minor: 'Minor', major: 'Major', critical: 'Critical' });
+
+export const ANSWER_LABELS = Object.freeze({ pass: 'Pass', fail: 'Fail', na: 'N/A' });
+
+export const faultAlertWords = ({ registration, severity, description }) => ({
+  title: `Fault: ${registration}`,
+  body: `${SEVERITY_LABELS[severity]}: ${description}`,
+});
+
+const SHIFT_ALERTS = {
+  shift_start: ['Shift started', (driver, vehicle) => `${driver} started shift on ${vehicle}`],
+  shift_end: ['Shift ended', (driver, vehicle) => `${driver} ended shift on ${vehicle}`],
+  auto_close: ['Shift auto-closed', (driver, vehicle) => `${driver}'s shift on ${vehicle} was closed after 16 hours`],
+  shift_conflict: [
+    'Shifts clash',
+    (driver, vehicle) => `${driver} started on ${vehicle} with no signal, during another shift`,
+  ],
+  shift_unfit_vehicle: [
+    'Unfit vehicle driven',
+    (driver, vehicle) => `${driver} started on ${vehicle} with no signal, while it was unfit`,
+  ],
+};
+
+export function shiftAlertWords(kind, { driver_name, registration }) {
+  const [title, body] = SHIFT_ALERTS[kind];
+  return { title, body: body(driver_name, registration) };
+}
