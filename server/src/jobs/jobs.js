@@ -1,0 +1,56 @@
+/**
+ * Runs `work` one pass at a time. A call during a pass is answered by one more pass after it, shared by all who
+ * called meanwhile, so each caller's promise covers a pass that began after the call.
+ */
+function onePassAtATime(work) {
+  let running = Promise.resolve();
+  let waiting = null;
+  return () =>
+    (waiting ??= running.then(() => {
+      waiting = null;
+      running = work();
+      return running;
+    }));
+}
+
+/**
+ * Periodic work. A job reads what is due from the database and claims it there, so it catches up after downtime
+ * and is safe on any number of servers. A pass that fails is logged, and the next one tries again.
+ */
+export function createJobs({ log }) {
+  const jobs = [];
+  let stopped = false;
+
+  return {
+    /** @returns {() => Promise<void>} runs the job ahead of its time */
+    add(name, everyMs, work) {
+      const run = onePassAtATime(async () => {
+        try {
+          if (!stopped) await work();
+        } catch (err) {
+          log.error({ err, job: name }, 'job failed');
+        }
+      });
+      jobs.push({ everyMs, run });
+      return run;
+    },
+
+    start() {
+      for (const job of jobs) {
+        job.timer = setInterval(job.run, job.everyMs);
+        job.run();
+      }
+    },
+
+    async runNow() {
+      for (const job of jobs) await job.run();
+    },
+
+    /** Resolves once the passes under way have finished. */
+    async stop() {
+      stopped = true;
+      for (const job of jobs) clearInterval(job.timer);
+      await Promise.all(jobs.map((job) => job.run()));
+    },
+  };
+}
