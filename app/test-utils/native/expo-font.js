@@ -1,0 +1,3 @@
+export const isLoaded = () => true;
+export const loadAsync = async () => {};
+export const useFonts = () => [true, null];

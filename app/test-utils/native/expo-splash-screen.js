@@ -1,0 +1,4 @@
+export const preventAutoHideAsync = async () => true;
+export const setOptions = () => {};
+export const hide = () => {};
+export const hideAsync = async () => {};

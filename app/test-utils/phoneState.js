@@ -1,0 +1,16 @@
+let inHand = new Map();
+
+/**
+ * What outlives the app on the phone in hand: its disk, keychain, permissions, signal. Fakes read their slot at each
+ * call, so that a test can kill the app or pick up another phone. Every test starts with a new phone.
+ */
+export function phoneState(slot, initial) {
+  if (!inHand.has(slot)) inHand.set(slot, initial());
+  return inHand.get(slot);
+}
+
+/** Picks up the phone with these slots, or a new one, and returns its slots. */
+export function holdPhone(slots = new Map()) {
+  inHand = slots;
+  return slots;
+}

@@ -1,0 +1,85 @@
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+/** The app's folders from the top down. Each may import from its own layer and from those below. */
+const APP_LAYERS = [
+  ['App.js', 'index.js'],
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['services'],
+  ['redux'],
+  ['constants', 'utils', 'settings'],
+].map((layer) => layer.map((name) => `./app/${name}`));
+
+const APP_TESTS = ['./app/__tests__', './app/test-utils'];
+
+const zones = [
+  { target: './domain', from: ['./app', './server'], message: 'The domain imports neither the app nor the server.' },
+  { target: './server', from: './app', message: 'The server shares code with the app only through domain/.' },
+  { target: APP_LAYERS.flat(), from: './server', message: 'The app shares code with the server only through domain/.' },
+  {
+    target: [...APP_LAYERS.flat(), './server/src', './domain/src'],
+    from: [...APP_TESTS, './server/test', './e2e', './bench', './scripts'],
+    message: 'Product code never imports tests or tools.',
+  },
+  ...APP_LAYERS.slice(1).map((layer, above) => ({
+    target: layer,
+    from: APP_LAYERS.slice(0, above + 1).flat(),
+    message: 'Imports run down: navigation, screens, components, hooks, services, redux, constants/utils/settings.',
+  })),
+];
+
+const withoutGlobals = (names) => Object.fromEntries(Object.keys(names).map((name) => [name, 'off']));
+
+export default defineConfig([
+  globalIgnores(['app/dist*', 'app/.expo', 'app/ios', 'app/android', 'data']),
+  expo,
+  prettier,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones, basePath: import.meta.dirname }],
+      // These parse every imported package, which takes most of a run, and misread CommonJS ones.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['server/**', 'domain/**', 'scripts/**'],
+    languageOptions: { globals: withoutGlobals(globals.browser) },
+  },
+  {
+    files: ['domain/src/**'],
+    languageOptions: { globals: globals['shared-node-browser'] },
+  },
+  {
+    files: ['server/**', 'domain/test/**', 'scripts/**', 'bench/**', 'e2e/**', '*.js'],
+    languageOptions: { globals: globals.nodeBuiltin },
+  },
+  {
+    // The installed package has only the root's dependencies, and no workspaces.
+    files: ['server/src/**'],
+    rules: {
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false, packageDir: import.meta.dirname }],
+      'no-restricted-imports': ['error', { name: '@prestart/domain', message: "Import '#domain'." }],
+    },
+  },
+  {
+    files: ['app/**'],
+    rules: { 'no-console': 'error' },
+  },
+  {
+    files: ['app/*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['app/__tests__/**', 'app/test-utils/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { 'no-console': 'off' },
+  },
+]);

@@ -1,0 +1,6 @@
+// Builds the web app if its source changed. Usage: node scripts/build-web.js [--out DIR], by default app/dist.
+import { parseArgs } from 'node:util';
+
+import { ensureWebBuild } from './lib/webBuild.js';
+
+ensureWebBuild(parseArgs({ options: { out: { type: 'string' } } }).values.out);
