@@ -9,6 +9,7 @@ export const POINT_RULES = Object.freeze({
   everyMetres: 100,
   worstAccuracyMetres: 100,
   fastestMetresPerSecond: 70,
+  doubtMs: 90 * SECOND,
 });
 
 const metresBetween = (a, b) =>
@@ -16,12 +17,15 @@ const metresBetween = (a, b) =>
 
 const msBetween = (a, b) => Date.parse(b.recorded_at) - Date.parse(a.recorded_at);
 
-/** Whether a fix is accurate enough to move a marker or a route. */
-export const isAccurate = (point) => (point.accuracy_m ?? 0) <= POINT_RULES.worstAccuracyMetres;
+/** Whether a fix is accurate enough to move a marker or a route. An iPhone gives an invalid one a negative accuracy. */
+export function isAccurate(point) {
+  const metres = point.accuracy_m ?? 0;
+  return metres >= 0 && metres <= POINT_RULES.worstAccuracyMetres;
+}
 
 /**
  * Whether to record a fix: one every 60 s or 100 m, whichever comes first. A jump that no vehicle could make is
- * ignored until the 60 s are up, so that a wrong previous point can't block the track for good.
+ * ignored, but only for 90 s, so that a wrong previous point can't block the track for good.
  * @param {Point|null} last the last point kept
  * @param {Point} fix
  */
@@ -29,7 +33,8 @@ export function shouldKeepPoint(last, fix) {
   if (!isAccurate(fix)) return false;
   if (!last) return true;
   const elapsed = msBetween(last, fix);
-  if (elapsed >= POINT_RULES.everyMs) return true;
+  if (elapsed >= POINT_RULES.doubtMs) return true;
   const metres = metresBetween(last, fix);
-  return metres >= POINT_RULES.everyMetres && metres <= (elapsed / SECOND) * POINT_RULES.fastestMetresPerSecond;
+  if (metres > (elapsed / SECOND) * POINT_RULES.fastestMetresPerSecond) return false;
+  return elapsed >= POINT_RULES.everyMs || metres >= POINT_RULES.everyMetres;
 }

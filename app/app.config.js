@@ -1,0 +1,96 @@
+const { allowsHttp, appId, buildNumber, firebaseFiles, hasFirebase, mapKeys, serverUrl } = require('./buildSettings');
+const { version } = require('./package.json');
+
+const ACCENT = '#0B6E6E';
+const PAGE = { light: '#F3F5F6', dark: '#0C1112' };
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+
+const WHY = {
+  camera: 'Take photos of vehicle faults, and scan the QR code for your company’s server.',
+  photos: 'Attach photos of a vehicle fault to your report.',
+  location: 'Your company sees where the vehicle is while you are on a shift. Nothing is recorded between shifts.',
+  backgroundLocation:
+    'Keep recording your shift’s route while the phone is locked or another app is open. It stops when the shift ends.',
+  localNetwork: 'Reach your company’s server when it is on the same network as this phone.',
+  // The location library links Apple's motion API, and the App Store wants a sentence for every API that is linked.
+  motion: 'Motion data is not used or recorded by this app.',
+};
+
+const byPlatform = (values) => ({ android: Boolean(values.android), ios: Boolean(values.ios) });
+
+module.exports = {
+  name: 'Pre-Start',
+  slug: 'driver-prestart',
+  version,
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    supportsTablet: true,
+    googleServicesFile: firebaseFiles.ios,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocalNetworkUsageDescription: WHY.localNetwork },
+  },
+  android: {
+    package: appId,
+    versionCode: Number(buildNumber),
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
+    // Queued records and routes belong to this phone, not to whichever phone restores its backup.
+    allowBackup: false,
+    // The task manager schedules persisted jobs, which Android refuses without this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: PAGE.light,
+        dark: { image: './assets/splash-icon.png', backgroundColor: PAGE.dark },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: WHY.location,
+        locationAlwaysPermission: WHY.backgroundLocation,
+        locationAlwaysAndWhenInUsePermission: WHY.backgroundLocation,
+        motionUsagePermission: WHY.motion,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: NOTIFICATION_ICON,
+      },
+    ],
+    ['expo-image-picker', { photosPermission: WHY.photos, cameraPermission: WHY.camera, microphonePermission: false }],
+    ['expo-camera', { cameraPermission: WHY.camera, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: ACCENT }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapKeys.android, iosGoogleMapsApiKey: mapKeys.ios }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: allowsHttp },
+        ios: hasFirebase ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } : {},
+      },
+    ],
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-image',
+    'expo-localization',
+    'expo-sqlite',
+    // Static frameworks, which Google's map needs, can't be mixed with Firebase's Swift packages.
+    ...(hasFirebase
+      ? [['@react-native-firebase/app', { ios: { disableSPM: true } }], '@react-native-firebase/crashlytics']
+      : []),
+  ],
+  extra: { serverUrl, googleMaps: byPlatform(mapKeys), crashReports: byPlatform(firebaseFiles) },
+};

@@ -1,0 +1,5 @@
+/** Crashlytics has no browser client. */
+export const crashReporter = {
+  identify: async () => {},
+  record: async () => {},
+};

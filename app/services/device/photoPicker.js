@@ -1,0 +1,78 @@
+import { LIMITS } from '@prestart/domain';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
+const IMAGES = { mediaTypes: ['images'] };
+
+const PROBLEMS = {
+  camera_denied: 'The camera is turned off for this app. Allow it in Settings, or choose a photo from the library.',
+  unavailable: "The photo couldn't be added. Try again, or choose a different photo.",
+  not_an_image: "That file isn't a photo that can be read. Choose a different one.",
+};
+
+/** `message` is fit to show. `uris` holds the photos that were picked along with a bad file. */
+export class PhotoProblem extends Error {
+  constructor(code, { uris = [], cause } = {}) {
+    super(PROBLEMS[code], { cause });
+    this.code = code;
+    this.uris = uris;
+  }
+}
+
+async function choose(source, limit) {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    throw new PhotoProblem('camera_denied');
+  }
+  try {
+    // The system's library picker needs no permission. Not every picker honours the limit.
+    const { assets } = await (source === 'camera'
+      ? ImagePicker.launchCameraAsync(IMAGES)
+      : ImagePicker.launchImageLibraryAsync({ ...IMAGES, allowsMultipleSelection: limit > 1, selectionLimit: limit }));
+    return (assets ?? []).slice(0, limit);
+  } catch (cause) {
+    // A browser's picker lets any file through, and the library then refuses it in these words.
+    throw new PhotoProblem(/^Unsupported file type/.test(cause.message) ? 'not_an_image' : 'unavailable', { cause });
+  }
+}
+
+/** Always re-encodes, since a phone may give HEIC. The size is the decoded image's: a picker's may be 0. */
+async function toJpeg(uri) {
+  const context = ImageManipulator.manipulate(uri);
+  let image;
+  try {
+    image = await context.renderAsync();
+    const scale = LIMITS.photoEdge / Math.max(image.width, image.height);
+    if (scale < 1) {
+      const [width, height] = [image.width, image.height].map((edge) => Math.max(1, Math.round(edge * scale)));
+      const whole = image;
+      image = await context.resize({ width, height }).renderAsync();
+      whole.release();
+    }
+    return (await image.saveAsync(JPEG)).uri;
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+/**
+ * Takes or chooses photos.
+ * @param {{source: 'camera'|'library', limit?: number}} request
+ * @returns {Promise<string[]>} temporary JPEG files with a longest edge of at most 1600 px; none if cancelled
+ * @throws {PhotoProblem}
+ */
+export async function pickPhotos({ source, limit = 1 }) {
+  const uris = [];
+  let cause;
+  // One at a time: a decoded photo takes about 50 MB.
+  for (const asset of await choose(source, limit)) {
+    try {
+      uris.push(await toJpeg(asset.uri));
+    } catch (error) {
+      cause = error;
+    }
+  }
+  if (cause) throw new PhotoProblem('not_an_image', { uris, cause });
+  return uris;
+}
