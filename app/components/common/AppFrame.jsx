@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { KeyboardAvoidingView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import useTheme from '../../hooks/useTheme';
+import ConfirmHost from './ConfirmHost';
+import ConnectionBanner from './ConnectionBanner';
+import Insets from './Insets';
+import ToastHost from './ToastHost';
+
+function ClearArea({ children }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      <ConnectionBanner />
+      <Insets>{children}</Insets>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** What surrounds every screen: room for the status bar and keyboard, the connection banner, overlays and toasts. */
+export default function AppFrame({ children }) {
+  const { colors, dark } = useTheme();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style={dark ? 'light' : 'dark'} />
+        <ConfirmHost>
+          <ClearArea>{children}</ClearArea>
+        </ConfirmHost>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

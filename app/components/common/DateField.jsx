@@ -1,0 +1,52 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { format, parseISO } from 'date-fns';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+
+import useTheme from '../../hooks/useTheme';
+import AppText from './AppText';
+import FieldFrame from './FieldFrame';
+import IconButton from './IconButton';
+import Touch from './Touch';
+
+const toDate = (day) => (day ? parseISO(day) : undefined);
+
+/** A calendar day as YYYY-MM-DD, or null. The calendar opens under the field on iOS, and as a dialog on Android. */
+export default function DateField({ label, value, onChange, min, max, error }) {
+  const { colors, dark } = useTheme();
+  const [open, setOpen] = useState(false);
+  const pick = (_, date) => {
+    setOpen(false);
+    onChange(format(date, 'yyyy-MM-dd'));
+  };
+  return (
+    <View>
+      <FieldFrame label={label} error={error} focused={open}>
+        <Touch
+          aria-label={label}
+          aria-valuetext={value ?? undefined}
+          onPress={() => setOpen(!open)}
+          style={{ flex: 1, alignSelf: 'stretch', justifyContent: 'center' }}
+        >
+          <AppText color={value ? 'text' : 'muted'}>{value ? format(toDate(value), 'd MMM yyyy') : 'Any day'}</AppText>
+        </Touch>
+        {Boolean(value) && (
+          <IconButton plain icon="close-circle" color="muted" label={`Clear ${label}`} onPress={() => onChange(null)} />
+        )}
+      </FieldFrame>
+      {open && (
+        <DateTimePicker
+          mode="date"
+          display={Platform.select({ ios: 'inline', default: 'default' })}
+          value={toDate(value ?? max ?? min) ?? new Date()}
+          minimumDate={toDate(min)}
+          maximumDate={toDate(max)}
+          accentColor={colors.accent}
+          themeVariant={dark ? 'dark' : 'light'}
+          onValueChange={pick}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

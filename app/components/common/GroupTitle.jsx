@@ -1,0 +1,11 @@
+import { SPACE } from '../../constants/tokens';
+import AppText from './AppText';
+
+/** The small heading above a card or a day of rows. */
+export default function GroupTitle({ children }) {
+  return (
+    <AppText role="heading" variant="label" color="soft" style={{ paddingHorizontal: SPACE.xs, marginTop: SPACE.sm }}>
+      {children}
+    </AppText>
+  );
+}

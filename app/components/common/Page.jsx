@@ -1,0 +1,80 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/useTheme';
+import AppText from './AppText';
+import { COLUMN } from './column';
+import Row from './Row';
+import useRefreshControl from './useRefreshControl';
+
+/**
+ * A screen's frame. Children scroll between a fixed `header` and a docked `footer`. A tab's screen gives a large
+ * `title` and an `action` beside it. With `scroll={false}` the child, such as a PagedList, scrolls itself.
+ * AppFrame keeps all of it clear of the status bar and the keyboard.
+ */
+export default function Page({
+  title,
+  action,
+  header,
+  footer,
+  scroll = true,
+  centered,
+  onRefresh,
+  scrollRef,
+  children,
+}) {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const end = footer ? 0 : bottom;
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+      {Boolean(title || header) && (
+        <View style={[COLUMN, styles.header]}>
+          {Boolean(title) && (
+            <Row spread style={styles.titleRow}>
+              <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.fill}>
+                {title}
+              </AppText>
+              {action}
+            </Row>
+          )}
+          {header}
+        </View>
+      )}
+      {scroll ? (
+        <ScrollView
+          ref={scrollRef}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            COLUMN,
+            styles.content,
+            centered && styles.centered,
+            { paddingBottom: SPACE.xxl + end },
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, { paddingBottom: end }]}>{children}</View>
+      )}
+      {Boolean(footer) && (
+        <View style={[styles.dock, { backgroundColor: colors.card, borderColor: colors.border }]}>
+          <View style={[COLUMN, styles.footer, { paddingBottom: Math.max(bottom, SPACE.md) }]}>{footer}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: SPACE.md, paddingVertical: SPACE.sm },
+  titleRow: { minHeight: 48, paddingStart: SPACE.xs },
+  content: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.sm },
+  centered: { justifyContent: 'center', maxWidth: 460 },
+  dock: { borderTopWidth: 1 },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.md },
+});

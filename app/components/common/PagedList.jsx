@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CORNER, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/useTheme';
+import Button from './Button';
+import { COLUMN } from './column';
+import FailedRead from './FailedRead';
+import GroupTitle from './GroupTitle';
+import Loaded from './Loaded';
+import useRefreshControl from './useRefreshControl';
+
+const NONE = [];
+const byId = (item) => item.id;
+
+/** Items as list entries: a heading wherever the group changes, and each row knowing if it opens or closes a card. */
+function entriesOf(items, groupOf, keyOf) {
+  const groups = items.map((item) => groupOf?.(item) ?? '');
+  return items.flatMap((item, index) => {
+    const key = keyOf(item);
+    const row = { key, item, first: groups[index] !== groups[index - 1], last: groups[index] !== groups[index + 1] };
+    return row.first && groups[index] ? [{ key: `heading ${key}`, heading: groups[index] }, row] : [row];
+  });
+}
+
+/**
+ * A long list inside `<Page scroll={false}>`, drawn as one card a group. `query` (a `useRemote` or `useRemotePages`
+ * read) gives it loading and error states, pull to refresh and more pages; `items` overrides the query's own.
+ * `groupOf(item)` names an item's heading, such as its day.
+ */
+export default function PagedList({
+  query,
+  items = query.items ?? NONE,
+  renderRow,
+  groupOf,
+  keyOf = byId,
+  header,
+  footer,
+  empty,
+}) {
+  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(query?.refetch);
+  const refused = query?.error?.status === 403;
+  const entries = useMemo(() => (refused ? NONE : entriesOf(items, groupOf, keyOf)), [refused, items, groupOf, keyOf]);
+  const loadMore = () => query?.hasNextPage && !query.isFetching && query.fetchNextPage();
+
+  const card = { backgroundColor: colors.card, borderColor: colors.border };
+  const renderEntry = ({ item: entry }) => (
+    <View style={COLUMN}>
+      {entry.heading ? (
+        <View style={styles.heading}>
+          <GroupTitle>{entry.heading}</GroupTitle>
+        </View>
+      ) : (
+        <View style={[styles.row, card, entry.first && styles.first, entry.last && styles.last]}>
+          {renderRow(entry.item)}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => (entry.heading ? 'heading' : 'row')}
+      // New rows arrive at the top and must be seen there.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={loadMore}
+      onEndReachedThreshold={0.5}
+      ListHeaderComponent={<View style={[COLUMN, styles.header, Boolean(header) && styles.filled]}>{header}</View>}
+      ListEmptyComponent={<View style={COLUMN}>{query ? <Loaded query={query}>{() => empty}</Loaded> : empty}</View>}
+      ListFooterComponent={
+        <View style={[COLUMN, styles.footer]}>
+          {query?.isFetchNextPageError ? (
+            <FailedRead error={query.error} onRetry={query.fetchNextPage} />
+          ) : (
+            query?.hasNextPage && (
+              <Button
+                small
+                kind="plain"
+                label="Show more"
+                busy={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
+            )
+          )}
+          {footer}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, paddingTop: SPACE.xs },
+  filled: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  heading: { paddingBottom: SPACE.sm },
+  row: { borderWidth: 1, borderTopWidth: 0 },
+  first: { borderTopWidth: 1, borderTopLeftRadius: CORNER.xl, borderTopRightRadius: CORNER.xl },
+  last: { borderBottomLeftRadius: CORNER.xl, borderBottomRightRadius: CORNER.xl, marginBottom: SPACE.md },
+  footer: { gap: SPACE.md, paddingBottom: SPACE.xxl },
+});

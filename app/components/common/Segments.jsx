@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/useTheme';
+import AppText from './AppText';
+import Touch from './Touch';
+
+/** Two or three choices that share the width. Takes what ChipRow takes. */
+export default function Segments({ label, options, value, onChange }) {
+  const { colors, tones } = useTheme();
+  const raised = { backgroundColor: colors.card, borderColor: tones.accent.border };
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.well, borderColor: colors.border }]}
+    >
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touch
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && raised]}
+          >
+            <AppText center variant="strong" color={chosen ? 'accent' : 'soft'}>
+              {option.label}
+            </AppText>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: 3, borderRadius: CORNER.lg, borderWidth: 1 },
+  segment: {
+    flex: 1,
+    minHeight: SIZE.tap,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: CORNER.md,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+});

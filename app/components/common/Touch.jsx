@@ -1,0 +1,31 @@
+import * as Haptics from 'expo-haptics';
+import { Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const HAPTICS = {
+  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
+  firm: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy),
+  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
+};
+
+/** Whatever can be pressed: it dims, shrinks unless motion is reduced, and gives a haptic (`firm` is for gloves). */
+export default function Touch({ role = 'button', haptic = 'light', onPress, style, ...props }) {
+  const still = useReducedMotion();
+  const press = () => {
+    HAPTICS[haptic]();
+    onPress();
+  };
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.dimmed, pressed && !still && styles.shrunk]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.75 },
+  shrunk: { transform: [{ scale: 0.98 }] },
+});

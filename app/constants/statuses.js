@@ -1,0 +1,62 @@
+import { ANSWER_LABELS, SEVERITY_LABELS, WORDS } from '@prestart/domain';
+
+const look = (label, tone, icon) => ({ label, tone, icon });
+
+/** The word, tone and icon of every state that the app shows, so that none is told by colour alone. */
+export const STATUS_LOOKS = Object.freeze({
+  prestart: {
+    draft: look('Draft', 'neutral', 'create-outline'),
+    passed: look('Passed', 'success', 'checkmark-circle'),
+    failed: look('Failed', 'warning', 'warning'),
+    unfit: look('Unfit', 'error', 'close-circle'),
+  },
+  shift: {
+    active: look('Active', 'accent', 'radio-button-on'),
+    ended: look('Ended', 'neutral', 'flag'),
+    auto_closed: look('Auto-closed', 'warning', 'timer'),
+  },
+  defect: {
+    open: look('Open', 'warning', 'ellipse-outline'),
+    acknowledged: look('Acknowledged', 'info', 'eye'),
+    resolved: look('Resolved', 'success', 'checkmark-circle'),
+  },
+  severity: {
+    minor: look(SEVERITY_LABELS.minor, 'info', 'information-circle'),
+    major: look(SEVERITY_LABELS.major, 'warning', 'warning'),
+    critical: look(SEVERITY_LABELS.critical, 'error', 'hand-left'),
+  },
+  answer: {
+    pass: look(ANSWER_LABELS.pass, 'success', 'checkmark'),
+    fail: look(ANSWER_LABELS.fail, 'error', 'close'),
+    na: look(ANSWER_LABELS.na, 'neutral', 'remove'),
+  },
+  condition: {
+    fit: look('Fit', 'success', 'checkmark-circle'),
+    faulted: look('Faulted', 'warning', 'warning'),
+    unfit: look('Unfit', 'error', 'close-circle'),
+    in_use: look('In use', 'info', 'person'),
+    archived: look('Archived', 'neutral', 'archive'),
+  },
+  flag: {
+    rushed: look('Rushed', 'warning', 'flash'),
+    clock: look('Phone clock wrong', 'warning', 'time'),
+    conflict: look('Shifts clash', 'error', 'git-compare'),
+    unfit_vehicle: look('Unfit vehicle driven', 'error', 'hand-left'),
+    after_deactivation: look('Sent after deactivation', 'warning', 'person-remove'),
+    location_unavailable: look(WORDS.locationUnavailable, 'warning', 'location-outline'),
+  },
+  sync: {
+    pending: look('Pending', 'info', 'cloud-upload-outline'),
+    attention: look(WORDS.needsAttention, 'error', 'alert-circle'),
+    sent: look('Sent', 'success', 'cloud-done-outline'),
+  },
+  role: {
+    owner: look('Owner', 'accent', 'key'),
+    admin: look('Admin', 'info', 'shield-checkmark'),
+    driver: look('Driver', 'neutral', 'person'),
+  },
+});
+
+/** A newer server may send a word that this build doesn't know; it shows plainly. */
+export const statusLook = (kind, value) =>
+  STATUS_LOOKS[kind][value] ?? look(String(value).replace(/_/g, ' '), 'neutral', 'ellipse-outline');

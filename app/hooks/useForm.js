@@ -1,0 +1,33 @@
+import { getIn, setIn, useFormik } from 'formik';
+
+/**
+ * Formik, with this app's habits: `onSubmit` gets the values as the schema cleans them, and whatever it throws is
+ * shown, beside its field where the server names one, else as `failure`. What was typed always stays.
+ * @returns Formik's bag, plus `submit()`, `errorOf(name)` and `failure`
+ */
+export default function useForm({ initialValues, schema, onSubmit, ...options }) {
+  const formik = useFormik({
+    initialValues,
+    validationSchema: schema,
+    validateOnBlur: false,
+    ...options,
+    onSubmit: async (values, helpers) => {
+      helpers.setStatus(undefined);
+      try {
+        await onSubmit(schema.cast(values), helpers);
+      } catch (error) {
+        const ours = Object.entries(error.fields ?? {}).filter(([path]) => getIn(values, path) !== undefined);
+        if (ours.length === 0) helpers.setStatus(error.message);
+        helpers.setErrors(ours.reduce((errors, [path, message]) => setIn(errors, path, message), {}));
+      }
+    },
+  });
+
+  return {
+    ...formik,
+    failure: formik.status,
+    submit: () => (formik.isSubmitting ? undefined : formik.submitForm()),
+    // Errors wait for the first submit: one that appeared on blur would move the button from under the thumb.
+    errorOf: (name) => (formik.submitCount > 0 ? getIn(formik.errors, name) : undefined),
+  };
+}

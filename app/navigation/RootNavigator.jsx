@@ -1,0 +1,50 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import useSession from '../hooks/useSession';
+import useTheme from '../hooks/useTheme';
+import { navigationRef, openWaitingScreen } from './outsideNavigation';
+import { screensFor } from './routes';
+import StackHeader from './StackHeader';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const SCREEN_OPTIONS = { header: (props) => <StackHeader {...props} /> };
+const DOCUMENT_TITLE = { enabled: false };
+
+function useNavigationTheme() {
+  const { colors, dark } = useTheme();
+  return useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page, primary: colors.accent } };
+  }, [colors, dark]);
+}
+
+/** The screens of the session's status and role. It starts afresh when either changes, or the account does. */
+export default function RootNavigator() {
+  const { status, member, isAdmin } = useSession();
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer
+      key={`${status} ${member?.id} ${isAdmin}`}
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={openWaitingScreen}
+    >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {status === 'member' && <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />}
+        {screensFor(status, isAdmin).map(({ name, component, title, options }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title, headerShown: Boolean(title), ...options }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

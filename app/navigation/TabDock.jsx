@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, Touch } from '../components/common';
+import { COLUMN } from '../components/common/column';
+import { CORNER, SIZE, SPACE } from '../constants/tokens';
+import useTheme from '../hooks/useTheme';
+
+/** The docked tab bar: labelled icons, with a tinted pill behind the one that is open. */
+export default function TabDock({ tabs, state, navigation, insets }) {
+  const { colors, tones, lift } = useTheme();
+  const dock = { backgroundColor: colors.card, borderColor: colors.border, boxShadow: lift };
+  return (
+    <View style={[styles.dock, dock, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[COLUMN, styles.tabs]}>
+        {tabs.map(({ name, label, icon }) => {
+          const open = state.routes[state.index].name === name;
+          const ink = open ? 'accent' : 'soft';
+          return (
+            <Touch
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={open}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, { backgroundColor: open ? tones.accent.tint : colors.card }]}>
+                <Icon name={open ? icon : `${icon}-outline`} size={22} color={ink} />
+              </View>
+              <AppText variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                {label}
+              </AppText>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    marginHorizontal: -1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: CORNER.xl,
+    borderTopRightRadius: CORNER.xl,
+  },
+  tabs: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
+  tab: { flexGrow: 1, minHeight: SIZE.glove, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  pill: { width: 52, height: 30, borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
+});

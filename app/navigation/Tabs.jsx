@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import Insets from '../components/common/Insets';
+import useSession from '../hooks/useSession';
+import { tabsFor } from './routes';
+import TabDock from './TabDock';
+
+const Tab = createBottomTabNavigator();
+
+const aboveTheDock = ({ children }) => <Insets docked>{children}</Insets>;
+
+/** The tabs of the signed-in member's role. */
+export default function Tabs() {
+  const tabs = tabsFor(useSession().isAdmin);
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabDock {...props} tabs={tabs} />}
+      screenLayout={aboveTheDock}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabs.map(({ name, component, label }) => (
+        <Tab.Screen key={name} name={name} component={component} options={{ title: label }} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import { driverScreens, driverTabs } from './driverRoutes';
+import { officeScreens, officeTabs } from './officeRoutes';
+import { setupScreens, setupTabs } from './setupRoutes';
+
+/**
+ * @typedef {object} StackScreen
+ * @property {string} name
+ * @property {Function} component
+ * @property {string} [title] for the header; a screen with none has no header
+ * @property {boolean} [adminOnly]
+ * @property {string[]} [statuses] the session statuses that have it, `member` unless given; the first listed for a
+ *   status other than `member` is where that status starts
+ * @property {object} [options] React Navigation's own
+ *
+ * @typedef {object} Tab
+ * @property {string} name
+ * @property {Function} component
+ * @property {string} label
+ * @property {string} icon an Ionicon that has an `-outline` twin
+ * @property {number} order from the left
+ * @property {'admin'|'driver'} [only]
+ */
+
+export const screensFor = (status, isAdmin) =>
+  [...setupScreens, ...driverScreens, ...officeScreens].filter(
+    ({ statuses = ['member'], adminOnly }) => statuses.includes(status) && (isAdmin || !adminOnly),
+  );
+
+export const tabsFor = (isAdmin) =>
+  [...setupTabs, ...driverTabs, ...officeTabs]
+    .filter(({ only }) => !only || (only === 'admin') === isAdmin)
+    .sort((a, b) => a.order - b.order);
