@@ -53,7 +53,8 @@ async function problemWith(response, { success, failure }) {
  * Makes a gateway's request once, and never throws. `problem` is safe to log: a gateway's own answer is not, since
  * it may echo the number and the passcode.
  * @param {import('./settings.js').Gateway} gateway
- * @returns {Promise<{problem: string|null, retryAfterMs: number}>}
+ * @returns {Promise<{problem: string|null, passing: boolean, retryAfterMs: number}>} `passing` tells an outage from
+ *   a refusal
  */
 export async function callGateway(gateway, values, clock) {
   try {
@@ -64,9 +65,13 @@ export async function callGateway(gateway, values, clock) {
       redirect: 'manual',
       signal: AbortSignal.timeout(gateway.timeoutMs),
     });
-    return { problem: await problemWith(response, gateway), retryAfterMs: retryAfterMs(response, clock.now()) };
+    return {
+      problem: await problemWith(response, gateway),
+      passing: response.status >= 500 || [408, 429].includes(response.status),
+      retryAfterMs: retryAfterMs(response, clock.now()),
+    };
   } catch (error) {
-    return { problem: `gave no answer (${error.cause?.code ?? error.name})`, retryAfterMs: 0 };
+    return { problem: `gave no answer (${error.cause?.code ?? error.name})`, passing: true, retryAfterMs: 0 };
   }
 }
 

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+
+import { SECOND, severityRank, toIso } from '#domain';
+
+import { insertRows, prepared } from '../db/prepared.js';
+
+/** How long an admin's devices have to confirm a fault before it is texted. */
+const TEXT_AFTER = 10 * SECOND;
+
+const devicesOf = prepared((db, p) =>
+  db
+    .selectFrom('tokens')
+    .select(['id', 'push_token'])
+    .where('member_id', '=', p.memberId)
+    .where('push_token', 'is not', null)
+    .orderBy('last_used_at'),
+);
+
+const delivery = (route, alerts, dueAt, tokenId = null) => ({
+  id: randomUUID(),
+  member_id: alerts[0].member_id,
+  route,
+  token_id: tokenId,
+  alert_ids: JSON.stringify(alerts.map((alert) => alert.id)),
+  due_at: toIso(dueAt),
+});
+
+/** A phone that signed in twice has one push token on two sessions, and rings once, for the later. */
+async function pushes(tx, memberId, entries, now) {
+  const devices = new Map((await devicesOf(tx, { memberId })).map((device) => [device.push_token, device.id]));
+  return [...devices.values()].flatMap((id) => entries.map(({ alert }) => delivery('push', [alert], now, id)));
+}
+
+const isTexted = ({ kind, quiet }) => ['fault', 'fault_reminder', 'test'].includes(kind) && !quiet;
+
+function texts(entries, now) {
+  const worstFirst = entries
+    .filter(({ event }) => isTexted(event))
+    .map(({ alert }) => alert)
+    .sort((a, b) => severityRank(b.severity) - severityRank(a.severity));
+  if (worstFirst.length === 0) return [];
+  return [delivery('text', worstFirst, worstFirst[0].kind === 'test' ? now : now + TEXT_AFTER)];
+}
+
+/**
+ * Stores what the gateways must be sent for some new alerts, in their transaction: a push for each alert and
+ * device, and at most one text for each admin.
+ * @returns {Promise<boolean>} whether any is due at once
+ */
+export async function planDeliveries(tx, config, written, now) {
+  const rows = [];
+  for (const memberId of new Set(written.map(({ alert }) => alert.member_id))) {
+    const entries = written.filter(({ alert }) => alert.member_id === memberId);
+    if (config.push) rows.push(...(await pushes(tx, memberId, entries, now)));
+    if (config.sms) rows.push(...texts(entries, now));
+  }
+  await insertRows(tx, 'alert_deliveries', rows);
+  return rows.some((row) => row.due_at === toIso(now));
+}

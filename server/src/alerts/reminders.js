@@ -1,0 +1,70 @@
+import { HOUR, MINUTE, toIso } from '#domain';
+
+import { inCompany } from '../db/locks.js';
+import { prepared } from '../db/prepared.js';
+
+/** How long after the server got a fault it is raised again, until someone acknowledges it. */
+const REMIND_AFTER = { critical: [10 * MINUTE, 30 * MINUTE, 2 * HOUR], major: [2 * HOUR], minor: [] };
+
+/** Reminders that fell due while the server was down count as one. */
+function nextDue(severity, startedAt, now) {
+  const wait = REMIND_AFTER[severity].find((span) => startedAt + span > now);
+  return wait ? toIso(startedAt + wait) : null;
+}
+
+const schedule = prepared((db, p) => {
+  const timing = { severity: p.severity, started_at: p.started_at, due_at: p.due_at };
+  return db
+    .insertInto('fault_reminders')
+    .values({ root_defect_id: p.root_id, company_id: p.company_id, ...timing })
+    .onConflict((conflict) => conflict.column('root_defect_id').doUpdateSet(timing));
+});
+
+/** Starts the reminders for each new or worse fault among `events`, afresh if they were running. */
+export async function startReminders(tx, companyId, events, now) {
+  for (const { kind, quiet, root_id, severity } of events) {
+    const due_at = kind === 'fault' && !quiet && nextDue(severity, now, now);
+    if (due_at) await schedule(tx, { root_id, company_id: companyId, severity, started_at: toIso(now), due_at });
+  }
+}
+
+export const stopReminders = (tx, rootId) =>
+  tx.deleteFrom('fault_reminders').where('root_defect_id', '=', rootId).execute();
+
+const dueReminders = (db, now) => db.selectFrom('fault_reminders as reminder').where('due_at', '<=', toIso(now));
+
+async function remindCompany(tx, companyId, now, raise) {
+  const due = await dueReminders(tx, now)
+    .innerJoin('defects', 'defects.id', 'reminder.root_defect_id')
+    .innerJoin('vehicles', 'vehicles.id', 'defects.vehicle_id')
+    .where('reminder.company_id', '=', companyId)
+    .select(['defects.id', 'defects.vehicle_id', 'defects.prestart_id', 'defects.worst_description'])
+    .select(['vehicles.registration', 'reminder.severity', 'reminder.started_at'])
+    .orderBy('reminder.due_at')
+    .limit(100)
+    .execute();
+
+  for (const { id, severity, started_at } of due) {
+    const due_at = nextDue(severity, Date.parse(started_at), now);
+    if (due_at) await tx.updateTable('fault_reminders').set({ due_at }).where('root_defect_id', '=', id).execute();
+    else await stopReminders(tx, id);
+  }
+  const events = due.map((fault) => ({
+    ...fault,
+    kind: 'fault_reminder',
+    occurred_at: toIso(now),
+    defect_id: fault.id,
+    root_id: fault.id,
+    description: fault.worst_description,
+  }));
+  await raise(tx, companyId, events);
+}
+
+/** Each company's are read again under its lock, so a reminder fires once however many servers run. */
+export async function sendReminders({ db, clock }, raise) {
+  const now = clock.now();
+  const companies = await dueReminders(db, now).select('company_id').distinct().execute();
+  for (const { company_id } of companies) {
+    await inCompany(db, company_id, (tx) => remindCompany(tx, company_id, now, raise));
+  }
+}

@@ -1,0 +1,87 @@
+import { createHash } from 'node:crypto';
+
+import { DAY, toIso } from '#domain';
+import { sql } from 'kysely';
+
+// Texts cost money and anyone can create a company, so each one is counted against several daily allowances.
+
+/** The share of a number's and a company's texts that lesser faults may use. The rest waits for a Critical. */
+const ROUTINE_SHARE = 0.8;
+
+const dayOf = (now) => toIso(now).slice(0, 10);
+const hashed = (text) => createHash('sha256').update(text).digest('base64url').slice(0, 22);
+
+export const secondsUntilReset = (now) => Math.ceil((DAY - (now % DAY)) / 1000);
+
+/** @typedef {{name: string, of?: string, limit: number}} Allowance `name` is the setting that gives `limit` */
+
+const scopeOf = ({ name, of = '' }) => `${name}:${hashed(of)}`;
+
+/** Only members' passcodes may dip into the reserve, so a flood of anything else can't lock them out. */
+const serverAllowance = (caps, useReserve) => ({
+  name: 'TEXTS_PER_DAY',
+  limit: caps.textsPerServer - (useReserve ? 0 : caps.memberReserve),
+});
+
+export function alertTextAllowances(caps, { phone, company_id }, severity) {
+  const share = (limit) => (severity === 'critical' ? limit : Math.ceil(limit * ROUTINE_SHARE));
+  return [
+    { name: 'TEXTS_PER_NUMBER', of: phone, limit: share(caps.textsPerNumber) },
+    { name: 'TEXTS_PER_COMPANY', of: company_id, limit: share(caps.textsPerCompany) },
+    serverAllowance(caps, false),
+  ];
+}
+
+export const passcodeAllowances = (caps, { phone, address, isMember }) => [
+  { name: 'PASSCODES_PER_NUMBER', of: phone, limit: caps.passcodesPerNumber },
+  { name: 'PASSCODES_PER_ADDRESS', of: address, limit: caps.passcodesPerAddress },
+  ...(isMember ? [] : [{ name: 'PASSCODES_TO_NEWCOMERS', limit: caps.passcodesToNewcomers }]),
+  serverAllowance(caps, isMember),
+];
+
+/** Spent by the one alert a day that tells a company of a cap. */
+export const capNotice = (companyId) => ({ name: 'CAP_NOTICE', of: companyId, limit: 1 });
+
+const countOf = (query, allowance, now) => query.where('day', '=', dayOf(now)).where('scope', '=', scopeOf(allowance));
+
+/**
+ * Takes one from every allowance, or from none. Each count stays locked until `tx` ends, so parallel senders can't
+ * overshoot; lists run from the narrowest allowance to the widest, so they can't deadlock.
+ * @returns {Promise<Allowance|null>} the allowance that has run out
+ */
+export async function spend(tx, allowances, now) {
+  for (const [index, allowance] of allowances.entries()) {
+    const taken = await tx
+      .insertInto('daily_counts')
+      .values({ day: dayOf(now), scope: scopeOf(allowance), used: 1 })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['day', 'scope'])
+          .doUpdateSet({ used: sql`daily_counts.used + 1` })
+          .where('daily_counts.used', '<', allowance.limit),
+      )
+      .returning('used')
+      .executeTakeFirst();
+    if (!taken) {
+      await refund(tx, allowances.slice(0, index), now);
+      return allowance;
+    }
+  }
+  return null;
+}
+
+async function refund(tx, allowances, now) {
+  for (const allowance of allowances) {
+    await countOf(tx.updateTable('daily_counts'), allowance, now)
+      .set({ used: sql`used - 1` })
+      .execute();
+  }
+}
+
+export async function isSpent(db, allowance, now) {
+  const count = await countOf(db.selectFrom('daily_counts'), allowance, now).select('used').executeTakeFirst();
+  return count?.used >= allowance.limit;
+}
+
+export const forgetOldCounts = ({ db, clock }) =>
+  db.deleteFrom('daily_counts').where('day', '<', dayOf(clock.now())).execute();
