@@ -1,0 +1,100 @@
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { ROOT } from '../../../scripts/lib/run.js';
+import { PHOTO } from '../api.js';
+import { DEPOT } from '../world.js';
+import { readPage } from './readPage.js';
+import { watchPage } from './watchPage.js';
+
+/** The browser's own notes on a refused or cut request, which scenarios cause on purpose. */
+const NETWORK_NOTE = /^Failed to load resource/;
+const ONE_TRY = { timeout: 5000 };
+const SETTLE_MS = 600;
+
+/** A phone in Chromium: a browser profile of its own, with the app in one tab. Trouble is added to `problems`. */
+export async function openBrowserDevice(browser, link, problems, options) {
+  const { colorScheme = 'light', viewport = { width: 390, height: 844 }, location = 'granted' } = options;
+  const context = await browser.newContext({
+    viewport,
+    colorScheme,
+    deviceScaleFactor: options.scale ?? 1,
+    locale: 'en-AU',
+    timezoneId: 'Australia/Sydney',
+    geolocation: { latitude: DEPOT.lat, longitude: DEPOT.lng, accuracy: 5 },
+  });
+  await context.grantPermissions(location === 'denied' ? [] : ['geolocation']);
+  const told = { problem: problems, printed: [], notified: [] };
+  await context.exposeFunction('tellDriver', (kind, detail) => void told[kind].push(detail));
+  await context.addInitScript(watchPage);
+  context.on('weberror', (event) => problems.push(event.error().stack));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !NETWORK_NOTE.test(message.text())) problems.push(message.text());
+  });
+
+  let page = null;
+  let online = true;
+
+  async function launch() {
+    page = await context.newPage();
+    await context.setOffline(false);
+    await page.goto(`${link.url}/app/`);
+    await context.setOffline(!online);
+  }
+
+  const elementOf = ({ index }) => page.evaluateHandle((at) => window.thingsOnScreen[at], index);
+
+  return {
+    launch,
+    pickUp: async () => page ?? launch(),
+    read: () => page.evaluate(readPage),
+    tap: async (thing) => (await elementOf(thing)).click(ONE_TRY),
+
+    async fill(thing, text) {
+      const field = await elementOf(thing);
+      if (await field.evaluate((element) => element.matches('select'))) await field.selectOption(text, ONE_TRY);
+      else await field.fill(text, ONE_TRY);
+      await field.evaluate((element) => element.blur());
+    },
+
+    async pickPhoto(openPicker) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+      await chooser.setFiles(join(ROOT, PHOTO));
+    },
+
+    async setOnline(isOnline) {
+      online = isOnline;
+      await context.setOffline(!online);
+    },
+
+    // A closing tab tells the app that it is hidden, which a phone's kill doesn't. With scripts off it can't hear.
+    async kill() {
+      if (!page) return;
+      const session = await context.newCDPSession(page);
+      await session.send('Emulation.setScriptExecutionDisabled', { value: true });
+      await page.close();
+      page = null;
+    },
+
+    moveTo: (latitude, longitude) => context.setGeolocation({ latitude, longitude, accuracy: 5 }),
+    notifications: async () => told.notified.map(({ title, body }) => ({ title, body })),
+    openNotification: (index) =>
+      page.evaluate(
+        (at) => window.shownNotifications[at].dispatchEvent(new Event('click')),
+        told.notified[index].place,
+      ),
+    sharedFiles: async () => told.printed,
+    close: () => context.close(),
+
+    extras: {
+      page: () => page,
+      setColorScheme: (scheme) => page.emulateMedia({ colorScheme: scheme }),
+      setViewport: (width, height) => page.setViewportSize({ width, height }),
+      /** Waits a moment for animations to end, then saves a PNG. */
+      async screenshot(path) {
+        await sleep(SETTLE_MS);
+        await page.screenshot({ path });
+      },
+    },
+  };
+}

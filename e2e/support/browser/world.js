@@ -1,0 +1,29 @@
+import { ROOT } from '../../../scripts/lib/run.js';
+import { ensureWebBuild } from '../../../scripts/lib/webBuild.js';
+import { openWorld } from '../world.js';
+import { launchChromium } from './chromium.js';
+import { openBrowserDevice } from './device.js';
+
+/**
+ * Plays `story(world)` in Chromium, on the web build in WEB_DIR or else on app/dist, brought up to date.
+ * A page error, a console.error or a breach of the content security policy makes it fail.
+ */
+export async function playInBrowser(story, options) {
+  const webDir = process.env.WEB_DIR ?? ensureWebBuild();
+  const browser = await launchChromium();
+  const problems = [];
+  const openDevice = (link, phoneOptions) => openBrowserDevice(browser, link, problems, phoneOptions);
+  let world;
+  let failure;
+  try {
+    world = await openWorld({ platform: 'web', root: ROOT, webDir, openDevice }, options);
+    await story(world);
+  } catch (error) {
+    failure = error;
+  }
+  const reported = [...new Set(problems)];
+  await world?.close();
+  await browser.close();
+  if (reported.length > 0) throw new Error(`The page reported:\n\n${reported.join('\n\n')}`, { cause: failure });
+  if (failure) throw failure;
+}

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { createServer, request } from 'node:http';
+
+/**
+ * One phone's connection to the server: a proxy on loopback that a scenario can cut. The web app's own files always
+ * pass, since a phone has its app installed.
+ * @param {() => string} serverUrl read at each request, so that the link outlasts a restart of the server
+ */
+export async function openLink(serverUrl) {
+  let isCut = false;
+  let lostAnswers = null;
+  const requests = [];
+
+  const proxy = createServer((incoming, answer) => {
+    const { method, url, headers } = incoming;
+    const line = `${method} ${url}`;
+    if (isCut && !url.startsWith('/app/')) return answer.destroy();
+    requests.push(line);
+
+    const forwarded = request(`${serverUrl()}${url}`, { method, headers, agent: false }, (response) => {
+      if (lostAnswers?.test(line)) return answer.destroy();
+      answer.writeHead(response.statusCode, response.headers).flushHeaders();
+      response.on('error', () => answer.destroy()).pipe(answer);
+    });
+    forwarded.on('error', () => answer.destroy());
+    answer.on('close', () => forwarded.destroy());
+    incoming.pipe(forwarded);
+  });
+  proxy.keepAliveTimeout = 0;
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    /** Every request that got through, as "POST /prestarts". */
+    requests,
+    /** Drops what is open and all that follows, while the phone still believes that it has a network. */
+    cut() {
+      isCut = true;
+      proxy.closeAllConnections();
+    },
+    /** Lets the server act on matching requests, and drops their answers. */
+    loseAnswers(pattern) {
+      lostAnswers = pattern;
+    },
+    restore() {
+      isCut = false;
+      lostAnswers = null;
+    },
+    dropConnections: () => proxy.closeAllConnections(),
+    close() {
+      proxy.close();
+      proxy.closeAllConnections();
+    },
+  };
+}

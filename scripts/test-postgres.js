@@ -1,0 +1,18 @@
+// Runs the server's tests on PostgreSQL: the one at TEST_DATABASE_URL, or else a scratch one.
+// Usage: node scripts/test-postgres.js [FILE...]
+import { runNodeTests, testsIn } from './lib/nodeTests.js';
+import { startScratchPostgres } from './lib/postgres.js';
+
+const chosen = process.argv.slice(2);
+const scratch = process.env.TEST_DATABASE_URL ? null : await startScratchPostgres();
+const env = scratch && { TEST_DATABASE_URL: scratch.url, TEST_DATABASE_RESTART: scratch.restartCommand };
+
+// Ctrl-C ends the tests, and this process stays to stop the database.
+process.on('SIGINT', () => {});
+try {
+  if (chosen.length === 0) runNodeTests(testsIn('server/test'), env);
+  // Cluster tests restart the database, so nothing runs beside them.
+  runNodeTests(['--test-concurrency=1', ...(chosen.length > 0 ? chosen : testsIn('server/test/cluster'))], env);
+} finally {
+  scratch?.stop();
+}
