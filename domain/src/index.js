@@ -7,6 +7,7 @@ export * from './phone.js';
 export * from './points.js';
 export * from './schemas.js';
 export * from './shifts.js';
+export * from './starters.js';
 export * from './text.js';
 export * from './time.js';
 export * from './words.js';
