@@ -7,13 +7,13 @@ const show = (wanted) => (typeof wanted === 'string' ? `"${wanted}"` : String(wa
 
 /** A phone as a person uses it, over either driver's device. Every step waits for the screen to allow it. */
 export function createPhone(device, link) {
-  /** Reads the screen until `use` takes it without throwing. */
-  async function onScreen(use, options) {
+  /** Reads the screen until `take` accepts it without throwing. */
+  async function onScreen(take, options) {
     const caller = new Error();
     await device.pickUp();
     let things = [];
     try {
-      return await eventually(async () => use((things = await device.read())), options);
+      return await eventually(async () => take((things = await device.read())), options);
     } catch (error) {
       caller.message = `${error.message}\nOn screen: ${outline(things)}`;
       caller.stack = caller.stack.replace(/^.*/, () => `Error: ${caller.message}`);

@@ -1,8 +1,12 @@
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { ROOT } from './run.js';
+
+/** How many test files run at once. Each may bring a server or a browser with it. */
+export const WORKERS = Math.min(availableParallelism(), 6);
 
 /** The test files directly in a folder of the checkout. Node 20's runner takes no patterns. */
 export const testsIn = (folder, ending = '.test.js') =>
@@ -10,9 +14,11 @@ export const testsIn = (folder, ending = '.test.js') =>
     .filter((name) => name.endsWith(ending))
     .map((name) => join(folder, name));
 
-/** Runs files under node:test. A failure sets this process's exit code, and lets the next suite run. */
-export function runNodeTests(args, env) {
-  const options = { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env } };
-  const { status } = spawnSync(process.execPath, ['--test', '--test-reporter=spec', ...args], options);
+/** Runs Node on a suite. A failure sets this process's exit code, and lets the next suite run. */
+export function runSuite(args, { env, cwd = ROOT } = {}) {
+  const { status } = spawnSync(process.execPath, args, { cwd, stdio: 'inherit', env: { ...process.env, ...env } });
   if (status !== 0) process.exitCode = 1;
 }
+
+export const runNodeTests = (files, { env, workers = WORKERS } = {}) =>
+  runSuite(['--test', '--test-reporter=spec', `--test-concurrency=${workers}`, ...files], { env });

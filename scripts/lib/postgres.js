@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { freePort } from './freePort.js';
 import { outputOf } from './run.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
@@ -13,14 +12,6 @@ function programPath(name) {
   if (!existsSync(DEBIAN_VERSIONS)) return name;
   const newest = Math.max(...readdirSync(DEBIAN_VERSIONS).map(Number));
   return join(DEBIAN_VERSIONS, String(newest), 'bin', name);
-}
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
 }
 
 const quoted = (word) => `'${word.replaceAll("'", "'\\''")}'`;

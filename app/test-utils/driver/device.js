@@ -110,7 +110,7 @@ export async function openNativeDevice(link, { location = 'granted' }) {
       /** Puts this phone's app in 'background' or brings it back with 'active'. */
       setAppState: inHand((state) => act(() => moveAppTo(state))),
       /** Runs a function with this phone in hand, to read or set its fakes. */
-      withFakes: inHand((use) => use()),
+      withFakes: inHand((action) => action()),
     },
   };
 }

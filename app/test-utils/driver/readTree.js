@@ -60,11 +60,6 @@ export function readTree(root) {
         thing.text = textIn(node);
         control?.texts.push(thing.text);
       }
-      // The system draws a native header, from these props.
-      if (node.type === 'RNSScreenStackHeaderConfig' && !node.props.hidden) {
-        const drawsOwnTitle = node.findAll(({ props }) => props.type === 'center').length > 0;
-        if (!drawsOwnTitle) thing.text = node.props.title;
-      }
       if (thing.kind || thing.text || thing.label) things.push(thing);
     }
     for (const child of node.children) visit(child, { control, dialog, inText });
