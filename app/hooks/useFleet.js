@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectAccount } from '../redux/sessionSlice';
+import { templatesQuery, vehiclesQuery } from '../services/offline/fleetQueries';
+import { fleetView } from '../services/offline/fleetView';
+import useRuntime from './useRuntime';
+
+/**
+ * Active vehicles and published checklists as this phone knows them, with its own unsent work counted in. It has
+ * the shape of a read: `data` is `{vehicles, templates, loadedAt}`, where `loadedAt` is the age of that knowledge.
+ */
+export default function useFleet() {
+  const runtime = useRuntime();
+  const vehicles = useQuery(vehiclesQuery(runtime));
+  const templates = useQuery(templatesQuery(runtime));
+  const journal = useSelector((state) => state.journal);
+  const account = useSelector(selectAccount);
+
+  const data = useMemo(
+    () =>
+      vehicles.data &&
+      templates.data && {
+        vehicles: fleetView(vehicles.data, journal, account).filter((vehicle) => !vehicle.archived),
+        templates: templates.data,
+        loadedAt: vehicles.data.loaded_at,
+      },
+    [vehicles.data, templates.data, journal, account],
+  );
+  const error = vehicles.error ?? templates.error;
+  return { data, error, isPending: !data && !error, refetch: runtime.refresh };
+}

@@ -1,0 +1,22 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import useRuntime from './useRuntime';
+
+/**
+ * A write that needs the server now, such as an admin's. A driver's work goes through the queue instead.
+ * @param {(api: object, input: any) => Promise} act
+ * @param {{invalidates?: string[]}} [options] resources to reload afterwards. That happens after a failure too, since
+ *   the write may have landed with its answer lost, or lost a race.
+ */
+export default function useRemoteAction(act, { invalidates = [], ...options } = {}) {
+  const { api } = useRuntime();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input) => act(api, input),
+    onSettled(_, error) {
+      const reloads = invalidates.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
+      return error ? undefined : Promise.all(reloads);
+    },
+    ...options,
+  });
+}

@@ -1,0 +1,10 @@
+// The location task must be defined as the bundle loads: the system may run it with no screen at all.
+import './services/location/trackingTask';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import App from './App';
+
+preventAutoHideAsync();
+registerRootComponent(App);

@@ -1,0 +1,15 @@
+import { createAction } from '@reduxjs/toolkit';
+
+// Things that change several slices at once. The store is saved as one value, so each is all or nothing on disk.
+
+/** A driver did something: `{account, items, prestart?, shift?, defects?, closesDraft?, closesForm?}`. */
+export const workRecorded = createAction('workRecorded');
+
+/** The server stored an item: `{item, at, prestart?, shift?, defects?}`, each record as the server gave it. */
+export const itemSent = createAction('itemSent');
+
+/** The driver gave up on refused items: `{items}`. */
+export const itemsDiscarded = createAction('itemsDiscarded');
+
+/** A member's account is gone from the server, and everything of theirs leaves the phone: `{account}`. */
+export const accountErased = createAction('accountErased');

@@ -1,0 +1,76 @@
+import { DAY, isUnderWay } from '@prestart/domain';
+import { createSlice } from '@reduxjs/toolkit';
+
+import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events';
+
+// The phone's own copy of what its drivers did, in the API's shapes, so that screens can show a record before the
+// server has it. Each entry also has `account`, and once the server has it `sent_at` and `sent_seq`. `seq` counts
+// the server's answers: a read that began at a given count already includes every entry sent up to it.
+
+const TABLES = ['prestarts', 'shifts', 'defects'];
+const KEPT_AFTER_SENDING = 3 * DAY;
+const TABLE_MADE_BY = { prestart: 'prestarts', shift_start: 'shifts', fault: 'defects' };
+
+function put(table, record, extra) {
+  if (record) table[record.id] = { ...table[record.id], ...record, ...extra };
+}
+
+/** The server's word on a shift, except where this phone knows of an end that the server had not heard of. */
+function hearShift(state, shift, extra) {
+  const mine = state.shifts[shift.id];
+  const endsLater = mine?.end_at && (!shift.end_at || (mine.end_odometer != null && shift.end_odometer == null));
+  if (!endsLater) put(state.shifts, shift, extra);
+  else put(state.shifts, shift, { status: mine.status, end_at: mine.end_at, end_odometer: mine.end_odometer });
+}
+
+function removeWhere(state, test) {
+  for (const name of TABLES) {
+    for (const entry of Object.values(state[name])) if (test(entry, name)) delete state[name][entry.id];
+  }
+}
+
+const journal = createSlice({
+  name: 'journal',
+  initialState: { seq: 0, prestarts: {}, shifts: {}, defects: {} },
+  reducers: {
+    shiftHeard(state, { payload: { account, shift, at } }) {
+      hearShift(state, shift, { account, sent_at: at, sent_seq: state.seq });
+    },
+    startRefused(state, { payload: { prestartId, reason } }) {
+      state.prestarts[prestartId].shift_refused = reason;
+    },
+    journalPruned(state, { payload: { now, busyIds } }) {
+      removeWhere(
+        state,
+        (entry, name) =>
+          now - Date.parse(entry.sent_at) > KEPT_AFTER_SENDING &&
+          !busyIds.includes(entry.id) &&
+          !(name === 'shifts' && isUnderWay(entry)),
+      );
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(workRecorded, (state, { payload: { account, prestart, shift, defects = [] } }) => {
+        const unsent = { account, sent_at: null, sent_seq: null };
+        put(state.prestarts, prestart && { ...unsent, ...prestart });
+        put(state.shifts, shift, unsent);
+        for (const defect of defects) put(state.defects, defect, unsent);
+      })
+      .addCase(itemSent, (state, { payload: { item, at, prestart, shift, defects = [] } }) => {
+        state.seq += 1;
+        const sent = { account: item.account, sent_at: at, sent_seq: state.seq };
+        put(state.prestarts, prestart, sent);
+        if (shift) hearShift(state, shift, sent);
+        for (const defect of defects) put(state.defects, defect, sent);
+      })
+      .addCase(itemsDiscarded, (state, { payload: { items } }) => {
+        const made = (name, id) => items.some((item) => TABLE_MADE_BY[item.kind] === name && item.subject === id);
+        removeWhere(state, (entry, name) => made(name, entry.id) || made('prestarts', entry.prestart_id));
+      })
+      .addCase(accountErased, (state, { payload }) => removeWhere(state, (entry) => entry.account === payload.account)),
+});
+
+export const { journalPruned, shiftHeard, startRefused } = journal.actions;
+
+export default journal.reducer;

@@ -1,0 +1,13 @@
+import { dataOf } from './client';
+
+const HEALTH_TIMEOUT = 8000;
+
+export const checkHealth = (api) => api.get('/health', { timeout: HEALTH_TIMEOUT }).then(dataOf);
+export const requestCode = (api, phone) => api.post('/auth/otp/send', { phone }).then(dataOf);
+export const redeemCode = (api, phone, code) => api.post('/auth/otp/verify', { phone, code }).then(dataOf);
+export const switchMember = (api, member_id) => api.post('/auth/switch', { member_id }).then(dataOf);
+export const revokeToken = (api) => api.post('/auth/sign-out', {});
+export const removeDevice = (api) => api.delete('/me/device');
+export const getMe = (api) => api.get('/me').then(dataOf);
+export const changeMe = (api, changes) => api.patch('/me', changes).then(dataOf);
+export const deleteMe = (api) => api.delete('/me');

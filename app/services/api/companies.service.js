@@ -1,0 +1,4 @@
+import { dataOf } from './client';
+
+export const createCompany = (api, company) => api.post('/companies', company).then(dataOf);
+export const deleteCompany = (api, id, name) => api.delete(`/companies/${id}`, { data: { name } });

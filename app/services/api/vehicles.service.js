@@ -1,0 +1,3 @@
+import { dataOf } from './client';
+
+export const listVehicles = (api) => api.get('/vehicles').then(dataOf);

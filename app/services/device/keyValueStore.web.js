@@ -1,0 +1,3 @@
+import { browserShelf } from './browserShelf';
+
+export const keyValueStore = browserShelf('values');

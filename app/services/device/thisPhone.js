@@ -1,0 +1,24 @@
+import { crashReporter } from '../crash/crashReporter';
+import { pointStore } from '../location/pointStore';
+import { defaultServer } from './defaultServer';
+import { newId } from './ids';
+import { keyValueStore } from './keyValueStore';
+import { onForegroundChange, onNetworkChange } from './network';
+import { photoFiles } from './photoFiles';
+import { secrets } from './secrets';
+
+/** Everything that the runtime needs from the device it runs on. */
+export const thisPhone = () => ({
+  keyValueStore,
+  secrets,
+  photoFiles,
+  pointStore,
+  onNetworkChange,
+  onForegroundChange,
+  newId,
+  defaultServer: defaultServer(),
+  report: crashReporter.record,
+  deviceNow: () => Date.now(),
+  setTimeout: (action, ms) => setTimeout(action, ms),
+  clearTimeout: (timer) => clearTimeout(timer),
+});

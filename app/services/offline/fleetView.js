@@ -1,0 +1,54 @@
+import { isUnderWay, severityRank, vehicleCondition } from '@prestart/domain';
+
+function withFault(faults, defect) {
+  const { id, item_key, item_label, severity, description, status, created_at } = defect;
+  const known = faults.find((fault) => fault.id === id || fault.id === defect.repeat_of);
+  if (!known) return [...faults, { id, item_key, item_label, severity, description, status, created_at }];
+  if (severityRank(severity) <= severityRank(known.severity)) return faults;
+  return faults.map((fault) => (fault === known ? { ...fault, severity, description } : fault));
+}
+
+function readingsOf(prestarts, shifts) {
+  return [
+    ...prestarts.map(({ submitted_at, odometer }) => [submitted_at, odometer]),
+    ...shifts.filter((shift) => shift.end_odometer != null).map(({ end_at, end_odometer }) => [end_at, end_odometer]),
+  ].sort(([a], [b]) => Date.parse(a) - Date.parse(b));
+}
+
+/**
+ * The server's vehicles with what this phone knows and the server's list doesn't yet. Of other members' work on
+ * this phone, only a Critical fault shows: it makes the vehicle unfit for everyone.
+ * @param {{items: object[], seq: number}} snapshot `seq` is the journal's count when the list was asked for
+ */
+export function fleetView(snapshot, journal, account) {
+  const news = (table) =>
+    Object.values(table).filter((entry) => entry.sent_seq == null || entry.sent_seq > snapshot.seq);
+  const isMine = (entry) => entry.account === account;
+  const defects = news(journal.defects).filter(
+    (defect) => defect.status !== 'resolved' && (isMine(defect) || defect.severity === 'critical'),
+  );
+  const prestarts = news(journal.prestarts).filter(isMine);
+  const shifts = news(journal.shifts).filter(isMine);
+  const touched = new Set([...defects, ...prestarts, ...shifts].map((entry) => entry.vehicle_id));
+
+  return snapshot.items.map((vehicle) => {
+    if (!touched.has(vehicle.id)) return vehicle;
+    const its = (entries) => entries.filter((entry) => entry.vehicle_id === vehicle.id);
+    const faults = its(defects).reduce(withFault, vehicle.faults);
+    const seen = its(prestarts).flatMap((prestart) => (prestart.repairs_seen ?? []).map((repair) => repair.id));
+    return {
+      ...vehicle,
+      faults,
+      condition: vehicleCondition(faults.map((fault) => fault.severity)),
+      repairs: vehicle.repairs.filter((repair) => !seen.includes(repair.id)),
+      last_odometer: readingsOf(its(prestarts), its(shifts)).at(-1)?.[1] ?? vehicle.last_odometer,
+      in_use: its(shifts).length > 0 ? its(shifts).some(isUnderWay) : vehicle.in_use,
+    };
+  });
+}
+
+/** Whether anyone on this phone found the vehicle unfit and the server hasn't been told. */
+export const hasUnsentCritical = (journal, vehicleId) =>
+  Object.values(journal.defects).some(
+    (defect) => defect.vehicle_id === vehicleId && defect.severity === 'critical' && !defect.sent_at,
+  );

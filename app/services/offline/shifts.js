@@ -1,0 +1,151 @@
+import { decideShift, endOdometerSchema, isUnderWay, SPANS } from '@prestart/domain';
+
+import { workRecorded } from '../../redux/events';
+import { startRefused } from '../../redux/journalSlice';
+import { startingChanged } from '../../redux/liveSlice';
+import { bodyRevised, itemWithdrawn } from '../../redux/outboxSlice';
+import { selectActiveShift } from '../../redux/selectors';
+import { selectMe } from '../../redux/sessionSlice';
+import { VEHICLES_KEY } from './fleetQueries';
+import { fleetView, hasUnsentCritical } from './fleetView';
+import { endInTheWay } from './queueOrder';
+import { itemId, makeItem, stamp } from './workItems';
+
+const BUSY = ['driver_on_shift', 'vehicle_in_use'];
+
+export const vehicleOf = (record) => ({
+  id: record.vehicle_id,
+  registration: record.registration,
+  name: record.vehicle_name,
+});
+
+/** Starting and ending shifts, with or without the server. */
+export function createShifts({ store, save, clock, outbox, reads, newId }) {
+  const state = () => store.getState();
+  const queued = (id) => state().outbox.find((item) => item.id === id);
+  const refuse = (prestartId, reason) => store.dispatch(startRefused({ prestartId, reason }));
+
+  function decideHere({ me, at }, prestart, snapshot) {
+    const { journal } = state();
+    const shifts = Object.values(journal.shifts);
+    const vehicle = snapshot && fleetView(snapshot, journal, me.member.id).find(({ id }) => id === prestart.vehicle_id);
+    return decideShift(null, {
+      type: 'start',
+      at,
+      prestart,
+      vehicleUnfit: vehicle?.condition === 'unfit' || hasUnsentCritical(journal, prestart.vehicle_id),
+      driverBusy: shifts.some((shift) => shift.account === me.member.id && isUnderWay(shift)),
+      vehicleDrivenSince: shifts.some(
+        (shift) => shift.vehicle_id === prestart.vehicle_id && shift.start_at > prestart.submitted_at,
+      ),
+    });
+  }
+
+  /** Stops a request that has not left the phone from starting a shift hours from now. */
+  function takeBackRequests(prestartId, startsHere) {
+    const carrier = queued(itemId('prestart', prestartId));
+    if (carrier) store.dispatch(bodyRevised({ id: carrier.id, body: { ...carrier.body, shift: undefined } }));
+    const request = queued(itemId('shift_request', prestartId));
+    if (request && (startsHere || !request.attempted)) store.dispatch(itemWithdrawn({ id: request.id }));
+  }
+
+  function startHere(context, prestart, start, snapshot) {
+    const { refused, change } = decideHere(context, prestart, snapshot);
+    takeBackRequests(prestart.id, !refused);
+    if (refused) return refuse(prestart.id, refused);
+    const body = { ...start, prestart_id: prestart.id, start_at: context.at, started_offline: true };
+    return store.dispatch(
+      workRecorded({
+        account: context.me.member.id,
+        items: [makeItem(context, 'shift_start', start.client_id, body, [itemId('prestart', prestart.id)])],
+        shift: { ...stamp(context), ...body, ...change, id: start.client_id, start_odometer: prestart.odometer },
+      }),
+    );
+  }
+
+  /** Whether the server has had its say. Being told "busy" doesn't count while our own end is still on its way. */
+  function serverDecided(request, prestartId, shiftId) {
+    const { journal, outbox: items, session } = state();
+    if (journal.shifts[shiftId] || session.accounts[request.account]?.state !== 'active') return true;
+    const waiting = queued(request.id);
+    if (waiting) return waiting.problem?.passing === false;
+    return !(BUSY.includes(journal.prestarts[prestartId].shift_refused) && endInTheWay(items, request));
+  }
+
+  /** Gives the server 3 s to answer a queued request for a shift, and failing that decides here. */
+  async function settleStart(context, request, prestartId, start) {
+    store.dispatch(startingChanged({ prestartId, starting: true }));
+    const [snapshot] = await Promise.all([
+      reads().peek(VEHICLES_KEY),
+      outbox.firstOutcome(request.id, SPANS.shiftAnswerWait),
+    ]);
+    if (!serverDecided(request, prestartId, start.client_id)) {
+      startHere(context, state().journal.prestarts[prestartId], start, snapshot);
+    }
+    await save();
+    store.dispatch(startingChanged({ prestartId, starting: false }));
+    outbox.drain();
+  }
+
+  return {
+    settleStart,
+
+    /**
+     * Starts a shift from one of the driver's own earlier pre-starts. When it resolves, that pre-start's local record
+     * has either a `shift` or a `shift_refused`.
+     */
+    async start(prestart, { locationAvailable }) {
+      if (state().live.starting[prestart.id]) return;
+      const context = { me: selectMe(state()), vehicle: vehicleOf(prestart), at: clock.nowIso() };
+      const known = state().journal.prestarts[prestart.id];
+      // One id for every try, so that a try whose answer was lost can't become a second shift.
+      const start = { client_id: known?.next_shift_id ?? newId(), location_available: locationAvailable };
+      const body = { ...start, prestart_id: prestart.id, start_at: context.at };
+      const request = {
+        ...makeItem(context, 'shift_start', start.client_id, body, [itemId('prestart', prestart.id)]),
+        id: itemId('shift_request', prestart.id),
+      };
+      const heldBack = hasUnsentCritical(state().journal, prestart.vehicle_id);
+      store.dispatch(itemWithdrawn({ id: request.id }));
+      store.dispatch(
+        workRecorded({
+          account: request.account,
+          items: heldBack ? [] : [request],
+          prestart: {
+            ...(known ?? { ...prestart, sent_at: context.at, sent_seq: 0 }),
+            next_shift_id: start.client_id,
+            shift_refused: heldBack ? 'vehicle_unfit' : null,
+          },
+        }),
+      );
+      await (heldBack ? save() : settleStart(context, request, prestart.id, start));
+    },
+
+    /**
+     * Ends the running shift. Throws a yup error for a bad reading.
+     * @returns {Promise<{id: string, saved: boolean}|null>} null if no shift was running
+     */
+    async end(typedOdometer) {
+      const shift = selectActiveShift(state());
+      if (!shift) return null;
+      const { end_odometer } = endOdometerSchema(shift.start_odometer).validateSync({ end_odometer: typedOdometer });
+      const context = { me: selectMe(state()), vehicle: vehicleOf(shift), at: clock.nowIso() };
+      const end = { client_id: newId(), end_at: context.at, end_odometer };
+      const { change } = decideShift(shift, { type: 'driver_end', at: context.at, odometer: end_odometer });
+
+      // An unsent start carries the end too, so that the server sees a finished shift and not a clash.
+      const start = queued(itemId('shift_start', shift.id));
+      if (start) store.dispatch(bodyRevised({ id: start.id, body: { ...start.body, end } }));
+      store.dispatch(
+        workRecorded({
+          account: context.me.member.id,
+          items: [makeItem(context, 'shift_end', shift.id, end, [itemId('shift_start', shift.id)])],
+          shift: { id: shift.id, ...change },
+        }),
+      );
+      const saved = await save();
+      outbox.drain();
+      return { id: shift.id, saved };
+    },
+  };
+}

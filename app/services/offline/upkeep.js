@@ -1,0 +1,128 @@
+import { MINUTE, SECOND } from '@prestart/domain';
+
+import { journalPruned } from '../../redux/journalSlice';
+import { selectAccount, selectMe } from '../../redux/sessionSlice';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { templatesQuery, vehiclesQuery } from './fleetQueries';
+import { createReadCache } from './readCache';
+
+const REFRESH_EVERY = 5 * MINUTE;
+const TIDY_AFTER = 30 * SECOND;
+const SAVE_AGAIN_AFTER = 5 * SECOND;
+
+/** Decides when the queue drains and the reads refresh: at launch, sign-in, foreground, and when signal returns. */
+export function createUpkeep(parts) {
+  const { store, save, clock, timers, clients, connection, session, outbox, checklist, faults, report } = parts;
+  const state = () => store.getState();
+  const seeOffLeavers = oneAtATime(parts.seeOffLeavers);
+  let account = selectAccount(state());
+  let reads = createReadCache(parts.keyValueStore, account);
+  let inFront = true;
+  let subscriptions = [];
+
+  async function tidy() {
+    const { outbox: items, drafts } = state();
+    const forms = Object.values(drafts).flatMap((desk) => Object.values(desk.forms));
+    const busyIds = [
+      ...items.flatMap((item) => [item.subject, item.body.prestart_id]),
+      ...forms.map((form) => form.shift_id),
+    ];
+    store.dispatch(journalPruned({ now: clock.now(), busyIds }));
+    await Promise.all([parts.photos.sweep(), reads.prune()]).catch(report);
+  }
+
+  let tidiedAt = null;
+  function tidyDaily() {
+    const today = clock.nowIso().slice(0, 10);
+    if (tidiedAt !== today) timers.after('tidy', TIDY_AFTER, tidy);
+    tidiedAt = today;
+  }
+
+  async function refreshFleet() {
+    const source = { api: clients.forAccount(account), store, clock };
+    const load = (query) => reads.client.fetchQuery(query(source));
+    await Promise.all([load(vehiclesQuery), load(templatesQuery)]);
+  }
+
+  const refresh = oneAtATime(async () => {
+    if (!account || parts.isStopped()) return;
+    timers.after('refresh', REFRESH_EVERY, () => inFront && refresh());
+    const results = await Promise.allSettled([
+      parts.refreshProfile(),
+      reads.client.invalidateQueries(),
+      selectMe(state()).member && refreshFleet(),
+    ]);
+    if (results.every((result) => result.status === 'fulfilled')) tidyDaily();
+  });
+
+  function catchUp() {
+    checklist.ageDraft();
+    outbox.drain();
+    refresh();
+  }
+
+  function followStore() {
+    if (state().live.storageFailed && !timers.isPending('save')) timers.after('save', SAVE_AGAIN_AFTER, saveAgain);
+    if (selectAccount(state()) === account) return;
+    reads.erase().catch(report);
+    account = selectAccount(state());
+    reads = createReadCache(parts.keyValueStore, account);
+    timers.after('account', 0, welcome);
+  }
+
+  const saveAgain = () => save().then(followStore);
+
+  /** A Critical fault can be left in a draft by a dead battery or a sign-out, and must not wait for a tap. */
+  function welcome() {
+    checklist.reportNow();
+    outbox.revive();
+    catchUp();
+  }
+
+  function probeAll() {
+    const servers = [session.server(), ...Object.values(state().session.accounts).map(({ server }) => server)];
+    for (const server of new Set(servers)) if (server) connection.probe(server);
+  }
+
+  function onForeground(front) {
+    inFront = front;
+    if (front) {
+      probeAll();
+      catchUp();
+    } else {
+      if (!faults.isPickingPhoto()) checklist.reportNow();
+      save();
+    }
+  }
+
+  return {
+    reads: () => reads,
+    refresh,
+
+    onReachable() {
+      outbox.revive();
+      refresh();
+    },
+
+    onQueueIdle({ sentAny }) {
+      seeOffLeavers();
+      if (sentAny) refresh();
+    },
+
+    start() {
+      subscriptions = [
+        store.subscribe(followStore),
+        parts.onNetworkChange(probeAll),
+        parts.onForegroundChange(onForeground),
+        parts.pointStore.subscribe(outbox.noticePoints),
+      ];
+      welcome();
+      outbox.noticePoints();
+    },
+
+    stop() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      reads.close();
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { accessWithdrawn, signedOut } from '../../redux/sessionSlice';
+import { createClient } from '../api/client';
+
+const EXPIRED = 'You have been signed out. Sign in again to carry on; anything not yet sent is still on this phone.';
+
+/** API clients that keep the clock, the connection state and the session in step with what the server says. */
+export function createClients({ store, clock, connection, tokens }) {
+  const byAccount = new Map();
+
+  const build = (server, getToken, onFailure) =>
+    createClient({
+      server,
+      getToken,
+      onAnswer: clock.measure,
+      onFailure(failure, token) {
+        if (failure.offline) connection.probe(server);
+        onFailure?.(failure, token);
+      },
+    });
+
+  function onAccountFailure(account, failure, token) {
+    // An answer to a token that has since been replaced says nothing about the new one.
+    if (!tokens.holds(account, token) || !store.getState().session.accounts[account]) return;
+    if (failure.status === 401) store.dispatch(signedOut({ account, expired: true, notice: EXPIRED }));
+    if (failure.code === 'deactivated') store.dispatch(accessWithdrawn({ account }));
+  }
+
+  return {
+    /** For calls made before an account exists on the phone. */
+    forToken: (server, token) => build(server, async () => token),
+
+    forAccount(account) {
+      const { server } = store.getState().session.accounts[account];
+      if (byAccount.get(account)?.defaults.baseURL !== server) {
+        const stillHere = () => store.getState().session.accounts[account]?.server === server;
+        const getToken = async () => (stillHere() ? tokens.read(account) : null);
+        byAccount.set(
+          account,
+          build(server, getToken, (failure, token) => onAccountFailure(account, failure, token)),
+        );
+      }
+      return byAccount.get(account);
+    },
+  };
+}

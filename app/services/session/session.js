@@ -1,0 +1,103 @@
+import { accountErased } from '../../redux/events';
+import { selectMyItems } from '../../redux/selectors';
+import { NEWCOMER, selectAccount, selectMe, serverChosen, signedIn, signedOut } from '../../redux/sessionSlice';
+import { checkHealth, deleteMe, getMe, redeemCode, requestCode, revokeToken, switchMember } from '../api/auth.service';
+import { createCompany, deleteCompany } from '../api/companies.service';
+import { ApiFailure } from '../api/failure';
+import { acceptInvite } from '../api/invites.service';
+
+const NOT_OUR_SERVER = "No pre-start server answered at that address. Check it, and this phone's connection.";
+const NO_SERVER = "Set your company's server address first.";
+const WORK_PENDING = 'Some records on this phone have not reached the office yet. Let them send first.';
+
+/** Signing in and out, and moving between companies and servers. */
+export function createSession({ store, save, clients, tokens, pointStore, defaultServer, refreshProfile }) {
+  const state = () => store.getState();
+  const server = () => state().session.server ?? defaultServer;
+  const api = () => clients.forAccount(selectAccount(state()));
+
+  function anonymous() {
+    if (!server()) throw new ApiFailure({ code: 'no_server', message: NO_SERVER });
+    return clients.forToken(server());
+  }
+
+  /** A token that this one replaces would otherwise stay valid, with its device, until it expired. */
+  async function retireEarlierToken(account) {
+    const earlier = state().session.accounts[account];
+    const token = earlier && (await tokens.read(account));
+    return () => token && revokeToken(clients.forToken(earlier.server, token)).catch(() => {});
+  }
+
+  async function enter({ token, member }) {
+    const account = member?.id ?? NEWCOMER;
+    const me = await getMe(clients.forToken(server(), token));
+    const retire = await retireEarlierToken(account);
+    await tokens.write(account, token);
+    store.dispatch(signedIn({ account, server: server(), me }));
+    await save();
+    retire();
+  }
+
+  const enterCompany = async (memberId) => enter(await switchMember(api(), memberId));
+
+  function signOut() {
+    const account = selectAccount(state());
+    if (account) store.dispatch(signedOut({ account }));
+    return save();
+  }
+
+  async function erase() {
+    const account = selectAccount(state());
+    store.dispatch(accountErased({ account }));
+    await Promise.all([save(), tokens.erase(account), pointStore.forgetAccount(account)]);
+  }
+
+  // A code works once. If it was accepted and the next step failed, trying again must not need a new one.
+  let redeemed = null;
+
+  return {
+    server,
+    signOut,
+    enterCompany,
+    refresh: refreshProfile,
+
+    sendCode: async (phone) => requestCode(anonymous(), phone),
+
+    async verifyCode(phone, code) {
+      const attempt = [server(), phone, code].join();
+      if (redeemed?.attempt !== attempt) redeemed = { attempt, answer: await redeemCode(anonymous(), phone, code) };
+      await enter(redeemed.answer);
+      redeemed = null;
+    },
+
+    async createCompany(values) {
+      const company = await createCompany(api(), values);
+      const { memberships } = await getMe(api());
+      await enterCompany(memberships.find((membership) => membership.company_id === company.id).member_id);
+    },
+
+    async acceptInvite(id, values = {}) {
+      await enterCompany((await acceptInvite(api(), id, values)).id);
+    },
+
+    /** Checks that one of our servers answers at the address, then signs out and moves to it. */
+    async changeServer(address) {
+      const health = await checkHealth(clients.forToken(address)).catch(() => null);
+      if (health?.service !== 'driver-prestart') throw new ApiFailure({ code: 'invalid', message: NOT_OUR_SERVER });
+      if (address === server()) return;
+      store.dispatch(serverChosen(address));
+      await signOut();
+    },
+
+    async deleteAccount() {
+      if (selectMyItems(state()).length > 0) throw new ApiFailure({ code: 'work_pending', message: WORK_PENDING });
+      await deleteMe(api());
+      await erase();
+    },
+
+    async deleteCompany(name) {
+      await deleteCompany(api(), selectMe(state()).company.id, name);
+      await erase();
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { phoneState } from '../phoneState';
+
+/** Set `full`, and every write throws. `files` maps each uri to its bytes. */
+export const fileDisk = () => phoneState('files', () => ({ files: new Map(), folders: new Set(), full: false }));
+
+const uriOf = ([first, ...rest]) =>
+  [(first.uri ?? first).replace(/\/$/, ''), ...rest.map(encodeURIComponent)].join('/');
+
+class Entry {
+  constructor(...parts) {
+    this.uri = uriOf(parts);
+  }
+
+  get name() {
+    return decodeURIComponent(this.uri.split('/').pop());
+  }
+}
+
+export class Directory extends Entry {
+  get exists() {
+    return fileDisk().folders.has(this.uri) || Object.values(Paths).some(({ uri }) => uri === this.uri);
+  }
+
+  create({ idempotent } = {}) {
+    if (this.exists && !idempotent) throw new Error('Destination already exists');
+    fileDisk().folders.add(this.uri);
+  }
+
+  list() {
+    if (!this.exists) throw new Error('The folder does not exist');
+    return [...fileDisk().files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return fileDisk().files.has(this.uri);
+  }
+
+  write(bytes) {
+    if (fileDisk().full) throw new Error('ENOSPC (No space left on device)');
+    if (!new Directory(this.uri.replace(/\/[^/]*$/, '')).exists) throw new Error('The folder does not exist');
+    fileDisk().files.set(this.uri, new Uint8Array(Buffer.from(bytes)));
+  }
+
+  async bytes() {
+    if (!this.exists) throw new Error('The file does not exist');
+    return fileDisk().files.get(this.uri);
+  }
+
+  async copy(destination, { overwrite } = {}) {
+    if (destination.exists && !overwrite) throw new Error('Destination already exists');
+    destination.write(await this.bytes());
+  }
+
+  async move(destination, options) {
+    await this.copy(destination, options);
+    this.delete();
+    this.uri = destination.uri;
+  }
+
+  delete() {
+    if (!fileDisk().files.delete(this.uri)) throw new Error('The file does not exist');
+  }
+}
+
+export const Paths = { document: new Directory('file:///documents'), cache: new Directory('file:///cache') };

@@ -1,0 +1,18 @@
+import { phoneState } from '../phoneState';
+
+/** Set `full` and writes reject; set `unreadable` and reads do. */
+export const valueDisk = () => phoneState('values', () => ({ values: new Map(), full: false, unreadable: false }));
+
+export default {
+  async getItemAsync(key) {
+    if (valueDisk().unreadable) throw new Error('disk I/O error');
+    return valueDisk().values.get(key) ?? null;
+  },
+  async setItemAsync(key, value) {
+    if (typeof value !== 'string') throw new Error('Using a value that is not a string is not supported');
+    if (valueDisk().full) throw new Error('database or disk is full');
+    valueDisk().values.set(key, value);
+  },
+  removeItemAsync: async (key) => valueDisk().values.delete(key),
+  getAllKeysAsync: async () => [...valueDisk().values.keys()],
+};
