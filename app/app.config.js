@@ -1,8 +1,9 @@
 const { allowsHttp, appId, buildNumber, firebaseFiles, hasFirebase, mapKeys, serverUrl } = require('./buildSettings');
 const { version } = require('./package.json');
 
-const ACCENT = '#0B6E6E';
-const PAGE = { light: '#F3F5F6', dark: '#0C1112' };
+const ACCENT = '#0A5A5E';
+const ICON_GROUND = '#0A4A4E';
+const PAGE = { light: '#F3F5F6', dark: '#0A0D0E' };
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 const WHY = {
@@ -38,7 +39,7 @@ module.exports = {
     package: appId,
     versionCode: Number(buildNumber),
     googleServicesFile: firebaseFiles.android,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ICON_GROUND },
     // Queued records and routes belong to this phone, not to whichever phone restores its backup.
     allowBackup: false,
     // The task manager schedules persisted jobs, which Android refuses without this.

@@ -1,0 +1,88 @@
+import { prestartReport } from '../../services/pdf/prestartReport';
+import { sampleCompany, samplePrestart } from '../../test-utils/samplePrestart';
+
+const PIXEL = 'data:image/jpeg;base64,AAAA';
+
+function report(prestart, company = sampleCompany) {
+  const photos = new Map(prestart.defects.flatMap((defect) => defect.photo_paths).map((path) => [path, PIXEL]));
+  return prestartReport(prestart, { company, formatTime: (time) => `[${time}]`, photos });
+}
+
+const textOf = ({ html }) => html.replace(/<\/?bdi>/g, '').replace(/(<[^>]*>|\s)+/g, ' ');
+
+test('holds who, what and when, with the zone, the readings and each fault’s status', () => {
+  const prestart = samplePrestart();
+  Object.assign(prestart.defects[0], {
+    status: 'resolved',
+    resolved_at: 'noon',
+    resolved_by_name: 'Pat Owner',
+    resolution_note: 'New glass fitted',
+  });
+  const text = textOf(report(prestart));
+  for (const expected of [
+    'Test Haulage',
+    'Driver Sam Lee',
+    'Vehicle ABC123, Kenworth T410',
+    'Heavy truck, version 3',
+    `Submitted [${prestart.submitted_at}]`,
+    `Shift ended [${prestart.shift.end_at}]`,
+    'Australia/Brisbane',
+    'Odometer 184,220',
+    'End odometer 184,631',
+    'Major Resolved Left mirror cracked',
+    'Resolved [noon] by Pat Owner',
+    'New glass fitted',
+  ]) {
+    expect(text).toContain(expected);
+  }
+});
+
+test('holds every one of 200 answers and 40 photos', () => {
+  const prestart = samplePrestart({ items: 200, faults: 10 });
+  const result = report(prestart);
+  const text = textOf(result);
+  const words = { pass: 'Pass', fail: 'Fail', na: 'N/A' };
+  expect(prestart.answers.filter(({ label, value }) => !text.includes(`${label} ${words[value]}`))).toEqual([]);
+  expect(result.html.split(`<img src="${PIXEL}"`)).toHaveLength(41);
+});
+
+test('whatever people typed stays text', () => {
+  const typed = `</title><script>alert("x")</script> & 'Зеркало' مرآة 鏡`;
+  const prestart = samplePrestart();
+  const fill = (record, ...fields) => fields.forEach((field) => (record[field] = typed));
+  fill(prestart, 'driver_name', 'registration', 'vehicle_name', 'template_name');
+  fill(prestart.answers[0], 'section', 'label', 'note');
+  fill(prestart.defects[0], 'item_label', 'description', 'resolution_note', 'resolved_at', 'resolved_by_name');
+  prestart.repairs_seen = [{ item_label: typed, description: typed, resolution_note: typed }];
+
+  const { html } = report(prestart, { ...sampleCompany, name: typed });
+  expect(html).not.toContain('<script');
+  expect(html).toContain('&lt;script&gt;alert(&quot;x&quot;)&lt;/script&gt; &amp; &#39;Зеркало&#39; مرآة 鏡');
+});
+
+test.each([
+  ['ABC123', 'ABC123'],
+  ['AB/12 C', 'AB-12-C'],
+  ['../..\\x?#%', 'x'],
+  ['品川 500', '品川-500'],
+  ['///', 'vehicle'],
+])('names the file for %s by the company’s date', (registration, safe) => {
+  expect(report({ ...samplePrestart(), registration }).title).toBe(`prestart_${safe}_2026-03-04`);
+});
+
+test('an unfit check that was cut short shows what was not checked', () => {
+  const unanswered = [{ item_id: 'horn', section: 'Cab', label: 'Horn sounds' }];
+  const text = textOf(report({ ...samplePrestart(), status: 'unfit', shift: null, declared: false, unanswered }));
+  expect(text).toContain('unfit to drive');
+  expect(text).toContain('Horn sounds Not checked');
+  expect(text).toContain('Shift None started');
+  expect(text).not.toContain('I declare');
+});
+
+test('says when the office does not have the record or a photo yet', () => {
+  const prestart = { ...samplePrestart(), received_at: null };
+  prestart.defects[0].photo_paths.pop();
+  const text = textOf(report(prestart));
+  expect(text).toContain('before the office had received the record');
+  expect(text.match(/Photo not uploaded yet/g)).toHaveLength(1);
+});
