@@ -17,6 +17,9 @@ function isAddressRange(text) {
   return NAMED_RANGES.includes(text) || Number(bits ?? 0) <= longest;
 }
 
+/** The host may be left out, for a Unix socket. */
+const postgresUrl = (text) => /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@socket/')) && text;
+
 function readCaps(settings) {
   const cap = (name, usual) => settings.whole(name, usual, 1, 1e9);
   const textsPerServer = cap('TEXTS_PER_DAY', 5000);
@@ -48,7 +51,7 @@ export function readConfig(env) {
     host: settings.text('HOST') ?? '127.0.0.1',
     port: settings.whole('PORT', 4000, 0, 65535),
     dataDir: path.resolve(settings.text('DATA_DIR') ?? 'data'),
-    databaseUrl: settings.matching('DATABASE_URL', /^postgres(ql)?:\/\//, 'must start with postgres://'),
+    databaseUrl: settings.parsed('DATABASE_URL', postgresUrl, 'must be like postgres://user:password@host/database'),
     webDir: path.resolve(settings.text('WEB_DIR') ?? BUILT_WEB_APP),
     trustProxy: settings.list('TRUST_PROXY', isAddressRange, 'addresses or ranges, like 127.0.0.1,10.0.0.0/8') ?? false,
     logLevel: settings.choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',

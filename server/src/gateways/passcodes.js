@@ -18,15 +18,16 @@ function networkOf(address) {
   return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
 }
 
-const isMemberPhone = async (db, phone) =>
-  Boolean(
-    await db
-      .selectFrom('members')
-      .select('id')
-      .where('phone', '=', phone)
-      .where('active', '=', true)
-      .executeTakeFirst(),
-  );
+async function isMemberPhone(db, phone) {
+  const member = await db
+    .selectFrom('accounts')
+    .innerJoin('members', 'members.auth_uid', 'accounts.id')
+    .select('members.id')
+    .where('accounts.phone', '=', phone)
+    .where('active', '=', true)
+    .executeTakeFirst();
+  return Boolean(member);
+}
 
 /**
  * Passcodes go straight to the gateway while the caller waits. Unlike alerts they are not stored for a retry: that

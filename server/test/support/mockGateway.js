@@ -1,0 +1,41 @@
+import { EventEmitter, once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+/**
+ * A text gateway or push relay on loopback. `answer` may be replaced at any time; it gets the request and gives
+ * `{status, headers, body}`, a promise of that, or `'drop'` to cut the connection.
+ */
+export async function startMockGateway() {
+  const arrivals = new EventEmitter();
+  const gateway = {
+    requests: [],
+    answer: () => ({}),
+    bodies: () => gateway.requests.map((request) => JSON.parse(request.body)),
+
+    async received(count) {
+      while (gateway.requests.length < count) await once(arrivals, 'request');
+    },
+
+    close() {
+      server.closeAllConnections();
+      server.close();
+    },
+  };
+
+  const server = createServer(async (incoming, response) => {
+    const { method, url, headers } = incoming;
+    const request = { method, url, headers, body: await text(incoming).catch(() => null) };
+    if (request.body === null) return;
+    gateway.requests.push(request);
+    arrivals.emit('request');
+    const answer = await gateway.answer(request);
+    if (answer === 'drop') response.destroy();
+    else response.writeHead(answer.status ?? 200, answer.headers).end(answer.body);
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return Object.assign(gateway, { url: `http://127.0.0.1:${server.address().port}` });
+}
+
+/** An answer that never comes. */
+export const silence = () => new Promise(() => {});
