@@ -49,6 +49,7 @@ export const STATUS_LOOKS = Object.freeze({
     pending: look('Pending', 'info', 'cloud-upload-outline'),
     attention: look(WORDS.needsAttention, 'error', 'alert-circle'),
     sent: look('Sent', 'success', 'cloud-done-outline'),
+    unsaved: look('Not saved', 'error', 'alert-circle'),
   },
   role: {
     owner: look('Owner', 'accent', 'key'),

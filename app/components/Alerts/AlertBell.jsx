@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+
+import useLatestAlerts from '../../hooks/useLatestAlerts';
+import { IconButton } from '../common';
+
+/** Opens the Alerts list, and counts what is unread. */
+export default function AlertBell() {
+  const navigation = useNavigation();
+  const unread = useLatestAlerts().data?.unread_count ?? 0;
+  return (
+    <IconButton
+      icon={unread > 0 ? 'notifications' : 'notifications-outline'}
+      label={unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'}
+      count={unread}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
+}

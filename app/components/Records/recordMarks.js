@@ -1,0 +1,35 @@
+import { isUnderWay } from '@prestart/domain';
+
+import { statusLook } from '../../constants/statuses';
+
+// The pills that a record wears, each as `{label, tone, icon}`: its status, then whatever else needs a second look.
+
+/** Hurried checks are pointed out to admins only. */
+const flagMarks = ({ flags = [] }, isAdmin) =>
+  flags.filter((flag) => isAdmin || flag !== 'rushed').map((flag) => statusLook('flag', flag));
+
+const syncMarks = ({ sync = 'sent' }) => (sync === 'sent' ? [] : [statusLook('sync', sync)]);
+
+export const prestartMarks = (prestart, isAdmin) => [
+  statusLook('prestart', prestart.status),
+  ...flagMarks(prestart, isAdmin),
+  ...syncMarks(prestart),
+];
+
+/** A shift that waits behind a clash is stored as ended, but somebody is driving. */
+export const shiftStatus = (shift) => (isUnderWay(shift) ? 'active' : shift.status);
+
+export const shiftMarks = (shift, isAdmin) => [
+  statusLook('shift', shiftStatus(shift)),
+  ...(shift.location_available === false ? [statusLook('flag', 'location_unavailable')] : []),
+  ...flagMarks(shift, isAdmin),
+  ...syncMarks(shift),
+];
+
+export const defectMarks = (defect, isAdmin) => [
+  statusLook('severity', defect.severity),
+  statusLook('defect', defect.status),
+  ...(defect.repeat_count > 0 ? [{ label: `Reported ${defect.repeat_count + 1} times`, icon: 'repeat' }] : []),
+  ...flagMarks(defect, isAdmin),
+  ...syncMarks(defect),
+];

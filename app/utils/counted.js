@@ -1,0 +1,4 @@
+import { groupDigits } from '@prestart/domain';
+
+/** "1 fault", "1,200 faults". */
+export const counted = (count, noun) => `${groupDigits(count)} ${noun}${count === 1 ? '' : 's'}`;
