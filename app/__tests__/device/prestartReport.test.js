@@ -5,7 +5,7 @@ const PIXEL = 'data:image/jpeg;base64,AAAA';
 
 function report(prestart, company = sampleCompany) {
   const photos = new Map(prestart.defects.flatMap((defect) => defect.photo_paths).map((path) => [path, PIXEL]));
-  return prestartReport(prestart, { company, formatTime: (time) => `[${time}]`, photos });
+  return prestartReport(prestart, { company, photos });
 }
 
 const textOf = ({ html }) => html.replace(/<\/?bdi>/g, '').replace(/(<[^>]*>|\s)+/g, ' ');
@@ -14,7 +14,7 @@ test('holds who, what and when, with the zone, the readings and each fault’s s
   const prestart = samplePrestart();
   Object.assign(prestart.defects[0], {
     status: 'resolved',
-    resolved_at: 'noon',
+    resolved_at: '2026-03-05T02:00:00.000Z',
     resolved_by_name: 'Pat Owner',
     resolution_note: 'New glass fitted',
   });
@@ -24,17 +24,23 @@ test('holds who, what and when, with the zone, the readings and each fault’s s
     'Driver Sam Lee',
     'Vehicle ABC123, Kenworth T410',
     'Heavy truck, version 3',
-    `Submitted [${prestart.submitted_at}]`,
-    `Shift ended [${prestart.shift.end_at}]`,
-    'Australia/Brisbane',
+    'Submitted 4 Mar 2026, 06:01',
+    'Shift ended 4 Mar 2026, 15:30',
+    'Times are in Australia/Brisbane (UTC+10:00)',
     'Odometer 184,220',
     'End odometer 184,631',
     'Major Resolved Left mirror cracked',
-    'Resolved [noon] by Pat Owner',
+    'Resolved 5 Mar 2026, 12:00 by Pat Owner',
     'New glass fitted',
   ]) {
     expect(text).toContain(expected);
   }
+});
+
+test('a shift that ends after the clocks change says so', () => {
+  const utc_offsets = [...sampleCompany.utc_offsets, { from: '2026-03-04T00:00:00.000Z', minutes: 660 }];
+  const text = textOf(report(samplePrestart(), { ...sampleCompany, timezone: 'Australia/Sydney', utc_offsets }));
+  expect(text).toContain('Shift ended 4 Mar 2026, 16:30 Australia/Sydney (UTC+11:00)');
 });
 
 test('holds every one of 200 answers and 40 photos', () => {
@@ -52,7 +58,8 @@ test('whatever people typed stays text', () => {
   const fill = (record, ...fields) => fields.forEach((field) => (record[field] = typed));
   fill(prestart, 'driver_name', 'registration', 'vehicle_name', 'template_name');
   fill(prestart.answers[0], 'section', 'label', 'note');
-  fill(prestart.defects[0], 'item_label', 'description', 'resolution_note', 'resolved_at', 'resolved_by_name');
+  fill(prestart.defects[0], 'item_label', 'description', 'resolution_note', 'resolved_by_name');
+  prestart.defects[0].resolved_at = prestart.received_at;
   prestart.repairs_seen = [{ item_label: typed, description: typed, resolution_note: typed }];
 
   const { html } = report(prestart, { ...sampleCompany, name: typed });

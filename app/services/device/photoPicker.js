@@ -1,8 +1,8 @@
 import { LIMITS } from '@prestart/domain';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
+import { toJpeg } from './jpeg';
+
 const IMAGES = { mediaTypes: ['images'] };
 
 const PROBLEMS = {
@@ -36,26 +36,6 @@ async function choose(source, limit) {
   }
 }
 
-/** Always re-encodes, since a phone may give HEIC. The size is the decoded image's: a picker's may be 0. */
-async function toJpeg(uri) {
-  const context = ImageManipulator.manipulate(uri);
-  let image;
-  try {
-    image = await context.renderAsync();
-    const scale = LIMITS.photoEdge / Math.max(image.width, image.height);
-    if (scale < 1) {
-      const [width, height] = [image.width, image.height].map((edge) => Math.max(1, Math.round(edge * scale)));
-      const whole = image;
-      image = await context.resize({ width, height }).renderAsync();
-      whole.release();
-    }
-    return (await image.saveAsync(JPEG)).uri;
-  } finally {
-    image?.release();
-    context.release();
-  }
-}
-
 /**
  * Takes or chooses photos.
  * @param {{source: 'camera'|'library', limit?: number}} request
@@ -65,10 +45,10 @@ async function toJpeg(uri) {
 export async function pickPhotos({ source, limit = 1 }) {
   const uris = [];
   let cause;
-  // One at a time: a decoded photo takes about 50 MB.
+  // Each is re-encoded, since a phone may give HEIC, and one at a time, since a decoded photo takes about 50 MB.
   for (const asset of await choose(source, limit)) {
     try {
-      uris.push(await toJpeg(asset.uri));
+      uris.push((await toJpeg(asset.uri, LIMITS.photoEdge)).uri);
     } catch (error) {
       cause = error;
     }

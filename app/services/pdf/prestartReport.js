@@ -1,31 +1,18 @@
-import {
-  ANSWER_LABELS,
-  groupDigits,
-  localDate,
-  sectionsOf,
-  SEVERITY_LABELS,
-  SHIFT_REFUSALS,
-  WORDS,
-} from '@prestart/domain';
+import { ANSWER_LABELS, groupDigits, sectionsOf, SHIFT_REFUSALS, WORDS } from '@prestart/domain';
 
-// With its extension, so that the benchmark can load this file in Node.
+// With their extensions, so that the benchmark can load this file in Node.
+import { statusLook } from '../../constants/statuses.js';
+import { companyTime } from '../../utils/companyTime.js';
 import { markup } from './markup.js';
 
-const TONES = {
-  passed: 'good',
-  failed: 'warn',
-  unfit: 'bad',
-  major: 'warn',
-  critical: 'bad',
-  resolved: 'good',
-};
-
-const tag = (key, label = key[0].toUpperCase() + key.slice(1)) =>
-  markup`<span class="tag ${TONES[key] ?? 'plain'}">${label}</span>`;
+function tag(kind, value) {
+  const { label, tone } = statusLook(kind, value);
+  return markup`<span class="tag ${tone}">${label}</span>`;
+}
 
 const typed = (text) => markup`<p class="typed" dir="auto">${text}</p>`;
 const name = (text) => markup`<bdi>${text}</bdi>`;
-const notice = (text, tone = 'warn') => markup`<p class="notice ${tone}">${text}</p>`;
+const notice = (text, tone = 'warning') => markup`<p class="notice ${tone}">${text}</p>`;
 
 function shiftFacts({ shift }, when) {
   if (!shift) return [['Shift', 'None started']];
@@ -54,7 +41,7 @@ function facts(prestart, when) {
 
 function notices({ status, shift, shift_refused, received_at, flags }) {
   return [
-    status === 'unfit' && notice('A Critical fault was found, so the vehicle was unfit to drive.', 'bad'),
+    status === 'unfit' && notice('A Critical fault was found, so the vehicle was unfit to drive.', 'error'),
     status !== 'unfit' && !shift && shift_refused && notice(`No shift started. ${SHIFT_REFUSALS[shift_refused]}`),
     !received_at && notice('This copy was made on the driver’s phone, before the office had received the record.'),
     flags?.includes('clock') && notice('The phone’s clock was wrong, so the time shown is when the record arrived.'),
@@ -74,7 +61,7 @@ function fault(defect, when, photos) {
   const step = (verb, at, who) => at && markup`${verb} ${when(at)}${who ? [' by ', name(who)] : ''}. `;
   return markup`<div class="card">
 <div class="title"><h3>${name(defect.item_label)}</h3>
-${tag(defect.severity, SEVERITY_LABELS[defect.severity])}${tag(defect.status)}</div>
+${tag('severity', defect.severity)}${tag('defect', defect.status)}</div>
 ${typed(defect.description)}
 ${thumbnails(defect, photos)}
 <p class="quiet">${[
@@ -109,9 +96,9 @@ function checklist({ answers, unanswered = [], registration, submitted_at }, whe
 <tbody>${sections}</tbody></table>`;
 }
 
-function fileTitle({ registration, submitted_at }, company) {
+function fileTitle(registration, date) {
   const safe = registration.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
-  return `prestart_${safe || 'vehicle'}_${localDate(company.utc_offsets, submitted_at)}`;
+  return `prestart_${safe || 'vehicle'}_${date}`;
 }
 
 /**
@@ -119,20 +106,22 @@ function fileTitle({ registration, submitted_at }, company) {
  * @param {object} prestart in the API's detail shape
  * @param {object} context
  * @param {{name: string, timezone: string, utc_offsets: object[]}} context.company
- * @param {(time: string) => string} context.formatTime a date and time in the company's zone
  * @param {Map<string, string>} context.photos data URIs by photo path
  * @returns {{title: string, html: string}} `title` is the file's name without `.pdf`
  */
-export function prestartReport(prestart, { company, formatTime, photos }) {
-  const when = (time) => (time ? formatTime(time) : null);
-  const title = fileTitle(prestart, company);
+export function prestartReport(prestart, { company, photos }) {
+  const { date, dateTime, zoneLabel } = companyTime(company);
+  const zone = zoneLabel(prestart.submitted_at);
+  // A time on the other side of a clock change carries its own offset.
+  const when = (time) => time && `${dateTime(time)}${zoneLabel(time) === zone ? '' : ` ${zoneLabel(time)}`}`;
+  const title = fileTitle(prestart.registration, date(prestart.submitted_at));
   const { defects, repairs_seen: repairs = [] } = prestart;
   const page = markup`<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title></head><body>
 <header><div><p class="company">${name(company.name)}</p><h1>Pre-start check: ${name(prestart.registration)}</h1></div>
-${tag(prestart.status)}</header>
+${tag('prestart', prestart.status)}</header>
 ${facts(prestart, when)}
-<p class="quiet">Times are in the ${company.timezone} time zone.</p>
+<p class="quiet">Times are in ${zone}.</p>
 ${notices(prestart)}
 <h2>Faults <span class="quiet">${defects.length || 'None'} reported</span></h2>
 ${defects.map((defect) => fault(defect, when, photos))}

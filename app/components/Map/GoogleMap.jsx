@@ -1,0 +1,47 @@
+import Constants from 'expo-constants';
+import { useMemo, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+
+import useTheme from '../../hooks/useTheme';
+import { regionOf } from './geometry';
+import MapLabel from './MapLabel';
+
+/** Android's map crashes the app when it is mounted in a build with no key. */
+export const hasGoogleMap = () => Boolean(Constants.expoConfig?.extra?.googleMaps?.[Platform.OS]);
+
+const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+
+/**
+ * Google's map, which keeps everything in view until the user moves it.
+ * @param {{route?: object[], marks: import('./Sketch').Mark[], onLoaded: Function}} props
+ */
+export default function GoogleMap({ route, marks, onLoaded }) {
+  const { dark, colors } = useTheme();
+  const [moved, setMoved] = useState(false);
+  const line = useMemo(() => route?.map(coordinateOf), [route]);
+  const region = regionOf(route ?? marks, 1.5);
+
+  return (
+    <MapView
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialRegion={region}
+      region={moved ? undefined : region}
+      onRegionChangeComplete={(_, details) => details?.isGesture && setMoved(true)}
+      onMapLoaded={onLoaded}
+      userInterfaceStyle={dark ? 'dark' : 'light'}
+      toolbarEnabled={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      moveOnMarkerPress={false}
+    >
+      {line && <Polyline coordinates={line} strokeColor={colors.accent} strokeWidth={4} />}
+      {marks.map((mark) => (
+        <Marker key={mark.id} coordinate={coordinateOf(mark)} accessibilityLabel={mark.name} onPress={mark.onPress}>
+          <MapLabel mark={mark} pointer />
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/useTheme';
+import { AppText } from '../common';
+
+export const LABEL_SIZE = Object.freeze({ width: 96, height: SIZE.tap });
+
+/** A mark's two lines. Its size is fixed so that labels can be laid out; the screen says the same in full beside it. */
+export default function MapLabel({ mark, pointer }) {
+  const { colors, tones } = useTheme();
+  const edge = tones[mark.tone].text;
+  const line = { center: true, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+  return (
+    <View collapsable={false}>
+      <View style={[styles.label, { backgroundColor: colors.card, borderColor: edge }]}>
+        <AppText {...line} variant="caption">
+          {mark.title}
+        </AppText>
+        <AppText {...line} variant="caption" color={mark.tone} style={styles.detail}>
+          {mark.detail}
+        </AppText>
+      </View>
+      {pointer && <View style={[styles.pointer, { backgroundColor: edge }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    ...LABEL_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: CORNER.md,
+    borderWidth: 1,
+  },
+  detail: { fontWeight: '400' },
+  pointer: { alignSelf: 'center', width: 3, height: SPACE.md },
+});

@@ -1,0 +1,38 @@
+import { SECOND } from '@prestart/domain';
+import * as Location from 'expo-location';
+import { AppState } from 'react-native';
+
+export const TRACKING_TASK = 'shift-tracking';
+
+/** Android wants both its intervals met, which a parked vehicle never does. So fixes come often and are thinned later. */
+const FREQUENT_FIXES = { accuracy: Location.Accuracy.High, timeInterval: 3 * SECOND, distanceInterval: 0 };
+
+const IN_BACKGROUND = {
+  ...FREQUENT_FIXES,
+  deferredUpdatesInterval: 15 * SECOND,
+  activityType: Location.ActivityType.OtherNavigation,
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: 'On shift',
+    notificationBody: 'Your location is shared with your company until you end the shift.',
+    killServiceOnDestroy: false,
+  },
+};
+
+/** Where fixes come from: a task that outlives the app, or a watch that runs while it is open. */
+export const fixSource = {
+  /** Android starts the service only from the front. Starting again revives a task that has gone quiet. */
+  async startTask() {
+    if (AppState.currentState !== 'background') await Location.startLocationUpdatesAsync(TRACKING_TASK, IN_BACKGROUND);
+  },
+
+  async stopTask() {
+    if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK)) {
+      await Location.stopLocationUpdatesAsync(TRACKING_TASK);
+    }
+  },
+
+  /** @returns {Promise<{remove: () => void}>} */
+  watch: (onFix) => Location.watchPositionAsync({ ...FREQUENT_FIXES, mayShowUserSettingsDialog: false }, onFix),
+};

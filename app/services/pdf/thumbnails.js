@@ -1,0 +1,27 @@
+import { toJpeg } from '../device/jpeg';
+
+/** The size of the server's own thumbnails. */
+const EDGE = 320;
+
+/**
+ * A small data URI for each photo of some defects, by its path or kept name, since iOS prints no other kind of image.
+ * One that can't be had is null, and the report says so in its place.
+ * @param {object} photos the runtime's
+ * @returns {Promise<Map<string, string|null>>}
+ */
+export async function thumbnailsOf(defects, photos) {
+  const found = new Map();
+  const collect = async (photo, load) => found.set(photo, await load(photo).catch(() => null));
+  const download = (path) => photos.dataUri(path, { thumb: true });
+  async function shrink(name) {
+    const { base64 } = await toJpeg((await photos.source(name)).uri, EDGE, { base64: true });
+    return `data:image/jpeg;base64,${base64}`;
+  }
+
+  const all = defects.flatMap((defect) => defect.photo_paths);
+  const downloads = all.filter((photo) => photo.startsWith('/')).map((path) => collect(path, download));
+  // One at a time, to keep memory down.
+  for (const name of all.filter((photo) => !photo.startsWith('/'))) await collect(name, shrink);
+  await Promise.all(downloads);
+  return found;
+}

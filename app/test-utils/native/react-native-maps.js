@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+import { createElement, useEffect, useEffectEvent } from 'react';
+import { Platform, Pressable, View } from 'react-native';
+
+import { phoneState } from '../phoneState';
+
+export const PROVIDER_GOOGLE = 'google';
+
+/** Like the real map, it crashes on Android with no key, and reports its tiles only if the network brings them. */
+export default function MapView({ onMapLoaded, ...props }) {
+  if (Platform.OS === 'android' && !Constants.expoConfig.extra.googleMaps?.android)
+    throw new Error('API key not found');
+  const loadTiles = useEffectEvent(() => phoneState('network', () => ({ online: true })).online && onMapLoaded?.());
+  useEffect(() => void loadTiles(), []);
+  return createElement(View, { testID: 'google-map', ...props });
+}
+
+export const Marker = (props) => createElement(Pressable, { role: 'button', ...props });
+export const Polyline = (props) => createElement(View, { testID: 'google-line', ...props });
