@@ -3,6 +3,8 @@ import { useSelector } from 'react-redux';
 
 import { selectMyItems } from '../redux/selectors';
 import { selectAccount } from '../redux/sessionSlice';
+import { FEW_POINTS } from '../services/offline/queueOrder';
+import useConnection from './useConnection';
 
 /**
  * What this member still has to send: `items` are redux/outboxSlice.js's, then one of kind `points`, with a `count`,
@@ -12,11 +14,12 @@ export default function useOutbox() {
   const account = useSelector(selectAccount);
   const queued = useSelector(selectMyItems);
   const tracks = useSelector((state) => state.live.tracks);
+  const { offline } = useConnection();
 
   return useMemo(() => {
-    // A single point on its way is the normal state of a shift, not a backlog.
-    const backlogs = tracks.filter((track) => track.account === account && (track.count > 1 || track.problem));
+    const isBacklog = (track) => offline || track.count > FEW_POINTS || track.problem;
+    const backlogs = tracks.filter((track) => track.account === account && isBacklog(track));
     const items = [...queued, ...backlogs];
     return { items, pendingCount: items.length, attentionCount: items.filter((item) => item.problem).length };
-  }, [account, queued, tracks]);
+  }, [account, offline, queued, tracks]);
 }

@@ -48,7 +48,14 @@ export async function startRuntime(device) {
     save,
     clock,
     connection,
-    session,
+    session: {
+      ...session,
+      /** A saved Critical fault is filed first, so that it can't sit in a draft that nobody sees. */
+      signOut() {
+        checklist.reportNow();
+        return session.signOut();
+      },
+    },
     checklist,
     faults,
     shifts,

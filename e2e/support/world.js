@@ -28,6 +28,7 @@ export async function openWorld({ platform, root, webDir, openDevice }, { sample
     platform,
     root,
     eventually,
+    serverUrl,
     api: createApi({ serverUrl, root, now: () => Date.now() + ahead }),
 
     /** A phone with the app newly installed and open. */

@@ -1,4 +1,4 @@
-import { isUnderWay, SHIFT_REFUSALS } from '@prestart/domain';
+import { isUnderWay, SECOND, SHIFT_REFUSALS } from '@prestart/domain';
 
 import { itemsDiscarded, itemSent } from '../../redux/events';
 import { startRefused } from '../../redux/journalSlice';
@@ -7,9 +7,12 @@ import { attemptBegun, itemWithdrawn, retryStateChanged } from '../../redux/outb
 import { oneAtATime } from '../../utils/oneAtATime';
 import { ApiFailure } from '../api/failure';
 import { sendPoints } from './pointUpload';
-import { nextBulk, nextEvent, withDependants } from './queueOrder';
+import { FEW_POINTS, nextBulk, nextEvent, withDependants } from './queueOrder';
 import { afterFailure, FRESH_START, ONE_MORE_TRY } from './retryRules';
 import { SENDERS } from './senders';
+
+// At highway speed a point comes every few seconds. Sending a few at a time spares the battery.
+const POINTS_REST = 15 * SECOND;
 
 const PHONE_TROUBLE = { code: 'phone_error', message: "This phone couldn't read what it had saved." };
 
@@ -45,12 +48,13 @@ export function createOutbox(parts) {
 
   async function sendTrack(track) {
     const { account, subject, newestOnly } = track;
-    if (newestOnly) upToDate.add(subject);
+    upToDate.add(subject);
     await sendPoints(clients.forAccount(account), pointStore, { shiftId: subject, newestOnly }).catch((error) => {
       upToDate.delete(subject);
       throw error;
     });
     if (track.failures) setRetryState(track, FRESH_START);
+    if (track.count <= FEW_POINTS) timers.after(restOf(track), POINTS_REST, drainBulk);
     await countTracks();
   }
 

@@ -26,11 +26,11 @@ export function createPhotos({ store, save, clients, tokens, photoFiles }) {
   let keeping = 0;
 
   return {
-    /** Copies a picked photo to safety. `use` must put its name in the store at once, or a sweep will take it. */
-    async keep(uri, use) {
+    /** Copies a picked photo to safety. `adopt` must put its name in the store at once, or a sweep will take it. */
+    async keep(uri, adopt) {
       keeping += 1;
       try {
-        use(await photoFiles.keep(uri));
+        adopt(await photoFiles.keep(uri));
       } catch (cause) {
         throw new Error(NOT_SAVED, { cause });
       } finally {

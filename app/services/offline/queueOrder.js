@@ -1,6 +1,9 @@
 // What to send next. There are two lanes, so that an alert never waits for a photo. In both, `isLive(entry)` says
 // that an entry can be sent without anybody's help, and `isDue(entry)` that it isn't resting after a failure.
 
+/** This many points cost no more to send than one, and are the normal state of a shift rather than a backlog. */
+export const FEW_POINTS = 10;
+
 /** Ids of the live items whose needs are all live or already sent. The rest are stuck. */
 function movingIds(items, isLive) {
   const stuck = new Set();
@@ -35,7 +38,7 @@ export function nextBulk(items, tracks, { wantsNewest, ...tests }) {
     (track) => tests.isLive(track) && tests.isDue(track) && !unstarted.has(track.subject),
   );
   const running = readyTracks.find(wantsNewest);
-  if (running) return { ...running, newestOnly: true };
+  if (running) return { ...running, newestOnly: running.count > FEW_POINTS };
   return readyItems(items, tests).find((item) => item.kind === 'photo') ?? readyTracks[0];
 }
 
