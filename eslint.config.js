@@ -74,7 +74,7 @@ export default defineConfig([
     rules: { 'no-console': 'error' },
   },
   {
-    files: ['app/*.config.js'],
+    files: ['app/*.config.js', 'app/buildSettings.js'],
     languageOptions: { globals: globals.node },
   },
   {
