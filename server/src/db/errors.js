@@ -1,0 +1,23 @@
+import { problems } from '../http/problems.js';
+
+/** PostgreSQL names the index that was broken, and SQLite its columns. */
+const RULES = [
+  ['shifts_one_active_a_driver', 'shifts.driver_id', () => problems.shiftRefused('driver_on_shift')],
+  ['shifts_one_active_a_vehicle', 'shifts.vehicle_id', () => problems.shiftRefused('vehicle_in_use')],
+  ['vehicles_registration', 'vehicles.registration_key', problems.registrationTaken],
+];
+
+const UNIQUE_CODES = ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
+
+/** A unique violation as the refusal that it means; any other error as it is. Unlisted rules are all on ids. */
+export function asProblem(error) {
+  if (!UNIQUE_CODES.includes(error?.code)) return error;
+  const rule = RULES.find(([index, column]) => error.constraint === index || error.message.endsWith(column));
+  return rule ? rule[2]() : problems.clientIdTaken();
+}
+
+/** Connection loss, shutdown and lack of resources in PostgreSQL; a full, busy or failing disk in SQLite. */
+const OUTAGE_CODE = /^(08|53|57P|SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
+const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
+
+export const isOutage = (error) => OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);

@@ -1,0 +1,47 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { Kysely } from 'kysely';
+
+import { migrate } from './migrate.js';
+import { asProblem } from './errors.js';
+
+export const databaseFile = (dataDir) => path.join(dataDir, 'prestart.sqlite');
+
+/** Only the driver in use is loaded, which keeps an idle server small. */
+async function connect({ databaseUrl, dataDir, log }) {
+  if (databaseUrl) return (await import('./postgres.js')).connectPostgres(databaseUrl, log);
+  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : ':memory:');
+}
+
+async function transact(db, work) {
+  const hooks = [];
+  const extras = { isPostgres: db.isPostgres, afterCommit: (hook) => hooks.push(hook) };
+  let result;
+  try {
+    result = await db.transaction().execute((tx) => work(Object.assign(tx, extras)));
+  } catch (error) {
+    throw asProblem(error);
+  }
+  for (const hook of hooks) hook();
+  return result;
+}
+
+/**
+ * A migrated database: PostgreSQL with a URL, a SQLite file with a folder, else SQLite in memory. It is a Kysely
+ * instance with `isPostgres`, the driver's own `pool` or `sqlite`, and `transact(work)`. `work` gets a transaction
+ * with `afterCommit(hook)`, and must query only through it, because SQLite has one connection.
+ */
+export async function openDatabase(options = {}) {
+  const { dialect, pool, sqlite } = await connect(options);
+  const db = new Kysely({ dialect });
+  Object.assign(db, { isPostgres: Boolean(pool), pool, sqlite, transact: (work) => transact(db, work) });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

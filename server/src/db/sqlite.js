@@ -1,0 +1,59 @@
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+
+const CACHED_STATEMENTS = 400;
+const READERS = { boolean: Boolean, json: JSON.parse };
+
+const bindable = (value) => (typeof value === 'boolean' ? Number(value) : value);
+
+/** A statement that takes and gives booleans and JSON as PostgreSQL's driver does, going by declared column types. */
+function typedStatement(statement) {
+  const conversions = (statement.reader ? statement.columns() : [])
+    .map(({ name, type }) => [name, READERS[type?.toLowerCase()]])
+    .filter(([, read]) => read);
+  return {
+    reader: statement.reader,
+    run: (parameters) => statement.run(parameters.map(bindable)),
+    all(parameters) {
+      const rows = statement.all(parameters.map(bindable));
+      for (const [name, read] of conversions) {
+        for (const row of rows) if (row[name] !== null) row[name] = read(row[name]);
+      }
+      return rows;
+    },
+  };
+}
+
+function withStatementCache(sqlite) {
+  const statements = new Map();
+  return {
+    close: () => sqlite.close(),
+    prepare(sql) {
+      if (!statements.has(sql)) {
+        if (statements.size >= CACHED_STATEMENTS) statements.delete(statements.keys().next().value);
+        statements.set(sql, typedStatement(sqlite.prepare(sql)));
+      }
+      return statements.get(sql);
+    },
+  };
+}
+
+const BEGIN = CompiledQuery.raw('begin immediate');
+
+/** Takes the write lock at the start, so that what a transaction has read still holds when it writes. */
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(BEGIN);
+  }
+}
+
+/** Every commit is on the disk before it is acknowledged. */
+export function connectSqlite(file) {
+  const sqlite = new Database(file, { timeout: 15_000 });
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  const config = { database: withStatementCache(sqlite) };
+  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config) });
+  return { dialect, sqlite };
+}

@@ -1,0 +1,53 @@
+import { LIMITS, SHIFT_REFUSALS, WORDS } from '#domain';
+
+/** A refusal that the API explains. Any other error is a fault of ours, and a 500. */
+export class Problem extends Error {
+  constructor(status, code, message, extra) {
+    super(message);
+    Object.assign(this, { status, code, extra });
+  }
+}
+
+/** @param {{fields?: Record<string, string>, retry_after_s?: number}} [extra] */
+export const problem = (status, code, message, extra) => new Problem(status, code, message, extra);
+
+const onField = (status, code, field, message) => problem(status, code, message, { fields: { [field]: message } });
+
+const later = (code, seconds, message) => problem(429, code, message, { retry_after_s: Math.ceil(seconds) });
+
+/** Every refusal that the API gives. */
+export const problems = {
+  invalid: (fields) => problem(400, 'invalid', Object.values(fields)[0], { fields }),
+  wrongCode: () => onField(400, 'wrong_code', 'code', 'That code is not right. Check it and try again.'),
+  codeExpired: () => onField(400, 'code_expired', 'code', 'That code has expired. Ask for a new one.'),
+
+  notSignedIn: () => problem(401, 'not_signed_in', 'Sign in to continue.'),
+  noAccess: () => problem(403, 'no_access', WORDS.noAccess),
+  deactivated: () => problem(403, 'deactivated', 'You no longer have access to this company. Ask an admin.'),
+  notFound: (thing) => problem(404, 'not_found', `${thing} not found.`),
+
+  clientIdTaken: () => onField(409, 'client_id_taken', 'client_id', 'This client_id belongs to another record.'),
+  registrationTaken: () =>
+    onField(409, 'registration_taken', 'registration', 'Another vehicle already has this registration.'),
+  alreadyMember: () => onField(409, 'already_member', 'phone', 'This phone number is already in the company.'),
+  inviteClosed: () =>
+    problem(409, 'invite_closed', 'This invite has expired or was withdrawn. Ask an admin for a new one.'),
+  inviteAccepted: () =>
+    problem(409, 'invite_accepted', 'This invite was already accepted. Deactivate the person instead.'),
+  accountDeleted: () => problem(409, 'account_deleted', 'This person deleted their account. Invite them again.'),
+  lastOwner: (company) =>
+    problem(409, 'last_owner', `${company} needs an owner. Make someone else an owner first, or delete the company.`),
+  shiftRefused: (reason) => problem(409, reason, SHIFT_REFUSALS[reason]),
+  alreadyResolved: (name) => problem(409, 'already_resolved', `${name} has already resolved this fault.`),
+  backwardStep: (status) => problem(409, 'backward_step', `This fault is already ${status} and can't go back.`),
+  tooManyPhotos: () =>
+    onField(409, 'too_many_photos', 'photo', `A fault can have at most ${LIMITS.photosPerFault} photos.`),
+  full: (things, most) => problem(409, 'limit_reached', `A company can have at most ${most} ${things}.`),
+
+  tooLarge: (message) => problem(413, 'too_large', message),
+  tooSoon: (seconds, message) => later('too_soon', seconds, message),
+  locked: (seconds) => later('locked', seconds, `Too many wrong codes. Try again in ${Math.ceil(seconds / 60)} min.`),
+
+  unavailable: () => problem(503, 'unavailable', 'The server is not ready. Try again shortly.'),
+  serverFault: () => problem(500, 'server_error', 'The server could not finish that. Try again shortly.'),
+};
