@@ -1,0 +1,32 @@
+import { object } from 'yup';
+
+import { SECOND, SPANS, passcodeSchema, phoneSchema } from '#domain';
+
+import { idField } from '../http/forms.js';
+import { route } from '../http/route.js';
+import { sendPasscode } from './passcodes.js';
+import { signIn, signOut, switchCompany } from './sessions.js';
+
+const switchSchema = object({ member_id: idField('member_id').required() });
+
+export function authRoutes(app, deps) {
+  app.post('/auth/otp/send', route('public', 'Send a passcode', { body: phoneSchema }), async ({ body, ip }) => {
+    await sendPasscode(deps, { phone: body.phone, address: ip });
+    return { phone: body.phone, resend_after_s: SPANS.codeResend / SECOND };
+  });
+
+  app.post('/auth/otp/verify', route('public', 'Sign in with a passcode', { body: passcodeSchema }), ({ body }) =>
+    signIn(deps, body),
+  );
+
+  app.post(
+    '/auth/switch',
+    route('account', "Get a token for another of the caller's companies", { body: switchSchema }),
+    ({ caller, body }) => switchCompany(deps, caller, body.member_id),
+  );
+
+  app.post('/auth/sign-out', route('account', 'Revoke this token', { deactivated: 'always' }), async ({ caller }) => {
+    await signOut(deps, caller);
+    return { ok: true };
+  });
+}

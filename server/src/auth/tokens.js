@@ -1,0 +1,67 @@
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+
+import { HOUR, SPANS, toIso } from '#domain';
+
+import { isOutage } from '../db/errors.js';
+import { prepared } from '../db/prepared.js';
+
+/** A token's last use is noted this often at most, so that reads don't each cost a write. */
+const USE_PRECISION = HOUR;
+
+const digest = (token) => hash('sha256', token);
+
+const findToken = prepared((db, p) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
+    .leftJoin('members', 'members.id', 'tokens.member_id')
+    .leftJoin('companies', 'companies.id', 'members.company_id')
+    .select(['tokens.id', 'account_id', 'member_id', 'last_used_at', 'accounts.phone', 'company_id', 'role'])
+    .select(['display_name', 'active', 'deactivated_at', 'name', 'timezone', 'companies.created_at'])
+    .where('hash', '=', p.hash),
+);
+
+export async function issueToken(db, { accountId, memberId, now }) {
+  const token = randomBytes(32).toString('base64url');
+  const times = { created_at: toIso(now), last_used_at: toIso(now) };
+  const row = { id: randomUUID(), hash: digest(token), account_id: accountId, member_id: memberId, ...times };
+  await db.insertInto('tokens').values(row).execute();
+  return token;
+}
+
+/** A newcomer's token takes its first member and keeps it for life. */
+export const bindToken = (tx, caller, memberId) =>
+  tx
+    .updateTable('tokens')
+    .set({ member_id: memberId })
+    .where('id', '=', caller.tokenId)
+    .where('member_id', 'is', null)
+    .execute();
+
+/** A full disk must not stop anyone from reading. */
+async function noteUse(db, id, now) {
+  try {
+    await db.updateTable('tokens').set('last_used_at', toIso(now)).where('id', '=', id).execute();
+  } catch (error) {
+    if (!isOutage(error)) throw error;
+  }
+}
+
+/** Who a request's Authorization header speaks for, or null. `member` and `company` are null for a newcomer. */
+export async function findCaller({ db, clock }, authorization = '') {
+  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+  const [row] = token ? await findToken(db, { hash: digest(token) }) : [];
+  if (!row) return null;
+  const unused = clock.now() - Date.parse(row.last_used_at);
+  if (unused > SPANS.tokenLife) return null;
+  if (unused > USE_PRECISION) await noteUse(db, row.id, clock.now());
+
+  const { member_id, company_id, role, display_name, active, deactivated_at, name, timezone, created_at } = row;
+  return {
+    tokenId: row.id,
+    accountId: row.account_id,
+    phone: row.phone,
+    member: member_id && { id: member_id, company_id, role, display_name, active, deactivated_at },
+    company: member_id && { id: company_id, name, timezone, created_at },
+  };
+}

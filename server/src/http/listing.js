@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { object, string } from 'yup';
+
+import { LIMITS, choiceField } from '#domain';
+
+import { preparedByShape } from '../db/prepared.js';
+import { dayBounds } from '../people/zones.js';
+import { isAdmin } from './access.js';
+import { pageOf, readCursor } from './cursor.js';
+import { idField } from './forms.js';
+
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+const EARLIEST = '1970-01-01T00:00:00.000Z';
+const LATEST = '9999-01-01T00:00:00.000Z';
+const ROWS = sql.lit(LIMITS.pageSize + 1);
+
+const blankAsNone = (value) => value || undefined;
+const isDate = (text) => /^[12]\d{3}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text);
+
+const dateField = (name) =>
+  string()
+    .transform(blankAsNone)
+    .test('date', `${name} must be a date, like 2027-01-31.`, (text) => text === undefined || isDate(text));
+
+export const listFilters = (statuses) =>
+  object({
+    status: choiceField('status', statuses).transform(blankAsNone),
+    driver_id: idField('driver_id'),
+    vehicle_id: idField('vehicle_id'),
+    from: dateField('from'),
+    to: dateField('to'),
+    cursor: string().transform(blankAsNone),
+  });
+
+/** The last date and the cursor become one bound, so that a deep page starts where it is rather than scanning to it. */
+function boundsOf({ from, to, cursor }, zone) {
+  const since = from ? dayBounds(zone, from).start : EARLIEST;
+  const byDate = { at: to ? dayBounds(zone, to).end : LATEST, id: FIRST_ID };
+  const byCursor = cursor && readCursor(cursor);
+  return { since, ...(byCursor && byCursor.at < byDate.at ? byCursor : byDate) };
+}
+
+/**
+ * Reads pages of pre-starts, shifts or defects, newest first. Each status is read from its own run of one index and
+ * the runs are merged, so four indexes serve all eight filter combinations and no page scans history.
+ * @param {{table: string, date: string, select: Function}} list `select(db)` gives the columns and joins of a row
+ */
+export function lister({ table, date, select }) {
+  const queryOfShape = preparedByShape();
+  const [id, at] = [sql.ref('id'), sql.ref(date)];
+
+  const build = (scope, statuses, rootsOnly) => (db, p) => {
+    const conditions = scope.map((column) => sql`${sql.ref(column)} = ${p[column]}`);
+    if (rootsOnly) conditions.push(sql`repeat_of is null`);
+    const runs = statuses.map(
+      (status) => sql`select * from (
+        select ${id}, ${at} from ${sql.table(table)}
+        where ${sql.join(conditions, sql` and `)} and status = ${sql.lit(status)}
+          and ${at} >= ${p.since} and (${at}, ${id}) < (${p.at}, ${p.id})
+        order by ${at} desc, ${id} desc limit ${ROWS}) as run`,
+    );
+    const ids = sql`(
+      select ${id} from (${sql.join(runs, sql` union all `)}) as runs order by ${at} desc, ${id} desc limit ${ROWS})`;
+    return select(db)
+      .where(`${table}.id`, 'in', ids)
+      .orderBy(`${table}.${date}`, 'desc')
+      .orderBy(`${table}.id`, 'desc');
+  };
+
+  return async (db, caller, filters, { statuses, rootsOnly = false }) => {
+    const driverId = filters.driver_id ?? (isAdmin(caller) ? undefined : caller.member.id);
+    const values = { company_id: caller.company.id, driver_id: driverId, vehicle_id: filters.vehicle_id };
+    const narrowed = ['driver_id', 'vehicle_id'].filter((column) => values[column]);
+    const scope = narrowed.length > 0 ? narrowed : ['company_id'];
+    const query = queryOfShape(`${scope} ${statuses} ${rootsOnly}`, build(scope, statuses, rootsOnly));
+    const rows = await query(db, { ...values, ...boundsOf(filters, caller.company.timezone) });
+    // A driver or a vehicle has one company, so a filter that names another's finds rows that all go here.
+    const isReadable = (row) =>
+      row.company_id === caller.company.id && (isAdmin(caller) || row.driver_id === caller.member.id);
+    return pageOf(rows.filter(isReadable), date);
+  };
+}

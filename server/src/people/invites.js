@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+
+import { SPANS, isAdminRole, toIso } from '#domain';
+
+import { bindToken } from '../auth/tokens.js';
+import { refuseOverCap } from '../db/caps.js';
+import { inCompany } from '../db/locks.js';
+import { inOwnCompany } from '../http/access.js';
+import { problems } from '../http/problems.js';
+import { createOnce } from '../http/repeats.js';
+import { findOwnMember, joinCompany } from './queries.js';
+
+const findInvite = (db, id) => db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
+
+const memberWithPhone = (db, companyId, phone) =>
+  db
+    .selectFrom('members')
+    .select(['id', 'role', 'active'])
+    .where('phone', '=', phone)
+    .where('company_id', '=', companyId)
+    .executeTakeFirst();
+
+export const pendingInvites = (db, now) =>
+  db.selectFrom('invites').where('status', '=', 'pending').where('expires_at', '>', toIso(now));
+
+/** Withdraws a company's pending invites whose `column` has this value. */
+export const revokeInvites = (tx, companyId, column, value) =>
+  tx
+    .updateTable('invites')
+    .set({ status: 'revoked' })
+    .where('company_id', '=', companyId)
+    .where('status', '=', 'pending')
+    .where(column, '=', value)
+    .execute();
+
+export const listInvites = ({ db, clock }, caller) =>
+  pendingInvites(db, clock.now())
+    .selectAll()
+    .where('company_id', '=', caller.company.id)
+    .orderBy('created_at', 'desc')
+    .execute();
+
+/** A new invite to a number replaces the one that it had. */
+export function createInvite({ db, clock }, caller, { client_id, phone, role, display_name }) {
+  const now = clock.now();
+  const companyId = caller.company.id;
+  const invite = {
+    id: client_id ?? randomUUID(),
+    company_id: companyId,
+    phone,
+    role,
+    display_name: display_name || null,
+    status: 'pending',
+    invited_by: caller.member.id,
+    created_at: toIso(now),
+    expires_at: toIso(now + SPANS.inviteLife),
+  };
+  return createOnce({
+    create: () =>
+      inCompany(db, companyId, async (tx) => {
+        const member = await memberWithPhone(tx, companyId, phone);
+        if (member?.active) throw problems.alreadyMember();
+        if (isAdminRole(member?.role) && caller.member.role !== 'owner') throw problems.noAccess();
+        await revokeInvites(tx, companyId, 'phone', phone);
+        await tx.insertInto('invites').values(invite).execute();
+        await refuseOverCap('pending invites', pendingInvites(tx, now).where('company_id', '=', companyId));
+        return invite;
+      }),
+    find: () => findInvite(db, invite.id),
+    isOwn: (stored) => stored.company_id === companyId,
+    present: (stored) => stored,
+  });
+}
+
+export const revokeInvite = ({ db }, caller, id) =>
+  inCompany(db, caller.company.id, async (tx) => {
+    const invite = inOwnCompany(caller, await findInvite(tx, id), 'Invite');
+    if (invite.status === 'accepted') throw problems.inviteAccepted();
+    await revokeInvites(tx, invite.company_id, 'id', id);
+    return { ...invite, status: 'revoked' };
+  });
+
+export async function acceptInvite({ db, clock, alerts }, caller, id, { display_name }) {
+  const now = clock.now();
+  const { phone, company_id: companyId } = (await findInvite(db, id)) ?? {};
+  if (phone !== caller.phone) throw problems.notFound('Invite');
+
+  return inCompany(db, companyId, async (tx) => {
+    const invite = await findInvite(tx, id);
+    const member = await memberWithPhone(tx, companyId, phone);
+    const isRepeat = invite.status === 'accepted' && member?.active;
+    const isOpen = invite.status === 'pending' && invite.expires_at > toIso(now);
+    if (!isRepeat && !isOpen) throw problems.inviteClosed();
+
+    const joining = { companyId, role: invite.role, name: display_name || invite.display_name, now };
+    const memberId = member?.active ? member.id : await joinCompany(tx, caller, joining);
+    await tx.updateTable('invites').set({ status: 'accepted' }).where('id', '=', id).execute();
+    await bindToken(tx, caller, memberId);
+    tx.afterCommit(() => alerts.changed(companyId));
+    return { created: !isRepeat, record: await findOwnMember(tx, memberId) };
+  });
+}

@@ -1,0 +1,105 @@
+import { object } from 'yup';
+
+import {
+  choiceField,
+  companySchema,
+  flagField,
+  inviteSchema,
+  memberChangeSchema,
+  nameSchema,
+  optionalLine,
+} from '#domain';
+
+import { repeatable } from '../http/forms.js';
+import { sendOnce } from '../http/repeats.js';
+import { route } from '../http/route.js';
+import { createCompany, deleteCompany } from './companies.js';
+import { acceptInvite, createInvite, listInvites, revokeInvite } from './invites.js';
+import { changeSelf, deleteAccount, describeCaller, forgetDevice } from './me.js';
+import { changeMember, listMembers } from './members.js';
+import { zoneNames } from './zones.js';
+
+const selfSchema = object({
+  display_name: nameSchema.fields.display_name.optional().min(1, 'Name is required.'),
+  notify_fault: flagField('notify_fault'),
+  notify_shift: flagField('notify_shift'),
+  push_token: optionalLine('push_token', 1024),
+  push_platform: choiceField('push_platform', ['ios', 'android', 'web', 'install']).nullable(),
+});
+
+function selfRoutes(app, deps) {
+  app.get('/me', route('account', 'The caller, with their companies and invites'), ({ caller }) =>
+    describeCaller(deps, caller),
+  );
+
+  app.patch('/me', route('member', 'Change name, toggles or device', { body: selfSchema }), ({ caller, body }) =>
+    changeSelf(deps, caller, body),
+  );
+
+  app.delete('/me', route('account', "Delete the caller's account"), async ({ caller }) => {
+    await deleteAccount(deps, caller);
+    return { ok: true };
+  });
+
+  app.delete(
+    '/me/device',
+    route('account', 'Stop alerts to this device', { deactivated: 'always' }),
+    async ({ caller }) => {
+      await forgetDevice(deps, caller);
+      return { ok: true };
+    },
+  );
+}
+
+function companyRoutes(app, deps) {
+  const zones = { items: zoneNames() };
+  app.get('/timezones', route('account', 'Time zone names'), () => zones);
+
+  app.post(
+    '/companies',
+    route('account', 'Create a company', { body: repeatable(companySchema) }),
+    async ({ caller, body }, reply) => sendOnce(reply, await createCompany(deps, caller, body)),
+  );
+
+  app.delete(
+    '/companies/:id',
+    route('owner', 'Delete the company and all its records', { body: companySchema.pick(['name']) }),
+    ({ caller, params, body }) => deleteCompany(deps, caller, params.id, body),
+  );
+
+  app.get('/members', route('admin', "The company's people"), async ({ caller }) => ({
+    items: await listMembers(deps, caller),
+  }));
+
+  app.patch(
+    '/members/:id',
+    route('admin', 'Change a role, deactivate or bring back', { body: memberChangeSchema }),
+    ({ caller, params, body }) => changeMember(deps, caller, params.id, body),
+  );
+}
+
+function inviteRoutes(app, deps) {
+  app.get('/invites', route('admin', 'Pending invites'), async ({ caller }) => ({
+    items: await listInvites(deps, caller),
+  }));
+
+  app.post(
+    '/invites',
+    route('admin', 'Invite a phone number', { body: repeatable(inviteSchema) }),
+    async ({ caller, body }, reply) => sendOnce(reply, await createInvite(deps, caller, body)),
+  );
+
+  app.delete('/invites/:id', route('admin', 'Withdraw an invite'), ({ caller, params }) =>
+    revokeInvite(deps, caller, params.id),
+  );
+
+  app.post(
+    '/invites/:id/accept',
+    route('account', 'Join a company', { body: inviteSchema.pick(['display_name']) }),
+    async ({ caller, params, body }, reply) => sendOnce(reply, await acceptInvite(deps, caller, params.id, body)),
+  );
+}
+
+export function peopleRoutes(app, deps) {
+  for (const routes of [selfRoutes, companyRoutes, inviteRoutes]) routes(app, deps);
+}

@@ -1,0 +1,93 @@
+import { PRESTART_STATUSES } from '#domain';
+
+import { prepared } from '../db/prepared.js';
+import { defectsOf } from '../defects/queries.js';
+import { lister } from '../http/listing.js';
+import { shiftsByPrestart } from '../shifts/queries.js';
+
+/** Drafts stay on the phone. */
+const STORED_STATUSES = PRESTART_STATUSES.filter((status) => status !== 'draft');
+
+const selectPrestarts = (db) =>
+  db
+    .selectFrom('prestarts')
+    .innerJoin('members as driver', 'driver.id', 'prestarts.driver_id')
+    .innerJoin('vehicles', 'vehicles.id', 'prestarts.vehicle_id')
+    .innerJoin('template_versions as template', (join) =>
+      join.onRef('template.template_id', '=', 'prestarts.template_id').onRef('version', '=', 'template_version'),
+    )
+    .selectAll('prestarts')
+    .select(['driver.display_name as driver_name', 'driver.deactivated_at', 'template.name as template_name'])
+    .select(['registration', 'vehicles.name as vehicle_name']);
+
+export const presentPrestart = (row, shift = null) => ({
+  id: row.id,
+  client_id: row.id,
+  company_id: row.company_id,
+  driver_id: row.driver_id,
+  driver_name: row.driver_name,
+  vehicle_id: row.vehicle_id,
+  registration: row.registration,
+  vehicle_name: row.vehicle_name,
+  template_id: row.template_id,
+  template_version: row.template_version,
+  template_name: row.template_name,
+  odometer: row.odometer,
+  status: row.status,
+  fault_count: row.fault_count,
+  worst_severity: row.worst_severity,
+  started_at: row.started_at,
+  submitted_at: row.submitted_at,
+  received_at: row.received_at,
+  duration_ms: row.duration_ms,
+  flags: row.flags,
+  reported_times: row.reported_times,
+  shift_refused: row.shift_refused,
+  shift,
+});
+
+const prestartById = prepared((db, p) => selectPrestarts(db).where('prestarts.id', '=', p.id));
+
+export const findPrestart = async (db, id) => (await prestartById(db, { id }))[0];
+
+/** A stored pre-start with its shift as it is now, and its faults as they were reported. */
+export async function withOutcome(db, row) {
+  const shifts = await shiftsByPrestart(db, [row.id]);
+  return { prestart: presentPrestart(row, shifts.get(row.id)), defects: await defectsOf(db, 'prestart_id', row.id) };
+}
+
+const itemsWithAnswers = prepared((db, p) =>
+  db
+    .selectFrom('template_items as items')
+    .leftJoin('answers', (join) => join.onRef('item_id', '=', 'items.id').on('prestart_id', '=', p.id))
+    .select(['answers.id', 'prestart_id', 'items.id as item_id', 'section', 'label', 'required', 'value', 'note'])
+    .where('template_id', '=', p.template_id)
+    .where('version', '=', p.template_version)
+    .orderBy('position'),
+);
+
+export async function describePrestart(db, row) {
+  const { prestart, defects } = await withOutcome(db, row);
+  const items = await itemsWithAnswers(db, row);
+  return {
+    ...prestart,
+    declared: row.declared,
+    answers: items.filter((item) => item.value),
+    unanswered: items
+      .filter((item) => !item.value)
+      .map(({ item_id, section, label, required }) => ({ item_id, section, label, required })),
+    defects,
+    repairs_seen: row.repairs_seen,
+  };
+}
+
+const readPage = lister({ table: 'prestarts', date: 'submitted_at', select: selectPrestarts });
+
+export async function listPrestarts(db, caller, filters) {
+  const page = await readPage(db, caller, filters, { statuses: filters.status ? [filters.status] : STORED_STATUSES });
+  const shifts = await shiftsByPrestart(
+    db,
+    page.items.map((row) => row.id),
+  );
+  return { ...page, items: page.items.map((row) => presentPrestart(row, shifts.get(row.id))) };
+}

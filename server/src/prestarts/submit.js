@@ -1,0 +1,108 @@
+import { randomUUID } from 'node:crypto';
+
+import { isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
+
+import { inCompany } from '../db/locks.js';
+import { insertRows, prepared } from '../db/prepared.js';
+import { markRepairsSeen } from '../defects/repairs.js';
+import { reportFaults } from '../defects/report.js';
+import { lateWorkFlags } from '../http/evidence.js';
+import { problems } from '../http/problems.js';
+import { createOnce } from '../http/repeats.js';
+import { startShift } from '../shifts/start.js';
+import { recordCheck } from '../vehicles/queries.js';
+import { readCheck } from './body.js';
+import { findPrestart, presentPrestart, withOutcome } from './queries.js';
+
+const noteRefusal = prepared((db, p) =>
+  db.updateTable('prestarts').set({ shift_refused: p.shift_refused }).where('id', '=', p.id),
+);
+
+/** Stores the pre-start, its answers and its faults. Gives the pre-start with the names that go with it. */
+async function storeEvidence(tx, caller, { body, template, check, now }) {
+  const [id, vehicle_id] = [body.client_id.toLowerCase(), body.vehicle_id.toLowerCase()];
+  const { answers, odometer, submitted_at, duration_ms, times } = check;
+  const facts = await recordCheck(tx, caller, { id: vehicle_id, odometer, at: submitted_at });
+  const late = lateWorkFlags(facts.deactivated_at, submitted_at);
+  const faults = answers.filter((answer) => answer.fault).map((answer) => answer.fault);
+  const status = prestartStatus(answers);
+  const [company_id, driver_id] = [caller.company.id, caller.member.id];
+
+  const row = {
+    id,
+    company_id,
+    driver_id,
+    vehicle_id,
+    template_id: template.id,
+    template_version: template.version,
+    odometer,
+    status,
+    started_at: check.started_at,
+    submitted_at,
+    received_at: now,
+    duration_ms,
+    declared: body.declared ?? false,
+    fault_count: faults.length,
+    worst_severity: worstSeverity(faults.map((fault) => fault.severity)),
+    shift_refused: null,
+    repairs_seen: await markRepairsSeen(tx, vehicle_id, body.repairs_seen ?? []),
+    flags: [...times.flags, ...late, ...(isRushed(duration_ms, answers.length) ? ['rushed'] : [])],
+    reported_times: times.reported,
+  };
+  await insertRows(tx, 'prestarts', [row]);
+  const answerRows = answers.map(({ item_id, value, note }) => ({
+    prestart_id: id,
+    item_id,
+    id: randomUUID(),
+    value,
+    note,
+  }));
+  await insertRows(tx, 'answers', answerRows);
+
+  const { registration, vehicle_name, deactivated_at } = facts;
+  const names = { driver_name: caller.member.display_name, registration, vehicle_name };
+  const source = {
+    company_id,
+    driver_id,
+    vehicle_id,
+    prestart_id: id,
+    shift_id: null,
+    received_at: now,
+    flags: late,
+    names,
+  };
+  faults.sort((a, b) => a.item.position - b.item.position);
+  return {
+    prestart: Object.assign(row, names, { template_name: template.name, deactivated_at }),
+    vehicleUnfit: Boolean(facts.unfit) || status === 'unfit',
+    ...(await reportFaults(tx, source, faults)),
+  };
+}
+
+/** The evidence is stored first and whatever else is true. Whether a shift starts is decided after, on its own. */
+async function submit({ db, clock, alerts, findVersion }, caller, body) {
+  const now = toIso(clock.now());
+  const template = await findVersion(caller.company.id, body.template_id.toLowerCase(), body.template_version);
+  if (!template) throw problems.notFound('That version of the checklist');
+  const check = readCheck(body, template, now);
+
+  return inCompany(db, caller.company.id, async (tx) => {
+    const { prestart, defects, events, vehicleUnfit } = await storeEvidence(tx, caller, { body, template, check, now });
+    const request = body.shift && { ...body.shift, start_at: body.submitted_at, path: 'shift.' };
+    const start = request
+      ? await startShift(tx, prestart, request, { now, presumed: { vehicleUnfit } })
+      : { refused: vehicleUnfit && 'vehicle_unfit', events: [] };
+    if (start.refused) await noteRefusal(tx, Object.assign(prestart, { shift_refused: start.refused }));
+    await alerts.raise(tx, caller.company.id, [...events, ...start.events]);
+    return { prestart: presentPrestart(prestart, start.shift), defects };
+  });
+}
+
+/** @param {object} deps with `findVersion` from publishedVersions */
+export const submitPrestart = (deps, caller, body) =>
+  createOnce({
+    create: () => submit(deps, caller, body),
+    find: () => findPrestart(deps.db, body.client_id.toLowerCase()),
+    isOwn: (stored) => stored.driver_id === caller.member.id,
+    present: (stored) => withOutcome(deps.db, stored),
+  });

@@ -1,0 +1,28 @@
+import { LIMITS } from '#domain';
+
+import { flag, listOf, objectOf, odometer, orNull, time, typed, uuid, writeId } from '../http/jsonSchemas.js';
+
+const between = (minimum, maximum) => ({ type: 'number', minimum, maximum });
+
+const startOptions = {
+  location_available: flag,
+  started_offline: flag,
+  end: orNull(objectOf({ end_at: time, end_odometer: odometer }, { client_id: writeId })),
+};
+
+/** The shift that a pre-start asks for. */
+export const shiftRequest = objectOf({ client_id: uuid }, startOptions);
+
+export const startBody = objectOf({ client_id: uuid, prestart_id: uuid }, { start_at: time, ...startOptions });
+
+export const endBody = objectOf(
+  {},
+  { client_id: writeId, end_at: time, end_odometer: odometer, reason: typed('Why an admin ends it, with no odometer') },
+);
+
+const point = objectOf(
+  { client_id: writeId, lat: between(-90, 90), lng: between(-180, 180), recorded_at: time },
+  { accuracy_m: orNull({ type: 'number' }) },
+);
+
+export const pointsBody = objectOf({ points: listOf(point, LIMITS.pointsPerBatch) });

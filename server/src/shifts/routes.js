@@ -1,0 +1,52 @@
+import { SHIFT_STATUSES } from '#domain';
+
+import { defectsOf } from '../defects/queries.js';
+import { readableRecord } from '../http/access.js';
+import { shownTo } from '../http/evidence.js';
+import { listFilters } from '../http/listing.js';
+import { sendOnce } from '../http/repeats.js';
+import { route } from '../http/route.js';
+import { endBody, pointsBody, startBody } from './bodies.js';
+import { endShift } from './end.js';
+import { addPoints, readTrack } from './points.js';
+import { findShift, listShifts, presentShift } from './queries.js';
+import { startFromSavedPrestart } from './start.js';
+
+export function shiftRoutes(app, deps) {
+  const { db } = deps;
+  const readShift = async ({ caller, params }) => readableRecord(caller, await findShift(db, params.id), 'Shift');
+
+  app.get('/shifts', route('member', 'A page of shifts', { query: listFilters(SHIFT_STATUSES) }), ({ caller, query }) =>
+    listShifts(db, caller, query),
+  );
+
+  app.get('/shifts/:id', route('member', 'A shift, with the faults reported during it'), async (request) => {
+    const shift = await readShift(request);
+    return { ...presentShift(shift), defects: await defectsOf(db, 'shift_id', shift.id) };
+  });
+
+  app.post(
+    '/shifts',
+    route('member', 'Start a shift from a saved pre-start', { body: startBody, deactivated: 'uploads' }),
+    async ({ caller, body }, reply) => {
+      const { created, record } = await startFromSavedPrestart(deps, caller, body);
+      return sendOnce(reply, { created, record: shownTo(caller, record) });
+    },
+  );
+
+  app.post(
+    '/shifts/:id/end',
+    route('member', 'End a shift', { body: endBody, deactivated: 'uploads' }),
+    async ({ caller, params, body }) => shownTo(caller, await endShift(deps, caller, params.id, body)),
+  );
+
+  app.get('/shifts/:id/points', route('member', "A shift's track, oldest first"), async (request) => ({
+    items: await readTrack(db, (await readShift(request)).id),
+  }));
+
+  app.post(
+    '/shifts/:id/points',
+    route('member', "Add to a shift's track", { body: pointsBody, bodyLimit: 512 * 1024, deactivated: 'uploads' }),
+    async ({ caller, params, body }) => ({ stored: await addPoints(deps, caller, params.id, body.points) }),
+  );
+}

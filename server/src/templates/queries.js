@@ -1,0 +1,93 @@
+import { sql } from 'kysely';
+
+import { prepared } from '../db/prepared.js';
+
+const CACHED_ITEMS = 20_000;
+const ITEM_COLUMNS = ['id', 'key', 'section', 'position', 'label', 'hint', 'required', 'allow_na'];
+
+const selectVersions = (db) =>
+  db
+    .selectFrom('template_versions')
+    .innerJoin('templates', 'templates.id', 'template_versions.template_id')
+    .select(['id', 'company_id', 'name', 'vehicle_type', 'version', 'published_at']);
+
+const itemsOf = prepared((db, p) =>
+  db
+    .selectFrom('template_items')
+    .select(ITEM_COLUMNS)
+    .where('template_id', '=', p.id)
+    .where('version', '=', p.version)
+    .orderBy('position'),
+);
+
+const present = (version, items) => ({ ...version, published: version.published_at !== null, items });
+const withItems = async (db, version) => version && present(version, await itemsOf(db, version));
+
+/** A template's draft if it has one, else its latest published version. */
+export async function findNewestVersion(db, id) {
+  const query = selectVersions(db).where('id', '=', id).orderBy('version', 'desc').limit(1);
+  return withItems(db, await query.executeTakeFirst());
+}
+
+/** The latest published version of each template in use, and its draft: all that no later published one replaced. */
+const currentVersions = (db, p) =>
+  selectVersions(db)
+    .where('company_id', '=', p.companyId)
+    .where('retired', '=', false)
+    .where(
+      sql`not exists (select 1 from template_versions as later where later.template_id = templates.id
+        and later.version > template_versions.version and later.published_at is not null)`,
+    );
+
+const currentItems = prepared((db, p) =>
+  db
+    .selectFrom(currentVersions(db, p).as('current'))
+    .leftJoin('template_items as items', (join) =>
+      join.onRef('items.template_id', '=', 'current.id').onRef('items.version', '=', 'current.version'),
+    )
+    .selectAll('current')
+    .select(ITEM_COLUMNS.map((column) => `items.${column} as ${column === 'id' ? 'item_id' : column}`))
+    .orderBy('published_at', (order) => order.desc().nullsFirst())
+    .orderBy('position'),
+);
+
+/** One query, so that a version being published meanwhile is seen whole or not at all. */
+export async function listTemplates(db, companyId) {
+  const templates = new Map();
+  for (const row of await currentItems(db, { companyId })) {
+    const { id, company_id, name, vehicle_type, version, published_at, item_id, ...item } = row;
+    const key = `${id} ${version}`;
+    if (!templates.has(key))
+      templates.set(key, present({ id, company_id, name, vehicle_type, version, published_at }, []));
+    if (item_id) templates.get(key).items.push({ id: item_id, ...item });
+  }
+  return [...templates.values()];
+}
+
+/**
+ * Gives a function that finds a published version, replaced or retired as it may be. They never change, so each
+ * process keeps those that it has read.
+ */
+export function publishedVersions(db) {
+  const cache = new Map();
+  let cachedItems = 0;
+  return async (companyId, id, version) => {
+    const key = `${companyId} ${id} ${version}`;
+    if (cache.has(key)) return cache.get(key);
+    const row = await selectVersions(db)
+      .where('id', '=', id)
+      .where('version', '=', version)
+      .where('company_id', '=', companyId)
+      .where('published_at', 'is not', null)
+      .executeTakeFirst();
+    if (!row) return undefined;
+    const template = await withItems(db, row);
+    if (cachedItems > CACHED_ITEMS) {
+      cache.clear();
+      cachedItems = 0;
+    }
+    cache.set(key, template);
+    cachedItems += template.items.length;
+    return template;
+  };
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import { sectionsOf, toIso } from '#domain';
+
+import { refuseOverCap } from '../db/caps.js';
+import { inCompany } from '../db/locks.js';
+import { insertRows } from '../db/prepared.js';
+import { inOwnCompany } from '../http/access.js';
+import { problems } from '../http/problems.js';
+import { createOnce } from '../http/repeats.js';
+import { findNewestVersion } from './queries.js';
+
+/** A known fault follows its item's key, so an item sent without one takes the key that it had before. */
+function withKeys(items, itemsBefore) {
+  const taken = new Set();
+  items.forEach(({ key }, index) => {
+    if (taken.has(key)) throw problems.invalid({ [`items[${index}].key`]: 'Key is used by two items.' });
+    if (key) taken.add(key);
+  });
+  return items.map((item) => {
+    if (item.key) return item;
+    const isSame = (old) => old.section === item.section && old.label === item.label && !taken.has(old.key);
+    const key = itemsBefore.find(isSame)?.key ?? randomUUID();
+    taken.add(key);
+    return { ...item, key };
+  });
+}
+
+const ofVersion = (query, { id, version }) => query.where('template_id', '=', id).where('version', '=', version);
+
+async function writeDraft(tx, id, before, { name, vehicle_type = null, items }) {
+  const isDraft = before?.published === false;
+  const version = (before?.version ?? 0) + (isDraft ? 0 : 1);
+  if (isDraft) await ofVersion(tx.deleteFrom('template_versions'), before).execute();
+  await tx.insertInto('template_versions').values({ template_id: id, version, name, vehicle_type }).execute();
+
+  const ordered = sectionsOf(withKeys(items, before?.items ?? [])).flatMap((section) => section.items);
+  const rows = ordered.map(({ key, section, label, hint = null, required, allow_na }, position) => {
+    return { id: randomUUID(), template_id: id, version, key, section, position, label, hint, required, allow_na };
+  });
+  await insertRows(tx, 'template_items', rows);
+  return findNewestVersion(tx, id);
+}
+
+export function createTemplate({ db }, caller, values) {
+  const id = values.client_id ?? randomUUID();
+  const company_id = caller.company.id;
+  return createOnce({
+    create: () =>
+      inCompany(db, company_id, async (tx) => {
+        await tx.insertInto('templates').values({ id, company_id, retired: false }).execute();
+        const inUse = tx.selectFrom('templates').where('company_id', '=', company_id).where('retired', '=', false);
+        await refuseOverCap('checklists', inUse);
+        return writeDraft(tx, id, undefined, values);
+      }),
+    find: () => findNewestVersion(db, id),
+    isOwn: (stored) => stored.company_id === company_id,
+    present: (stored) => stored,
+  });
+}
+
+/** Runs `work(tx, newest version)` on one of the company's templates that is still in use. */
+const withTemplate = (db, caller, id, work) =>
+  inCompany(db, caller.company.id, async (tx) => {
+    const inUse = tx.selectFrom('templates').selectAll().where('id', '=', id).where('retired', '=', false);
+    inOwnCompany(caller, await inUse.executeTakeFirst(), 'Checklist');
+    return work(tx, await findNewestVersion(tx, id));
+  });
+
+export const saveDraft = ({ db }, caller, id, values) =>
+  withTemplate(db, caller, id, (tx, newest) => writeDraft(tx, id, newest, values));
+
+export const publishTemplate = ({ db, clock, alerts }, caller, id) =>
+  withTemplate(db, caller, id, async (tx, newest) => {
+    if (newest.published) return newest;
+    if (!newest.items.some((item) => item.required)) {
+      throw problems.invalid({ items: 'A checklist needs at least one required item before it can be published.' });
+    }
+    const published_at = toIso(clock.now());
+    await ofVersion(tx.updateTable('template_versions').set({ published_at }), newest).execute();
+    tx.afterCommit(() => alerts.changed(caller.company.id));
+    return { ...newest, published: true, published_at };
+  });
+
+/** Drivers are no longer offered it. Its versions stay, for old records and for checks that are still on a phone. */
+export const retireTemplate = ({ db }, caller, id) =>
+  inCompany(db, caller.company.id, async (tx) => {
+    const retire = tx.updateTable('templates').set({ retired: true }).where('id', '=', id).returning('company_id');
+    inOwnCompany(caller, await retire.executeTakeFirst(), 'Checklist');
+  });

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+
+import { searchKey } from '#domain';
+
+import { refuseOverCap } from '../db/caps.js';
+import { inCompany } from '../db/locks.js';
+import { inOwnCompany } from '../http/access.js';
+import { createOnce } from '../http/repeats.js';
+import { describeVehicles } from './queries.js';
+
+const findVehicle = (db, id) => db.selectFrom('vehicles').selectAll().where('id', '=', id).executeTakeFirst();
+
+const keyOf = (registration) => searchKey(registration) || registration;
+
+/** Runs a write to one vehicle, and answers with the vehicle as it then is. */
+const saveVehicle = ({ db, clock, alerts }, caller, id, write) =>
+  inCompany(db, caller.company.id, async (tx) => {
+    await write(tx);
+    const fleet = tx.selectFrom('vehicles').where('company_id', '=', caller.company.id);
+    await refuseOverCap('active vehicles', fleet.where('archived', '=', false));
+    tx.afterCommit(() => alerts.changed(caller.company.id));
+    return (await describeVehicles(tx, caller, clock.now(), id))[0];
+  });
+
+export function addVehicle(deps, caller, { client_id, registration, name = '', type = '', archived = false }) {
+  const id = client_id ?? randomUUID();
+  const company_id = caller.company.id;
+  const row = { id, company_id, registration, registration_key: keyOf(registration), name, type, archived };
+  return createOnce({
+    create: () => saveVehicle(deps, caller, id, (tx) => tx.insertInto('vehicles').values(row).execute()),
+    find: () => findVehicle(deps.db, id),
+    isOwn: (stored) => stored.company_id === company_id,
+    present: async () => (await describeVehicles(deps.db, caller, deps.clock.now(), id))[0],
+  });
+}
+
+export const changeVehicle = (deps, caller, id, change) =>
+  saveVehicle(deps, caller, id, async (tx) => {
+    const vehicle = inOwnCompany(caller, await findVehicle(tx, id), 'Vehicle');
+    const registration_key = keyOf(change.registration ?? vehicle.registration);
+    await tx
+      .updateTable('vehicles')
+      .set({ ...change, registration_key })
+      .where('id', '=', id)
+      .execute();
+  });
