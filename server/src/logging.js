@@ -15,8 +15,11 @@ const describeError = (error) => ({
 /** The route's pattern stands for the address, so nothing that a client sent reaches the log. */
 const describeRequest = (request) => ({ method: request.method, route: request.routeOptions?.url });
 
+/** Lines that can't be written, as to a file on a full disk, are dropped: the server must still answer. */
+const standardOutput = () => pino.destination({ sync: true, maxLength: 1024 * 1024 }).on('error', () => {});
+
 /** JSON lines, on standard output unless a stream is given. */
-export const createLog = ({ logLevel }, stream) =>
+export const createLog = ({ logLevel }, stream = standardOutput()) =>
   pino(
     {
       level: logLevel,

@@ -96,7 +96,3 @@ export function reachesAdmin(toggles, { kind }) {
   const rule = KINDS[kind];
   return Boolean(rule.admins) && (rule.toggles?.some((toggle) => toggles[toggle]) ?? true);
 }
-
-/** The Android channel that a pushed alert rings on. */
-export const channelOf = ({ kind }) =>
-  /^shift_(start|end|closed|conflict)$|^auto_close$/.test(kind) ? 'shifts' : 'faults';

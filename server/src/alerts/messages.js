@@ -1,10 +1,7 @@
-import { HOUR, MINUTE } from '#domain';
-
-import { channelOf } from './kinds.js';
+import { alertChannel, HOUR, isDelayed, MINUTE } from '#domain';
 
 /** Keeps a text to a few segments, and a push under the platforms' 4,096 bytes in any script. */
 const LONGEST_BODY = 480;
-const DELAYED = 5 * MINUTE;
 
 function clipped(text) {
   const characters = [...text];
@@ -12,8 +9,8 @@ function clipped(text) {
 }
 
 function ageLine(occurredAt, now) {
+  if (!isDelayed(occurredAt, now)) return [];
   const age = now - Date.parse(occurredAt);
-  if (age < DELAYED) return [];
   const minutes = `${Math.floor((age % HOUR) / MINUTE)} min`;
   return [`Reported ${age < HOUR ? minutes : `${Math.floor(age / HOUR)} h ${minutes}`} ago`];
 }
@@ -43,8 +40,9 @@ export function pushFor(alert, device) {
     platform: device.push_platform,
     title: alert.title,
     body: clipped(alert.body),
-    channel: channelOf(alert),
+    channel: alertChannel(alert),
     data,
+    alert_id: id,
     data_json: JSON.stringify(data),
   };
 }

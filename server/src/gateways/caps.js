@@ -32,8 +32,14 @@ export function alertTextAllowances(caps, { phone, company_id }, severity) {
   ];
 }
 
+export const numberPasscodes = (caps, phone) => ({
+  name: 'PASSCODES_PER_NUMBER',
+  of: phone,
+  limit: caps.passcodesPerNumber,
+});
+
 export const passcodeAllowances = (caps, { phone, address, isMember }) => [
-  { name: 'PASSCODES_PER_NUMBER', of: phone, limit: caps.passcodesPerNumber },
+  numberPasscodes(caps, phone),
   { name: 'PASSCODES_PER_ADDRESS', of: address, limit: caps.passcodesPerAddress },
   ...(isMember ? [] : [{ name: 'PASSCODES_TO_NEWCOMERS', limit: caps.passcodesToNewcomers }]),
   serverAllowance(caps, isMember),
@@ -70,7 +76,7 @@ export async function spend(tx, allowances, now) {
   return null;
 }
 
-async function refund(tx, allowances, now) {
+export async function refund(tx, allowances, now) {
   for (const allowance of allowances) {
     await countOf(tx.updateTable('daily_counts'), allowance, now)
       .set({ used: sql`used - 1` })

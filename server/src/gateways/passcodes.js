@@ -2,7 +2,7 @@ import { countryOfPhone, MINUTE, SPANS } from '#domain';
 import ipaddr from 'ipaddr.js';
 
 import { problem, problems } from '../http/problems.js';
-import { passcodeAllowances, secondsUntilReset, spend } from './caps.js';
+import { numberPasscodes, passcodeAllowances, refund, secondsUntilReset, spend } from './caps.js';
 import { sendText } from './send.js';
 
 const CAPPED = {
@@ -55,6 +55,8 @@ export function createPasscodeTexts({ db, clock, config, log, print = (line) => 
       const outcome = await sendText(config.sms, phone, text, clock);
       if (!outcome.problem) return;
       log.error({ gateway: 'SMS_URL', problem: outcome.problem }, 'passcode not sent');
+      // Trying again through an outage must not shut a number out for the day. The wider caps still count it.
+      await refund(db, [numberPasscodes(config.caps, phone)], clock.now());
       throw problem(502, 'text_failed', 'The code could not be sent. Check the number and try again.');
     },
   };

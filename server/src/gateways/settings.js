@@ -21,7 +21,7 @@ const KINDS = {
   },
   PUSH: {
     body: { token: '{{token}}', platform: '{{platform}}', title: '{{title}}', body: '{{body}}', data: '{{data}}' },
-    placeholders: ['token', 'platform', 'title', 'body', 'data', 'data_json', 'channel'],
+    placeholders: ['token', 'platform', 'title', 'body', 'data', 'data_json', 'alert_id', 'channel'],
     needs: [['token']],
   },
 };
