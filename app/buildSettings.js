@@ -3,7 +3,7 @@ const path = require('node:path');
 
 const { env } = process;
 
-const besideApp = (name) => (existsSync(path.join(__dirname, name)) ? `./${name}` : undefined);
+const besideApp = (name) => (existsSync(path.join(module.path, name)) ? `./${name}` : undefined);
 
 const firebaseFiles = {
   android: env.GOOGLE_SERVICES_JSON || besideApp('google-services.json'),

@@ -4,7 +4,8 @@ import { CORNER, SIZE, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/useTheme';
 import { AppText } from '../common';
 
-export const LABEL_SIZE = Object.freeze({ width: 96, height: SIZE.tap });
+/** A driver's label holds a name and is tapped. A route's holds a time, and should hide little of the line. */
+export const labelSize = (mark) => (mark.onPress ? { width: 96, height: SIZE.tap } : { width: 60, height: 40 });
 
 /** A mark's two lines. Its size is fixed so that labels can be laid out; the screen says the same in full beside it. */
 export default function MapLabel({ mark, pointer }) {
@@ -13,7 +14,7 @@ export default function MapLabel({ mark, pointer }) {
   const line = { center: true, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
   return (
     <View collapsable={false}>
-      <View style={[styles.label, { backgroundColor: colors.card, borderColor: edge }]}>
+      <View style={[styles.label, labelSize(mark), { backgroundColor: colors.card, borderColor: edge }]}>
         <AppText {...line} variant="caption">
           {mark.title}
         </AppText>
@@ -28,7 +29,6 @@ export default function MapLabel({ mark, pointer }) {
 
 const styles = StyleSheet.create({
   label: {
-    ...LABEL_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
     borderRadius: CORNER.md,

@@ -6,7 +6,7 @@ import { SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/useTheme';
 import { AppText, Icon, Touch } from '../common';
 import { fitInto, pathThrough, placeLabels, scaleBar, thinned } from './geometry';
-import MapLabel, { LABEL_SIZE } from './MapLabel';
+import MapLabel, { labelSize } from './MapLabel';
 
 /**
  * @typedef {object} Mark
@@ -20,7 +20,7 @@ import MapLabel, { LABEL_SIZE } from './MapLabel';
  * @property {Function} [onPress]
  */
 
-const PADDING = 44;
+const PADDING = 40;
 const WIDEST_SCALE = 90;
 
 /** Lines one scale bar apart. */
@@ -39,7 +39,7 @@ function layOut(route, marks, area) {
     { x: 0, y: area.height - 36, width: WIDEST_SCALE + SPACE.md, height: 36 },
     { x: area.width - 40, y: 0, width: 40, height: 30 },
   ];
-  const boxes = placeLabels(dots, { size: LABEL_SIZE, area, reserved, line });
+  const boxes = placeLabels(dots, { size: labelSize(marks[0]), area, reserved, line });
   return { line: pathThrough(line), dots, boxes, scale: scaleBar(metresPerPixel, WIDEST_SCALE) };
 }
 

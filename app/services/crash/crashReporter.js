@@ -5,7 +5,6 @@ import { Platform } from 'react-native';
 async function withCrashlytics(send) {
   if (!Constants.expoConfig?.extra?.crashReports?.[Platform.OS]) return;
   try {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
     const firebase = require('@react-native-firebase/crashlytics');
     await send(firebase, firebase.getCrashlytics());
   } catch {

@@ -1,6 +1,6 @@
 import { SECOND } from '@prestart/domain';
 import * as Location from 'expo-location';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 export const TRACKING_TASK = 'shift-tracking';
 
@@ -13,18 +13,26 @@ const IN_BACKGROUND = {
   activityType: Location.ActivityType.OtherNavigation,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
-  foregroundService: {
-    notificationTitle: 'On shift',
-    notificationBody: 'Your location is shared with your company until you end the shift.',
-    killServiceOnDestroy: false,
-  },
+};
+
+const ANDROID_SERVICE = {
+  notificationTitle: 'On shift',
+  notificationBody: 'Your location is shared with your company until you end the shift.',
+  killServiceOnDestroy: false,
 };
 
 /** Where fixes come from: a task that outlives the app, or a watch that runs while it is open. */
 export const fixSource = {
-  /** Android starts the service only from the front. Starting again revives a task that has gone quiet. */
+  /**
+   * Starting again revives a task that has gone quiet. Android starts the service only from the front, so a phone
+   * pocketed just as the shift began makes do with the system's occasional fixes until the app is next opened.
+   */
   async startTask() {
-    if (AppState.currentState !== 'background') await Location.startLocationUpdatesAsync(TRACKING_TASK, IN_BACKGROUND);
+    if (Platform.OS === 'android' && AppState.currentState !== 'background') {
+      await Location.startLocationUpdatesAsync(TRACKING_TASK, { ...IN_BACKGROUND, foregroundService: ANDROID_SERVICE });
+    } else if (Platform.OS === 'ios' || !(await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK))) {
+      await Location.startLocationUpdatesAsync(TRACKING_TASK, IN_BACKGROUND);
+    }
   },
 
   async stopTask() {

@@ -1,0 +1,60 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { build } from 'expo-constants';
+
+import FleetMap from '../../components/Map/FleetMap';
+import RouteMap from '../../components/Map/RouteMap';
+import { phoneState } from '../../test-utils/phoneState';
+import { withRuntime } from '../../test-utils/withRuntime';
+
+const app = withRuntime();
+
+const point = (lat, minute, accuracy_m = 5) => ({
+  lat,
+  lng: 151,
+  accuracy_m,
+  recorded_at: `2026-03-04T06:${minute}:00Z`,
+});
+const POINTS = [point(-33.8, 10), point(-33.81, 11), point(-20, 12, 3000)];
+
+const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
+const DRIVERS = [
+  { shift_id: 'a', driver_name: 'Sam Lee', position: { lat: -33.8, lng: 151, recorded_at: minutesAgo(7) } },
+  { shift_id: 'b', driver_name: 'Kim Ito', position: null },
+];
+
+const addKeys = () => (build().googleMaps = { ios: true, android: true });
+
+test('with no key the route is drawn, without its wild fix, and Google’s map is never mounted', () => {
+  render(<RouteMap points={POINTS} />, app);
+  expect(screen.getByRole('img', { name: 'Route map' })).toBeOnTheScreen();
+  for (const text of ['Start', '06:10', 'End', '06:11']) expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.queryByTestId('google-map', { includeHiddenElements: true })).toBeNull();
+});
+
+test('with a key, Google’s map takes over once its tiles load', () => {
+  addKeys();
+  render(<RouteMap points={POINTS} />, app);
+  expect(screen.getByTestId('google-map').props.provider).toBe('google');
+  expect(screen.getByTestId('google-line').props.coordinates).toHaveLength(2);
+  expect(screen.queryByRole('img', { name: 'Route map' })).toBeNull();
+});
+
+test('a shift with no usable point says so', () => {
+  addKeys();
+  render(<RouteMap points={POINTS.slice(2)} />, app);
+  expect(screen.getByText('No location was recorded.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['no key', () => {}],
+  ['a key', addKeys],
+  ['a key but no tiles', () => [addKeys(), (phoneState('network', () => ({})).online = false)]],
+])('with %s, a driver shows with the age of their position and opens on a tap', async (_, arrange) => {
+  arrange();
+  const onOpen = jest.fn();
+  render(<FleetMap drivers={DRIVERS} onOpen={onOpen} />, app);
+  expect(screen.getByText('7 min ago')).toBeOnTheScreen();
+  expect(screen.queryByText('Kim Ito')).toBeNull();
+  await userEvent.press(screen.getByRole('button', { name: 'Open Sam Lee on the map' }));
+  expect(onOpen).toHaveBeenCalledWith(DRIVERS[0]);
+});
