@@ -1,4 +1,5 @@
 // Draws the icons beside this file: node app/assets/draw.mjs
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 

@@ -1,6 +1,6 @@
 /** The look, as values. LOOK.md says where each one is used. */
 
-export const SPACE = Object.freeze({ xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 });
+export const SPACE = Object.freeze({ none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 });
 
 export const CORNER = Object.freeze({ sm: 8, md: 12, lg: 16, xl: 20, pill: 999 });
 

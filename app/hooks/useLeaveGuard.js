@@ -4,6 +4,14 @@ import { useRef } from 'react';
 import useConfirm from './useConfirm';
 import useUnloadWarning from './useUnloadWarning';
 
+export const DISCARD_QUESTION = Object.freeze({
+  title: 'Discard your changes?',
+  message: 'They have not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  destructive: true,
+});
+
 /**
  * Asks before a screen with unsaved changes is left, by any route.
  * @returns {() => void} goes back without asking, for after a save
@@ -15,20 +23,11 @@ export default function useLeaveGuard(unsaved) {
 
   useUnloadWarning(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
-    const leave =
-      saved.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: 'They have not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (leave) navigation.dispatch(data.action);
+    if (saved.current || (await confirm(DISCARD_QUESTION))) navigation.dispatch(data.action);
   });
 
   return () => {
     saved.current = true;
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   };
 }

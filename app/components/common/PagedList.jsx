@@ -15,25 +15,26 @@ const NONE = [];
 const byId = (item) => item.id;
 
 /** Items as list entries: a heading wherever the group changes, and each row knowing if it opens or closes a card. */
-function entriesOf(items, groupOf, keyOf) {
+function entriesOf(items, groupOf, keyOf, untitled) {
   const groups = items.map((item) => groupOf?.(item) ?? '');
   return items.flatMap((item, index) => {
     const key = keyOf(item);
     const row = { key, item, first: groups[index] !== groups[index - 1], last: groups[index] !== groups[index + 1] };
-    return row.first && groups[index] ? [{ key: `heading ${key}`, heading: groups[index] }, row] : [row];
+    return row.first && groups[index] && !untitled ? [{ key: `heading ${key}`, heading: groups[index] }, row] : [row];
   });
 }
 
 /**
  * A long list inside `<Page scroll={false}>`, drawn as one card a group. `query` (a `useRemote` or `useRemotePages`
  * read) gives it loading and error states, pull to refresh and more pages; `items` overrides the query's own.
- * `groupOf(item)` names an item's heading, such as its day.
+ * `groupOf(item)` names an item's heading, such as its day; `untitled` keeps the cards and drops the headings.
  */
 export default function PagedList({
   query,
   items = query.items ?? NONE,
   renderRow,
   groupOf,
+  untitled,
   keyOf = byId,
   header,
   footer,
@@ -42,7 +43,10 @@ export default function PagedList({
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(query?.refetch);
   const refused = query?.error?.status === 403;
-  const entries = useMemo(() => (refused ? NONE : entriesOf(items, groupOf, keyOf)), [refused, items, groupOf, keyOf]);
+  const entries = useMemo(
+    () => (refused ? NONE : entriesOf(items, groupOf, keyOf, untitled)),
+    [refused, items, groupOf, keyOf, untitled],
+  );
   const loadMore = () => query?.hasNextPage && !query.isFetching && query.fetchNextPage();
 
   const card = { backgroundColor: colors.card, borderColor: colors.border };

@@ -13,7 +13,7 @@ import Touch from './Touch';
 export default function PhotoThumb({ photo, label, size = 72, onRemove }) {
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
-  const source = usePhotoSource(photo.startsWith('/') ? `${photo}?size=thumb` : photo);
+  const source = usePhotoSource(photo, { thumb: true });
   return (
     <View>
       <Touch

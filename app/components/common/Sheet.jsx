@@ -32,7 +32,6 @@ function SheetBody({ title, subtitle, guarded, rows, onClose, children }) {
           animationConfigs={SLIDE}
           topInset={insets.top + SPACE.xxl}
           enablePanDownToClose={!guarded}
-          enableContentPanningGesture={!guarded}
           keyboardBlurBehavior="restore"
           onClose={onClose}
           style={[styles.sheet, { backgroundColor: colors.card }]}

@@ -1,3 +1,4 @@
+export { default as AppFrame } from './AppFrame';
 export { default as AppText } from './AppText';
 export { default as Button } from './Button';
 export { default as Chip } from './Chip';

@@ -2,3 +2,4 @@ import { dataOf } from './client';
 
 export const createCompany = (api, company) => api.post('/companies', company).then(dataOf);
 export const deleteCompany = (api, id, name) => api.delete(`/companies/${id}`, { data: { name } });
+export const listTimeZones = (api) => api.get('/timezones').then(dataOf);

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import useAccountDeletion from '../../hooks/useAccountDeletion';
+import useOutbox from '../../hooks/useOutbox';
+import useSession from '../../hooks/useSession';
+import useSignOut from '../../hooks/useSignOut';
+import { counted } from '../../utils/counted';
+import { ListRow, Panel } from '../common';
+import DeleteCompanySheet from './DeleteCompanySheet';
+
+const DANGER = { tone: 'error', titleColor: 'error', chevron: false };
+
+/** The ways out. It also serves someone who is in no company, or was deactivated. */
+export default function AccountPanel() {
+  const { status, member, company } = useSession();
+  const { pendingCount } = useOutbox();
+  const signOut = useSignOut();
+  const deleteAccount = useAccountDeletion();
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <>
+      <Panel rows>
+        <ListRow
+          icon="log-out-outline"
+          title="Sign out"
+          subtitle={pendingCount > 0 && `${counted(pendingCount, 'item')} still to send`}
+          chevron={false}
+          onPress={signOut}
+        />
+        <ListRow {...DANGER} icon="person-remove-outline" title="Delete account" onPress={deleteAccount} />
+        {status === 'member' && member.role === 'owner' && (
+          <ListRow {...DANGER} icon="trash-outline" title="Delete company" onPress={() => setDeleting(true)} />
+        )}
+      </Panel>
+      {deleting && <DeleteCompanySheet company={company} onClose={() => setDeleting(false)} />}
+    </>
+  );
+}

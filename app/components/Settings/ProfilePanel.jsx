@@ -1,0 +1,46 @@
+import { nameSchema, spacedPhone } from '@prestart/domain';
+import { useState } from 'react';
+
+import useOwnChange from '../../hooks/useOwnChange';
+import useSession from '../../hooks/useSession';
+import useSheetForm from '../../hooks/useSheetForm';
+import { Button, FormFailure, Initials, ListRow, Panel, Sheet, StatusPill } from '../common';
+import OwnNameField from '../Company/OwnNameField';
+
+function NameSheet({ name, onClose }) {
+  const change = useOwnChange();
+  const { form, sheet } = useSheetForm({
+    initialValues: { display_name: name },
+    schema: nameSchema,
+    onClose,
+    onSubmit: (values) => change.mutateAsync(values).then(onClose),
+  });
+  return (
+    <Sheet title="Change your name" {...sheet}>
+      <OwnNameField form={form} onSubmitEditing={form.submit} />
+      <FormFailure form={form} />
+      <Button label="Save name" busy={form.isSubmitting} onPress={form.submit} />
+    </Sheet>
+  );
+}
+
+export default function ProfilePanel() {
+  const { member, phone } = useSession();
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <Panel rows>
+        <ListRow
+          aria-label={`${member.display_name}: change your name`}
+          leading={<Initials name={member.display_name} size={52} />}
+          title={member.display_name}
+          subtitle={spacedPhone(phone)}
+          onPress={() => setEditing(true)}
+        >
+          <StatusPill kind="role" value={member.role} />
+        </ListRow>
+      </Panel>
+      {editing && <NameSheet name={member.display_name} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

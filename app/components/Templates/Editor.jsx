@@ -1,0 +1,75 @@
+import useOutlineEdits from '../../hooks/useOutlineEdits';
+import useTemplateEditor from '../../hooks/useTemplateEditor';
+import { AppText, Button, FieldError, Page, PagedList, Panel, Row, TextField } from '../common';
+import VehicleTypeField from '../Setup/VehicleTypeField';
+import OutlineRow from './OutlineRow';
+import OutlineSheets from './OutlineSheets';
+
+const sectionOf = (row) => row.section.id;
+
+function standing(template, unsaved) {
+  if (unsaved) return 'Unsaved changes';
+  return template.published ? `Version ${template.version} is published` : 'Drivers see this once it is published';
+}
+
+/** A checklist's editor. `template` is the wording to start from, and has no `id` when the checklist is new. */
+export default function Editor({ template }) {
+  const { form, outline, setOutline, unsaved, canPublish, sending, saveDraft, publish, retire } =
+    useTemplateEditor(template);
+  const { rows, open, actions } = useOutlineEdits(outline, setOutline);
+  const problem =
+    form.failure ?? (form.errorOf('name') || form.errorOf('vehicle_type') ? 'Check the details at the top.' : null);
+
+  const footer = (
+    <>
+      {problem ? (
+        <FieldError message={problem} />
+      ) : (
+        <AppText center variant="small" color="muted">
+          {standing(template, unsaved)}
+        </AppText>
+      )}
+      <Row align="stretch">
+        <Button
+          kind="outline"
+          label="Save draft"
+          disabled={!unsaved}
+          busy={sending === 'draft'}
+          onPress={saveDraft}
+          style={{ flex: 1 }}
+        />
+        <Button
+          label="Publish"
+          disabled={!canPublish}
+          busy={sending === 'publish'}
+          onPress={publish}
+          style={{ flex: 1 }}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Page scroll={false} footer={footer}>
+      <PagedList
+        untitled
+        items={rows}
+        groupOf={sectionOf}
+        renderRow={(row) => <OutlineRow row={row} actions={actions} />}
+        header={
+          <Panel>
+            <TextField form={form} name="name" label="Checklist name" placeholder="Daily check" />
+            <VehicleTypeField form={form} name="vehicle_type" label="Vehicle type" placeholder="Any vehicle" />
+          </Panel>
+        }
+        footer={
+          <>
+            <Button kind="outline" icon="add" label="Add section" onPress={() => actions.nameSection()} />
+            {template.id && <Button small kind="plain" tone="error" label="Retire checklist" onPress={retire} />}
+          </>
+        }
+      />
+      {open && <OutlineSheets open={open} outline={outline} actions={actions} />}
+    </Page>
+  );
+}

@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { showFailure, showToast } from '../utils/toast';
+import useOtherCompanies from './useOtherCompanies';
+import useRuntime from './useRuntime';
+import useSession from './useSession';
+
+/** For a deactivated member: asks the server whether that still holds. */
+export default function useNoAccess() {
+  const { session } = useRuntime();
+  const { company } = useSession();
+  const check = useMutation({
+    mutationFn: () => session.refresh(),
+    onError: (error) =>
+      error.status === 403 ? showToast({ tone: 'neutral', title: 'Still no access' }) : showFailure(error),
+  });
+  return {
+    companyName: company.name,
+    companies: useOtherCompanies(),
+    checkAgain: check.mutate,
+    checking: check.isPending,
+  };
+}

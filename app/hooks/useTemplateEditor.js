@@ -1,0 +1,84 @@
+import { templateSchema } from '@prestart/domain';
+import { useMemo, useRef, useState } from 'react';
+
+import { createTemplate, publishTemplate, retireTemplate, saveTemplateDraft } from '../services/api/templates.service';
+import { newId } from '../services/device/ids';
+import { itemsOf, outlineOf } from '../utils/checklistOutline';
+import { showFailure, showToast } from '../utils/toast';
+import useClientId from './useClientId';
+import useConfirm from './useConfirm';
+import useForm from './useForm';
+import useLeaveGuard from './useLeaveGuard';
+import useRemoteAction from './useRemoteAction';
+
+// Each item is checked as it is edited, so typing the name never has to check hundreds of them.
+const headingSchema = templateSchema.pick(['name', 'vehicle_type']);
+const RELOADS = { invalidates: ['templates'] };
+
+const firstOutline = (template) =>
+  template.items.length ? outlineOf(template.items) : [{ id: newId(), name: 'Walk-around', items: [] }];
+
+/** Edits a checklist's newest wording, or a new one. Nothing is sent until it is saved or published. */
+export default function useTemplateEditor(template) {
+  const client_id = useClientId();
+  const confirm = useConfirm();
+  const id = useRef(template.id);
+  const [outline, setOutline] = useState(() => firstOutline(template));
+  const items = useMemo(() => itemsOf(outline), [outline]);
+  const wording = useMemo(() => JSON.stringify(items), [items]);
+  const [savedWording, setSavedWording] = useState(wording);
+  const [intent, setIntent] = useState(null);
+
+  const saving = useRemoteAction(async (api, heading) => {
+    // Creating and saving are two steps, because a repeated create ignores whatever was edited since the first.
+    id.current ??= (await createTemplate(api, { ...heading, items: [], client_id })).id;
+    await saveTemplateDraft(api, id.current, { ...heading, items });
+    setSavedWording(wording);
+    return intent === 'publish' ? publishTemplate(api, id.current) : null;
+  }, RELOADS);
+
+  const form = useForm({
+    initialValues: { name: template.name ?? '', vehicle_type: template.vehicle_type ?? '' },
+    schema: headingSchema,
+    async onSubmit(heading) {
+      const published = await saving.mutateAsync(heading);
+      finish(published ? `Version ${published.version} published` : 'Draft saved');
+    },
+  });
+
+  const unsaved = form.dirty || wording !== savedWording;
+  const leave = useLeaveGuard(unsaved);
+  const retiring = useRemoteAction((api) => retireTemplate(api, template.id), RELOADS);
+
+  function finish(title) {
+    showToast({ title });
+    leave();
+  }
+
+  function send(next) {
+    setIntent(next);
+    form.submit();
+  }
+
+  async function retire() {
+    const agreed = await confirm({
+      title: `Retire ${template.name}?`,
+      message: 'Drivers stop getting it, and it cannot be brought back. Past records keep their items.',
+      confirmLabel: 'Retire',
+      destructive: true,
+    });
+    if (agreed) retiring.mutate(undefined, { onSuccess: () => finish('Checklist retired'), onError: showFailure });
+  }
+
+  return {
+    form,
+    outline,
+    setOutline,
+    unsaved,
+    canPublish: unsaved || !template.published,
+    sending: form.isSubmitting ? intent : null,
+    saveDraft: () => send('draft'),
+    publish: () => send('publish'),
+    retire,
+  };
+}

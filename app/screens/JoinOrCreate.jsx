@@ -1,0 +1,63 @@
+import { spacedPhone } from '@prestart/domain';
+
+import { AppText, Button, Page, Panel } from '../components/common';
+import CompanyRow from '../components/Company/CompanyRow';
+import CreatePanel from '../components/Company/CreatePanel';
+import InvitePanel from '../components/Company/InvitePanel';
+import AccountPanel from '../components/Settings/AccountPanel';
+import useJoinOrCreate from '../hooks/useJoinOrCreate';
+import useOtherCompanies from '../hooks/useOtherCompanies';
+import useSession from '../hooks/useSession';
+
+export default function JoinOrCreate() {
+  const { phone, status } = useSession();
+  const companies = useOtherCompanies();
+  const {
+    invites,
+    invite,
+    chooseInvite,
+    joining,
+    setWantsOwn,
+    joinForm,
+    createForm,
+    timeZones,
+    checkAgain,
+    checking,
+    checked,
+  } = useJoinOrCreate();
+  const newcomer = status === 'newcomer';
+
+  return (
+    <Page>
+      {newcomer && companies.others.length > 0 && (
+        <Panel rows>
+          {companies.others.map((membership) => (
+            <CompanyRow key={membership.member_id} membership={membership} companies={companies} />
+          ))}
+        </Panel>
+      )}
+      {joining && (
+        <>
+          <InvitePanel form={joinForm} invites={invites} invite={invite} onChoose={chooseInvite} />
+          <Button small kind="plain" label="Create a company instead" onPress={() => setWantsOwn(true)} />
+        </>
+      )}
+      {!invite && (
+        <Panel icon="mail-outline" title="Join a company" subtitle={checked ? 'Still no invite' : 'No invite yet'}>
+          <AppText color="soft">Ask an admin to invite {spacedPhone(phone).replace(/ /g, '\u00a0')}.</AppText>
+          <Button
+            small
+            kind="outline"
+            icon="refresh"
+            label="Check for an invite"
+            busy={checking}
+            onPress={checkAgain}
+          />
+        </Panel>
+      )}
+      {!joining && <CreatePanel form={createForm} timeZones={timeZones} />}
+      {!joining && invite && <Button small kind="plain" label="See your invite" onPress={() => setWantsOwn(false)} />}
+      {newcomer && <AccountPanel />}
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import { Button, ListRow, NothingHere, Page, PagedList, Pill, SearchField, StatusPill } from '../components/common';
+import useVehicleList from '../hooks/useVehicleList';
+
+const SEARCH_FROM = 6;
+
+const groupOf = (vehicle) => (vehicle.archived ? 'Archived' : 'Active');
+
+export default function Vehicles({ navigation }) {
+  const { query, vehicles, total, setSearch, lacksChecklist } = useVehicleList();
+
+  const renderRow = (vehicle) => (
+    <ListRow
+      icon={vehicle.archived ? 'archive-outline' : 'bus-outline'}
+      title={vehicle.registration}
+      subtitle={[vehicle.name, vehicle.type].filter(Boolean).join(' · ')}
+      trailing={!vehicle.archived && <StatusPill kind="condition" value={vehicle.condition} />}
+      onPress={() => navigation.navigate('VehicleForm', { vehicle })}
+    >
+      {!vehicle.archived && lacksChecklist(vehicle) && (
+        <Pill tone="warning" icon="clipboard-outline" label="No checklist" />
+      )}
+    </ListRow>
+  );
+
+  return (
+    <Page
+      scroll={false}
+      header={total >= SEARCH_FROM && <SearchField label="Search vehicles" onSearch={setSearch} />}
+      footer={<Button icon="add" label="Add vehicle" onPress={() => navigation.navigate('VehicleForm')} />}
+    >
+      <PagedList
+        query={query}
+        items={vehicles}
+        groupOf={groupOf}
+        renderRow={renderRow}
+        empty={
+          total > 0 ? (
+            <NothingHere
+              icon="search"
+              title="No vehicle matches"
+              message="Try part of its registration, name or type."
+            />
+          ) : (
+            <NothingHere
+              icon="bus-outline"
+              title="No vehicles yet"
+              message="Add each truck, van, trailer or forklift that gets a pre-start."
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export const getCalendars = () => [
+  { calendar: 'gregory', timeZone: 'Australia/Sydney', uses24hourClock: true, firstWeekday: 2 },
+];
