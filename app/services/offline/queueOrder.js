@@ -31,8 +31,9 @@ export function nextEvent(items, tests) {
   );
 }
 
-/** A running shift's newest point, then photos, then older points. */
+/** Once no event can go: a running shift's newest point, then photos, then older points. */
 export function nextBulk(items, tracks, { wantsNewest, ...tests }) {
+  if (nextEvent(items, tests)) return undefined;
   const unstarted = new Set(items.filter((item) => item.kind === 'shift_start').map((item) => item.subject));
   const readyTracks = tracks.filter(
     (track) => tests.isLive(track) && tests.isDue(track) && !unstarted.has(track.subject),

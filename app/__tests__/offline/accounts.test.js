@@ -1,0 +1,120 @@
+import { DAY, MINUTE, SECOND } from '@prestart/domain';
+
+import { selectMyItems } from '../../redux/selectors';
+import { beginCheck, deskOf, doCheck, recordsOf, vehiclesOn } from '../../test-utils/rig/driving';
+import { rigTest } from '../../test-utils/rig/rig';
+
+const BRAKES = { Brakes: { severity: 'critical', description: 'Pedal goes to the floor', photos: 1 } };
+const refuseSubmits = (line) => (line === 'POST /prestarts' ? 503 : undefined);
+const revoke = (rig, token) => rig.wire.post('/auth/sign-out', { authorization: `Bearer ${token}` });
+
+rigTest(
+  "B sees none of A's work, it goes as A, and A's unfit truck is unfit for B",
+  async ({ rig, fleet, phone, list }) => {
+    const ana = await rig.api.member(fleet.owner, { name: 'Ana Diaz' });
+    const samsToken = await phone.app.token();
+    phone.line.fate = (line, { headers }) =>
+      headers.Authorization?.endsWith(samsToken) ? refuseSubmits(line) : undefined;
+    await doCheck(phone, { faults: BRAKES });
+    await beginCheck(phone);
+    await phone.app.session.signOut();
+    await rig.signIn(phone, ana);
+
+    expect(recordsOf(phone)).toEqual({ prestarts: [], shifts: [], defects: [] });
+    expect([deskOf(phone).draft, selectMyItems(phone.state())]).toEqual([null, []]);
+    expect([...phone.disk.values.keys()].filter((key) => key.includes(fleet.driver.member.id))).toEqual([]);
+    expect(vehiclesOn(phone)[0].condition).toBe('unfit');
+    expect(await doCheck(phone)).toMatchObject({ sync: 'sent', shift: null, shift_refused: 'vehicle_unfit' });
+
+    phone.line.fate = () => undefined;
+    await rig.pass(MINUTE);
+    expect(await list('/defects')).toMatchObject([{ driver_name: 'Sam Lee', photo_paths: [expect.any(String)] }]);
+    expect(await list('/shifts')).toEqual([]);
+    expect([...phone.disk.secrets.keys()]).toEqual([`token.${ana.member.id}`]);
+    expect((await revoke(rig, samsToken)).status).toBe(401);
+
+    await phone.app.session.signOut();
+    await rig.signIn(phone, fleet.driver);
+    expect(deskOf(phone).draft).not.toBeNull();
+  },
+);
+
+rigTest('after a 401 the queue waits for the same member', async ({ rig, fleet, phone, list }) => {
+  phone.setSignal(false);
+  await doCheck(phone);
+  await revoke(rig, await phone.app.token());
+  phone.setSignal(true);
+  await rig.quiet();
+  expect(phone.state().session).toMatchObject({ current: null, notice: expect.stringMatching(/signed out/) });
+
+  await rig.signIn(phone, fleet.owner);
+  await rig.pass(DAY, 3);
+  expect(await list('/prestarts')).toEqual([]);
+  await rig.signIn(phone, fleet.driver);
+  expect(await list('/prestarts')).toMatchObject([{ driver_name: 'Sam Lee' }]);
+});
+
+rigTest("a deactivated driver's earlier work still reaches the office", async ({ rig, fleet, phone, list }) => {
+  phone.setSignal(false);
+  await doCheck(phone, { faults: BRAKES });
+  await rig.pass(MINUTE);
+  await fleet.owner.patch(`/members/${fleet.driver.member.id}`, { active: false });
+  phone.setSignal(true);
+  await rig.pass(MINUTE);
+  expect(await list('/prestarts')).toMatchObject([
+    { status: 'unfit', flags: expect.arrayContaining(['after_deactivation']) },
+  ]);
+  expect(phone.state()).toMatchObject({
+    outbox: [],
+    session: { accounts: { [fleet.driver.member.id]: { state: 'deactivated' } } },
+  });
+});
+
+rigTest('a keychain that fails is not a sign-out', async ({ rig, fleet, phone, list }) => {
+  phone.setSignal(false);
+  await doCheck(phone);
+  phone.kill();
+  phone.disk.keychain.unreadable = true;
+  phone.setSignal(true);
+  await phone.launch();
+  await rig.pass(3 * SECOND);
+  expect(phone.state().session.current).toBe(fleet.driver.member.id);
+  phone.disk.keychain.unreadable = false;
+  await rig.pass(MINUTE);
+  expect(await list('/shifts')).toHaveLength(1);
+});
+
+rigTest('the token is in secure storage and nowhere else', async ({ phone }) => {
+  await doCheck(phone);
+  const token = await phone.app.token();
+  expect([...phone.disk.secrets.values()]).toEqual([token]);
+  expect([...phone.disk.values.values()].join()).not.toContain(token);
+});
+
+rigTest('a token and its queue never follow the phone to another server', async ({ rig, phone }) => {
+  const elsewhere = rig.wire.connect();
+  phone.line.fate = refuseSubmits;
+  await doCheck(phone);
+  await phone.app.session.changeServer(elsewhere.address);
+  await rig.signIn(phone, await rig.api.company({ name: 'Other Freight' }));
+  phone.line.fate = () => undefined;
+  await rig.pass(MINUTE);
+  const tokensOf = ({ log }) => log.map(({ token }) => token).filter(Boolean);
+  expect(tokensOf(elsewhere).filter((token) => tokensOf(phone.line).includes(token))).toEqual([]);
+  expect(elsewhere.log.map(({ line }) => line)).not.toContain('POST /prestarts');
+  expect(phone.state().outbox).toEqual([]);
+});
+
+rigTest(
+  'an account with unsent work cannot be deleted, and then leaves nothing behind',
+  async ({ rig, fleet, phone }) => {
+    phone.line.fate = refuseSubmits;
+    await doCheck(phone, { faults: BRAKES });
+    await expect(phone.app.session.deleteAccount()).rejects.toThrow(/not reached the office/);
+    phone.line.fate = () => undefined;
+    await rig.pass(MINUTE);
+    await phone.app.session.deleteAccount();
+    await rig.quiet();
+    expect([...phone.disk.values, ...phone.disk.secrets].join()).not.toContain(fleet.driver.member.id);
+  },
+);
