@@ -1,5 +1,28 @@
+import ActiveShift from '../screens/ActiveShift';
+import ChecklistRun from '../screens/ChecklistRun';
+import DriverHome from '../screens/DriverHome';
+import EndShift from '../screens/EndShift';
+import MyHistory from '../screens/MyHistory';
+import Odometer from '../screens/Odometer';
+import Outbox from '../screens/Outbox';
+import Outcome from '../screens/Outcome';
+import VehiclePicker from '../screens/VehiclePicker';
+
 /** @type {import('./routes').StackScreen[]} */
-export const driverScreens = [];
+export const driverScreens = [
+  { name: 'VehiclePicker', component: VehiclePicker, title: 'Pick a vehicle' },
+  { name: 'Odometer', component: Odometer, title: 'Start reading' },
+  // A wet glove on the screen's edge must not leave the check.
+  { name: 'ChecklistRun', component: ChecklistRun, title: 'Pre-start', options: { gestureEnabled: false } },
+  { name: 'Outcome', component: Outcome, title: 'Pre-start', options: { headerBackVisible: false } },
+  { name: 'ActiveShift', component: ActiveShift, title: 'Your shift' },
+  { name: 'EndShift', component: EndShift, title: 'End reading' },
+  { name: 'Outbox', component: Outbox, title: 'Pending items' },
+];
 
 /** @type {import('./routes').Tab[]} */
-export const driverTabs = [];
+export const driverTabs = [
+  { name: 'DriverHome', component: DriverHome, label: 'Home', icon: 'home', order: 10, only: 'driver' },
+  { name: 'MyHistory', component: MyHistory, label: 'History', icon: 'time', order: 20, only: 'driver' },
+  { name: 'DriverHome', component: DriverHome, label: 'Drive', icon: 'bus', order: 30, only: 'admin' },
+];

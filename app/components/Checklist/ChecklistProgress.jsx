@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import useDraft from '../../hooks/useDraft';
+import { progressOf } from '../../services/offline/draftView';
+import { AppText, ProgressBar, Row } from '../common';
+
+/** The share of required items that are answered. */
+export default function ChecklistProgress() {
+  const { percent } = useDraft(({ draft }) => progressOf(draft), shallowEqual);
+  return (
+    <Row gap="md">
+      <View style={{ flex: 1 }}>
+        <ProgressBar label="Progress" percent={percent} height={10} />
+      </View>
+      <AppText variant="strong" style={{ minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] }}>
+        {percent}%
+      </AppText>
+    </Row>
+  );
+}

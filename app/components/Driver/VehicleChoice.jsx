@@ -1,0 +1,44 @@
+import { statusLook } from '../../constants/statuses';
+import { SPACE } from '../../constants/tokens';
+import { counted } from '../../utils/counted';
+import { faultLine, groundingFault } from '../../utils/vehicleFaults';
+import { AppText, Icon, Row, Stack, StatusPill, Touch } from '../common';
+
+function troubleOf(vehicle) {
+  const grounding = groundingFault(vehicle);
+  if (grounding) return faultLine(grounding);
+  return vehicle.faults.length > 0 ? counted(vehicle.faults.length, 'known fault') : null;
+}
+
+/** A vehicle in the picker, with its registration large enough to match against the plate in the dark. */
+export default function VehicleChoice({ vehicle, onPress }) {
+  const { registration, name, type, condition, in_use } = vehicle;
+  const details = [name, type].filter(Boolean).join(' · ');
+  const trouble = troubleOf(vehicle);
+  const { label, tone } = statusLook('condition', condition);
+  const spoken = [registration, name, label, in_use && statusLook('condition', 'in_use').label, trouble];
+  return (
+    <Touch aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={{ padding: SPACE.lg }}>
+      <Row gap="md">
+        <Stack grow gap="xs">
+          <Row wrap spread>
+            <AppText variant="title" style={{ flexShrink: 1 }}>
+              {registration}
+            </AppText>
+            <Row wrap gap="xs" style={{ flexShrink: 1 }}>
+              {in_use && <StatusPill kind="condition" value="in_use" />}
+              <StatusPill kind="condition" value={condition} />
+            </Row>
+          </Row>
+          {Boolean(details) && <AppText color="muted">{details}</AppText>}
+          {trouble && (
+            <AppText variant="label" color={tone} numberOfLines={2}>
+              {trouble}
+            </AppText>
+          )}
+        </Stack>
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+    </Touch>
+  );
+}

@@ -1,0 +1,61 @@
+import { DAY } from '@prestart/domain';
+import { useNavigation } from '@react-navigation/native';
+
+import useActiveShift from './useActiveShift';
+import useMyFaults from './useMyFaults';
+import useMyRecords from './useMyRecords';
+import useNow from './useNow';
+import useOpenDraft from './useOpenDraft';
+import useRuntime from './useRuntime';
+import useStartShift from './useStartShift';
+
+const RECENT_RECORDS = 5;
+const SENT_FAULTS = 3;
+
+const isUnsent = ({ sync = 'sent' }) => sync !== 'sent';
+
+/** Every fault that the office lacks, then the latest few that were reported or answered in the last day. */
+function faultsToShow(defects, now) {
+  const isNews = ({ created_at, acknowledged_at, resolved_at }) =>
+    now - Date.parse(resolved_at ?? acknowledged_at ?? created_at) < DAY;
+  const sent = defects.filter((defect) => !isUnsent(defect) && isNews(defect));
+  return [...defects.filter(isUnsent), ...sent.slice(0, SENT_FAULTS)];
+}
+
+export default function useDriverHome() {
+  const navigation = useNavigation();
+  const { refresh } = useRuntime();
+  const { shift } = useActiveShift();
+  const { entries, query } = useMyRecords();
+  const { canStart, start } = useStartShift();
+  const openDraft = useOpenDraft();
+  const faults = faultsToShow(useMyFaults(), useNow());
+
+  // A later check or shift on the same vehicle has overtaken an earlier check.
+  const isLatestOnVehicle = (entry) =>
+    entries.find(({ record }) => record.vehicle_id === entry.record.vehicle_id) === entry;
+  const ready = entries.find(
+    (entry) => entry.kind === 'prestart' && canStart(entry.record) && isLatestOnVehicle(entry),
+  );
+
+  function mainAction() {
+    if (shift)
+      return { label: 'End shift', icon: 'flag', onPress: () => navigation.navigate('EndShift', { id: shift.id }) };
+    if (openDraft.draft) return { label: 'Resume pre-start', icon: 'play', onPress: openDraft.resume };
+    return { label: 'Start pre-start', icon: 'clipboard', onPress: () => navigation.navigate('VehiclePicker') };
+  }
+
+  return {
+    shift,
+    openDraft,
+    faults,
+    refresh,
+    action: mainAction(),
+    recent: { query, entries: entries.slice(0, RECENT_RECORDS) },
+    ready: ready?.record,
+    startReady() {
+      start(ready.record);
+      navigation.navigate('Outcome', { id: ready.record.id });
+    },
+  };
+}

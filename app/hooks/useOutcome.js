@@ -1,0 +1,54 @@
+import { SHIFT_REFUSALS, WORDS } from '@prestart/domain';
+import * as Haptics from 'expo-haptics';
+import { useEffect } from 'react';
+
+import useLocalRecords from './useLocalRecords';
+import useMyFaults from './useMyFaults';
+import useStartShift from './useStartShift';
+import useVehicle from './useVehicle';
+
+const FELT = {
+  success: Haptics.NotificationFeedbackType.Success,
+  warning: Haptics.NotificationFeedbackType.Warning,
+  error: Haptics.NotificationFeedbackType.Error,
+};
+
+/** The answer to the driver's one question: may I drive? */
+function verdictOf({ status, starting, shift, shift_refused, registration, fault_count }, vehicle) {
+  const becameUnfit = shift && vehicle?.condition === 'unfit';
+  if (status === 'unfit' || becameUnfit || (!shift && shift_refused === 'vehicle_unfit')) {
+    const message = `Do not drive ${registration}.${shift ? '' : ' No shift has started.'}`;
+    return { tone: 'error', icon: 'hand-left', title: WORDS.vehicleUnfit, message };
+  }
+  if (shift) {
+    const message = `${registration} can be driven${fault_count > 0 ? ', with care' : ''}.`;
+    return { tone: 'success', icon: 'checkmark', title: 'Shift started', message };
+  }
+  if (starting) return { tone: 'accent', title: 'Starting your shift…', message: 'This takes 3 seconds at most.' };
+  return {
+    tone: 'warning',
+    icon: 'pause',
+    title: SHIFT_REFUSALS[shift_refused] ?? 'No shift has started',
+    message: shift_refused ? 'Your check is kept, but no shift has started.' : 'Your check is kept.',
+  };
+}
+
+/** A filed pre-start as it stands now. It keeps changing as the server answers. */
+export default function useOutcome(id) {
+  const prestart = useLocalRecords().prestarts.find((record) => record.id === id);
+  const vehicle = useVehicle(prestart?.vehicle_id);
+  const myFaults = useMyFaults();
+  const { canStart, start } = useStartShift();
+  const verdict = prestart && verdictOf(prestart, vehicle);
+
+  const felt = FELT[verdict?.tone];
+  useEffect(() => void (felt && Haptics.notificationAsync(felt)), [felt]);
+
+  return {
+    prestart,
+    vehicle,
+    verdict,
+    defects: myFaults.filter((defect) => prestart?.defects.some((own) => own.id === defect.id)),
+    startAgain: verdict?.tone === 'warning' && canStart(prestart) ? () => start(prestart) : null,
+  };
+}

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
+
+import { SHIFT_FORM } from '../redux/draftsSlice';
+import { isBlankForm } from '../services/offline/faultForms';
+import useDraft from './useDraft';
+import useLocalRecords from './useLocalRecords';
+import useRuntime from './useRuntime';
+
+function pick({ forms, openForm }) {
+  const form = forms[SHIFT_FORM];
+  return { shiftId: form?.shift_id, isOpen: openForm === SHIFT_FORM, hasWork: Boolean(form) && !isBlankForm(form) };
+}
+
+/** The form for a fault found during a shift. A half-typed one outlasts its shift, and still names that `vehicle`. */
+export default function useShiftFault() {
+  const { faults } = useRuntime();
+  const isFocused = useIsFocused();
+  const { shiftId, isOpen, hasWork } = useDraft(pick, shallowEqual);
+  const { shifts } = useLocalRecords();
+  return {
+    isOpen: isOpen && isFocused,
+    isPutAside: hasWork && !isOpen,
+    registration: shifts.find(({ id }) => id === shiftId)?.registration,
+    open: (shift) => faults.open(SHIFT_FORM, { shift_id: shift?.id }),
+    close: faults.setAside,
+    discard: () => faults.discard(SHIFT_FORM),
+  };
+}

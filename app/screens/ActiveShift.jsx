@@ -1,0 +1,30 @@
+import { groupDigits } from '@prestart/domain';
+
+import { Button, Fact, Page } from '../components/common';
+import ReportedFaults from '../components/Fault/ReportedFaults';
+import LocationBanner from '../components/Map/LocationBanner';
+import OwnTrack from '../components/Shift/OwnTrack';
+import ShiftCard from '../components/Shift/ShiftCard';
+import ShiftFault from '../components/Shift/ShiftFault';
+import ShiftOver from '../components/Shift/ShiftOver';
+import ShiftWarnings from '../components/Shift/ShiftWarnings';
+import useMyShift from '../hooks/useMyShift';
+
+export default function ActiveShift({ navigation, route }) {
+  const { shift, defects, isRunning } = useMyShift(route.params.id);
+  if (!isRunning) return <ShiftOver />;
+  return (
+    <Page
+      footer={<Button label="End shift" icon="flag" onPress={() => navigation.navigate('EndShift', route.params)} />}
+    >
+      <ShiftWarnings shift={shift} />
+      <LocationBanner />
+      <ShiftCard shift={shift}>
+        <OwnTrack shift={shift} />
+        <Fact label="Start odometer" value={groupDigits(shift.start_odometer)} />
+      </ShiftCard>
+      <ShiftFault shift={shift} />
+      <ReportedFaults title="Faults this shift" defects={defects} />
+    </Page>
+  );
+}

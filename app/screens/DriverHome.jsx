@@ -1,0 +1,47 @@
+import AlertBell from '../components/Alerts/AlertBell';
+import { Button, HelloPanel, Page } from '../components/common';
+import KnowledgeAge from '../components/Driver/KnowledgeAge';
+import SyncBadge from '../components/Driver/SyncBadge';
+import DraftCard from '../components/DriverHome/DraftCard';
+import ReadyCard from '../components/DriverHome/ReadyCard';
+import RecentRecords from '../components/DriverHome/RecentRecords';
+import ReportedFaults from '../components/Fault/ReportedFaults';
+import LocationBanner from '../components/Map/LocationBanner';
+import ShiftCard from '../components/Shift/ShiftCard';
+import ShiftFault from '../components/Shift/ShiftFault';
+import ShiftWarnings from '../components/Shift/ShiftWarnings';
+import useDriverHome from '../hooks/useDriverHome';
+import useSession from '../hooks/useSession';
+
+export default function DriverHome({ navigation }) {
+  const { member, company } = useSession();
+  const { shift, openDraft, ready, startReady, faults, recent, action, refresh } = useDriverHome();
+  const openShift = () => navigation.navigate('ActiveShift', { id: shift.id });
+
+  return (
+    <Page onRefresh={refresh} footer={<Button {...action} haptic="firm" />}>
+      <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />}>
+        <SyncBadge />
+      </HelloPanel>
+      {shift ? (
+        <>
+          <ShiftWarnings shift={shift} />
+          <ShiftCard
+            shift={shift}
+            action={<Button small kind="tinted" icon="map" label="Map" aria-label="Open shift" onPress={openShift} />}
+          >
+            <ShiftFault shift={shift} />
+          </ShiftCard>
+          <LocationBanner />
+        </>
+      ) : (
+        <ShiftFault />
+      )}
+      {openDraft.draft && <DraftCard {...openDraft} offersResume={Boolean(shift)} />}
+      {ready && <ReadyCard prestart={ready} onStart={startReady} />}
+      <ReportedFaults named title="Your faults" defects={faults} />
+      <RecentRecords {...recent} />
+      <KnowledgeAge />
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import { PRESTART_STATUSES, SHIFT_STATUSES, WORDS } from '@prestart/domain';
+
+import { ChipRow, NothingHere, Page, PagedList } from '../components/common';
+import TimelineRow from '../components/Driver/TimelineRow';
+import PrestartRow from '../components/Records/PrestartRow';
+import { statusLook } from '../constants/statuses';
+import useMyHistory from '../hooks/useMyHistory';
+
+const filtersOf = (kind, statuses) => statuses.map((value) => ({ value, label: statusLook(kind, value).label }));
+
+const FILTERS = [
+  { value: null, label: 'All' },
+  ...filtersOf('prestart', PRESTART_STATUSES),
+  ...filtersOf('shift', SHIFT_STATUSES),
+];
+
+export default function MyHistory() {
+  const { status, setStatus, rows, query, resume, dayOf } = useMyHistory();
+  const empty = status
+    ? { title: 'No records with that status', action: { label: 'Show all', onPress: () => setStatus(null) } }
+    : { title: WORDS.noShifts, message: 'Your pre-starts and shifts will be listed here.' };
+  return (
+    <Page
+      title="My history"
+      scroll={false}
+      header={<ChipRow label="Status" options={FILTERS} value={status} onChange={setStatus} />}
+    >
+      <PagedList
+        query={query}
+        items={rows}
+        groupOf={dayOf}
+        renderRow={(row) =>
+          row.kind === 'draft' ? (
+            <PrestartRow timeOnly draft={row.record} onPress={resume} />
+          ) : (
+            <TimelineRow timeOnly entry={row} />
+          )
+        }
+        empty={<NothingHere icon="time-outline" {...empty} />}
+      />
+    </Page>
+  );
+}
