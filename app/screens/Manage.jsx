@@ -10,7 +10,7 @@ export default function Manage({ navigation }) {
       <Panel rows>
         <ListRow
           {...opens('Vehicles')}
-          icon="bus-outline"
+          icon="truck"
           title="Vehicles"
           subtitle={setup ? `${setup.vehicles.length} active` : 'Add, edit and archive'}
         />

@@ -10,7 +10,7 @@ export default function Vehicles({ navigation }) {
 
   const renderRow = (vehicle) => (
     <ListRow
-      icon={vehicle.archived ? 'archive-outline' : 'bus-outline'}
+      icon={vehicle.archived ? 'archive-outline' : 'truck'}
       title={vehicle.registration}
       subtitle={[vehicle.name, vehicle.type].filter(Boolean).join(' · ')}
       trailing={!vehicle.archived && <StatusPill kind="condition" value={vehicle.condition} />}
@@ -42,7 +42,7 @@ export default function Vehicles({ navigation }) {
             />
           ) : (
             <NothingHere
-              icon="bus-outline"
+              icon="truck"
               title="No vehicles yet"
               message="Add each truck, van, trailer or forklift that gets a pre-start."
             />

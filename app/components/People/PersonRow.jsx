@@ -5,7 +5,7 @@ import { Initials, ListRow, Pill, StatusPill } from '../common';
 
 /** A member or a pending invite. */
 export default function PersonRow({ person, isMe, onPress }) {
-  const { dateTime } = useCompanyTime();
+  const { day } = useCompanyTime();
   const phone = person.phone ? spacedPhone(person.phone) : 'Account deleted';
   return (
     <ListRow
@@ -17,7 +17,7 @@ export default function PersonRow({ person, isMe, onPress }) {
       {(person.invited || person.role !== 'driver') && (
         <>
           <StatusPill kind="role" value={person.role} />
-          {person.invited && <Pill icon="time-outline" label={`Until ${dateTime(person.expires_at)}`} />}
+          {person.invited && <Pill icon="time-outline" label={`Until ${day(person.expires_at)}`} />}
         </>
       )}
     </ListRow>

@@ -8,7 +8,7 @@ export default function AlertToggles() {
       <SwitchRow
         icon="warning-outline"
         title="Fault alerts"
-        subtitle="Each fault, and reminders of serious ones"
+        subtitle="New faults and reminders"
         {...toggle('notify_fault')}
       />
       <SwitchRow

@@ -34,7 +34,7 @@ export default function FirstRunCard() {
   const { vehicles, unchecked, members, invites } = setup;
   const steps = [
     {
-      icon: 'bus-outline',
+      icon: 'truck',
       title: 'A vehicle',
       detail: 'Its registration and type',
       done: vehicles.length > 0,

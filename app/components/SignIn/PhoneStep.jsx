@@ -12,7 +12,7 @@ export default function PhoneStep({ form, lockedFor }) {
         label="Phone number"
         icon="call-outline"
         placeholder="+61 412 345 678"
-        hint="Start with + and your country code. We send a 6-digit code."
+        hint="Start with + and your country code."
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={locked ? undefined : form.submit}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SIZE, SPACE } from '../../constants/tokens';
 import { counted } from '../../utils/counted';
-import { AppText, Button, IconButton, Row, Stack, Touch } from '../common';
+import { AppText, Button, IconButton, Pill, Row, Stack, Touch } from '../common';
 
 function SectionHead({ section, actions }) {
   return (
@@ -27,7 +27,6 @@ function SectionHead({ section, actions }) {
 }
 
 const ItemLine = memo(function ItemLine({ item, sectionId, top, bottom, actions }) {
-  const rules = [item.required ? 'Required' : 'Optional', item.allow_na && 'N/A allowed'].filter(Boolean);
   const move = (icon, word, step, disabled) => (
     <IconButton
       plain
@@ -45,10 +44,16 @@ const ItemLine = memo(function ItemLine({ item, sectionId, top, bottom, actions 
         onPress={() => actions.editItem(sectionId, item)}
         style={[styles.words, styles.fill]}
       >
-        <AppText>{item.label}</AppText>
-        <AppText variant="small" color="muted">
-          {rules.join(' · ')}
-        </AppText>
+        <Row wrap gap="xs">
+          <AppText style={styles.label}>{item.label}</AppText>
+          {!item.required && <Pill label="Optional" />}
+          {item.allow_na && <Pill label="N/A allowed" />}
+        </Row>
+        {Boolean(item.hint) && (
+          <AppText variant="small" color="muted" numberOfLines={1}>
+            {item.hint}
+          </AppText>
+        )}
       </Touch>
       {move('arrow-up', 'up', -1, top)}
       {move('arrow-down', 'down', 1, bottom)}
@@ -77,6 +82,7 @@ export default function OutlineRow({ row: { kind, section, item, top, bottom }, 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.glove, paddingEnd: SPACE.xs },
   words: { paddingStart: SPACE.lg, paddingVertical: SPACE.md },
-  fill: { flex: 1, minWidth: 0 },
+  fill: { flex: 1, minWidth: 0, minHeight: SIZE.glove, justifyContent: 'center', gap: 2 },
+  label: { flexShrink: 1, marginEnd: SPACE.xs },
   add: { minHeight: 52, justifyContent: 'flex-start' },
 });

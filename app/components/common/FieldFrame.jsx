@@ -6,12 +6,12 @@ import AppText from './AppText';
 import FieldError from './FieldError';
 import Row from './Row';
 
-/** The label, box and error or hint that every kind of field shares. */
-export default function FieldFrame({ label, optional, hint, error, focused, style, children }) {
+/** The label, box and error or hint that every kind of field shares. `onPage` is for one outside a card. */
+export default function FieldFrame({ label, optional, hint, error, focused, onPage, style, children }) {
   const { colors, tones } = useTheme();
   const restingEdge = focused ? colors.accent : tones.neutral.border;
   const box = {
-    backgroundColor: focused ? colors.card : colors.page,
+    backgroundColor: focused || onPage ? colors.card : colors.page,
     borderColor: error ? tones.error.text : restingEdge,
   };
   return (

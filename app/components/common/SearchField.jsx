@@ -19,6 +19,7 @@ export default function SearchField({ label, onSearch }) {
   };
   return (
     <TextBox
+      onPage
       aria-label={label}
       placeholder={label}
       icon="search"

@@ -7,8 +7,8 @@ import Touch from './Touch';
 
 /** Two or three choices that share the width. Takes what ChipRow takes. */
 export default function Segments({ label, options, value, onChange }) {
-  const { colors, tones } = useTheme();
-  const raised = { backgroundColor: colors.card, borderColor: tones.accent.border };
+  const { colors, tones, dark } = useTheme();
+  const raised = { backgroundColor: dark ? tones.accent.tint : colors.card, borderColor: tones.accent.border };
   return (
     <View
       role="radiogroup"

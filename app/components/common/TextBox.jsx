@@ -9,12 +9,20 @@ import { InSheetContext } from './Sheet';
 import SheetInput from './SheetInput';
 
 /** A labelled text input that holds no value of its own. `large` is for a code or a reading. */
-export default function TextBox({ label, optional, hint, error, icon, trailing, large, style, ...input }) {
+export default function TextBox({ label, optional, hint, error, icon, trailing, large, onPage, style, ...input }) {
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const Input = use(InSheetContext) ? SheetInput : TextInput;
   return (
-    <FieldFrame label={label} optional={optional} hint={hint} error={error} focused={focused} style={style}>
+    <FieldFrame
+      label={label}
+      optional={optional}
+      hint={hint}
+      error={error}
+      focused={focused}
+      onPage={onPage}
+      style={style}
+    >
       {icon && <Icon name={icon} size={18} color="muted" />}
       <Input
         aria-label={label}
