@@ -2,17 +2,19 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
-import { Fragment, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 
 import { AppFrame } from './components/common';
 import CrashBoundary from './components/Crash/CrashBoundary';
 import HaltedScreen from './components/Crash/HaltedScreen';
+import AlertStarter from './components/Starters/AlertStarter';
 import CrashKeysStarter from './components/Starters/CrashKeysStarter';
 import TrackingStarter from './components/Starters/TrackingStarter';
 import useLaunch from './hooks/useLaunch';
 import useRuntime, { RuntimeContext } from './hooks/useRuntime';
 import useSession from './hooks/useSession';
+import { openScreen } from './navigation/outsideNavigation';
 import RootNavigator from './navigation/RootNavigator';
 import { keyValueStore } from './services/device/keyValueStore';
 import { AppearanceProvider } from './settings/appearance';
@@ -25,9 +27,7 @@ function Shell() {
       <AppFrame>
         <CrashKeysStarter />
         <TrackingStarter />
-        {status === 'member' && (
-          <Fragment key={account}>{/* AlertStarter goes here, in place of this Fragment */}</Fragment>
-        )}
+        {status === 'member' && <AlertStarter key={account} openScreen={openScreen} />}
         <RootNavigator />
       </AppFrame>
     </QueryClientProvider>

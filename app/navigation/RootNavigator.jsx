@@ -36,11 +36,12 @@ export default function RootNavigator() {
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {status === 'member' && <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />}
-        {screensFor(status, isAdmin).map(({ name, component, title, options }) => (
+        {screensFor(status, isAdmin).map(({ name, component, title, getId, options }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
+            getId={getId}
             options={{ title, headerShown: Boolean(title), ...options }}
           />
         ))}

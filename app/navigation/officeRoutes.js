@@ -1,5 +1,24 @@
+import Alerts from '../screens/Alerts';
+import Dashboard from '../screens/Dashboard';
+import DefectDetail from '../screens/DefectDetail';
+import FleetReadiness from '../screens/FleetReadiness';
+import RecordDetail from '../screens/RecordDetail';
+import Records from '../screens/Records';
+import VehicleFaults from '../screens/VehicleFaults';
+
+const recordId = ({ params }) => params.id ?? params.prestartId ?? params.shiftId;
+
 /** @type {import('./routes').StackScreen[]} */
-export const officeScreens = [];
+export const officeScreens = [
+  { name: 'Alerts', component: Alerts, title: 'Alerts' },
+  { name: 'RecordDetail', component: RecordDetail, title: 'Record', getId: recordId },
+  { name: 'DefectDetail', component: DefectDetail, title: 'Defect', getId: recordId },
+  { name: 'FleetReadiness', component: FleetReadiness, title: 'Fleet readiness', adminOnly: true },
+  { name: 'VehicleFaults', component: VehicleFaults, title: 'Vehicle', adminOnly: true },
+];
 
 /** @type {import('./routes').Tab[]} */
-export const officeTabs = [];
+export const officeTabs = [
+  { name: 'Dashboard', component: Dashboard, label: 'Dashboard', icon: 'grid', order: 10, only: 'admin' },
+  { name: 'Records', component: Records, label: 'Records', icon: 'documents', order: 20, only: 'admin' },
+];

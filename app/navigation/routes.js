@@ -10,6 +10,7 @@ import { setupScreens, setupTabs } from './setupRoutes';
  * @property {boolean} [adminOnly]
  * @property {string[]} [statuses] the session statuses that have it, `member` unless given; the first listed for a
  *   status other than `member` is where that status starts
+ * @property {Function} [getId] tells one record's screen from another's, so that the second opens on top
  * @property {object} [options] React Navigation's own
  *
  * @typedef {object} Tab

@@ -11,3 +11,5 @@ export function showToast({ title, message, tone = 'success', icon, onPress }) {
 
 /** For an action with no form to show its error beside. */
 export const showFailure = (error) => showToast({ tone: 'error', title: error.message });
+
+export const hideToast = () => Toast.hide();

@@ -1,3 +1,4 @@
+export * from './alerts.js';
 export * from './checklist.js';
 export * from './faults.js';
 export * from './fields.js';

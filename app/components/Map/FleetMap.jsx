@@ -8,6 +8,8 @@ import Sketch from './Sketch';
 /** After this many missed points, a mark may be far from its vehicle. */
 const STALE_MS = 5 * POINT_RULES.everyMs;
 
+export const positionTone = ({ recorded_at }, now) => (now - Date.parse(recorded_at) > STALE_MS ? 'warning' : 'accent');
+
 /** The dashboard's drivers at their last positions, each with its age. Nothing when none has a position. */
 export default function FleetMap({ drivers, onOpen, height = 280 }) {
   const now = useNow(15 * SECOND);
@@ -22,7 +24,7 @@ export default function FleetMap({ drivers, onOpen, height = 280 }) {
         title: driver.driver_name,
         detail: ago(recorded_at, now),
         name: `Open ${driver.driver_name} on the map`,
-        tone: now - Date.parse(recorded_at) > STALE_MS ? 'warning' : 'accent',
+        tone: positionTone(driver.position, now),
         onPress: () => onOpen(driver),
       };
     });

@@ -16,7 +16,7 @@ export default function DefectRow({ defect, hideDriver, timeOnly }) {
       noun="Defect"
       icon="construct-outline"
       tone={defect.status === 'resolved' ? 'neutral' : marks[0].tone}
-      title={excerpt(defect.description)}
+      title={excerpt(defect.worst_description ?? defect.description)}
       details={[defect.registration, !hideDriver && defect.driver_name, when(defect.created_at)]}
       marks={marks}
       onPress={() => navigation.navigate('DefectDetail', { id: defect.id })}

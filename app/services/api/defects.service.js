@@ -15,3 +15,4 @@ export function addPhoto(api, defectId, { client_id, photo }) {
   const headers = { 'Content-Type': 'multipart/form-data' };
   return api.post(`/defects/${defectId}/photos`, form, { headers, timeout: PHOTO_TIMEOUT }).then(dataOf);
 }
+export const stepDefect = (api, id, step) => api.patch(`/defects/${id}`, step).then(dataOf);

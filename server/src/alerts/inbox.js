@@ -18,6 +18,7 @@ export const showAlert = (row) => ({
   occurred_at: row.occurred_at,
   created_at: row.created_at,
   read_at: row.read_at ?? null,
+  pushed_at: row.pushed_at ?? null,
   vehicle_id: row.vehicle_id,
   prestart_id: row.prestart_id,
   defect_id: row.defect_id,

@@ -1,0 +1,51 @@
+import { isDelayed } from '@prestart/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { CORNER, SPACE } from '../../constants/tokens';
+import useMarkRead from '../../hooks/useMarkRead';
+import useTheme from '../../hooks/useTheme';
+import useWhen from '../../hooks/useWhen';
+import { alertLook, alertTarget } from '../../utils/alertLook';
+import { AppText, ListRow, Pill } from '../common';
+
+/** One alert. A tap marks it as read and opens what it is about. `timeOnly` is for a row under its day's heading. */
+export default function AlertRow({ alert, timeOnly }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const markRead = useMarkRead();
+  const when = useWhen();
+  const happened = useWhen(timeOnly)(alert.occurred_at);
+  const unread = !alert.read_at;
+  const target = alertTarget(alert);
+  const delayed = isDelayed(alert.occurred_at, alert.created_at);
+
+  function open() {
+    if (unread) markRead.mutate({ ids: [alert.id] });
+    if (target) navigation.navigate(...target);
+  }
+
+  return (
+    <ListRow
+      {...alertLook(alert)}
+      title={alert.title}
+      titleColor={unread ? 'text' : 'soft'}
+      subtitle={alert.body}
+      subtitleLines={target ? 3 : undefined}
+      aria-label={[unread && 'Unread', alert.title, alert.body, happened].filter(Boolean).join(', ')}
+      trailing={unread && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+      chevron={Boolean(target)}
+      onPress={open}
+    >
+      <AppText variant="caption" color="muted" style={styles.time}>
+        {delayed ? `Happened ${happened}` : happened}
+      </AppText>
+      {delayed && <Pill icon="time-outline" label={`Arrived ${when(alert.created_at)}`} />}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: CORNER.pill },
+  time: { marginEnd: SPACE.xs },
+});

@@ -1,0 +1,62 @@
+import { groupDigits } from '@prestart/domain';
+import { StyleSheet } from 'react-native';
+
+import { CORNER, SPACE } from '../../constants/tokens';
+import useCompanyTime from '../../hooks/useCompanyTime';
+import useNow from '../../hooks/useNow';
+import useTheme from '../../hooks/useTheme';
+import { AppText, IconChip, Row, Touch } from '../common';
+
+function Count({ label, count, icon, tone, onPress }) {
+  const { colors, shadow } = useTheme();
+  return (
+    <Touch
+      aria-label={`${label}: ${count}`}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.card, borderColor: colors.border, boxShadow: shadow }]}
+    >
+      <IconChip icon={icon} tone={count > 0 ? tone : 'neutral'} size={32} />
+      <AppText variant="display" maxFontSizeMultiplier={1.3} style={styles.count}>
+        {groupDigits(count)}
+      </AppText>
+      <AppText variant="small" color="muted" maxFontSizeMultiplier={1.3}>
+        {label}
+      </AppText>
+    </Touch>
+  );
+}
+
+/** Three counts, each opening the list that it counts. */
+export default function Counts({ counts, onOpen }) {
+  const today = useCompanyTime().date(useNow());
+  return (
+    <Row align="stretch">
+      <Count
+        label="Active shifts"
+        count={counts.active_shifts}
+        icon="speedometer-outline"
+        tone="accent"
+        onPress={() => onOpen({ list: 'shifts', status: 'active' })}
+      />
+      <Count
+        label="Open defects"
+        count={counts.open_defects}
+        icon="construct-outline"
+        tone="warning"
+        onPress={() => onOpen({ list: 'defects', status: 'open' })}
+      />
+      <Count
+        label="Pre-starts today"
+        count={counts.prestarts_today}
+        icon="clipboard-outline"
+        tone="success"
+        onPress={() => onOpen({ list: 'prestarts', from: today, to: today })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, padding: SPACE.md, borderRadius: CORNER.xl, borderWidth: 1 },
+  count: { marginTop: SPACE.sm },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { statusLook } from '../../constants/statuses';
+import { SPACE } from '../../constants/tokens';
+import useCompanyTime from '../../hooks/useCompanyTime';
+import useNow from '../../hooks/useNow';
+import { counted } from '../../utils/counted';
+import { ago } from '../../utils/durations';
+import { Initials, NothingHere, Panel } from '../common';
+import FleetMap, { positionTone } from '../Map/FleetMap';
+import RecordRow from '../Records/RecordRow';
+import MoreRow from './MoreRow';
+
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 25;
+
+function whereabouts({ position, location_available }, now) {
+  if (position)
+    return { icon: 'location', tone: positionTone(position, now), label: `Seen ${ago(position.recorded_at, now)}` };
+  if (!location_available) return statusLook('flag', 'location_unavailable');
+  return { icon: 'location-outline', label: 'No position yet' };
+}
+
+/** Who is driving, on the map and as a list that still works when the map doesn't. */
+export default function LiveDrivers({ drivers }) {
+  const navigation = useNavigation();
+  const { time } = useCompanyTime();
+  const now = useNow();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const open = (driver) => navigation.navigate('RecordDetail', { shiftId: driver.shift_id });
+
+  return (
+    <Panel
+      rows
+      icon="navigate-outline"
+      tone="accent"
+      title="On the road"
+      subtitle={drivers.length > 0 && counted(drivers.length, 'driver')}
+    >
+      {drivers.length === 0 && (
+        <NothingHere
+          icon="map-outline"
+          tone="neutral"
+          title="No active shifts"
+          message="A driver shows here, with their position, once their shift starts."
+        />
+      )}
+      {drivers.some((driver) => driver.position) && (
+        <View style={{ padding: SPACE.md }}>
+          <FleetMap drivers={drivers} onOpen={open} height={240} />
+        </View>
+      )}
+      {drivers.slice(0, shown).map((driver) => (
+        <RecordRow
+          key={driver.shift_id}
+          noun="Shift"
+          leading={<Initials name={driver.driver_name} size={36} />}
+          title={driver.driver_name}
+          details={[driver.registration, `since ${time(driver.start_at)}`]}
+          marks={[whereabouts(driver, now), ...driver.flags.map((flag) => statusLook('flag', flag))]}
+          onPress={() => open(driver)}
+        />
+      ))}
+      {drivers.length > shown && <MoreRow label="Show more drivers" onPress={() => setShown(shown + MORE_SHOWN)} />}
+    </Panel>
+  );
+}

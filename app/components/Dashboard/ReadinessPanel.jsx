@@ -1,0 +1,87 @@
+import { groupDigits } from '@prestart/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { statusLook } from '../../constants/statuses';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/useTheme';
+import { counted } from '../../utils/counted';
+import { AppText, Icon, Loaded, NothingHere, Panel, Row, Stack } from '../common';
+import MoreRow from './MoreRow';
+import ReadinessRow from './ReadinessRow';
+
+const MOST_SHOWN = 5;
+
+/** The fleet's conditions as one bar, with its numbers in words underneath. */
+function Tally({ vehicles }) {
+  const { tones } = useTheme();
+  const shares = ['unfit', 'faulted', 'fit']
+    .map((condition) => ({
+      ...statusLook('condition', condition),
+      count: vehicles.filter((vehicle) => vehicle.condition === condition).length,
+    }))
+    .filter((share) => share.count > 0);
+  return (
+    <Stack gap="sm" style={styles.tally}>
+      <View style={styles.bar}>
+        {shares.map(({ label, tone, count }) => (
+          <View key={label} style={[styles.share, { flexGrow: count, backgroundColor: tones[tone].text }]} />
+        ))}
+      </View>
+      <Row wrap gap="md">
+        {shares.map(({ label, tone, icon, count }) => (
+          <Row key={label} gap="xs">
+            <Icon name={icon} size={15} color={tone} />
+            <AppText variant="label" color="soft">{`${groupDigits(count)} ${label.toLowerCase()}`}</AppText>
+          </Row>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+/** The few vehicles that most need attention, from a fleet given worst first. */
+export default function ReadinessPanel({ query, vehicles }) {
+  const navigation = useNavigation();
+  const checked = vehicles.filter((vehicle) => vehicle.checked_today).length;
+  const any = vehicles.length > 0;
+  return (
+    <Panel
+      rows
+      icon="shield-checkmark-outline"
+      tone="accent"
+      title="Fleet readiness"
+      subtitle={any && `${groupDigits(checked)} of ${groupDigits(vehicles.length)} checked today`}
+    >
+      {any ? (
+        <Tally vehicles={vehicles} />
+      ) : (
+        <Loaded bare query={query}>
+          {() => (
+            <NothingHere
+              icon="bus-outline"
+              tone="neutral"
+              title="No vehicles yet"
+              message="Each vehicle that you add shows here as fit, faulted or unfit."
+            />
+          )}
+        </Loaded>
+      )}
+      {vehicles.slice(0, MOST_SHOWN).map((vehicle) => (
+        <ReadinessRow key={vehicle.id} vehicle={vehicle} />
+      ))}
+      {vehicles.length > MOST_SHOWN && (
+        <MoreRow
+          label={`See all ${counted(vehicles.length, 'vehicle')}`}
+          onPress={() => navigation.navigate('FleetReadiness')}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: { padding: SPACE.lg },
+  bar: { flexDirection: 'row', gap: 3 },
+  share: { minWidth: SPACE.sm, height: SPACE.sm, borderRadius: CORNER.pill },
+});

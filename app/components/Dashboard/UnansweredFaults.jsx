@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { statusLook } from '../../constants/statuses';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useNow from '../../hooks/useNow';
+import useTheme from '../../hooks/useTheme';
+import { counted } from '../../utils/counted';
+import { ago } from '../../utils/durations';
+import { excerpt } from '../../utils/excerpt';
+import { AppText, Icon, Panel, Row } from '../common';
+import RecordRow from '../Records/RecordRow';
+import MoreRow from './MoreRow';
+
+const MOST_SHOWN = 3;
+
+/** The one solid block of colour in the app. It leads the dashboard until every serious fault is acknowledged. */
+export default function UnansweredFaults({ faults, onSeeAll }) {
+  const navigation = useNavigation();
+  const { tones } = useTheme();
+  const now = useNow();
+  if (faults.length === 0) return null;
+
+  const { tone } = statusLook('severity', faults[0].severity);
+  return (
+    <View style={[styles.frame, { backgroundColor: tones[tone].text }]}>
+      <Row role="alert" gap="md" style={styles.header}>
+        <Icon name="alert-circle" size={26} color="card" />
+        <AppText variant="heading" color="card" style={styles.title}>
+          {`${counted(faults.length, 'serious fault')} not acknowledged`}
+        </AppText>
+      </Row>
+      <Panel rows style={styles.rows}>
+        {faults.slice(0, MOST_SHOWN).map((fault) => (
+          <RecordRow
+            key={fault.id}
+            noun="Not acknowledged"
+            title={excerpt(fault.description)}
+            details={[fault.registration, fault.item_label, ago(fault.created_at, now)]}
+            marks={[statusLook('severity', fault.severity)]}
+            onPress={() => navigation.navigate('DefectDetail', { id: fault.id })}
+          />
+        ))}
+        {faults.length > MOST_SHOWN && <MoreRow label="See all open defects" tone={tone} onPress={onSeeAll} />}
+      </Panel>
+    </View>
+  );
+}
+
+const EDGE = 2;
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: CORNER.xl, padding: EDGE },
+  header: { paddingHorizontal: SPACE.lg - EDGE, paddingVertical: SPACE.md },
+  title: { flex: 1 },
+  rows: { borderRadius: CORNER.xl - EDGE, borderWidth: 0 },
+});

@@ -1,0 +1,25 @@
+import { AppText, IconChip, Panel, Row, Stack } from '../common';
+import Marks from '../Records/Marks';
+
+/** The card that opens a record: its vehicle, a `caption` and its pills, with children underneath. */
+export default function RecordHead({ record, icon, caption, marks, children }) {
+  return (
+    <Panel>
+      <Row gap="md">
+        <IconChip icon={icon} tone={marks[0].tone} size={48} />
+        <Stack grow style={{ gap: 0 }}>
+          <AppText role="heading" variant="title">
+            {record.registration}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {[record.vehicle_name, caption].filter(Boolean).join(' · ')}
+          </AppText>
+        </Stack>
+      </Row>
+      <Row wrap gap="xs">
+        <Marks marks={marks} />
+      </Row>
+      {children}
+    </Panel>
+  );
+}

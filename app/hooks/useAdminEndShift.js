@@ -1,0 +1,28 @@
+import { adminEndSchema, isUnderWay } from '@prestart/domain';
+import { useState } from 'react';
+
+import { endShift } from '../services/api/shifts.service';
+import { newId } from '../services/device/ids';
+import { showToast } from '../utils/toast';
+import useNoteSheet from './useNoteSheet';
+import useRemoteAction from './useRemoteAction';
+import useRuntime from './useRuntime';
+
+/** The sheet in which an admin ends a shift that its driver forgot. */
+export default function useAdminEndShift(shift) {
+  const { refresh } = useRuntime();
+  const [client_id] = useState(newId);
+  // The shift may be the admin's own, which this phone is tracking, so everything is reloaded.
+  const end = useRemoteAction((api, { reason }) => endShift(api, shift.id, { client_id, reason }), {
+    onSuccess: refresh,
+  });
+  return useNoteSheet({
+    needed: isUnderWay(shift),
+    initialValues: { reason: '' },
+    schema: adminEndSchema,
+    async onSubmit(values) {
+      await end.mutateAsync(values);
+      showToast({ title: `${shift.registration} is free for the next driver` });
+    },
+  });
+}

@@ -1,0 +1,47 @@
+import { defectStepSchema } from '@prestart/domain';
+
+import { getDefect, stepDefect } from '../services/api/defects.service';
+import { showFailure, showToast } from '../utils/toast';
+import { withLocalState } from '../utils/withLocalState';
+import useKnownRecord from './useKnownRecord';
+import useLocalRecords from './useLocalRecords';
+import useNoteSheet from './useNoteSheet';
+import useRemoteAction from './useRemoteAction';
+import useSession from './useSession';
+
+/** To the office a fault and its repeats are one job, so an alert about a repeat opens the first report. */
+async function getWholeFault(api, id) {
+  const defect = await getDefect(api, id);
+  return defect.repeat_of ? getDefect(api, defect.repeat_of) : defect;
+}
+
+export default function useDefectDetail(id) {
+  const { isAdmin } = useSession();
+  const { defects } = useLocalRecords();
+  const local = defects.find((defect) => defect.id === id);
+  const query = useKnownRecord('defects', id, isAdmin ? getWholeFault : getDefect, local);
+  const defect = query.data && withLocalState(query.data, defects);
+
+  const step = useRemoteAction((api, change) => stepDefect(api, id, change), {
+    invalidates: ['defects', 'dashboard', 'vehicles', 'prestarts', 'shifts'],
+  });
+
+  const resolving = useNoteSheet({
+    needed: defect?.status !== 'resolved',
+    initialValues: { status: 'resolved', resolution_note: '' },
+    schema: defectStepSchema,
+    async onSubmit(change) {
+      const { returns_to_service, registration } = await step.mutateAsync(change);
+      showToast({ title: returns_to_service ? `${registration} is back in service` : 'Fault resolved' });
+    },
+  });
+
+  return {
+    query,
+    defect,
+    canAct: isAdmin && Boolean(defect?.received_at) && defect.status !== 'resolved',
+    acknowledge: () => step.mutate({ status: 'acknowledged' }, { onError: showFailure }),
+    isStepping: step.isPending,
+    resolving,
+  };
+}

@@ -1,0 +1,52 @@
+import { getPrestart } from '../services/api/prestarts.service';
+import { getShift } from '../services/api/shifts.service';
+import { withLocalState } from '../utils/withLocalState';
+import useExportPdf from './useExportPdf';
+import useKnownRecord from './useKnownRecord';
+import useLocalRecords from './useLocalRecords';
+import useRuntime from './useRuntime';
+
+const byId = (records, id) => records.find((record) => record.id === id);
+
+function usePrestart(id, { prestarts }) {
+  const local = byId(prestarts, id);
+  // One that this phone only started a shift from has no answers here.
+  return useKnownRecord('prestarts', id, getPrestart, local?.answers && local);
+}
+
+const useShift = (id, { shifts }) => useKnownRecord('shifts', id, getShift, byId(shifts, id));
+
+/** Faults reported on the road: the server's, then this phone's that the server's list lacks. */
+function faultsDuring(shift, { shifts }) {
+  const known = shift.defects ?? [];
+  return [...known, ...(byId(shifts, shift.id)?.defects ?? []).filter(({ id }) => !byId(known, id))];
+}
+
+/** A pre-start and its shift are one record, which is opened by the id of either. */
+export default function useRecordDetail({ prestartId, shiftId }) {
+  const local = useLocalRecords();
+  const openedShift = useShift(shiftId, local);
+  const prestartQuery = usePrestart(prestartId ?? openedShift.data?.prestart_id, local);
+  const itsShift = byId(local.prestarts, prestartId)?.shift ?? prestartQuery.data?.shift;
+  const shiftQuery = useShift(shiftId ?? itsShift?.id, local);
+  const { exportPdf, isExporting } = useExportPdf();
+
+  const localise = (defects) => defects.map((defect) => withLocalState(defect, local.defects));
+  const shift = shiftQuery.data ?? itsShift ?? null;
+  const prestart = prestartQuery.data && {
+    ...prestartQuery.data,
+    shift,
+    defects: localise(prestartQuery.data.defects),
+  };
+
+  return {
+    query: shiftId ? shiftQuery : prestartQuery,
+    prestartQuery,
+    prestart,
+    shift,
+    faults: [...(prestart?.defects ?? []), ...(shift ? localise(faultsDuring(shift, local)) : [])],
+    refresh: useRuntime().refresh,
+    exportPdf: () => exportPdf(prestart),
+    isExporting,
+  };
+}

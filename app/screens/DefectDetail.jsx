@@ -1,0 +1,77 @@
+import { AppText, Button, Divider, ListRow, Loaded, Page, Panel, Row, Stack } from '../components/common';
+import Reports from '../components/Defect/Reports';
+import ResolveSheet from '../components/Defect/ResolveSheet';
+import Standing from '../components/Defect/Standing';
+import Timeline from '../components/Defect/Timeline';
+import OfficeStatus from '../components/Driver/OfficeStatus';
+import FaultPhotos from '../components/Record/FaultPhotos';
+import FlagNotices from '../components/Record/FlagNotices';
+import RecordHead from '../components/Record/RecordHead';
+import { defectMarks } from '../components/Records/recordMarks';
+import useDefectDetail from '../hooks/useDefectDetail';
+import useRuntime from '../hooks/useRuntime';
+import useSession from '../hooks/useSession';
+import useWhen from '../hooks/useWhen';
+
+const SHARE = { flexGrow: 1 };
+
+function Fault({ defect, navigation }) {
+  const { isAdmin } = useSession();
+  const when = useWhen();
+  const repeats = defect.repeats ?? [];
+  const source = defect.prestart_id
+    ? { title: 'Open the pre-start', icon: 'clipboard-outline', params: { prestartId: defect.prestart_id } }
+    : { title: 'Open the shift', icon: 'speedometer-outline', params: { shiftId: defect.shift_id } };
+  return (
+    <>
+      <RecordHead
+        record={defect}
+        icon="construct-outline"
+        caption={defect.item_label ?? 'Reported on shift'}
+        marks={defectMarks(defect, isAdmin)}
+      >
+        <Divider />
+        <Stack gap="xs">
+          <AppText selectable variant="heading">
+            {defect.worst_description ?? defect.description}
+          </AppText>
+          <AppText variant="small" color="muted">
+            {`${repeats.length > 0 ? 'First reported' : 'Reported'} by ${defect.driver_name} · ${when(defect.created_at)}`}
+          </AppText>
+        </Stack>
+        {repeats.length === 0 && <FaultPhotos report={defect} of="the fault" size={104} />}
+      </RecordHead>
+      {defect.status === 'open' && (!isAdmin || !defect.received_at) && <OfficeStatus defect={defect} />}
+      <Standing defect={defect} forAdmin={isAdmin && 'returns_to_service' in defect} />
+      <FlagNotices flags={defect.flags} />
+      {repeats.length > 0 && <Reports reports={[defect, ...repeats]} />}
+      {defect.timeline && <Timeline steps={defect.timeline} />}
+      <Panel rows>
+        <ListRow
+          icon={source.icon}
+          title={source.title}
+          onPress={() => navigation.navigate('RecordDetail', source.params)}
+        />
+      </Panel>
+    </>
+  );
+}
+
+/** One fault. Admins move it from Open to Acknowledged to Resolved; the driver who reported it follows along. */
+export default function DefectDetail({ navigation, route: { params } }) {
+  const { refresh } = useRuntime();
+  const { query, defect, canAct, acknowledge, isStepping, resolving } = useDefectDetail(params.id);
+  const isOpen = defect?.status === 'open';
+  const actions = (
+    <Row wrap>
+      <Button kind={isOpen ? 'outline' : 'filled'} label="Resolve" onPress={resolving.open} style={SHARE} />
+      {isOpen && <Button label="Acknowledge" busy={isStepping} onPress={acknowledge} style={SHARE} />}
+    </Row>
+  );
+  return (
+    <Page onRefresh={refresh} footer={canAct && actions}>
+      <Loaded query={query}>{() => <Fault defect={defect} navigation={navigation} />}</Loaded>
+      {defect && <ResolveSheet defect={defect} sheet={resolving} />}
+    </Page>
+  );
+}

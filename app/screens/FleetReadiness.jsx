@@ -1,0 +1,36 @@
+import { searchKey } from '@prestart/domain';
+import { useMemo, useState } from 'react';
+
+import { NothingHere, Page, PagedList, SearchField } from '../components/common';
+import ReadinessRow from '../components/Dashboard/ReadinessRow';
+import { statusLook } from '../constants/statuses';
+import useReadiness from '../hooks/useReadiness';
+
+const conditionOf = (vehicle) => statusLook('condition', vehicle.condition).label;
+
+export default function FleetReadiness() {
+  const { query, ranked } = useReadiness();
+  const [search, setSearch] = useState('');
+  const found = useMemo(() => {
+    const key = searchKey(search);
+    return ranked.filter(({ registration, name }) => searchKey(`${registration} ${name ?? ''}`).includes(key));
+  }, [ranked, search]);
+  return (
+    <Page scroll={false} header={<SearchField label="Search vehicles" onSearch={setSearch} />}>
+      <PagedList
+        query={query}
+        items={found}
+        groupOf={conditionOf}
+        renderRow={(vehicle) => <ReadinessRow vehicle={vehicle} />}
+        empty={
+          <NothingHere
+            icon="search"
+            tone="neutral"
+            title="No vehicle matches"
+            message="Try part of its registration or name."
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,52 @@
+import { useLayoutEffect } from 'react';
+
+import { Button, Loaded, Page } from '../components/common';
+import Answers from '../components/Record/Answers';
+import FaultsPanel from '../components/Record/FaultsPanel';
+import FlagNotices from '../components/Record/FlagNotices';
+import PrestartPanel from '../components/Record/PrestartPanel';
+import RecordHead from '../components/Record/RecordHead';
+import ShiftPanel from '../components/Record/ShiftPanel';
+import { prestartMarks, shiftMarks } from '../components/Records/recordMarks';
+import useRecordDetail from '../hooks/useRecordDetail';
+import useSession from '../hooks/useSession';
+
+/** A pre-start with its shift. Whichever of the two was opened leads. */
+export default function RecordDetail({ navigation, route: { params } }) {
+  const { isAdmin } = useSession();
+  const { query, prestartQuery, prestart, shift, faults, refresh, exportPdf, isExporting } = useRecordDetail(params);
+  const ofShift = Boolean(params.shiftId);
+  useLayoutEffect(() => navigation.setOptions({ title: ofShift ? 'Shift' : 'Pre-start' }), [navigation, ofShift]);
+
+  return (
+    <Page
+      onRefresh={refresh}
+      footer={prestart && <Button icon="share-outline" label="Export PDF" busy={isExporting} onPress={exportPdf} />}
+    >
+      <Loaded query={query}>
+        {(record) => (
+          <>
+            <RecordHead
+              record={record}
+              caption={record.driver_name}
+              icon={ofShift ? 'speedometer-outline' : 'clipboard-outline'}
+              marks={(ofShift ? shiftMarks : prestartMarks)(record, isAdmin)}
+            />
+            <FlagNotices flags={[prestart, shift].flatMap((part) => part?.flags ?? [])} />
+            {ofShift && <ShiftPanel shift={shift} />}
+            <FaultsPanel faults={faults} />
+            <Loaded query={prestartQuery}>
+              {() => (
+                <>
+                  <PrestartPanel prestart={prestart} marks={ofShift && prestartMarks(prestart, isAdmin)} />
+                  {!ofShift && shift && <ShiftPanel shift={shift} marks={shiftMarks(shift, isAdmin)} />}
+                  <Answers prestart={prestart} />
+                </>
+              )}
+            </Loaded>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

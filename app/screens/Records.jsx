@@ -1,0 +1,48 @@
+import AlertBell from '../components/Alerts/AlertBell';
+import { ChipRow, NothingHere, Page, PagedList, Segments, Stack } from '../components/common';
+import RecordFilters from '../components/Records/RecordFilters';
+import { RECORD_LISTS } from '../components/Records/recordLists';
+import useCompanyTime from '../hooks/useCompanyTime';
+import useRecords from '../hooks/useRecords';
+
+const LISTS = Object.entries(RECORD_LISTS).map(([value, { label }]) => ({ value, label }));
+
+export default function Records({ route }) {
+  const { list, filters, isFiltered, query, change, showList, clear } = useRecords(route.params);
+  const { label, statuses, dateField, renderRow, empty } = RECORD_LISTS[list];
+  const { day } = useCompanyTime();
+  const noMatch = {
+    icon: 'funnel-outline',
+    tone: 'neutral',
+    title: `No ${label.toLowerCase()} match`,
+    message: 'Try another status, driver, vehicle or date range.',
+    action: { label: 'Clear filters', onPress: clear },
+  };
+  return (
+    <Page
+      scroll={false}
+      title="Records"
+      action={<AlertBell />}
+      header={<Segments label="List" options={LISTS} value={list} onChange={showList} />}
+    >
+      <PagedList
+        key={list}
+        query={query}
+        groupOf={(record) => day(record[dateField])}
+        renderRow={renderRow}
+        header={
+          <Stack gap="sm">
+            <ChipRow
+              label="Status"
+              options={statuses}
+              value={filters.status ?? null}
+              onChange={(status) => change({ status })}
+            />
+            <RecordFilters filters={filters} onChange={change} />
+          </Stack>
+        }
+        empty={<NothingHere {...(isFiltered ? noMatch : empty)} />}
+      />
+    </Page>
+  );
+}

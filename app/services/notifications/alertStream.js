@@ -1,0 +1,87 @@
+import { SECOND } from '@prestart/domain';
+import { createParser } from 'eventsource-parser';
+import { fetch } from 'expo/fetch';
+
+import { createTimers } from '../offline/timers';
+
+/** The server sends a heartbeat every 15 s, so this much silence is a connection that died unnoticed. */
+const LONGEST_SILENCE = 40 * SECOND;
+const FIRST_PAUSE = SECOND;
+const LONGEST_PAUSE = 20 * SECOND;
+
+/**
+ * Keeps the server's event stream open, resuming each time from the last event that it passed on.
+ * @param {object} options
+ * @param {string} options.server
+ * @param {() => Promise<string|null>} options.getToken
+ * @param {number|null} options.position the last alert already had; null means from now
+ * @param {(event: {type: 'ready'|'alert'|'changed', data: object, position: number, openedAt: number}) => void}
+ *   options.onEvent `openedAt` is the server's time when this connection began
+ * @param {(status?: number) => void} options.onDrop
+ * @returns {{reopen: () => void, close: () => void}}
+ */
+export function openAlertStream({ server, getToken, position, onEvent, onDrop, timers = createTimers(globalThis) }) {
+  let current = null;
+  let failures = 0;
+
+  /** Resolves with the answer's status when the stream ends or is refused. */
+  async function listen(connection) {
+    const { signal } = connection;
+    const expectSound = () => timers.after('silence', LONGEST_SILENCE, () => connection.abort());
+    expectSound();
+    const response = await fetch(`${server}/alerts/stream`, {
+      signal,
+      headers: {
+        Accept: 'text/event-stream',
+        Authorization: `Bearer ${await getToken()}`,
+        ...(position != null && { 'Last-Event-ID': String(position) }),
+      },
+    });
+    if (!response.headers.get('content-type')?.startsWith('text/event-stream')) return response.status;
+
+    const openedAt = Number(response.headers.get('x-server-time'));
+    const parser = createParser({
+      onEvent({ event: type, id, data }) {
+        failures = 0;
+        if (id) position = Number(id);
+        onEvent({ type, data: JSON.parse(data), position, openedAt });
+      },
+    });
+    const reader = response.body.getReader();
+    const decoder = new TextDecoder();
+    for (;;) {
+      const { done, value } = await reader.read();
+      if (done || signal.aborted) return response.status;
+      expectSound();
+      parser.feed(decoder.decode(value, { stream: true }));
+    }
+  }
+
+  async function connect() {
+    timers.cancel('retry');
+    current?.abort();
+    const connection = new AbortController();
+    current = connection;
+    const status = await listen(connection).catch(() => undefined);
+    connection.abort();
+    if (current !== connection) return;
+
+    timers.cancel('silence');
+    // The jitter keeps a depot's phones from all returning in the same instant after a restart.
+    const pause = Math.min(FIRST_PAUSE * 2 ** failures, LONGEST_PAUSE) * (0.5 + Math.random() / 2);
+    failures += 1;
+    timers.after('retry', pause, connect);
+    onDrop(status);
+  }
+
+  connect();
+  return {
+    /** Starts afresh now, for when the connection may have died or a dead one may work again. */
+    reopen: () => void (current && connect()),
+    close() {
+      timers.stop();
+      current?.abort();
+      current = null;
+    },
+  };
+}

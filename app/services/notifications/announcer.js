@@ -1,0 +1,111 @@
+import { SECOND } from '@prestart/domain';
+
+import { oneAtATime } from '../../utils/oneAtATime';
+import { gravestFirst, isSerious, summaryOf } from './gravity';
+import { createToastLine } from './toastLine';
+
+/** Long enough for the rest of a backlog to arrive. */
+const GATHER_FOR = 400;
+/** Of alerts that are told together, more than this become the gravest few and a summary. */
+const MOST_AT_ONCE = 6;
+const GRAVEST_FEW = 3;
+/** After this many rings in so long, only serious faults ring until it has passed. */
+const CROWD = { rings: 10, within: 10 * SECOND };
+
+/**
+ * Tells the person of each alert once, in the tray and, when the app is in front, as a toast.
+ * `onSeen(alert)` is called only for one whose own words reached the screen or the tray, and `onIdle()` when none is
+ * left untold.
+ */
+export function createAnnouncer({ gateway, memory, timers, isInFront, showToast, onSeen, onIdle, report }) {
+  /** Every alert taken and not yet told, by id. */
+  const untold = new Map();
+  let due = [];
+  let held = [];
+  let missed = [];
+  let rings = 0;
+  let stopped = false;
+
+  const toasts = createToastLine({
+    timers,
+    isInFront,
+    showToast(alert) {
+      showToast(alert);
+      if (!alert.isSummary) onSeen(alert);
+    },
+  });
+
+  async function ring(alert) {
+    if (stopped) return false;
+    if (!timers.isPending('crowd')) timers.after('crowd', CROWD.within, endCrowd);
+    rings += 1;
+    const shown = await gateway.show(alert).catch((error) => void report(error));
+    if (shown && !alert.isSummary) onSeen(alert);
+    return Boolean(shown);
+  }
+
+  /** @returns {Promise<boolean>} whether the tray took any */
+  async function ringAll(alerts) {
+    const few = alerts.length > MOST_AT_ONCE ? gravestFirst(alerts).slice(0, GRAVEST_FEW) : alerts;
+    const rest = alerts.filter((alert) => !few.includes(alert));
+    let shown = false;
+    for (const alert of rest.length > 0 ? [...few, summaryOf(rest)] : few) shown = (await ring(alert)) || shown;
+    return shown;
+  }
+
+  const tell = oneAtATime(async () => {
+    // Alerts that came in one piece of the stream are told together.
+    await Promise.resolve();
+    const alerts = due;
+    due = [];
+    if (alerts.length === 0 || stopped) return;
+    const toasted = isInFront();
+    if (toasted) toasts.add(alerts);
+    const rung = await ringAll(alerts.filter((alert) => !alert.rangAlready));
+    if (!toasted && !rung) return void missed.push(...alerts);
+    for (const { id } of alerts) {
+      untold.delete(id);
+      memory.noteShown(id);
+    }
+    if (untold.size === 0) onIdle();
+  });
+
+  function release() {
+    due.push(...held);
+    held = [];
+    tell();
+  }
+
+  function endCrowd() {
+    rings = 0;
+    release();
+  }
+
+  return {
+    isIdle: () => untold.size === 0,
+
+    /**
+     * A live alert needs no timer, since Android stops them behind other apps.
+     * @param {{late?: boolean}} [how] `late`: it is part of a backlog, so more may be right behind it
+     */
+    take(alert, { late } = {}) {
+      if (alert.read_at || untold.has(alert.id) || memory.wasShown(alert.id)) return;
+      untold.set(alert.id, alert);
+      const waits = late || (rings >= CROWD.rings && !isSerious(alert));
+      (waits ? held : due).push(alert);
+      if (late) timers.after('gather', GATHER_FOR, release);
+      else if (!waits) tell();
+    },
+
+    /** For when the app comes to the front: tells what had nowhere to show. */
+    tellMissed() {
+      held.push(...missed);
+      missed = [];
+      release();
+    },
+
+    stop() {
+      stopped = true;
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { alertChannel } from '@prestart/domain';
+import * as Notifications from 'expo-notifications';
+
+import { installToken } from './localGateway';
+
+const { AndroidImportance } = Notifications;
+
+// Android never lets an app raise a channel's importance, so these are final once shipped.
+const CHANNELS = {
+  faults: { name: 'Faults', importance: AndroidImportance.MAX, vibrationPattern: [0, 400, 200, 400] },
+  shifts: { name: 'Shifts', importance: AndroidImportance.DEFAULT },
+};
+
+const openChannel = (id) => Notifications.setNotificationChannelAsync(id, CHANNELS[id]);
+
+/** The same `data` as the server's pushes carry. */
+const dataOf = ({ id, member_id, kind, defect_id, shift_id }) => ({
+  alert_id: id,
+  member_id,
+  kind,
+  defect_id,
+  shift_id,
+});
+
+function alertOf({ request }) {
+  const { title, body, data } = request.content;
+  const { alert_id, ...about } = data ?? {};
+  return { ...about, id: alert_id, title, body };
+}
+
+async function permission() {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'refused';
+}
+
+/** Android shows its question only once a channel exists. */
+async function askPermission() {
+  await Promise.all(Object.keys(CHANNELS).map(openChannel));
+  await Notifications.requestPermissionsAsync();
+}
+
+/** @type {import('./localGateway').PushGateway} */
+export const pushGateway = {
+  permission,
+  askPermission,
+  isAttended: () => true,
+  clear: () => Notifications.dismissAllNotificationsAsync(),
+
+  async register() {
+    if ((await Notifications.getPermissionsAsync()).status !== 'denied') await askPermission();
+    // It rejects in a build with no push credentials.
+    return Notifications.getDevicePushTokenAsync().then(
+      ({ data, type }) => ({ token: data, platform: type }),
+      installToken,
+    );
+  },
+
+  /** In front, a push is handed over unshown, since the stream may have brought it too. The toast is the banner. */
+  onReceive(handler) {
+    Notifications.setNotificationHandler({
+      async handleNotification(notification) {
+        const pushed = notification.request.trigger?.type === 'push';
+        if (pushed) handler(alertOf(notification));
+        return { shouldShowBanner: false, shouldShowList: !pushed, shouldPlaySound: !pushed, shouldSetBadge: false };
+      },
+    });
+    return () => Notifications.setNotificationHandler(null);
+  },
+
+  onOpen(handler) {
+    function open(response) {
+      Notifications.clearLastNotificationResponse();
+      handler(alertOf(response.notification));
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    const launching = Notifications.getLastNotificationResponse();
+    if (launching) open(launching);
+    return () => subscription.remove();
+  },
+
+  async show(alert) {
+    if ((await permission()) !== 'granted') return false;
+    const presented = await Notifications.getPresentedNotificationsAsync();
+    if (presented.some((notification) => alertOf(notification).id === alert.id)) return true;
+
+    const channelId = alertChannel(alert);
+    const channel = await openChannel(channelId);
+    await Notifications.scheduleNotificationAsync({
+      identifier: alert.id,
+      content: { title: alert.title, subtitle: alert.happened, body: alert.body, sound: true, data: dataOf(alert) },
+      trigger: channel && { channelId },
+    });
+    return channel?.importance !== AndroidImportance.NONE;
+  },
+};

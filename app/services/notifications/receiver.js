@@ -1,0 +1,144 @@
+import { isDelayed, SECOND } from '@prestart/domain';
+import debounce from 'lodash.debounce';
+import { AppState } from 'react-native';
+
+import { selectAccount, selectMe } from '../../redux/sessionSlice';
+import { ago } from '../../utils/durations';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { confirmAlert } from '../api/alerts.service';
+import { changeMe } from '../api/auth.service';
+import { crashReporter } from '../crash/crashReporter';
+import { keyValueStore } from '../device/keyValueStore';
+import { onForegroundChange } from '../device/network';
+import { createTimers } from '../offline/timers';
+import { openAlertMemory } from './alertMemory';
+import { openAlertStream } from './alertStream';
+import { createAnnouncer } from './announcer';
+
+const REFRESH_AT_MOST_EVERY = SECOND;
+
+const isInFront = () => AppState.currentState !== 'background';
+
+/**
+ * Brings the signed-in member's alerts to this device until the returned function is called.
+ * @param {object} options
+ * @param {import('./localGateway').PushGateway} options.gateway
+ * @param {(alert: object) => void} options.showToast
+ * @param {(alert: object) => void} options.onOpen one of this member's notifications was tapped
+ */
+export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
+  const { api, store, clock, connection } = runtime;
+  const account = selectAccount(store.getState());
+  const server = runtime.session.server();
+  const timers = createTimers(globalThis);
+  const refresh = debounce(runtime.refresh, REFRESH_AT_MOST_EVERY, { leading: true, maxWait: REFRESH_AT_MOST_EVERY });
+  const opening = openAlertMemory(keyValueStore, account, selectMe(store.getState()).last_alert_seq ?? null);
+  const closers = [timers.stop, refresh.cancel];
+  let stopped = false;
+
+  const isSignedIn = () => store.getState().session.accounts[account]?.state === 'active';
+  const isMine = (alert) => alert.member_id === account;
+
+  function listen(memory) {
+    let position = memory.position();
+    let device = null;
+
+    const register = oneAtATime(async () => {
+      if (device) return;
+      const { token, platform } = await gateway.register();
+      if (!isSignedIn()) return;
+      await changeMe(api, { push_token: token, push_platform: platform });
+      device = { pushable: platform !== 'install' };
+    });
+
+    const sendReceipts = oneAtATime(async () => {
+      for (const id of memory.owed()) {
+        await confirmAlert(api, id).catch((failure) => failure.refused || Promise.reject(failure));
+        memory.settle(id);
+      }
+    });
+
+    /** Whatever fails here is tried again when the stream next opens. */
+    const tryNow = (job) => job().catch(() => {});
+
+    const confirmed = new Set();
+    const announcer = createAnnouncer({
+      gateway,
+      memory,
+      timers,
+      isInFront,
+      showToast,
+      report: crashReporter.record,
+      onIdle: () => memory.moveTo(position),
+      onSeen({ id }) {
+        if (!gateway.isAttended() || confirmed.has(id)) return;
+        confirmed.add(id);
+        memory.owe(id);
+        tryNow(sendReceipts);
+      },
+    });
+
+    function take(alert, late) {
+      const happened = isDelayed(alert.occurred_at, alert.created_at) ? ago(alert.occurred_at, clock.now()) : null;
+      announcer.take(
+        {
+          ...alert,
+          member_id: account,
+          ...(happened && { happened: `Happened ${happened}` }),
+          // The relay has rung for what came while the app was away, even if that has been swiped from the tray since.
+          rangAlready: late && Boolean(alert.pushed_at) && isInFront() && device?.pushable,
+        },
+        { late },
+      );
+    }
+
+    const stream = openAlertStream({
+      server,
+      position,
+      getToken: async () => (isSignedIn() ? runtime.token() : Promise.reject(new Error('Signed out'))),
+      onEvent(event) {
+        position = event.position;
+        if (event.type === 'ready') [register, sendReceipts].forEach(tryNow);
+        if (event.type === 'alert') take(event.data, Date.parse(event.data.created_at) < event.openedAt);
+        if (announcer.isIdle()) memory.moveTo(position);
+        if (event.type !== 'changed' || isInFront()) refresh();
+      },
+      onDrop: (status) => (status === 401 || status === 403 ? runtime.refresh() : connection.probe(server)),
+    });
+
+    let wasReachable = connection.isReachable(server);
+    closers.push(
+      stream.close,
+      announcer.stop,
+      gateway.onReceive((alert) => {
+        if (!isMine(alert)) return;
+        announcer.take(alert);
+        refresh();
+      }),
+      gateway.onOpen((alert) => {
+        if (!isMine(alert)) return;
+        memory.noteShown(alert.id);
+        onOpen(alert);
+      }),
+      onForegroundChange((front) => {
+        if (!front) return;
+        announcer.tellMissed();
+        stream.reopen();
+      }),
+      store.subscribe(() => {
+        const returned = !wasReachable && connection.isReachable(server);
+        wasReachable = connection.isReachable(server);
+        if (returned) stream.reopen();
+      }),
+    );
+  }
+
+  opening.then((memory) => stopped || listen(memory)).catch(crashReporter.record);
+
+  return function stop() {
+    stopped = true;
+    for (const close of closers) close();
+    if (isSignedIn()) return;
+    Promise.all([gateway.clear(), opening.then((memory) => memory.erase())]).catch(crashReporter.record);
+  };
+}
