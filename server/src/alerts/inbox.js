@@ -80,7 +80,13 @@ export async function markRead({ db, clock }, member, { ids, all }) {
       visibleTo(tx.updateTable('alerts'), member)
         .set({ read_at: now, confirmed_at: firstTime('confirmed_at', now) })
         .where('read_at', 'is', null)
-        .$if(!all, (query) => query.where('id', 'in', ids))
+        .$if(!all, (query) =>
+          query.where(
+            'id',
+            'in',
+            ids.map((id) => id.toLowerCase()),
+          ),
+        )
         .execute(),
     );
   }

@@ -8,12 +8,7 @@ import { insertRows, prepared } from '../db/prepared.js';
 const TEXT_AFTER = 10 * SECOND;
 
 const devicesOf = prepared((db, p) =>
-  db
-    .selectFrom('tokens')
-    .select(['id', 'push_token'])
-    .where('member_id', '=', p.memberId)
-    .where('push_token', 'is not', null)
-    .orderBy('last_used_at'),
+  db.selectFrom('tokens').select('id').where('member_id', '=', p.memberId).where('push_token', 'is not', null),
 );
 
 const delivery = (route, alerts, dueAt, tokenId = null) => ({
@@ -25,10 +20,9 @@ const delivery = (route, alerts, dueAt, tokenId = null) => ({
   due_at: toIso(dueAt),
 });
 
-/** A phone that signed in twice has one push token on two sessions, and rings once, for the later. */
 async function pushes(tx, memberId, entries, now) {
-  const devices = new Map((await devicesOf(tx, { memberId })).map((device) => [device.push_token, device.id]));
-  return [...devices.values()].flatMap((id) => entries.map(({ alert }) => delivery('push', [alert], now, id)));
+  const devices = await devicesOf(tx, { memberId });
+  return devices.flatMap(({ id }) => entries.map(({ alert }) => delivery('push', [alert], now, id)));
 }
 
 const isTexted = ({ kind, quiet }) => ['fault', 'fault_reminder', 'test'].includes(kind) && !quiet;
