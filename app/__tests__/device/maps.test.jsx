@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { build } from 'expo-constants';
 
 import FleetMap from '../../components/Map/FleetMap';
@@ -37,6 +37,18 @@ test('with a key, Google’s map takes over once its tiles load', () => {
   expect(screen.getByTestId('google-map').props.provider).toBe('google');
   expect(screen.getByTestId('google-line').props.coordinates).toHaveLength(2);
   expect(screen.queryByRole('img', { name: 'Route map' })).toBeNull();
+});
+
+test('Google’s map follows a growing route until the user moves it', () => {
+  addKeys();
+  const centre = () => screen.getByTestId('google-map').props.region.latitude;
+  render(<RouteMap live points={[point(-33, 10)]} />, app);
+  screen.rerender(<RouteMap live points={[point(-33, 10), point(-34, 11)]} />);
+  expect(centre()).toBe(-33.5);
+
+  fireEvent(screen.getByTestId('google-map'), 'regionChangeComplete', {}, { isGesture: true });
+  screen.rerender(<RouteMap live points={[point(-33, 10), point(-35, 12)]} />);
+  expect(centre()).toBe(-33.5);
 });
 
 test('a shift with no usable point says so', () => {

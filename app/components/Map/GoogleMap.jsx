@@ -18,17 +18,18 @@ const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
  */
 export default function GoogleMap({ route, marks, onLoaded }) {
   const { dark, colors } = useTheme();
-  const [moved, setMoved] = useState(false);
+  // Once the user has moved the map, the region stays as it was. On iOS, clearing it would jump to 0°, 0°.
+  const [held, hold] = useState(null);
   const line = useMemo(() => route?.map(coordinateOf), [route]);
-  const region = regionOf(route ?? marks, 1.5);
+  const region = held ?? regionOf(route ?? marks, 1.5);
 
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialRegion={region}
-      region={moved ? undefined : region}
-      onRegionChangeComplete={(_, details) => details?.isGesture && setMoved(true)}
+      region={region}
+      onRegionChangeComplete={(_, details) => details?.isGesture && hold(region)}
       onMapLoaded={onLoaded}
       userInterfaceStyle={dark ? 'dark' : 'light'}
       toolbarEnabled={false}
