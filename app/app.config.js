@@ -84,6 +84,7 @@ module.exports = {
       },
     ],
     '@react-native-community/datetimepicker',
+    'expo-background-task',
     'expo-font',
     'expo-image',
     'expo-localization',

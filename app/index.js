@@ -1,5 +1,6 @@
-// The location task must be defined as the bundle loads: the system may run it with no screen at all.
+// Background tasks must be defined as the bundle loads: the system may run them with no screen at all.
 import './services/location/trackingTask';
+import './services/offline/backgroundUpload';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -1,11 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { claimWindow } from '../services/device/singleWindow';
-import { thisPhone } from '../services/device/thisPhone';
-import { startRuntime } from '../services/runtime';
+import { holdRuntime } from '../services/sharedRuntime';
 
 /**
- * Starts the runtime, and stops it when the app goes away.
+ * Holds the runtime for as long as the app is on screen.
  * @returns {{runtime?: object, halted?: 'unreadable'|'otherWindow', relaunch: () => void}} neither while starting
  */
 export default function useLaunch() {
@@ -13,24 +12,23 @@ export default function useLaunch() {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    const device = thisPhone();
-    const starting = startRuntime(device);
+    const { starting, release } = holdRuntime();
+    const leaveWindow = claimWindow(() => halt('otherWindow'));
     let over = false;
-    const finish = (next) => {
+    function finish() {
       over = true;
+      leaveWindow();
       release();
-      starting.then((runtime) => runtime.stop()).catch(() => {});
-      if (next) setLaunch(next);
-    };
-    const release = claimWindow(() => finish({ halted: 'otherWindow' }));
+    }
+    function halt(halted) {
+      if (!over) setLaunch({ halted });
+      finish();
+    }
     starting.then(
       (runtime) => over || setLaunch({ runtime }),
-      (error) => {
-        device.report(error);
-        if (!over) finish({ halted: 'unreadable' });
-      },
+      () => halt('unreadable'),
     );
-    return () => finish();
+    return finish;
   }, [attempt]);
 
   const relaunch = useCallback(() => {

@@ -9,7 +9,8 @@ import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events'
 
 const TABLES = ['prestarts', 'shifts', 'defects'];
 const KEPT_AFTER_SENDING = 3 * DAY;
-const TABLE_MADE_BY = { prestart: 'prestarts', shift_start: 'shifts', fault: 'defects' };
+// A shift whose end is discarded is forgotten too, so that the server's word on it counts again.
+const TABLE_MADE_BY = { prestart: 'prestarts', shift_start: 'shifts', shift_end: 'shifts', fault: 'defects' };
 
 function put(table, record, extra) {
   if (record) table[record.id] = { ...table[record.id], ...record, ...extra };

@@ -26,12 +26,14 @@ export async function startRuntime(device) {
 
   // Each part is built from those above it. The arrows reach parts further down, and are only called later.
   const parts = { ...device, store, save, isStopped: () => stopped };
+  // A saved Critical fault is filed before its driver loses the screen, so that it can't sit in a hidden draft.
+  parts.beforeLeaving = () => parts.checklist.reportNow();
   parts.timers = createTimers(device);
   parts.tokens = createTokenVault(device.secrets);
   parts.clock = createClock(parts);
   parts.connection = createConnection({ ...parts, onReachable: () => upkeep.onReachable() });
   parts.clients = createClients(parts);
-  parts.refreshProfile = createProfileRefresh(parts);
+  parts.refreshProfile = createProfileRefresh({ ...parts, enterCompany: (id) => parts.session.enterCompany(id) });
   parts.seeOffLeavers = createDepartures(parts);
   parts.session = createSession(parts);
   parts.photos = createPhotos(parts);
@@ -48,14 +50,7 @@ export async function startRuntime(device) {
     save,
     clock,
     connection,
-    session: {
-      ...session,
-      /** A saved Critical fault is filed first, so that it can't sit in a draft that nobody sees. */
-      signOut() {
-        checklist.reportNow();
-        return session.signOut();
-      },
-    },
+    session,
     checklist,
     faults,
     shifts,
@@ -63,6 +58,8 @@ export async function startRuntime(device) {
     photos,
     /** Reloads the profile, the fleet and every read on screen. It never rejects. */
     refresh: upkeep.refresh,
+    /** Resolves once all that can be sent now has been. */
+    sendNow: upkeep.sendNow,
     /** The signed-in member's token, for the alert stream, which can't go through axios. */
     token: () => tokens.read(selectAccount(store.getState())),
     /** Bound to the member who is signed in at this moment. */

@@ -118,3 +118,12 @@ rigTest(
     expect([...phone.disk.values, ...phone.disk.secrets].join()).not.toContain(fleet.driver.member.id);
   },
 );
+
+rigTest('a newcomer whose company was made, with the answer lost, becomes its owner', async ({ rig }) => {
+  const phone = await rig.phone({ phone: rig.api.newNumber() });
+  phone.line.fate = (line) => (line === 'POST /companies' ? 'lose' : undefined);
+  await expect(phone.app.session.createCompany({ name: 'Second Freight', timezone: 'UTC' })).rejects.toThrow(/reach/);
+  await phone.app.refresh();
+  const { current, accounts } = phone.state().session;
+  expect(accounts[current].me.member).toMatchObject({ id: current, role: 'owner' });
+});

@@ -1,5 +1,5 @@
 import { dataOf } from './client';
 
 export const createCompany = (api, company) => api.post('/companies', company).then(dataOf);
-export const deleteCompany = (api, id, name) => api.delete(`/companies/${id}`, { data: { name } });
+export const deleteCompany = (api, id, name) => api.delete(`/companies/${id}`, { data: { name } }).then(dataOf);
 export const listTimeZones = (api) => api.get('/timezones').then(dataOf);

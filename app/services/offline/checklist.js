@@ -1,4 +1,4 @@
-import { checklistProgress, faultSchema, prestartStatus, SPANS } from '@prestart/domain';
+import { checklistProgress, faultSchema, SPANS } from '@prestart/domain';
 
 import {
   answered,
@@ -11,11 +11,10 @@ import {
 } from '../../redux/draftsSlice';
 import { workRecorded } from '../../redux/events';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
+import { holdsCritical, repairsReached } from './draftView';
 import { isBlankForm } from './faultForms';
 import { hasUnsentCritical } from './fleetView';
 import { prestartWork } from './workItems';
-
-const isUnfit = (draft) => prestartStatus(Object.values(draft.answers)) === 'unfit';
 
 /** The signed-in driver's one draft, from its first tap to the queue. Every change is saved as it is made. */
 export function createChecklist({ store, save, clock, outbox, shifts, faults, newId }) {
@@ -38,7 +37,7 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
   async function file({ declared, locationAvailable }) {
     const { draft } = desk();
     const context = { me: selectMe(state()), vehicle: draft.vehicle, at: clock.nowIso() };
-    const grounded = isUnfit(draft) || hasUnsentCritical(state().journal, draft.vehicle.id);
+    const grounded = holdsCritical(draft) || hasUnsentCritical(state().journal, draft.vehicle.id);
     const start = grounded ? null : { client_id: newId(), location_available: locationAvailable };
     const work = prestartWork(context, { ...draft, declared }, start);
     const outlook = grounded ? { shift_refused: 'vehicle_unfit' } : { next_shift_id: start.client_id };
@@ -55,7 +54,7 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
    */
   async function reportNow() {
     const { draft, forms } = desk();
-    if (!draft || !isUnfit(draft)) return null;
+    if (!holdsCritical(draft)) return null;
     const unfinished = {};
     for (const [key, form] of Object.entries(forms)) {
       if (key === SHIFT_FORM || isBlankForm(form)) continue;
@@ -65,6 +64,7 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
       if (faultSchema.isValidSync(merged)) faults.saveOnItem(key, merged);
       else if (!saved) unfinished[key] = form;
     }
+    act(draftChanged, { changes: { repairs: repairsReached(desk().draft) } });
     const filing = file({ declared: false });
     if (Object.keys(unfinished).length > 0) openDraft({ ...draft, repairs: [] }, unfinished);
     return filing;

@@ -20,3 +20,9 @@ export const halfTypedItem = (desk) => desk.draft?.template.items.find((item) =>
 /** Faults or repairs that belong to no item of this checklist, such as one reported during a shift. */
 export const offChecklist = (entries, items) =>
   entries.filter((entry) => !items.some((item) => item.key === entry.item_key));
+
+/** A check that is cut short has not shown the repairs on the items it never reached. They wait for the next driver. */
+export function repairsReached({ repairs, template, answers }) {
+  const unreached = template.items.filter((item) => !answers[item.id]);
+  return offChecklist(repairs, unreached);
+}

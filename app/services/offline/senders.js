@@ -9,14 +9,9 @@ const PHOTO_GONE = { status: 410, code: 'photo_gone', message: 'This photo is no
 export const SENDERS = {
   async prestart(api, { body }) {
     const { prestart, defects, shift, shift_refused } = await submitPrestart(api, body);
-    const { status, flags, started_at, submitted_at, received_at } = prestart;
+    const { shift: _shift, shift_refused: _refused, ...stored } = prestart;
     // Where the phone itself held the shift back, its reason stands unless the server has one.
-    const refusal = shift_refused && { shift_refused };
-    return {
-      prestart: { id: prestart.id, status, flags, started_at, submitted_at, received_at, ...refusal },
-      defects,
-      shift,
-    };
+    return { prestart: { ...stored, ...(shift_refused && { shift_refused }) }, defects, shift };
   },
   shift_start: async (api, { body }) => ({ shift: await startShift(api, body) }),
   shift_end: async (api, { subject, body }) => ({ shift: await endShift(api, subject, body) }),

@@ -1,6 +1,9 @@
 // One member's records from the server and from this phone, as one list. The phone's copy stands for what the server
 // lacks or may not have caught up with.
 
+/** A record with no `sync` came from the server. */
+export const isUnsent = ({ sync = 'sent' }) => sync !== 'sent';
+
 function merge(remote, local, combine) {
   const records = new Map(remote.map((record) => [record.id, record]));
   for (const mine of local) records.set(mine.id, records.has(mine.id) ? combine(records.get(mine.id), mine) : mine);
@@ -9,7 +12,7 @@ function merge(remote, local, combine) {
 
 const ofPrestart = (theirs, mine) => ({ ...theirs, ...mine, flags: theirs.flags, shift: mine.shift ?? theirs.shift });
 
-const ofShift = (theirs, mine) => (mine.sync !== 'sent' || (mine.end_at && !theirs.end_at) ? mine : theirs);
+const ofShift = (theirs, mine) => (isUnsent(mine) || (mine.end_at && !theirs.end_at) ? mine : theirs);
 
 export const mergeDefects = (remote, local) =>
   merge(remote, local, (theirs, { photos_pending }) => ({ ...theirs, photos_pending })).sort(
@@ -39,6 +42,6 @@ export function timeline(remote, local) {
     ...merge(remote.shifts.items, local.shifts, ofShift).map(entry('shift', 'start_at')),
     ...merge(remote.prestarts.items, local.prestarts, ofPrestart).map(entry('prestart', 'submitted_at')),
   ]
-    .filter(({ at, record }) => at >= edge || (record.sync ?? 'sent') !== 'sent')
+    .filter(({ at, record }) => at >= edge || isUnsent(record))
     .sort((a, b) => b.at - a.at);
 }

@@ -1,11 +1,17 @@
-/** Named timeouts that all end when the app does. They don't read the clock, so a wrong one can't stall them. */
-export function createTimers({ setTimeout, clearTimeout }) {
+/** Named timeouts that all end when the app does. A wrong clock can bring one forward, but never stall it. */
+export function createTimers({ setTimeout, clearTimeout, deviceNow }) {
   const pending = new Map();
   let stopped = false;
 
   function cancel(name) {
-    clearTimeout(pending.get(name));
+    clearTimeout(pending.get(name)?.handle);
     pending.delete(name);
+  }
+
+  function fire(name) {
+    const timer = pending.get(name);
+    cancel(name);
+    timer?.action();
   }
 
   return {
@@ -14,13 +20,11 @@ export function createTimers({ setTimeout, clearTimeout }) {
     after(name, ms, action) {
       if (stopped) return;
       cancel(name);
-      pending.set(
-        name,
-        setTimeout(() => {
-          pending.delete(name);
-          action();
-        }, ms),
-      );
+      pending.set(name, { action, due: deviceNow() + ms, handle: setTimeout(() => fire(name), ms) });
+    },
+    /** Phones hold timers back while the app is behind, so whatever wakes it calls this. */
+    fireOverdue() {
+      for (const [name, { due }] of [...pending]) if (due <= deviceNow()) fire(name);
     },
     stop() {
       stopped = true;

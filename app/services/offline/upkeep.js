@@ -81,7 +81,7 @@ export function createUpkeep(parts) {
 
   function probeAll() {
     const servers = [session.server(), ...Object.values(state().session.accounts).map(({ server }) => server)];
-    for (const server of new Set(servers)) if (server) connection.probe(server);
+    return Promise.all([...new Set(servers)].filter(Boolean).map((server) => connection.probe(server)));
   }
 
   function onForeground(front) {
@@ -99,6 +99,13 @@ export function createUpkeep(parts) {
     reads: () => reads,
     refresh,
 
+    async sendNow() {
+      timers.fireOverdue();
+      await probeAll();
+      await outbox.drain();
+      await save();
+    },
+
     onReachable() {
       outbox.revive();
       refresh();
@@ -114,7 +121,10 @@ export function createUpkeep(parts) {
         store.subscribe(followStore),
         parts.onNetworkChange(probeAll),
         parts.onForegroundChange(onForeground),
-        parts.pointStore.subscribe(outbox.noticePoints),
+        parts.pointStore.subscribe(() => {
+          timers.fireOverdue();
+          outbox.noticePoints();
+        }),
       ];
       welcome();
       outbox.noticePoints();

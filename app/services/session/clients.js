@@ -1,10 +1,10 @@
-import { accessWithdrawn, signedOut } from '../../redux/sessionSlice';
+import { accessWithdrawn, selectAccount, signedOut } from '../../redux/sessionSlice';
 import { createClient } from '../api/client';
 
 const EXPIRED = 'You have been signed out. Sign in again to carry on; anything not yet sent is still on this phone.';
 
 /** API clients that keep the clock, the connection state and the session in step with what the server says. */
-export function createClients({ store, clock, connection, tokens }) {
+export function createClients({ store, clock, connection, tokens, beforeLeaving }) {
   const byAccount = new Map();
 
   const build = (server, getToken, onFailure) =>
@@ -21,6 +21,8 @@ export function createClients({ store, clock, connection, tokens }) {
   function onAccountFailure(account, failure, token) {
     // An answer to a token that has since been replaced says nothing about the new one.
     if (!tokens.holds(account, token) || !store.getState().session.accounts[account]) return;
+    const losesAccess = failure.status === 401 || failure.code === 'deactivated';
+    if (losesAccess && account === selectAccount(store.getState())) beforeLeaving();
     if (failure.status === 401) store.dispatch(signedOut({ account, expired: true, notice: EXPIRED }));
     if (failure.code === 'deactivated') store.dispatch(accessWithdrawn({ account }));
   }

@@ -1,13 +1,13 @@
 import { isUnderWay } from '@prestart/domain';
 
 import { shiftHeard } from '../../redux/journalSlice';
-import { profileLoaded, selectAccount } from '../../redux/sessionSlice';
+import { NEWCOMER, profileLoaded, selectAccount } from '../../redux/sessionSlice';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { getMe } from '../api/auth.service';
 import { getShift } from '../api/shifts.service';
 
 /** Reloads who the member is, and learns of a shift that was started on another phone or ended by the office. */
-export function createProfileRefresh({ store, clock, clients }) {
+export function createProfileRefresh({ store, clock, clients, enterCompany }) {
   return oneAtATime(async () => {
     const account = selectAccount(store.getState());
     if (!account) return;
@@ -18,6 +18,8 @@ export function createProfileRefresh({ store, clock, clients }) {
     );
 
     const me = await getMe(api);
+    // The newcomer made or joined a company, and the answer was lost.
+    if (account === NEWCOMER && me.member) return enterCompany(me.member.id);
     store.dispatch(profileLoaded({ account, me }));
     if (me.shift) hear(me.shift);
     for (const { id } of believedRunning) if (id !== me.shift?.id) hear(await getShift(api, id));

@@ -11,7 +11,8 @@ const NO_SERVER = "Set your company's server address first.";
 const WORK_PENDING = 'Some records on this phone have not reached the office yet. Let them send first.';
 
 /** Signing in and out, and moving between companies and servers. */
-export function createSession({ store, save, clients, tokens, pointStore, defaultServer, refreshProfile }) {
+export function createSession(parts) {
+  const { store, save, clients, tokens, pointStore, defaultServer, refreshProfile, beforeLeaving } = parts;
   const state = () => store.getState();
   const server = () => state().session.server ?? defaultServer;
   const api = () => clients.forAccount(selectAccount(state()));
@@ -38,10 +39,13 @@ export function createSession({ store, save, clients, tokens, pointStore, defaul
     retire();
   }
 
-  const enterCompany = async (memberId) => enter(await switchMember(api(), memberId));
+  async function enterCompany(memberId) {
+    if (memberId !== selectAccount(state())) await enter(await switchMember(api(), memberId));
+  }
 
   function signOut() {
     const account = selectAccount(state());
+    beforeLeaving();
     if (account) store.dispatch(signedOut({ account }));
     return save();
   }
@@ -71,9 +75,7 @@ export function createSession({ store, save, clients, tokens, pointStore, defaul
     },
 
     async createCompany(values) {
-      const company = await createCompany(api(), values);
-      const { memberships } = await getMe(api());
-      await enterCompany(memberships.find((membership) => membership.company_id === company.id).member_id);
+      await enterCompany((await createCompany(api(), values)).member_id);
     },
 
     async acceptInvite(id, values = {}) {
@@ -96,8 +98,9 @@ export function createSession({ store, save, clients, tokens, pointStore, defaul
     },
 
     async deleteCompany(name) {
-      await deleteCompany(api(), selectMe(state()).company.id, name);
+      const next = await deleteCompany(api(), selectMe(state()).company.id, name);
       await erase();
+      await enter(next);
     },
   };
 }

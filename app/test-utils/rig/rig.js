@@ -32,10 +32,19 @@ function createTime() {
   return time;
 }
 
-/** The real server, and any number of bare phones on a network and a clock that the test controls. */
-export async function withRig(story, options) {
+/** The real server, for a test with no screens. Timers that the test leaves behind end with it. */
+export async function withServer(story, options) {
   const world = await openWorld({ root }, options);
   const stopTimers = watchTimers();
+  try {
+    return await story(world);
+  } finally {
+    stopTimers();
+    await world.close();
+  }
+}
+
+async function playOnRig(world, story) {
   const wire = openWire(world.serverUrl);
   const time = createTime();
   const photoBytes = readFileSync(join(root, PHOTO));
@@ -99,10 +108,11 @@ export async function withRig(story, options) {
     for (const phone of phones) phone.kill();
     await quiet();
     wire.close();
-    stopTimers();
-    await world.close();
   }
 }
+
+/** The real server, and any number of bare phones on a network and a clock that the test controls. */
+export const withRig = (story, options) => withServer((world) => playOnRig(world, story), options);
 
 /** Declares a test on a rig with one company, whose driver is signed in on `phone`. */
 export const rigTest = (name, story, options) =>
