@@ -15,9 +15,9 @@ export function createPhone(device, link) {
     try {
       return await eventually(async () => take((things = await device.read())), options);
     } catch (error) {
-      caller.message = `${error.message}\nOn screen: ${outline(things)}`;
-      caller.stack = caller.stack.replace(/^.*/, () => `Error: ${caller.message}`);
-      throw caller;
+      // The stack is that of the step, so that it points into the scenario.
+      const message = `${error.message}\nOn screen: ${outline(things)}`;
+      throw Object.assign(new Error(message), { stack: caller.stack.replace(/^.*/, () => `Error: ${message}`) });
     }
   }
 

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { act, cleanup, fireEvent, render, userEvent } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, userEvent } from '@testing-library/react-native';
 import { moveAppTo } from 'react-native/Libraries/AppState/AppState';
 
 import '../../index';
@@ -108,7 +108,7 @@ export async function openNativeDevice(link, { location = 'granted' }) {
 
     extras: {
       /** Puts this phone's app in 'background' or brings it back with 'active'. */
-      setAppState: inHand((state) => act(() => moveAppTo(state))),
+      setAppState: inHand(moveAppTo),
       /** Runs a function with this phone in hand, to read or set its fakes. */
       withFakes: inHand((action) => action()),
     },
