@@ -1,5 +1,5 @@
 /** Named timeouts that all end when the app does. A wrong clock can bring one forward, but never stall it. */
-export function createTimers({ setTimeout, clearTimeout, deviceNow }) {
+export function createTimers({ setTimeout, clearTimeout, deviceNow = Date.now }) {
   const pending = new Map();
   let stopped = false;
 
