@@ -46,6 +46,7 @@ export function createPeers({ db, log, onNotes, onConnect }) {
       await client.query(`listen ${rows[0].channel}`);
       current.channel = rows[0].channel;
       onConnect();
+      sendUnsent();
     }
 
     client.on('error', lost);
@@ -53,6 +54,7 @@ export function createPeers({ db, log, onNotes, onConnect }) {
   }
 
   async function sendUnsent() {
+    if (sending) return;
     sending = true;
     while (unsent.size > 0 && listener?.channel) {
       const notes = [...unsent].slice(0, NOTES_PER_NOTIFY);
@@ -70,7 +72,7 @@ export function createPeers({ db, log, onNotes, onConnect }) {
 
     tell(note) {
       unsent.add(JSON.stringify(note));
-      if (!sending) sendUnsent();
+      sendUnsent();
     },
 
     async stop() {

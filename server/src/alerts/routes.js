@@ -3,11 +3,10 @@ import { toIso } from '#domain';
 import { inCompany } from '../db/locks.js';
 import { capNotice, isSpent } from '../gateways/caps.js';
 import { flag, listOf, objectOf, uuid } from '../http/jsonSchemas.js';
+import { route } from '../http/route.js';
 import { confirmReceipt, listAlerts, markRead } from './inbox.js';
 
 const MOST_IDS = 500;
-
-const route = (access, summary, schema) => ({ config: { access }, schema: { summary, ...schema } });
 
 async function deliveryRoutes({ db, clock, config }, companyId) {
   const { count } = await db
@@ -32,7 +31,7 @@ export function alertRoutes(app, deps) {
 
   app.get(
     '/alerts',
-    route('member', "A page of the caller's alerts", { querystring: objectOf({}, { cursor: { type: 'string' } }) }),
+    route('member', "A page of the caller's alerts", { query: objectOf({}, { cursor: { type: 'string' } }) }),
     ({ caller, query }) => listAlerts(db, caller.member, query.cursor),
   );
 

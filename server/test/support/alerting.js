@@ -51,7 +51,7 @@ export async function startAlerting(t, { env, ...options } = {}) {
 export async function startSteered(t, count) {
   const { texts, pushes, gatewayEnv } = await startGateways(t);
   const scratch = await scratchDatabase();
-  const env = { ...scratch.env, ...gatewayEnv, NOW: Date.parse('2027-01-05T17:30:00Z') };
+  const env = { ...scratch.env, ...gatewayEnv, PGAPPNAME: 'steered-server', NOW: Date.parse('2027-01-05T17:30:00Z') };
   const starting = Array.from({ length: count }, () => startProcess(env, { entry: STEERED, texts }));
   const servers = await Promise.all(starting);
   t.after(async () => {

@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
 import { clientOf } from './client.js';
+import { scratchDatabase } from './database.js';
 
 export const CLI = fileURLToPath(new URL('../../src/cli.js', import.meta.url));
 
@@ -23,9 +24,8 @@ export const runCli = (args, env) =>
  * @param {object} [options]
  * @param {string} [options.entry] a script to run in place of the command
  * @param {object} [options.texts] the mock gateway that passcodes go to, if one is set
- * @param {object} [options.launch] more options for `fork`
  */
-export async function startProcess(env, { entry = CLI, texts, launch } = {}) {
+export async function startProcess(env, { entry = CLI, texts } = {}) {
   const output = new EventEmitter().setMaxListeners(0);
   let exit;
 
@@ -45,7 +45,8 @@ export async function startProcess(env, { entry = CLI, texts, launch } = {}) {
       }
     },
 
-    async start(options = launch) {
+    /** @param {object} [options] more options for `fork` */
+    async start(options) {
       server.lines = [];
       const stdio = ['ignore', 'pipe', 'inherit', 'ipc'];
       server.child = fork(entry, ['serve'], { env: environment(env), execArgv: [], stdio, ...options });
@@ -82,4 +83,13 @@ export async function startProcess(env, { entry = CLI, texts, launch } = {}) {
   server.anyone = clientOf(server);
   await server.start();
   return server;
+}
+
+/** The command, serving an empty database until the test `t` ends. `sqlite` keeps it off PostgreSQL. */
+export async function serveScratch(t, settings, { sqlite, ...options } = {}) {
+  const scratch = await scratchDatabase(sqlite ? null : undefined);
+  const env = { ...scratch.env, ...settings };
+  const server = await startProcess(env, options);
+  t.after(() => server.stop().then(scratch.remove));
+  return { server, env };
 }
