@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { useColorScheme } from 'react-native';
 
 const STORAGE_KEY = 'appearance';
 
-const AppearanceContext = createContext({ appearance: 'system', setAppearance: () => {} });
+const AppearanceContext = createContext({ appearance: 'system', dark: false, setAppearance: () => {} });
 
 /**
  * Keeps the choice of `system`, `light` or `dark` for this device. It draws nothing until the choice is read, so that
@@ -11,6 +12,9 @@ const AppearanceContext = createContext({ appearance: 'system', setAppearance: (
  */
 export function AppearanceProvider({ store, children }) {
   const [appearance, setChoice] = useState(null);
+  // Read once, here: on the web, a component that re-renders during the system's change misses it.
+  const system = useColorScheme();
+  const dark = (appearance === 'system' ? system : appearance) === 'dark';
 
   useEffect(() => {
     store
@@ -24,8 +28,8 @@ export function AppearanceProvider({ store, children }) {
       setChoice(choice);
       store.setItem(STORAGE_KEY, choice).catch(() => {});
     };
-    return { appearance, setAppearance };
-  }, [appearance, store]);
+    return { appearance, dark, setAppearance };
+  }, [appearance, dark, store]);
 
   return appearance && <AppearanceContext value={value}>{children}</AppearanceContext>;
 }
