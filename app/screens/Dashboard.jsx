@@ -16,10 +16,7 @@ export default function Dashboard() {
   return (
     <Page onRefresh={refresh}>
       <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />} />
-      <UnansweredFaults
-        faults={readiness.unanswered}
-        onSeeAll={() => openRecords({ list: 'defects', status: 'open' })}
-      />
+      <UnansweredFaults faults={readiness.unanswered} />
       <Loaded query={today}>{(counts) => <Counts counts={counts} onOpen={openRecords} />}</Loaded>
       <FirstRunCard />
       <NotificationNotice onlyIfAskable />

@@ -1,4 +1,5 @@
-import { AppText, Button, Divider, ListRow, Loaded, Page, Panel, Row, Stack } from '../components/common';
+import { AppText, Button, Divider, Loaded, Page, Row, Stack } from '../components/common';
+import DefectLinks from '../components/Defect/DefectLinks';
 import Reports from '../components/Defect/Reports';
 import ResolveSheet from '../components/Defect/ResolveSheet';
 import Standing from '../components/Defect/Standing';
@@ -12,16 +13,14 @@ import useDefectDetail from '../hooks/useDefectDetail';
 import useRuntime from '../hooks/useRuntime';
 import useSession from '../hooks/useSession';
 import useWhen from '../hooks/useWhen';
+import { needsAcknowledging } from '../utils/readiness';
 
 const SHARE = { flexGrow: 1 };
 
-function Fault({ defect, navigation }) {
+function Fault({ defect }) {
   const { isAdmin } = useSession();
   const when = useWhen();
   const repeats = defect.repeats ?? [];
-  const source = defect.prestart_id
-    ? { title: 'Open the pre-start', icon: 'clipboard-outline', params: { prestartId: defect.prestart_id } }
-    : { title: 'Open the shift', icon: 'speedometer-outline', params: { shiftId: defect.shift_id } };
   return (
     <>
       <RecordHead
@@ -46,22 +45,16 @@ function Fault({ defect, navigation }) {
       <FlagNotices flags={defect.flags} />
       {repeats.length > 0 && <Reports reports={[defect, ...repeats]} />}
       {defect.timeline && <Timeline steps={defect.timeline} />}
-      <Panel rows>
-        <ListRow
-          icon={source.icon}
-          title={source.title}
-          onPress={() => navigation.navigate('RecordDetail', source.params)}
-        />
-      </Panel>
+      <DefectLinks defect={defect} />
     </>
   );
 }
 
 /** One fault. Admins move it from Open to Acknowledged to Resolved; the driver who reported it follows along. */
-export default function DefectDetail({ navigation, route: { params } }) {
+export default function DefectDetail({ route: { params } }) {
   const { refresh } = useRuntime();
   const { query, defect, canAct, acknowledge, isStepping, resolving } = useDefectDetail(params.id);
-  const isOpen = defect?.status === 'open';
+  const isOpen = Boolean(defect) && needsAcknowledging(defect);
   const actions = (
     <Row wrap>
       <Button kind={isOpen ? 'outline' : 'filled'} label="Resolve" onPress={resolving.open} style={SHARE} />
@@ -70,7 +63,7 @@ export default function DefectDetail({ navigation, route: { params } }) {
   );
   return (
     <Page onRefresh={refresh} footer={canAct && actions}>
-      <Loaded query={query}>{() => <Fault defect={defect} navigation={navigation} />}</Loaded>
+      <Loaded query={query}>{() => <Fault defect={defect} />}</Loaded>
       {defect && <ResolveSheet defect={defect} sheet={resolving} />}
     </Page>
   );

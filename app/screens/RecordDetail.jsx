@@ -28,6 +28,7 @@ export default function RecordDetail({ navigation, route: { params } }) {
           <>
             <RecordHead
               record={record}
+              at={ofShift ? record.start_at : record.submitted_at}
               caption={record.driver_name}
               icon={ofShift ? 'speedometer-outline' : 'clipboard-outline'}
               marks={(ofShift ? shiftMarks : prestartMarks)(record, isAdmin)}

@@ -24,7 +24,7 @@ export default function VehicleFaults({ navigation, route: { params } }) {
               {vehicle.condition === 'unfit' && (
                 <Notice
                   tone="error"
-                  title="Off the road"
+                  title="Unfit to drive"
                   message="No shift can start on it until every Critical fault is resolved."
                 />
               )}

@@ -22,10 +22,10 @@ const minuteOf = (at) => at.slice(0, 16);
 export function timelineLines(steps) {
   const lines = [];
   for (const { step, at, who, detail } of steps.filter((each) => each.step in STEPS)) {
-    const line = { ...STEPS[step](detail), at, who };
+    const line = { ...STEPS[step](detail), at, people: new Set([who]) };
     const before = lines.at(-1);
-    if (before?.title === line.title && minuteOf(before.at) === minuteOf(at)) before.who += `, ${who}`;
+    if (before?.title === line.title && minuteOf(before.at) === minuteOf(at)) before.people.add(who);
     else lines.push(line);
   }
-  return lines;
+  return lines.map(({ people, ...line }) => ({ ...line, who: [...people].join(', ') }));
 }

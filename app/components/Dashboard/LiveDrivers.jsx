@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { statusLook } from '../../constants/statuses';
 import { SPACE } from '../../constants/tokens';
 import useCompanyTime from '../../hooks/useCompanyTime';
 import useNow from '../../hooks/useNow';
+import useShowMore from '../../hooks/useShowMore';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
 import { Initials, NothingHere, Panel } from '../common';
 import FleetMap, { positionTone } from '../Map/FleetMap';
 import RecordRow from '../Records/RecordRow';
 import MoreRow from './MoreRow';
-
-const FIRST_SHOWN = 5;
-const MORE_SHOWN = 25;
 
 function whereabouts({ position, location_available }, now) {
   if (position)
@@ -28,7 +25,7 @@ export default function LiveDrivers({ drivers }) {
   const navigation = useNavigation();
   const { time } = useCompanyTime();
   const now = useNow();
-  const [shown, setShown] = useState(FIRST_SHOWN);
+  const { shown, showMore } = useShowMore(drivers, 5);
   const open = (driver) => navigation.navigate('RecordDetail', { shiftId: driver.shift_id });
 
   return (
@@ -52,7 +49,7 @@ export default function LiveDrivers({ drivers }) {
           <FleetMap drivers={drivers} onOpen={open} height={240} />
         </View>
       )}
-      {drivers.slice(0, shown).map((driver) => (
+      {shown.map((driver) => (
         <RecordRow
           key={driver.shift_id}
           noun="Shift"
@@ -63,7 +60,7 @@ export default function LiveDrivers({ drivers }) {
           onPress={() => open(driver)}
         />
       ))}
-      {drivers.length > shown && <MoreRow label="Show more drivers" onPress={() => setShown(shown + MORE_SHOWN)} />}
+      {showMore && <MoreRow label="Show more drivers" onPress={showMore} />}
     </Panel>
   );
 }

@@ -59,7 +59,7 @@ export default function ReadinessPanel({ query, vehicles }) {
         <Loaded bare query={query}>
           {() => (
             <NothingHere
-              icon="bus-outline"
+              icon="truck"
               tone="neutral"
               title="No vehicles yet"
               message="Each vehicle that you add shows here as fit, faulted or unfit."

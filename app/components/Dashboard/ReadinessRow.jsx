@@ -14,7 +14,7 @@ export default function ReadinessRow({ vehicle, still }) {
   return (
     <RecordRow
       noun="Vehicle"
-      icon="bus-outline"
+      icon="truck"
       tone={condition.tone}
       title={vehicle.registration}
       details={[

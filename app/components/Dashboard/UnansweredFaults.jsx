@@ -4,21 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { statusLook } from '../../constants/statuses';
 import { CORNER, SPACE } from '../../constants/tokens';
 import useNow from '../../hooks/useNow';
+import useShowMore from '../../hooks/useShowMore';
 import useTheme from '../../hooks/useTheme';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
 import { excerpt } from '../../utils/excerpt';
 import { AppText, Icon, Panel, Row } from '../common';
+import { WORSENED } from '../Records/recordMarks';
 import RecordRow from '../Records/RecordRow';
 import MoreRow from './MoreRow';
 
-const MOST_SHOWN = 3;
-
 /** The one solid block of colour in the app. It leads the dashboard until every serious fault is acknowledged. */
-export default function UnansweredFaults({ faults, onSeeAll }) {
+export default function UnansweredFaults({ faults }) {
   const navigation = useNavigation();
   const { tones } = useTheme();
   const now = useNow();
+  const { shown, showMore } = useShowMore(faults, 3);
   if (faults.length === 0) return null;
 
   const { tone } = statusLook('severity', faults[0].severity);
@@ -31,17 +32,17 @@ export default function UnansweredFaults({ faults, onSeeAll }) {
         </AppText>
       </Row>
       <Panel rows style={styles.rows}>
-        {faults.slice(0, MOST_SHOWN).map((fault) => (
+        {shown.map((fault) => (
           <RecordRow
             key={fault.id}
             noun="Not acknowledged"
             title={excerpt(fault.description)}
-            details={[fault.registration, fault.item_label, ago(fault.created_at, now)]}
-            marks={[statusLook('severity', fault.severity)]}
+            details={[fault.registration, fault.item_label, !fault.worsened && ago(fault.created_at, now)]}
+            marks={[statusLook('severity', fault.severity), ...(fault.worsened ? [WORSENED] : [])]}
             onPress={() => navigation.navigate('DefectDetail', { id: fault.id })}
           />
         ))}
-        {faults.length > MOST_SHOWN && <MoreRow label="See all open defects" tone={tone} onPress={onSeeAll} />}
+        {showMore && <MoreRow label="Show more faults" tone={tone} onPress={showMore} />}
       </Panel>
     </View>
   );

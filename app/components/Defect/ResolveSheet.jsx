@@ -20,7 +20,7 @@ export default function ResolveSheet({ defect, sheet }) {
           message={defect.resolution_note}
         />
       )}
-      {!beaten && defect.returns_to_service && <Notice icon="bus" message={RETURNS_TO_SERVICE} />}
+      {!beaten && defect.returns_to_service && <Notice icon="truck" message={RETURNS_TO_SERVICE} />}
     </NoteSheet>
   );
 }

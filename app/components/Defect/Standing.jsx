@@ -25,7 +25,7 @@ export default function Standing({ defect, forAdmin }) {
         <Notice
           tone="error"
           icon="hand-left"
-          title={`${defect.registration} is off the road`}
+          title={`${defect.registration} is unfit to drive`}
           message={returns_to_service ? RETURNS_TO_SERVICE : OTHER_CRITICALS}
         />
       )}
@@ -33,7 +33,7 @@ export default function Standing({ defect, forAdmin }) {
         <Notice
           icon="eye"
           title={`Acknowledged by ${defect.acknowledged_by_name}`}
-          message={when(defect.acknowledged_at)}
+          message={`${when(defect.acknowledged_at)}${defect.worsened ? ', before it got worse' : ''}`}
         />
       )}
     </>

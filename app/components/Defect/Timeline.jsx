@@ -24,7 +24,12 @@ export default function Timeline({ steps }) {
               </View>
               <View style={[styles.words, !last && styles.spaced]}>
                 <AppText variant="strong">{title}</AppText>
-                <AppText variant="small" color="muted">{`${who} · ${when(at)}`}</AppText>
+                <AppText variant="small" color="soft">
+                  {who}
+                </AppText>
+                <AppText variant="small" color="muted">
+                  {when(at)}
+                </AppText>
               </View>
             </Row>
           );

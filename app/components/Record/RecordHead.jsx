@@ -1,8 +1,10 @@
+import useWhen from '../../hooks/useWhen';
 import { AppText, IconChip, Panel, Row, Stack } from '../common';
 import Marks from '../Records/Marks';
 
-/** The card that opens a record: its vehicle, a `caption` and its pills, with children underneath. */
-export default function RecordHead({ record, icon, caption, marks, children }) {
+/** The card that opens a record: its vehicle, a `caption`, its pills and when it was (`at`), with children underneath. */
+export default function RecordHead({ record, icon, caption, marks, at, children }) {
+  const when = useWhen();
   return (
     <Panel>
       <Row gap="md">
@@ -18,6 +20,11 @@ export default function RecordHead({ record, icon, caption, marks, children }) {
       </Row>
       <Row wrap gap="xs">
         <Marks marks={marks} />
+        {Boolean(at) && (
+          <AppText variant="small" color="muted" style={{ marginStart: 'auto' }}>
+            {when(at)}
+          </AppText>
+        )}
       </Row>
       {children}
     </Panel>

@@ -5,7 +5,7 @@ import useCompanyTime from '../../hooks/useCompanyTime';
 import useNow from '../../hooks/useNow';
 import { Button, Chip, DateField, Row, Sheet } from '../common';
 
-const SHORTCUTS = { Today: 1, 'Last 7 days': 7, 'Last 30 days': 30 };
+const SHORTCUTS = { Today: 1, '7 days': 7, '30 days': 30 };
 const BACKWARDS = 'To must not be before From.';
 
 const daysBefore = (date, days) => new Date(Date.parse(date) - days * DAY).toISOString().slice(0, 10);

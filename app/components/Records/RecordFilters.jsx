@@ -3,8 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
 import useReadiness from '../../hooks/useReadiness';
-import useRemote from '../../hooks/useRemote';
-import { listMembers } from '../../services/api/members.service';
+import { useAllMembers } from '../../hooks/useSetupReads';
 import { Chip, ChoiceSheet, Row } from '../common';
 import DateRangeSheet from './DateRangeSheet';
 
@@ -49,7 +48,7 @@ function ChoiceFilter({ name, any, options, value = null, onChange }) {
 /** Driver, vehicle and dates. People who have left and archived vehicles are offered too, since their records stay. */
 export default function RecordFilters({ filters, onChange }) {
   const [choosingDates, setChoosingDates] = useState(false);
-  const members = useRemote(['members'], listMembers).data?.items ?? [];
+  const members = useAllMembers().data ?? [];
   const vehicles = useReadiness().all;
   return (
     <Row wrap>

@@ -1,6 +1,7 @@
 import { isUnderWay } from '@prestart/domain';
 
 import { statusLook } from '../../constants/statuses';
+import { counted } from '../../utils/counted';
 
 // The pills that a record wears, each as `{label, tone, icon}`: its status, then whatever else needs a second look.
 
@@ -26,10 +27,13 @@ export const shiftMarks = (shift, isAdmin) => [
   ...syncMarks(shift),
 ];
 
+export const WORSENED = { label: 'Got worse', tone: 'error', icon: 'trending-up' };
+
 export const defectMarks = (defect, isAdmin) => [
   statusLook('severity', defect.severity),
   statusLook('defect', defect.status),
-  ...(defect.repeat_count > 0 ? [{ label: `Reported ${defect.repeat_count + 1} times`, icon: 'repeat' }] : []),
+  ...(defect.worsened ? [WORSENED] : []),
+  ...(defect.repeat_count > 0 ? [{ label: counted(defect.repeat_count + 1, 'report'), icon: 'repeat' }] : []),
   ...flagMarks(defect, isAdmin),
   ...syncMarks(defect),
 ];

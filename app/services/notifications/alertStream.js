@@ -2,8 +2,6 @@ import { SECOND } from '@prestart/domain';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 
-import { createTimers } from '../offline/timers';
-
 /** The server sends a heartbeat every 15 s, so this much silence is a connection that died unnoticed. */
 const LONGEST_SILENCE = 40 * SECOND;
 const FIRST_PAUSE = SECOND;
@@ -20,7 +18,7 @@ const LONGEST_PAUSE = 20 * SECOND;
  * @param {(status?: number) => void} options.onDrop
  * @returns {{reopen: () => void, close: () => void}}
  */
-export function openAlertStream({ server, getToken, position, onEvent, onDrop, timers = createTimers(globalThis) }) {
+export function openAlertStream({ server, getToken, position, onEvent, onDrop, timers }) {
   let current = null;
   let failures = 0;
 
@@ -79,7 +77,8 @@ export function openAlertStream({ server, getToken, position, onEvent, onDrop, t
     /** Starts afresh now, for when the connection may have died or a dead one may work again. */
     reopen: () => void (current && connect()),
     close() {
-      timers.stop();
+      timers.cancel('retry');
+      timers.cancel('silence');
       current?.abort();
       current = null;
     },

@@ -34,7 +34,7 @@ async function permission() {
   return canAskAgain ? 'askable' : 'refused';
 }
 
-/** Android shows its question only once a channel exists. */
+/** Android shows its question only once a channel exists. Neither platform asks again after a final answer. */
 async function askPermission() {
   await Promise.all(Object.keys(CHANNELS).map(openChannel));
   await Notifications.requestPermissionsAsync();
@@ -48,7 +48,7 @@ export const pushGateway = {
   clear: () => Notifications.dismissAllNotificationsAsync(),
 
   async register() {
-    if ((await Notifications.getPermissionsAsync()).status !== 'denied') await askPermission();
+    await askPermission();
     // It rejects in a build with no push credentials.
     return Notifications.getDevicePushTokenAsync().then(
       ({ data, type }) => ({ token: data, platform: type }),

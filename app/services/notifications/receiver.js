@@ -10,6 +10,7 @@ import { changeMe } from '../api/auth.service';
 import { crashReporter } from '../crash/crashReporter';
 import { keyValueStore } from '../device/keyValueStore';
 import { onForegroundChange } from '../device/network';
+import { pointStore } from '../location/pointStore';
 import { createTimers } from '../offline/timers';
 import { openAlertMemory } from './alertMemory';
 import { openAlertStream } from './alertStream';
@@ -95,10 +96,12 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
     const stream = openAlertStream({
       server,
       position,
+      timers,
       getToken: async () => (isSignedIn() ? runtime.token() : Promise.reject(new Error('Signed out'))),
       onEvent(event) {
         position = event.position;
         if (event.type === 'ready') [register, sendReceipts].forEach(tryNow);
+        if (!connection.isReachable(server)) connection.probe(server);
         if (event.type === 'alert') take(event.data, Date.parse(event.data.created_at) < event.openedAt);
         if (announcer.isIdle()) memory.moveTo(position);
         if (event.type !== 'changed' || isInFront()) refresh();
@@ -110,6 +113,8 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
     closers.push(
       stream.close,
       announcer.stop,
+      // Behind other apps, a shift's points are all that wakes a driver's phone to mend a dropped stream.
+      pointStore.subscribe(timers.fireOverdue),
       gateway.onReceive((alert) => {
         if (!isMine(alert)) return;
         announcer.take(alert);

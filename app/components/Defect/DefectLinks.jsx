@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+
+import useSession from '../../hooks/useSession';
+import { useAllMembers } from '../../hooks/useSetupReads';
+import { dial } from '../../services/device/dialer';
+import { showFailure } from '../../utils/toast';
+import { ListRow, Panel } from '../common';
+
+function Links({ defect: { prestart_id, shift_id }, driver }) {
+  const navigation = useNavigation();
+  return (
+    <Panel rows>
+      {Boolean(driver?.phone) && (
+        <ListRow
+          icon="call-outline"
+          title={`Call ${driver.display_name}`}
+          subtitle={driver.phone}
+          onPress={() => dial(driver.phone).catch(showFailure)}
+        />
+      )}
+      <ListRow
+        icon={prestart_id ? 'clipboard-outline' : 'speedometer-outline'}
+        title={prestart_id ? 'Open the pre-start' : 'Open the shift'}
+        onPress={() =>
+          navigation.navigate('RecordDetail', prestart_id ? { prestartId: prestart_id } : { shiftId: shift_id })
+        }
+      />
+    </Panel>
+  );
+}
+
+function AdminLinks({ defect }) {
+  const { member } = useSession();
+  const { driver_id } = defect.repeats?.at(-1) ?? defect;
+  const driver = useAllMembers().data?.find(({ id }) => id === driver_id && id !== member.id);
+  return <Links defect={defect} driver={driver} />;
+}
+
+/** The record that a fault came from, and for an admin a call to whoever reported it last. */
+export default function DefectLinks({ defect }) {
+  return useSession().isAdmin ? <AdminLinks defect={defect} /> : <Links defect={defect} />;
+}

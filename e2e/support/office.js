@@ -1,0 +1,31 @@
+// An admin's usual steps, for scenarios.
+
+export const MIRROR = { Mirrors: { severity: 'major', description: 'Left mirror cracked' } };
+export const BRAKES = { Brakes: { severity: 'critical', description: 'No brakes' } };
+
+/** A new phone at the Dashboard, once it has loaded. */
+export async function officePhone(world, admin, options) {
+  const phone = await world.phone(options);
+  await phone.signIn(admin.phone);
+  await phone.see(/^Active shifts/);
+  return phone;
+}
+
+export async function openList(phone, list) {
+  await phone.tap('Records');
+  await phone.tap(list);
+}
+
+/** Waits for the list to hold exactly this many rows of a kind: Shift, Pre-start or Defect. */
+export const seeRows = (phone, noun, times) => phone.see(new RegExp(`^${noun} · `), { times });
+
+/** How many times a fault's alert was confirmed as having reached an admin's device. */
+export async function receiptsOf(admin, defect) {
+  const { timeline } = await admin.get(`/defects/${defect.id}`);
+  return timeline.filter(({ step, detail }) => step === 'delivered' && detail === 'app').length;
+}
+
+/** Reports a fault with no shift, so that it raises one alert and no other. */
+export async function reportFault(world, fleet, faults = MIRROR) {
+  return (await world.api.prestart(fleet, { faults, shift: false })).defects[0];
+}
