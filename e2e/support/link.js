@@ -9,6 +9,7 @@ import { createServer, request } from 'node:http';
 export async function openLink(serverUrl) {
   let isCut = false;
   let lostAnswers = null;
+  let refusal = null;
   const requests = [];
 
   const proxy = createServer((incoming, answer) => {
@@ -16,6 +17,11 @@ export async function openLink(serverUrl) {
     const line = `${method} ${url}`;
     if (isCut && !url.startsWith('/app/')) return answer.destroy();
     requests.push(line);
+    if (refusal?.pattern.test(line)) {
+      incoming.resume();
+      answer.writeHead(refusal.status, { 'content-type': 'application/json' });
+      return answer.end(JSON.stringify({ error: { code: 'refused', message: refusal.message } }));
+    }
 
     const forwarded = request(`${serverUrl()}${url}`, { method, headers, agent: false }, (response) => {
       if (lostAnswers?.test(line)) return answer.destroy();
@@ -41,6 +47,10 @@ export async function openLink(serverUrl) {
     /** Lets the server act on matching requests, and drops their answers. */
     loseAnswers(pattern) {
       lostAnswers = pattern;
+    },
+    /** Answers matching requests with `{status, message}` in the server's place, until it is called with null. */
+    refuse(pattern, answer) {
+      refusal = pattern && { pattern, ...answer };
     },
     restore() {
       isCut = false;
