@@ -1,5 +1,5 @@
 import { isAnswered } from '@prestart/domain';
-import { useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { selectDesk } from '../redux/draftsSlice';
@@ -16,7 +16,7 @@ export default function useChecklistGuide(sections) {
   const still = useReducedMotion();
   const list = useRef({ rows: new Map(), scroller: null, content: null, height: 0, wanted: null });
 
-  return useMemo(() => {
+  const guide = useMemo(() => {
     const draft = () => selectDesk(store.getState()).draft;
 
     // Measured when needed: rows above grow as faults are added, and the web reports no change of position.
@@ -51,7 +51,7 @@ export default function useChecklistGuide(sections) {
       /** Shows an item, in whichever section it is. */
       goTo(item) {
         const section = sections.findIndex(({ name }) => name === item.section);
-        if (section === draft().section) reveal(item.id);
+        if (list.current.rows.has(item.id)) reveal(item.id);
         else showSection(section, item.id);
       },
 
@@ -66,4 +66,14 @@ export default function useChecklistGuide(sections) {
       },
     };
   }, [checklist, store, sections, still]);
+
+  // A resumed check opens where it was left.
+  useEffect(() => {
+    const { answers, section } = selectDesk(store.getState()).draft;
+    const { items } = sections[section];
+    const next = items.find(({ id }) => !isAnswered(answers[id]));
+    if (next && next !== items[0]) guide.goTo(next);
+  }, [guide, sections, store]);
+
+  return guide;
 }

@@ -20,6 +20,7 @@ export default function useChecklistRun() {
   const [{ id, template, vehicle, repairs }] = useState(() => selectDesk(store.getState()).draft);
   const sections = useMemo(() => sectionsOf(template.items), [template]);
   const section = useDraft(({ draft }) => (draft?.id === id ? draft.section : null));
+  const startedAt = useDraft(({ draft }) => draft?.started_at);
   const isUnfit = useDraft(({ draft }) => holdsCritical(draft));
   const isFiled = useSelector((state) => id in state.journal.prestarts);
 
@@ -31,5 +32,5 @@ export default function useChecklistRun() {
     if (isFiled && isFocused) navigation.replace('Outcome', { id });
   }, [isFiled, isFocused, navigation, id]);
 
-  return { template, sections, section, repairs, isUnfit, vehicle: useVehicle(vehicle.id) };
+  return { template, sections, section, startedAt, repairs, isUnfit, vehicle: useVehicle(vehicle.id) };
 }

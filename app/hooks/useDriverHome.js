@@ -1,6 +1,7 @@
 import { DAY } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 
+import { isUnsent } from '../services/offline/timeline';
 import useActiveShift from './useActiveShift';
 import useMyFaults from './useMyFaults';
 import useMyRecords from './useMyRecords';
@@ -11,8 +12,6 @@ import useStartShift from './useStartShift';
 
 const RECENT_RECORDS = 5;
 const SENT_FAULTS = 3;
-
-const isUnsent = ({ sync = 'sent' }) => sync !== 'sent';
 
 /** Every fault that the office lacks, then the latest few that were reported or answered in the last day. */
 function faultsToShow(defects, now) {

@@ -1,11 +1,14 @@
 import { SHIFT_REFUSALS, WORDS } from '@prestart/domain';
 import * as Haptics from 'expo-haptics';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
+import { counted } from '../utils/counted';
 import useLocalRecords from './useLocalRecords';
 import useMyFaults from './useMyFaults';
 import useStartShift from './useStartShift';
 import useVehicle from './useVehicle';
+
+const SECOND_TAP_MS = 600;
 
 const FELT = {
   success: Haptics.NotificationFeedbackType.Success,
@@ -17,12 +20,17 @@ const FELT = {
 function verdictOf({ status, starting, shift, shift_refused, registration, fault_count }, vehicle) {
   const becameUnfit = shift && vehicle?.condition === 'unfit';
   if (status === 'unfit' || becameUnfit || (!shift && shift_refused === 'vehicle_unfit')) {
-    const message = `Do not drive ${registration}.${shift ? '' : ' No shift has started.'}`;
+    const message = `Do not drive ${registration}.${shift ? '' : '\nNo shift has started.'}`;
     return { tone: 'error', icon: 'hand-left', title: WORDS.vehicleUnfit, message };
   }
   if (shift) {
-    const message = `${registration} can be driven${fault_count > 0 ? ', with care' : ''}.`;
-    return { tone: 'success', icon: 'checkmark', title: 'Shift started', message };
+    const started = { icon: 'checkmark', title: 'Shift started' };
+    if (fault_count === 0) return { ...started, tone: 'success', message: `${registration} passed. Drive safely.` };
+    return {
+      ...started,
+      tone: 'warning',
+      message: `${registration} has ${counted(fault_count, 'fault')}. Drive with care.`,
+    };
   }
   if (starting) return { tone: 'accent', title: 'Starting your shift…', message: 'This takes 3 seconds at most.' };
   return {
@@ -44,7 +52,15 @@ export default function useOutcome(id) {
   const felt = FELT[verdict?.tone];
   useEffect(() => void (felt && Haptics.notificationAsync(felt)), [felt]);
 
+  // "Done" is where Submit was, and a glove's second tap must not dismiss "Do not drive" unread.
+  const [canLeave, setCanLeave] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanLeave(true), SECOND_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return {
+    canLeave,
     prestart,
     vehicle,
     verdict,

@@ -9,7 +9,7 @@ import useChecklistGuide from '../hooks/useChecklistGuide';
 import useChecklistRun from '../hooks/useChecklistRun';
 
 export default function ChecklistRun() {
-  const { template, sections, section, vehicle, repairs, isUnfit } = useChecklistRun();
+  const { template, sections, section, startedAt, vehicle, repairs, isUnfit } = useChecklistRun();
   const guide = useChecklistGuide(sections);
   if (section === null) return <Page />;
 
@@ -27,7 +27,7 @@ export default function ChecklistRun() {
       }
     >
       <SectionList
-        key={section}
+        key={`${section} ${startedAt}`}
         items={sections[section].items}
         faults={vehicle?.faults}
         repairs={repairs}

@@ -19,7 +19,7 @@ export default function DriverHome({ navigation }) {
   const openShift = () => navigation.navigate('ActiveShift', { id: shift.id });
 
   return (
-    <Page onRefresh={refresh} footer={<Button {...action} haptic="firm" />}>
+    <Page floating onRefresh={refresh} footer={<Button {...action} haptic="firm" />}>
       <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />}>
         <SyncBadge />
       </HelloPanel>
@@ -28,18 +28,18 @@ export default function DriverHome({ navigation }) {
           <ShiftWarnings shift={shift} />
           <ShiftCard
             shift={shift}
-            action={<Button small kind="tinted" icon="map" label="Map" aria-label="Open shift" onPress={openShift} />}
+            action={<Button small kind="tinted" icon="map" label="Open" aria-label="Open shift" onPress={openShift} />}
           >
             <ShiftFault shift={shift} />
           </ShiftCard>
-          <LocationBanner />
         </>
       ) : (
         <ShiftFault />
       )}
       {openDraft.draft && <DraftCard {...openDraft} offersResume={Boolean(shift)} />}
       {ready && <ReadyCard prestart={ready} onStart={startReady} />}
-      <ReportedFaults named title="Your faults" defects={faults} />
+      <ReportedFaults named title="Faults you reported" defects={faults} />
+      {shift && <LocationBanner />}
       <RecentRecords {...recent} />
       <KnowledgeAge />
     </Page>

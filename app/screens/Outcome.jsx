@@ -9,41 +9,48 @@ import DeliveryNotice from '../components/Outcome/DeliveryNotice';
 import Verdict from '../components/Outcome/Verdict';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
 import useOutcome from '../hooks/useOutcome';
+import { isUnsent } from '../services/offline/timeline';
 import { duration } from '../utils/durations';
-import { groundingFault } from '../utils/vehicleFaults';
+import { groundingFault, placeOf } from '../utils/vehicleFaults';
 
 export default function Outcome({ navigation, route }) {
-  const { prestart, vehicle, verdict, defects, startAgain } = useOutcome(route.params.id);
-  const done = <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'DriverHome' })} />;
+  const { prestart, vehicle, verdict, defects, startAgain, canLeave } = useOutcome(route.params.id);
+  const done = {
+    label: 'Done',
+    disabled: !canLeave,
+    onPress: () => navigation.popTo('Tabs', { screen: 'DriverHome' }),
+  };
   if (!prestart) {
     return (
-      <Page centered footer={done}>
+      <Page centered footer={<Button {...done} />}>
         <NothingHere icon="trash-outline" title="This check was discarded" />
       </Page>
     );
   }
 
   const mustStop = verdict.tone === 'error';
-  const earlierFault = mustStop && prestart.status !== 'unfit' && groundingFault(vehicle);
-  const isNewsToOffice = defects.some(({ sync = 'sent' }) => sync !== 'sent');
+  const foundUnfit = prestart.status === 'unfit';
+  const earlierFault = mustStop && !foundUnfit && groundingFault(vehicle);
+  const mustCall = foundUnfit && isUnsent(prestart);
   return (
     <Page
       footer={
         <>
-          {mustStop && <CallAdminButton kind="tinted" tone="error" />}
+          {mustStop && <CallAdminButton kind={mustCall ? 'filled' : 'outline'} />}
           {startAgain && <Button kind="tinted" icon="refresh" label="Try to start again" onPress={startAgain} />}
-          {done}
+          <Button {...done} kind={mustCall ? 'outline' : 'filled'} />
         </>
       }
     >
       <Verdict {...verdict} />
+      {isUnsent(prestart) && !foundUnfit && !prestart.starting && <KnowledgeAge />}
       {earlierFault && (
         <Panel title="Waiting for repair" icon="hand-left" tone="error">
-          <FaultSummary fault={earlierFault} title={earlierFault.item_label ?? 'Found during a shift'} />
+          <FaultSummary fault={earlierFault} title={placeOf(earlierFault)} />
         </Panel>
       )}
       {prestart.shift && !mustStop && <ShiftWarnings shift={prestart.shift} />}
-      {!(mustStop && isNewsToOffice && prestart.sync === 'pending') && <DeliveryNotice prestart={prestart} />}
+      <DeliveryNotice prestart={prestart} />
       <ReportedFaults title="Faults reported" defects={defects} callable={!mustStop} />
       <Panel
         icon="clipboard-outline"
@@ -54,7 +61,6 @@ export default function Outcome({ navigation, route }) {
         <Fact label="Odometer" value={groupDigits(prestart.odometer)} />
         <Fact label="Time taken" value={duration(prestart.duration_ms)} />
       </Panel>
-      {prestart.sync !== 'sent' && <KnowledgeAge />}
     </Page>
   );
 }

@@ -3,3 +3,6 @@ export const faultLine = ({ item_label, description }) => (item_label ? `${item_
 
 /** The fault that keeps a vehicle off the road, or undefined. */
 export const groundingFault = (vehicle) => vehicle?.faults.find((fault) => fault.severity === 'critical');
+
+/** A fault's checklist item, or that it has none. */
+export const placeOf = ({ item_label }) => item_label ?? 'During a shift';

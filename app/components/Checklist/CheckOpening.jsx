@@ -5,6 +5,7 @@ import useDraft from '../../hooks/useDraft';
 import useForm from '../../hooks/useForm';
 import useRuntime from '../../hooks/useRuntime';
 import { offChecklist } from '../../services/offline/draftView';
+import { placeOf } from '../../utils/vehicleFaults';
 import { AppText, Button, ListRow, Notice, Panel, Sheet } from '../common';
 import StartReading from '../Driver/StartReading';
 import FaultSummary from '../Fault/FaultSummary';
@@ -33,6 +34,7 @@ export default function CheckOpening({ template, vehicle, repairs }) {
   const odometer = useDraft(({ draft }) => draft?.odometer);
   const isAged = useDraft(({ draft }) => draft?.aged);
   const [editing, setEditing] = useState(false);
+  const reading = `Odometer ${groupDigits(odometer)}`;
   const doubt = odometerWarning(odometer, vehicle?.last_odometer);
   const otherFaults = offChecklist(vehicle?.faults ?? [], template.items);
   const close = () => setEditing(false);
@@ -51,7 +53,8 @@ export default function CheckOpening({ template, vehicle, repairs }) {
         <ListRow
           icon={doubt ? 'warning' : 'speedometer-outline'}
           tone={doubt ? 'warning' : undefined}
-          title={`Odometer ${groupDigits(odometer)}`}
+          title={reading}
+          aria-label={[reading, doubt, 'Change'].filter(Boolean).join(', ')}
           subtitle={doubt}
           chevron={false}
           trailing={
@@ -65,7 +68,7 @@ export default function CheckOpening({ template, vehicle, repairs }) {
       {otherFaults.length > 0 && (
         <Panel title="Other known faults" icon="warning" tone="warning">
           {otherFaults.map((fault) => (
-            <FaultSummary key={fault.id} fault={fault} title={fault.item_label ?? 'Found during a shift'} />
+            <FaultSummary key={fault.id} fault={fault} title={placeOf(fault)} />
           ))}
         </Panel>
       )}

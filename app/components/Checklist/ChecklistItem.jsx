@@ -17,18 +17,17 @@ import RepairNote from './RepairNote';
 
 function SavedFault({ item, fault, onPress }) {
   const { label, tone } = statusLook('severity', fault.severity);
-  const photos = fault.photos.length > 0 ? `${counted(fault.photos.length, 'photo')} · ` : '';
+  const title = 'Your report';
+  const more = [fault.photos.length > 0 && counted(fault.photos.length, 'photo'), 'Tap to edit']
+    .filter(Boolean)
+    .join(' · ');
   return (
-    <Touch
-      aria-label={`${item.label}: Edit fault`}
-      accessibilityHint={`${label}. ${fault.description}`}
-      onPress={onPress}
-    >
+    <Touch aria-label={`${item.label}: ${[title, label, fault.description, more].join(', ')}`} onPress={onPress}>
       <Inset tone={tone}>
         <Stack gap="xs">
-          <FaultSummary fault={fault} title="Your fault report" lines={3} />
+          <FaultSummary fault={fault} title={title} lines={3} />
           <AppText variant="label" color={tone}>
-            {photos}Tap to edit
+            {more}
           </AppText>
         </Stack>
       </Inset>

@@ -17,7 +17,7 @@ export default function SubmitReview({ items }) {
   const faulted = items.flatMap(({ id, label }, at) => (faults[at] ? { ...faults[at], id, item_label: label } : []));
   return (
     <ScrollView tabIndex={0} style={{ maxHeight: height * MOST_OF_SCREEN }}>
-      <Stack gap="sm" style={{ paddingHorizontal: SPACE.xs }}>
+      <Stack gap="sm" style={{ paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs }}>
         <AppText role="heading" variant="strong">
           {faulted.length > 0 ? `${counted(faulted.length, 'fault')} to report` : 'No faults found'}
         </AppText>

@@ -1,7 +1,7 @@
 import { WORDS } from '@prestart/domain';
 
 import { counted } from '../../utils/counted';
-import { Notice } from '../common';
+import { AppText, Icon, Notice, Row, Stack } from '../common';
 import CallAdminButton from './CallAdminButton';
 
 const NOT_TOLD = {
@@ -29,7 +29,22 @@ function progressOf({ status, acknowledged_by_name, resolved_by_name, photos_pen
 export default function OfficeStatus({ defect, callable = true }) {
   const notTold = NOT_TOLD[defect.sync];
   if (!notTold) {
-    return <Notice tone="success" icon="cloud-done" title={WORDS.officeHasIt} message={progressOf(defect)} />;
+    const progress = progressOf(defect);
+    return (
+      <Row aria-live="polite" align="flex-start">
+        <Icon name="cloud-done" color="success" />
+        <Stack grow style={{ gap: 0 }}>
+          <AppText variant="strong" color="success">
+            {WORDS.officeHasIt}
+          </AppText>
+          {progress && (
+            <AppText variant="small" color="soft">
+              {progress}
+            </AppText>
+          )}
+        </Stack>
+      </Row>
+    );
   }
   return (
     <Notice icon="cloud-offline" {...notTold}>

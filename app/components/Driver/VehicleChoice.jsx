@@ -16,7 +16,7 @@ export default function VehicleChoice({ vehicle, onPress }) {
   const details = [name, type].filter(Boolean).join(' · ');
   const trouble = troubleOf(vehicle);
   const { label, tone } = statusLook('condition', condition);
-  const spoken = [registration, name, label, in_use && statusLook('condition', 'in_use').label, trouble];
+  const spoken = [registration, in_use && statusLook('condition', 'in_use').label, label, details, trouble];
   return (
     <Touch aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={{ padding: SPACE.lg }}>
       <Row gap="md">

@@ -11,8 +11,8 @@ export default function DraftCard({ desk, draft, resume, discard, offersResume }
     <Panel
       icon="clipboard-outline"
       tone="accent"
-      title={`Unfinished check of ${draft.vehicle.registration}`}
-      subtitle={when(draft.started_at)}
+      title={draft.vehicle.registration}
+      subtitle={`Unfinished check · ${when(draft.started_at)}`}
       action={<StatusPill kind="prestart" value="draft" />}
     >
       <ProgressBar label="Draft progress" percent={percent} />

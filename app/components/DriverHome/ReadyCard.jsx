@@ -1,6 +1,8 @@
 import { SPANS } from '@prestart/domain';
+import { useState } from 'react';
 
 import useCompanyTime from '../../hooks/useCompanyTime';
+import useRuntime from '../../hooks/useRuntime';
 import useVehicle from '../../hooks/useVehicle';
 import { Button, Panel, StatusPill } from '../common';
 import UnfitNotice from '../Driver/UnfitNotice';
@@ -9,7 +11,16 @@ import UnfitNotice from '../Driver/UnfitNotice';
 export default function ReadyCard({ prestart, onStart }) {
   const { time } = useCompanyTime();
   const vehicle = useVehicle(prestart.vehicle_id);
+  const { refresh } = useRuntime();
+  const [isAsking, setAsking] = useState(false);
   const until = Date.parse(prestart.submitted_at) + SPANS.prestartLife;
+
+  async function askAgain() {
+    setAsking(true);
+    await refresh();
+    setAsking(false);
+  }
+
   return (
     <Panel
       icon="key-outline"
@@ -19,7 +30,10 @@ export default function ReadyCard({ prestart, onStart }) {
       action={vehicle?.in_use && <StatusPill kind="condition" value="in_use" />}
     >
       {vehicle?.condition === 'unfit' ? (
-        <UnfitNotice vehicle={vehicle} advice="No shift starts until this is resolved." />
+        <>
+          <UnfitNotice vehicle={vehicle} advice="No shift starts until this is resolved." />
+          <Button kind="outline" icon="refresh" label="See if it is resolved" busy={isAsking} onPress={askAgain} />
+        </>
       ) : (
         <Button kind="tinted" icon="play" label="Start shift" onPress={onStart} />
       )}

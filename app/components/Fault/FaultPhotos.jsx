@@ -4,8 +4,8 @@ import { Linking, StyleSheet } from 'react-native';
 import { AppText, Button, FieldError, PhotoThumb, Row, Stack } from '../common';
 
 const SOURCES = [
-  { source: 'camera', label: 'Camera', name: 'Take photo', icon: 'camera' },
-  { source: 'library', label: 'Library', name: 'Choose photo', icon: 'images' },
+  { source: 'camera', label: 'Take photo', name: 'Take photo', icon: 'camera' },
+  { source: 'library', label: 'Choose', name: 'Choose photo', icon: 'images' },
 ];
 
 /** A fault's photos and the two ways to add one. Takes what `useFaultPhotos` gives. */

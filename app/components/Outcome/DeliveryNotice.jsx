@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, Notice } from '../common';
 
 /** Where a pre-start is, when that isn't yet the office. */
-export default function DeliveryNotice({ prestart: { sync, shift, starting } }) {
+export default function DeliveryNotice({ prestart: { sync, shift, starting, fault_count } }) {
   const navigation = useNavigation();
   if (sync === 'unsaved') {
     return (
@@ -27,11 +27,12 @@ export default function DeliveryNotice({ prestart: { sync, shift, starting } }) 
       <Notice
         icon="phone-portrait-outline"
         title="Started on this phone"
-        message="The office didn't answer. Your check and hours are saved, and send by themselves when there is signal."
+        message="Your check and hours are saved here, and send when there is signal."
       />
     );
   }
-  if (sync === 'sent' || starting) return null;
+  // Each fault says for itself that the office lacks it.
+  if (sync === 'sent' || starting || fault_count > 0) return null;
   return (
     <Notice icon="cloud-upload-outline" title="Check saved on this phone" message="It sends when there is signal." />
   );

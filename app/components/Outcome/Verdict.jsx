@@ -13,7 +13,7 @@ export default function Verdict({ tone, icon, title, message }) {
       <View style={[styles.disc, { backgroundColor: text }]}>
         {icon ? <Icon name={icon} size={44} color="card" /> : <ActivityIndicator aria-hidden color={colors.card} />}
       </View>
-      <AppText center role="heading" variant="display" color={tone} maxFontSizeMultiplier={1.5} style={styles.words}>
+      <AppText center role="heading" variant="display" color={tone} maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </AppText>
       <AppText center variant="heading" style={styles.words}>
@@ -41,4 +41,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   words: { width: '100%' },
+  title: { width: '100%', maxWidth: 280 },
 });

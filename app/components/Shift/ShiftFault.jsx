@@ -1,3 +1,6 @@
+import { WORDS } from '@prestart/domain';
+
+import useConnection from '../../hooks/useConnection';
 import useShiftFault from '../../hooks/useShiftFault';
 import { SHIFT_FORM } from '../../redux/draftsSlice';
 import { showToast } from '../../utils/toast';
@@ -5,11 +8,13 @@ import { Button } from '../common';
 import FaultSheet from '../Fault/FaultSheet';
 import UnsavedFault from '../Fault/UnsavedFault';
 
-const announce = ({ saved }) => saved && showToast({ title: 'Fault saved' });
+const ONLINE = { title: 'Fault saved', message: 'Sending it to the office.' };
+const OFFLINE = { tone: 'warning', title: WORDS.officeNotTold };
 
 /** "Report a fault" and its sheet. With no `shift` it shows only a fault that an earlier shift left half typed. */
 export default function ShiftFault({ shift }) {
   const { isOpen, isPutAside, registration, open, close } = useShiftFault();
+  const { offline } = useConnection();
   return (
     <>
       {isPutAside && <UnsavedFault about={registration} onFinish={() => open(shift)} />}
@@ -22,7 +27,7 @@ export default function ShiftFault({ shift }) {
           title={`Fault on ${registration}`}
           subtitle="Stop safely before you type."
           saveLabel="Report fault"
-          onSaved={announce}
+          onSaved={({ saved }) => saved && showToast(offline ? OFFLINE : ONLINE)}
           onClose={close}
         />
       )}

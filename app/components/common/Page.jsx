@@ -11,13 +11,14 @@ import useRefreshControl from './useRefreshControl';
 /**
  * A screen's frame. Children scroll between a fixed `header` and a docked `footer`. A tab's screen gives a large
  * `title` and an `action` beside it. With `scroll={false}` the child, such as a PagedList, scrolls itself.
- * AppFrame keeps all of it clear of the status bar and the keyboard.
+ * A `floating` footer has no dock, for above the tab bar. AppFrame keeps all of it clear of the status bar and the keyboard.
  */
 export default function Page({
   title,
   action,
   header,
   footer,
+  floating,
   scroll = true,
   centered,
   onRefresh,
@@ -46,6 +47,7 @@ export default function Page({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -61,7 +63,7 @@ export default function Page({
         <View style={[styles.fill, { paddingBottom: end }]}>{children}</View>
       )}
       {Boolean(footer) && (
-        <View style={[styles.dock, { backgroundColor: colors.card, borderColor: colors.border }]}>
+        <View style={!floating && [styles.dock, { backgroundColor: colors.card, borderColor: colors.border }]}>
           <View style={[COLUMN, styles.footer, { paddingBottom: Math.max(bottom, SPACE.md) }]}>{footer}</View>
         </View>
       )}
