@@ -18,7 +18,7 @@ export default function useSignOut() {
         `The office does not have ${counted(pendingCount, 'item')} of yours yet. Unsent work stays on this phone, and is sent as you when there is a connection.`,
       attentionCount > 0 && 'What needs attention may have to wait until you sign in again.',
       shift && 'Your shift keeps running, but its location is no longer recorded.',
-      'You will need a new code to sign in again.',
+      'You will need a connection and a new code to sign in again.',
     ];
     const agreed = await confirm({
       title: 'Sign out?',

@@ -14,6 +14,7 @@ export default function Vehicles({ navigation }) {
       title={vehicle.registration}
       subtitle={[vehicle.name, vehicle.type].filter(Boolean).join(' · ')}
       trailing={!vehicle.archived && <StatusPill kind="condition" value={vehicle.condition} />}
+      chevron={false}
       onPress={() => navigation.navigate('VehicleForm', { vehicle })}
     >
       {!vehicle.archived && lacksChecklist(vehicle) && (

@@ -31,7 +31,7 @@ export default function ProfilePanel() {
     <>
       <Panel rows>
         <ListRow
-          aria-label={`${member.display_name}: change your name`}
+          accessibilityHint="Changes your name"
           leading={<Initials name={member.display_name} size={52} />}
           title={member.display_name}
           subtitle={spacedPhone(phone)}

@@ -31,8 +31,7 @@ export default function CodeStep({
           onSubmitEditing={form.submit}
           selectTextOnFocus
           inputMode="numeric"
-          autoComplete="sms-otp"
-          textContentType="oneTimeCode"
+          autoComplete="one-time-code"
         />
         <FormFailure form={form} />
         <Button label="Sign in" busy={form.isSubmitting} onPress={form.submit} />

@@ -14,7 +14,7 @@ export default function Chip({ label, icon, selected, menu, ...props }) {
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.card, borderColor: colors.border };
   return (
-    <Touch aria-label={label} {...props} style={[styles.chip, look]}>
+    <Touch aria-label={label} {...props} style={[styles.chip, menu && styles.menu, look]}>
       {icon && <Icon name={icon} size={16} color={ink} />}
       <AppText variant="label" color={ink} numberOfLines={1} style={styles.label}>
         {label}
@@ -35,5 +35,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.pill,
     borderWidth: 1,
   },
+  menu: { paddingHorizontal: SPACE.md, gap: SPACE.xs },
   label: { flexShrink: 1 },
 });

@@ -9,13 +9,13 @@ const TRUCK =
   'M4.4 17.2a2.1 2.1 0 1 0 4.2 0a2.1 2.1 0 1 0-4.2 0M15.9 17.2a2.1 2.1 0 1 0 4.2 0a2.1 2.1 0 1 0-4.2 0M17.5 12.8h5';
 
 /**
- * An Ionicon, or `truck`, which that set lacks. It is silent to screen readers. `color` is a colour token or a tone, as
+ * An Ionicon, or `truck` (`truck-outline` too), which that set lacks. It is silent to screen readers. `color` is a colour token or a tone, as
  * for AppText.
  */
 export default function Icon({ name, size = 20, color = 'text', style }) {
   const { colors, tones } = useTheme();
   const ink = colors[color] ?? tones[color].text;
-  if (name !== 'truck') return <Ionicons aria-hidden name={name} size={size} color={ink} style={style} />;
+  if (!name.startsWith('truck')) return <Ionicons aria-hidden name={name} size={size} color={ink} style={style} />;
   return (
     <View aria-hidden style={style}>
       <Svg width={size} height={size} viewBox="0 0 24 24">

@@ -9,7 +9,7 @@ import Touch from './Touch';
 
 /**
  * A row in a `Panel rows`: an icon chip (or `leading`), title, subtitle, children such as pills underneath, and
- * `trailing`. With `onPress` it is a button named by its title, unless an `aria-label` says more.
+ * `trailing`. With `onPress` it is a button, and a screen reader reads all of its words.
  */
 export default function ListRow({
   icon,
@@ -49,7 +49,7 @@ export default function ListRow({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touch aria-label={title} {...props} onPress={onPress} style={styles.row}>
+    <Touch {...props} onPress={onPress} style={styles.row}>
       {content}
     </Touch>
   );

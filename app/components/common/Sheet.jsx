@@ -38,7 +38,7 @@ function SheetBody({ title, subtitle, guarded, rows, onClose, children }) {
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.grip, { backgroundColor: guarded ? colors.card : colors.border }]} />
-            <Row gap="md" style={styles.header}>
+            <Row gap="md" align="flex-start" style={styles.header}>
               <View style={styles.titles}>
                 <AppText role="heading" variant="title">
                   {title}
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: CORNER.xl, borderTopRightRadius: CORNER.xl, overflow: 'hidden' },
   grip: { alignSelf: 'center', width: 36, height: 4, marginTop: SPACE.sm, borderRadius: CORNER.pill },
   header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
-  titles: { flex: 1, minWidth: 0 },
+  titles: { flex: 1, minWidth: 0, paddingTop: SPACE.sm },
   padded: { paddingHorizontal: SPACE.lg, gap: SPACE.lg },
 });

@@ -1,16 +1,16 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { SPACE } from '../../constants/tokens';
+import { SIZE, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/useTheme';
 import Notice from './Notice';
 import Touch from './Touch';
 
-/** Narrow enough to leave the back chip and the bell free. One that can't be tapped lets taps through. */
+/** Narrow enough to leave the back chip free. One that can't be tapped lets taps through. */
 function ToastCard({ onPress, hide, ...notice }) {
   const { lift } = useTheme();
-  const frame = { width: '70%', maxWidth: 420 };
+  const frame = { width: useWindowDimensions().width - 2 * (SPACE.xl + SIZE.tap), maxWidth: 420 };
   const card = <Notice {...notice} style={{ boxShadow: lift }} />;
   if (!onPress) return <View style={[frame, { pointerEvents: 'none' }]}>{card}</View>;
   const open = () => {
