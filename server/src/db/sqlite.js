@@ -42,6 +42,16 @@ const BEGIN = CompiledQuery.raw('begin immediate');
 
 /** Takes the write lock at the start, so that what a transaction has read still holds when it writes. */
 class ImmediateDriver extends SqliteDriver {
+  constructor(config, sqlite) {
+    super(config);
+    this.sqlite = sqlite;
+  }
+
+  /** On a full disk SQLite has already rolled back, and asking again would hide that error behind another. */
+  async rollbackTransaction(connection) {
+    if (this.sqlite.inTransaction) await super.rollbackTransaction(connection);
+  }
+
   async beginTransaction(connection) {
     await connection.executeQuery(BEGIN);
   }
@@ -54,6 +64,6 @@ export function connectSqlite(file) {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   const config = { database: withStatementCache(sqlite) };
-  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config) });
+  const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config, sqlite) });
   return { dialect, sqlite };
 }

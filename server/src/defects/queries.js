@@ -56,7 +56,12 @@ export const presentReport = (row) => ({
 /** Admins see a fault at the highest severity of its repeats, with the words that went with it. */
 export const presentDefect = (caller, row) =>
   isAdmin(caller)
-    ? { ...presentReport(row), severity: row.severity, worst_description: row.worst_description }
+    ? {
+        ...presentReport(row),
+        severity: row.severity,
+        worst_description: row.worst_description,
+        worsened: row.worsened,
+      }
     : presentReport(row);
 
 const defectById = prepared((db, p) => selectDefects(db).where('defects.id', '=', p.id));

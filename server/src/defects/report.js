@@ -43,10 +43,17 @@ async function rootToJoin(tx, source, fault) {
   return root.resolved_at && root.resolved_at < fault.created_at ? null : root;
 }
 
-/** Counts the repeat on its root, and says whether it made the fault worse. */
+/**
+ * Counts the repeat on its root, and says whether it made the fault worse. A status never moves back, so a fault that
+ * gets worse once acknowledged is marked `worsened` until an admin acts on it again.
+ */
 async function addRepeat(tx, root, fault) {
   const isWorse = severityRank(fault.severity) > severityRank(root.severity);
-  const worst = isWorse && { severity: fault.severity, worst_description: fault.description };
+  const worst = isWorse && {
+    severity: fault.severity,
+    worst_description: fault.description,
+    worsened: root.status === 'acknowledged',
+  };
   const change = { repeat_count: root.repeat_count + 1, ...worst };
   await tx.updateTable('defects').set(change).where('id', '=', root.id).execute();
   return isWorse;

@@ -40,6 +40,7 @@ export const stepDefect = ({ db, clock, alerts }, caller, id, step) =>
     }
     if (steps < 0) throw problems.backwardStep(root.status);
     if (step.status !== 'open') await alerts.stopReminders(tx, root.id);
-    if (steps === 0) return;
-    await alerts.raise(tx, root.company_id, await advance(tx, root, caller.member, step, toIso(clock.now())));
+    if (root.worsened) await tx.updateTable('defects').set({ worsened: false }).where('id', '=', root.id).execute();
+    const events = steps > 0 ? await advance(tx, root, caller.member, step, toIso(clock.now())) : [];
+    await alerts.raise(tx, root.company_id, events);
   });

@@ -22,17 +22,28 @@ const standingDefects = prepared((db, p) =>
   db
     .selectFrom('defects')
     .select(['id', 'vehicle_id', 'item_key', 'item_label', 'severity', 'worst_description as description', 'status'])
-    .select(['created_at', 'resolution_note', 'resolved_at'])
+    .select(['worsened', 'created_at', 'resolution_note', 'resolved_at'])
     .where('company_id', '=', p.companyId)
     .where(sql`repeat_of is null and (resolved_at is null or repair_unseen)`)
     .orderBy('created_at'),
 );
 
 function addDefect(vehicle, defect) {
-  const { id, item_key, item_label, severity, description, status, created_at, resolution_note, resolved_at } = defect;
+  const {
+    id,
+    item_key,
+    item_label,
+    severity,
+    description,
+    status,
+    worsened,
+    created_at,
+    resolution_note,
+    resolved_at,
+  } = defect;
   if (resolved_at)
     vehicle.repairs.push({ id, item_key, item_label, severity, description, resolution_note, resolved_at });
-  else vehicle.faults.push({ id, item_key, item_label, severity, description, status, created_at });
+  else vehicle.faults.push({ id, item_key, item_label, severity, description, status, worsened, created_at });
 }
 
 /** The vehicles that the caller may see, or just one, each with its condition. Three queries for any fleet. */

@@ -122,7 +122,7 @@ const records = (isPostgres) => `
     status text not null check (status in ('open', 'acknowledged', 'resolved')), created_at timestamptz not null,
     acknowledged_at timestamptz, acknowledged_by uuid, resolved_at timestamptz, resolved_by uuid,
     resolution_note text, returned_to_service boolean not null default false,
-    repair_unseen boolean not null default false
+    repair_unseen boolean not null default false, worsened boolean not null default false
   );
   ${listIndexes('defects', 'created_at')};
   create index defects_prestart on defects (prestart_id) where prestart_id is not null;

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+
+import { openDatabase } from '../src/db/open.js';
+import { scratchDatabase } from './support/database.js';
+
+const OPEN = new URL('../src/db/open.js', import.meta.url);
+
+async function scratchOptions(t) {
+  const { env, remove } = await scratchDatabase();
+  t.after(remove);
+  return { databaseUrl: env.DATABASE_URL, dataDir: env.DATA_DIR };
+}
+
+test('migrations run once when several processes start together', async (t) => {
+  const options = await scratchOptions(t);
+  const script = `import { openDatabase } from '${OPEN}'; await (await openDatabase(${JSON.stringify(options)})).destroy();`;
+  await Promise.all(
+    [1, 2, 3, 4].map(() => promisify(execFile)(process.execPath, ['--input-type=module', '-e', script])),
+  );
+  const db = await openDatabase(options);
+  const done = await db.selectFrom('migrations').select('name').orderBy('name').execute();
+  await db.destroy();
+  assert.deepEqual(
+    done.map(({ name }) => name),
+    readdirSync(new URL('migrations', OPEN)),
+  );
+});
+
+test('a database from a newer release is refused', async (t) => {
+  const options = await scratchOptions(t);
+  const db = await openDatabase(options);
+  await db.insertInto('migrations').values({ name: '999-future.js' }).execute();
+  await db.destroy();
+  await assert.rejects(openDatabase(options), /newer release/);
+});
+
+test('a transaction that fails leaves nothing, and runs no after-commit hook', async (t) => {
+  const db = await openDatabase(await scratchOptions(t));
+  const heard = [];
+  const write = (phone, then) =>
+    db.transact(async (tx) => {
+      await tx.insertInto('passcodes').values({ phone }).execute();
+      tx.afterCommit(() => heard.push(phone));
+      then?.();
+    });
+  await assert.rejects(
+    write('lost', () => assert.fail('stop')),
+    /stop/,
+  );
+  await write('kept');
+  const rows = await db.selectFrom('passcodes').select('phone').execute();
+  await db.destroy();
+  assert.deepEqual([rows, heard], [[{ phone: 'kept' }], ['kept']]);
+});

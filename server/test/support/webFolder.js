@@ -1,0 +1,15 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after } from 'node:test';
+
+export const BUNDLE = `index-${'a'.repeat(32)}.js`;
+
+/** A folder shaped like the web build, for WEB_DIR. It goes when the test file ends. */
+export async function webFolder() {
+  const folder = await mkdtemp(path.join(tmpdir(), 'prestart-web-'));
+  await writeFile(path.join(folder, 'index.html'), '<title>Pre-start</title>');
+  await writeFile(path.join(folder, BUNDLE), 'start();');
+  after(() => rm(folder, { recursive: true }));
+  return folder;
+}
