@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 
 import { alertRoutes } from './alerts/routes.js';
@@ -64,12 +64,13 @@ export async function buildApp(deps) {
   acceptEmptyJson(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(problems.notFound('Route'), request, reply));
-  app.addHook('onRequest', (_, reply, done) => {
+  // Not Fastify's helmet plugin, which builds its middleware again for every request.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: CONTENT_POLICY });
+  app.addHook('onRequest', (request, reply, done) => {
     stamp(reply).header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, done);
   });
 
-  await app.register(helmet, { contentSecurityPolicy: CONTENT_POLICY });
   // Any origin may call: the API takes bearer tokens and no cookies, so a page gains nothing that it wasn't given.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
