@@ -1,10 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { DAY, MINUTE, SECOND, toIso } from '#domain';
-import { sql } from 'kysely';
 
-import { inCompany } from '../db/locks.js';
-import { maySee } from './inbox.js';
+import { alertsToDeliver, claimDue, recordAttempts } from './deliveries.js';
 
-const AT_ONCE = 32;
+const AT_ONCE = 64;
+/** A busy courier's passes are this far apart, so that its commits are few and leave the disk to submits. */
+const GATHER_MS = 40;
 const FIRST_WAIT = 2 * SECOND;
 const LONGEST_WAIT = 5 * MINUTE;
 const GIVE_UP_AFTER = DAY;
@@ -26,98 +28,68 @@ function retryTime({ attempts }, outcome, raisedAt, now) {
  * @param sender see senders.js
  */
 export function createCourier({ db, clock, log, jobs }, sender) {
-  const { route, gateway } = sender;
   const underWay = new Set();
-  let backlog = false;
-
-  function claim(count) {
-    const now = clock.now();
-    const due = db
-      .selectFrom('alert_deliveries')
-      .select('id')
-      .where('route', '=', route)
-      .where('due_at', '<=', toIso(now))
-      .orderBy('due_at')
-      .limit(count)
-      .$if(db.isPostgres, (query) => query.forUpdate().skipLocked());
-    return db
-      .updateTable('alert_deliveries')
-      .set({ due_at: toIso(now + gateway.timeoutMs + CLAIM_MARGIN), attempts: sql`attempts + 1` })
-      .where('id', 'in', due)
-      .returningAll()
-      .execute();
-  }
-
-  async function load({ member_id, alert_ids }) {
-    const member = await db
-      .selectFrom('members')
-      .select(['company_id', 'role', 'active', 'phone'])
-      .where('id', '=', member_id)
-      .executeTakeFirst();
-    if (!member?.active) return { alerts: [] };
-    const rows = await db.selectFrom('alerts').selectAll().where('id', 'in', alert_ids).execute();
-    rows.sort((a, b) => alert_ids.indexOf(a.id) - alert_ids.indexOf(b.id));
-    return { member, alerts: rows.filter((alert) => maySee(member, alert)) };
-  }
-
-  const drop = (executor, { id }) => executor.deleteFrom('alert_deliveries').where('id', '=', id).execute();
-
-  async function recordSuccess(tx, delivery) {
-    await tx
-      .updateTable('alerts')
-      .set(sender.deliveredColumn, toIso(clock.now()))
-      .where('id', 'in', delivery.alert_ids)
-      .where(sender.deliveredColumn, 'is', null)
-      .execute();
-    await drop(tx, delivery);
-  }
+  /** @type {import('./deliveries.js').Attempt[]} */
+  const unrecorded = [];
+  let wasBusy = false;
 
   async function attempt(delivery) {
-    const { member, alerts } = await load(delivery);
-    const outcome = alerts.length > 0 && (await sender.send(delivery, member, alerts));
-    if (!outcome) return drop(db, delivery);
-    if (!outcome.problem) return inCompany(db, member.company_id, (tx) => recordSuccess(tx, delivery));
+    const alerts = await alertsToDeliver(db, delivery);
+    const outcome = alerts.length > 0 && (await sender.send(delivery, alerts));
+    if (!outcome?.problem) return { delivery, delivered: Boolean(outcome) };
 
-    const due_at = retryTime(delivery, outcome, alerts[0].created_at, clock.now());
-    const facts = {
-      gateway: sender.setting,
-      problem: outcome.problem,
-      alert_id: alerts[0].id,
-      attempts: delivery.attempts,
-    };
-    if (!due_at) {
-      log.error(facts, 'delivery abandoned');
-      return drop(db, delivery);
-    }
-    log.warn({ ...facts, due_at }, 'delivery will be retried');
-    return db.updateTable('alert_deliveries').set({ due_at }).where('id', '=', delivery.id).execute();
+    const [{ id, created_at }] = alerts;
+    const retryAt = retryTime(delivery, outcome, created_at, clock.now());
+    const facts = { gateway: sender.setting, problem: outcome.problem, alert_id: id, attempts: delivery.attempts };
+    if (retryAt) log.warn({ ...facts, due_at: retryAt }, 'delivery will be retried');
+    else log.error(facts, 'delivery abandoned');
+    return { delivery, retryAt };
   }
 
-  /** Attempts are not awaited here, so one slow answer holds up no other delivery. */
-  const wake = jobs.add(`${route} deliveries`, SECOND, async () => {
-    const room = AT_ONCE - underWay.size;
-    const claimed = room > 0 ? await claim(room) : [];
-    backlog = claimed.length === room;
-    for (const delivery of claimed) {
-      const task = attempt(delivery)
-        .catch((err) => log.error({ err }, 'delivery interrupted'))
-        .then(() => {
-          underWay.delete(task);
-          if (backlog) wake();
-        });
-      underWay.add(task);
-    }
+  /** Attempts are not awaited by the pass that starts them, so one slow answer holds up no other delivery. */
+  function start(delivery) {
+    const task = attempt(delivery)
+      .then((result) => unrecorded.push(result))
+      .catch((err) => log.error({ err }, 'delivery interrupted'))
+      .then(() => {
+        underWay.delete(task);
+        wake();
+      });
+    underWay.add(task);
+  }
+
+  async function recordAndClaim(count) {
+    const attempts = [...unrecorded];
+    const now = clock.now();
+    const claimed = await db.transact(async (tx) => {
+      await recordAttempts(tx, attempts, sender.deliveredColumn, now);
+      return claimDue(tx, sender.route, { now, count, until: now + sender.gateway.timeoutMs + CLAIM_MARGIN });
+    });
+    unrecorded.splice(0, attempts.length);
+    wasBusy = attempts.length + claimed.length > 0;
+    return claimed;
+  }
+
+  const wake = jobs.add(`${sender.route} deliveries`, SECOND, async () => {
+    if (wasBusy) await sleep(GATHER_MS);
+    for (const delivery of await recordAndClaim(AT_ONCE - underWay.size)) start(delivery);
   });
 
   return {
+    route: sender.route,
     wake,
 
-    /** Resolves once nothing is due or under way. */
     async settle() {
       do {
         await Promise.all(underWay);
         await wake();
-      } while (underWay.size > 0);
+      } while (underWay.size + unrecorded.length > 0);
+    },
+
+    /** For after the jobs have stopped. What can't be recorded is sent again after the restart. */
+    async finish() {
+      await Promise.all(underWay);
+      if (unrecorded.length > 0) await recordAndClaim(0).catch((err) => log.error({ err }, 'deliveries not recorded'));
     },
   };
 }

@@ -1,7 +1,6 @@
 import { isAdminRole, LIMITS, toIso } from '#domain';
 import { sql } from 'kysely';
 
-import { inCompany } from '../db/locks.js';
 import { pageOf, readCursor } from '../http/cursor.js';
 import { problems } from '../http/problems.js';
 
@@ -60,6 +59,12 @@ export async function listAlerts(db, member, cursor) {
   return { ...pageOf(rows.map(showAlert), 'occurred_at'), ...state };
 }
 
+/** Changes the alerts that `narrow` selects. They are locked in id order, so two such changes can't deadlock. */
+export function updateAlerts(db, narrow, change) {
+  const ids = narrow(db.selectFrom('alerts').select('id')).$if(db.isPostgres, (rows) => rows.orderBy('id').forUpdate());
+  return db.updateTable('alerts').set(change).where('id', 'in', ids).execute();
+}
+
 const firstTime = (column, at) => sql`coalesce(${sql.ref(column)}, ${at})`;
 
 export async function confirmReceipt({ db, clock }, member, id) {
@@ -76,19 +81,14 @@ export async function markRead({ db, clock }, member, { ids, all }) {
   if (!all && !ids) throw problems.invalid({ ids: 'Give the ids of the alerts that were read, or all: true.' });
   const now = toIso(clock.now());
   if (all || ids.length > 0) {
-    await inCompany(db, member.company_id, (tx) =>
-      visibleTo(tx.updateTable('alerts'), member)
-        .set({ read_at: now, confirmed_at: firstTime('confirmed_at', now) })
-        .where('read_at', 'is', null)
-        .$if(!all, (query) =>
-          query.where(
-            'id',
-            'in',
-            ids.map((id) => id.toLowerCase()),
-          ),
-        )
-        .execute(),
-    );
+    const unread = (alerts) => visibleTo(alerts, member).where('read_at', 'is', null);
+    const chosen = (alerts) =>
+      unread(alerts).where(
+        'id',
+        'in',
+        ids.map((id) => id.toLowerCase()),
+      );
+    await updateAlerts(db, all ? unread : chosen, { read_at: now, confirmed_at: firstTime('confirmed_at', now) });
   }
   return inboxState(db, member);
 }

@@ -39,7 +39,7 @@ function texts(entries, now) {
 /**
  * Stores what the gateways must be sent for some new alerts, in their transaction: a push for each alert and
  * device, and at most one text for each admin.
- * @returns {Promise<boolean>} whether any is due at once
+ * @returns {Promise<string[]>} the routes that have one due at once
  */
 export async function planDeliveries(tx, config, written, now) {
   const rows = [];
@@ -49,5 +49,5 @@ export async function planDeliveries(tx, config, written, now) {
     if (config.sms) rows.push(...texts(entries, now));
   }
   await insertRows(tx, 'alert_deliveries', rows);
-  return rows.some((row) => row.due_at === toIso(now));
+  return rows.filter((row) => row.due_at === toIso(now)).map((row) => row.route);
 }

@@ -44,21 +44,17 @@ export function createAlerts(deps) {
     const now = clock.now();
     const written = await writeAlerts(tx, companyId, events, now);
     await startReminders(tx, companyId, events, now);
-    const dueNow = couriers.length > 0 && (await planDeliveries(tx, config, written, now));
+    const dueNow = couriers.length > 0 ? await planDeliveries(tx, config, written, now) : [];
     const alerts = written.map((entry) => entry.alert);
     tx.afterCommit(() => {
       announce(companyId, alerts);
-      if (dueNow) for (const courier of couriers) courier.wake();
+      for (const courier of couriers) if (dueNow.includes(courier.route)) courier.wake();
     });
   }
-
-  /** Resolves once no delivery is due or under way. */
-  const settle = () => Promise.all(couriers.map((courier) => courier.settle()));
 
   return {
     raise,
     stopReminders,
-    settle,
     timeline: (rootId) => alertTimeline(db, rootId),
     openStream: hub.open,
 
@@ -71,13 +67,16 @@ export function createAlerts(deps) {
       peers.tell({ close: whose });
     },
 
+    /** Resolves once no delivery is due or under way. */
+    settle: () => Promise.all(couriers.map((courier) => courier.settle())),
+
     start: peers.start,
 
     /** Ends the streams, which would otherwise keep the server from closing, and lets deliveries under way finish. */
     async stop() {
       hub.stop();
       await jobs.stop();
-      await settle();
+      await Promise.all(couriers.map((courier) => courier.finish()));
       await peers.stop();
     },
   };
