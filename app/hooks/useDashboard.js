@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { getDashboard } from '../services/api/dashboard.service';
 import useLiveInterval from './useLiveInterval';
@@ -8,9 +9,12 @@ import useRuntime from './useRuntime';
 
 export default function useDashboard() {
   const navigation = useNavigation();
+  const readiness = useReadiness();
+  const tabBarBadge = readiness.unanswered.length;
+  useEffect(() => navigation.setOptions({ tabBarBadge }), [navigation, tabBarBadge]);
   return {
     today: useRemote(['dashboard'], getDashboard, { refetchInterval: useLiveInterval() }),
-    readiness: useReadiness(),
+    readiness,
     refresh: useRuntime().refresh,
     openRecords: (filters) => navigation.navigate('Records', filters),
   };

@@ -4,7 +4,9 @@ import { getDefect, stepDefect } from '../services/api/defects.service';
 import { showFailure, showToast } from '../utils/toast';
 import { withLocalState } from '../utils/withLocalState';
 import useKnownRecord from './useKnownRecord';
+import useLatestAlerts from './useLatestAlerts';
 import useLocalRecords from './useLocalRecords';
+import useMarkRead from './useMarkRead';
 import useNoteSheet from './useNoteSheet';
 import useRemoteAction from './useRemoteAction';
 import useSession from './useSession';
@@ -22,8 +24,18 @@ export default function useDefectDetail(id) {
   const query = useKnownRecord('defects', id, isAdmin ? getWholeFault : getDefect, local);
   const defect = query.data && withLocalState(query.data, defects);
 
+  const alerts = useLatestAlerts().data?.items ?? [];
+  const markRead = useMarkRead();
+  /** An admin who has acted on a fault has no need to read that it was reported. */
+  function markItsAlertsRead() {
+    const reports = [defect, ...(defect.repeats ?? [])].map((report) => report.id);
+    const ids = alerts.filter((alert) => !alert.read_at && reports.includes(alert.defect_id)).map((alert) => alert.id);
+    if (ids.length > 0) markRead.mutate({ ids });
+  }
+
   const step = useRemoteAction((api, change) => stepDefect(api, id, change), {
     invalidates: ['defects', 'dashboard', 'vehicles', 'prestarts', 'shifts'],
+    onSuccess: markItsAlertsRead,
   });
 
   const resolving = useNoteSheet({

@@ -1,17 +1,17 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
-import { onForegroundChange } from '../services/device/network';
 import { pushGateway } from '../services/notifications/pushGateway';
 
-/** Whether this device may show notifications (a PushGateway permission; null until known), and a way to ask. */
+/**
+ * Whether this device may show notifications (a PushGateway permission; undefined until known), and a way to ask.
+ * As a read it is checked again at every refresh, such as on return from the phone's settings.
+ */
 export default function useNotificationAccess() {
-  const [permission, setPermission] = useState(null);
-  const check = useCallback(() => pushGateway.permission().then(setPermission), []);
-
-  useEffect(() => {
-    check();
-    return onForegroundChange(check);
-  }, [check]);
-
-  return { permission, ask: () => pushGateway.askPermission().then(check) };
+  const { data, refetch } = useQuery({
+    queryKey: ['notificationPermission'],
+    queryFn: pushGateway.permission,
+    staleTime: 0,
+    persister: undefined,
+  });
+  return { permission: data, ask: () => pushGateway.askPermission().then(() => refetch()) };
 }

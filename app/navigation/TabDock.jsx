@@ -5,8 +5,8 @@ import { COLUMN } from '../components/common/column';
 import { CORNER, SIZE, SPACE } from '../constants/tokens';
 import useTheme from '../hooks/useTheme';
 
-/** The docked tab bar: labelled icons, with a tinted pill behind the one that is open. */
-export default function TabDock({ tabs, state, navigation, insets }) {
+/** The docked tab bar: labelled icons, with a tinted pill behind the one that is open. Others may show a warning mark. */
+export default function TabDock({ tabs, state, descriptors, navigation, insets }) {
   const { colors, tones, lift } = useTheme();
   const dock = { backgroundColor: colors.card, borderColor: colors.border, boxShadow: lift };
   return (
@@ -14,6 +14,7 @@ export default function TabDock({ tabs, state, navigation, insets }) {
       <View role="tablist" style={[COLUMN, styles.tabs]}>
         {tabs.map(({ name, label, icon }) => {
           const open = state.routes[state.index].name === name;
+          const { tabBarBadge } = descriptors[state.routes.find((route) => route.name === name).key].options;
           const ink = open ? 'accent' : 'soft';
           return (
             <Touch
@@ -26,6 +27,9 @@ export default function TabDock({ tabs, state, navigation, insets }) {
             >
               <View style={[styles.pill, { backgroundColor: open ? tones.accent.tint : colors.card }]}>
                 <Icon name={open ? icon : `${icon}-outline`} size={22} color={ink} />
+                {Boolean(tabBarBadge) && !open && (
+                  <Icon name="alert-circle" size={16} color="error" style={styles.badge} />
+                )}
               </View>
               <AppText variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
                 {label}
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
   },
   tabs: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
   tab: { flexGrow: 1, minHeight: SIZE.glove, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  badge: { position: 'absolute', top: -2, end: 2 },
   pill: { width: 52, height: 30, borderRadius: CORNER.pill, alignItems: 'center', justifyContent: 'center' },
 });

@@ -41,6 +41,7 @@ scenario('a Critical fault goes from Open to Acknowledged to Resolved, which nee
   await phone.see(/^Defect · No brakes.*Resolved/);
   await phone.tap('Dashboard');
   await phone.see('1 fit');
+  await phone.see('Alerts');
 });
 
 scenario('one of two Critical faults does not return the vehicle to service', async (world) => {

@@ -28,6 +28,8 @@ scenario('the device’s token is saved to the member', async (world) => {
   centre().pushToken = 'device-token';
   await phone.signIn(owner.phone);
   await world.eventually(async () => expect((await owner.get('/me')).member.push_token).toBe('device-token'));
+  await phone.see('Fleet readiness');
+  await phone.notSee('Notifications are off');
 });
 
 scenario('behind other apps an alert rings in the tray and is confirmed', async (world) => {

@@ -2,9 +2,8 @@ import { groupDigits } from '@prestart/domain';
 import { StyleSheet } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
-import useCompanyTime from '../../hooks/useCompanyTime';
-import useNow from '../../hooks/useNow';
 import useTheme from '../../hooks/useTheme';
+import useToday from '../../hooks/useToday';
 import { AppText, IconChip, Row, Touch } from '../common';
 
 function Count({ label, count, icon, tone, onPress }) {
@@ -28,7 +27,7 @@ function Count({ label, count, icon, tone, onPress }) {
 
 /** Three counts, each opening the list that it counts. */
 export default function Counts({ counts, onOpen }) {
-  const today = useCompanyTime().date(useNow());
+  const today = useToday();
   return (
     <Row align="stretch">
       <Count

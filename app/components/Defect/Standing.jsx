@@ -1,8 +1,11 @@
+import { SPACE } from '../../constants/tokens';
 import useWhen from '../../hooks/useWhen';
 import { AppText, Notice } from '../common';
 
 export const RETURNS_TO_SERVICE = 'Resolving this fault returns the vehicle to service.';
 const OTHER_CRITICALS = 'It stays unfit until this and its other Critical faults are resolved.';
+
+const UNDER_THE_TITLE = { marginStart: SPACE.xl + SPACE.sm, marginTop: -SPACE.xs };
 
 /** Who has a fault in hand, and what it means for the vehicle. `forAdmin` adds what resolving it would do. */
 export default function Standing({ defect, forAdmin }) {
@@ -15,7 +18,9 @@ export default function Standing({ defect, forAdmin }) {
         title={`Resolved by ${defect.resolved_by_name}`}
         message={`${when(defect.resolved_at)}${returns_to_service ? '. This returned the vehicle to service.' : ''}`}
       >
-        <AppText selectable>{defect.resolution_note}</AppText>
+        <AppText selectable style={UNDER_THE_TITLE}>
+          {defect.resolution_note}
+        </AppText>
       </Notice>
     );
   }

@@ -1,8 +1,7 @@
 import { DAY } from '@prestart/domain';
 import { useState } from 'react';
 
-import useCompanyTime from '../../hooks/useCompanyTime';
-import useNow from '../../hooks/useNow';
+import useToday from '../../hooks/useToday';
 import { Button, Chip, DateField, Row, Sheet } from '../common';
 
 const SHORTCUTS = { Today: 1, '7 days': 7, '30 days': 30 };
@@ -12,7 +11,7 @@ const daysBefore = (date, days) => new Date(Date.parse(date) - days * DAY).toISO
 
 /** Picks `{from, to}`, as company dates, either of which may be null. */
 export default function DateRangeSheet({ range: initial, onChoose, onClose }) {
-  const today = useCompanyTime().date(useNow());
+  const today = useToday();
   const [from, setFrom] = useState(initial.from ?? null);
   const [to, setTo] = useState(initial.to ?? null);
   const backwards = Boolean(from && to && to < from);

@@ -4,12 +4,14 @@ import { useState } from 'react';
 
 import useReadiness from '../../hooks/useReadiness';
 import { useAllMembers } from '../../hooks/useSetupReads';
+import useToday from '../../hooks/useToday';
 import { Chip, ChoiceSheet, Row } from '../common';
 import DateRangeSheet from './DateRangeSheet';
 
 const shortDate = (date) => format(parseISO(date), 'd MMM yyyy');
 
-function rangeLabel({ from, to }) {
+function rangeLabel({ from, to }, today) {
+  if (from === today && to === today) return 'Today';
   if (from && to) return from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`;
   if (from) return `From ${shortDate(from)}`;
   return to && `To ${shortDate(to)}`;
@@ -48,6 +50,7 @@ function ChoiceFilter({ name, any, options, value = null, onChange }) {
 /** Driver, vehicle and dates. People who have left and archived vehicles are offered too, since their records stay. */
 export default function RecordFilters({ filters, onChange }) {
   const [choosingDates, setChoosingDates] = useState(false);
+  const today = useToday();
   const members = useAllMembers().data ?? [];
   const vehicles = useReadiness().all;
   return (
@@ -74,7 +77,7 @@ export default function RecordFilters({ filters, onChange }) {
         value={filters.vehicle_id}
         onChange={(vehicle_id) => onChange({ vehicle_id })}
       />
-      <FilterChip name="Dates" chosen={rangeLabel(filters)} onPress={() => setChoosingDates(true)} />
+      <FilterChip name="Dates" chosen={rangeLabel(filters, today)} onPress={() => setChoosingDates(true)} />
       {choosingDates && <DateRangeSheet range={filters} onChoose={onChange} onClose={() => setChoosingDates(false)} />}
     </Row>
   );

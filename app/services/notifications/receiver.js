@@ -47,7 +47,9 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
     const register = oneAtATime(async () => {
       if (device) return;
       const { token, platform } = await gateway.register();
-      if (!isSignedIn()) return;
+      if (stopped) return;
+      // Registering may have asked for the permission, which screens show.
+      refresh();
       await changeMe(api, { push_token: token, push_platform: platform });
       device = { pushable: platform !== 'install' };
     });

@@ -1,13 +1,19 @@
 import { parseISO } from 'date-fns';
-import { createElement } from 'react';
+import { createElement, useRef } from 'react';
 import { TextInput } from 'react-native';
 
 /** The calendar, as a field named "Calendar": a test picks a day by filling it with YYYY-MM-DD. */
 export default function DateTimePicker({ onValueChange, minimumDate, maximumDate }) {
+  // Picked on blur, the last event of a fill, since a pick closes the calendar.
+  const typed = useRef('');
   const pick = (day) => {
     const date = parseISO(day);
     if (date < minimumDate || date > maximumDate) return;
     onValueChange({ nativeEvent: { timestamp: date.getTime(), utcOffset: -date.getTimezoneOffset() } }, date);
   };
-  return createElement(TextInput, { 'aria-label': 'Calendar', onChangeText: pick });
+  return createElement(TextInput, {
+    'aria-label': 'Calendar',
+    onBlur: () => pick(typed.current),
+    onChangeText: (day) => (typed.current = day),
+  });
 }
