@@ -179,3 +179,23 @@ rigTest('a photo whose file is gone says so, and the other one still goes', asyn
   expect((await list('/defects'))[0].photo_paths).toHaveLength(1);
   expect(phone.state().outbox).toMatchObject([{ problem: { message: 'This photo is no longer on the phone.' } }]);
 });
+
+rigTest('a week with no signal drains unattended, faults first', async ({ rig, fleet, phone, list }) => {
+  phone.setSignal(false);
+  await rig.quiet();
+  for (let shift = 0; shift < 14; shift += 1) {
+    await doCheck(phone, { faults: shift < 10 ? { Tyres: { severity: 'minor', photos: 4 } } : {} });
+    await rig.pass(11 * HOUR);
+    await phone.record(shiftOf(phone), 715);
+    await phone.app.shifts.end(1000);
+    await rig.pass(HOUR);
+  }
+  phone.setSignal(true);
+  await rig.quiet();
+
+  const sent = writes(phone).map(shapeOf);
+  expect(sent.lastIndexOf('POST /prestarts')).toBeLessThan(sent.findIndex((line) => /photos|points/.test(line)));
+  expect((await list('/defects')).flatMap((defect) => defect.photo_paths)).toHaveLength(40);
+  const tracks = await Promise.all((await list('/shifts')).map(({ id }) => fleet.owner.get(`/shifts/${id}/points`)));
+  expect(tracks.map((track) => track.items.length)).toEqual(Array(14).fill(715));
+});
