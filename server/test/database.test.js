@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 
 import { openDatabase } from '../src/db/open.js';
+import { insertRows } from '../src/db/prepared.js';
 import { scratchDatabase } from './support/database.js';
 
 const OPEN = new URL('../src/db/open.js', import.meta.url);
@@ -55,4 +56,24 @@ test('a transaction that fails leaves nothing, and runs no after-commit hook', a
   const rows = await db.selectFrom('passcodes').select('phone').execute();
   await db.destroy();
   assert.deepEqual([rows, heard], [[{ phone: 'kept' }], ['kept']]);
+});
+
+test('a prepared write that fails sinks its transaction with its own error, whatever follows it', async (t) => {
+  const db = await openDatabase(await scratchOptions(t));
+  const add = (tx, phone) => insertRows(tx, 'passcodes', [{ phone }]);
+  await add(db, 'taken');
+  await assert.rejects(add(db, 'taken'));
+  for (const next of [() => {}, (tx) => add(tx, 'after'), (tx) => tx.selectFrom('passcodes').selectAll().execute()]) {
+    const write = db.transact(async (tx) => {
+      tx.afterCommit(() => assert.fail('It was not committed.'));
+      await add(tx, 'before');
+      await add(tx, 'taken');
+      await next(tx);
+    });
+    await assert.rejects(write, { status: 409 });
+  }
+  await db.transact((tx) => add(tx, 'unharmed'));
+  const rows = await db.selectFrom('passcodes').select('phone').orderBy('phone').execute();
+  await db.destroy();
+  assert.deepEqual(rows, [{ phone: 'taken' }, { phone: 'unharmed' }]);
 });

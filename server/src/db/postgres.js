@@ -1,23 +1,64 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-import { statementName } from './prepared.js';
+import { preparedStatement } from './prepared.js';
 
 const { INT8, TIMESTAMPTZ } = pg.types.builtins;
 const READERS = { [INT8]: Number, [TIMESTAMPTZ]: (text) => new Date(text).toISOString() };
 
-/** Names the statements made by `prepared`, so that each connection parses and plans them once. */
-class PreparingClient extends pg.Client {
+const NO_ROWS = Promise.resolve({ rows: [] });
+
+/** The last answer, or the first failure, once every statement has been answered. */
+async function lastOf(answers) {
+  const outcomes = await Promise.allSettled(answers);
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+  return outcomes.at(-1).value;
+}
+
+/**
+ * Round trips are most of a write's cost, and the company's lock is held through them. So `begin`, and a transaction's
+ * prepared writes that return nothing, are not waited for: they leave with the next statement that is, at the latest
+ * `commit`, and that statement fails with their error. Prepared statements are named, to be planned only once.
+ */
+class PipelinedClient extends pg.Client {
+  #sentAhead = [];
+  /** `none`, `begun`, or `open` once a statement has waited on `begin`, so that no write can outrun a failed one. */
+  #transaction = 'none';
+
+  constructor(options) {
+    super({ ...options, pipeline: true });
+  }
+
   query(text, values, callback) {
-    const name = statementName(text);
-    return super.query(name ? { name, text } : text, values, callback);
+    if (callback || typeof text !== 'string') return super.query(text, values, callback);
+    const statement = preparedStatement(text);
+    const send = () => super.query(statement ? { name: statement.name, text } : text, values);
+    if (text === 'begin') this.#transaction = 'begun';
+    if (text === 'begin' || (this.#transaction === 'open' && statement?.returnsNothing)) return this.#sendAhead(send);
+    if (this.#transaction === 'begun') this.#transaction = 'open';
+    if (text === 'commit' || text === 'rollback') this.#transaction = 'none';
+    const earlier = this.#sentAhead.splice(0);
+    if (earlier.length === 0 || text === 'rollback') return send();
+    return lastOf([...earlier, send()]);
+  }
+
+  #sendAhead(send) {
+    const { stream } = this.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    const answer = send();
+    // A failure is heard by the next statement that waits.
+    answer.catch(() => {});
+    this.#sentAhead.push(answer);
+    return NO_ROWS;
   }
 }
 
 export function connectPostgres(connectionString, log) {
   const pool = new pg.Pool({
     connectionString,
-    Client: PreparingClient,
+    Client: PipelinedClient,
     connectionTimeoutMillis: 10_000,
     types: { getTypeParser: (oid, format) => READERS[oid] ?? pg.types.getTypeParser(oid, format) },
   });

@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 
 const ROWS_A_STATEMENT = 50;
 
-const statementNames = new Map();
+const statements = new Map();
 
-/** The name under which PostgreSQL keeps a statement, if `prepared` made it. */
-export const statementName = (text) => statementNames.get(text);
+/** For SQL that `prepared` made: `{name, returnsNothing}`, by which PostgreSQL's client sends it. */
+export const preparedStatement = (text) => statements.get(text);
 
 class Slot {
   constructor(name) {
@@ -17,7 +17,8 @@ const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
 
 function compile(query) {
   const compiled = query.compile();
-  if (!statementNames.has(compiled.sql)) statementNames.set(compiled.sql, `s${statementNames.size}`);
+  const returnsNothing = /^(insert|update|delete) /.test(compiled.sql) && !compiled.query.returning;
+  if (!statements.has(compiled.sql)) statements.set(compiled.sql, { name: `s${statements.size}`, returnsNothing });
   return compiled;
 }
 
