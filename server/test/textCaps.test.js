@@ -80,7 +80,7 @@ test('a passcode is the only run of six digits in its text, and is printed only 
 test('passcodes are capped by number until the next day', async (t) => {
   const { server, ask, sent } = await signInServer(t, { PASSCODES_PER_NUMBER: '2' });
   const phone = newPhone();
-  for (const _ of [1, 2]) {
+  for (let round = 0; round < 2; round += 1) {
     assert.ok(await sent(phone));
     server.clock.advance(MINUTE);
   }
@@ -97,7 +97,7 @@ test('a gateway outage is reported at once and does not use up a number’s pass
   const { texts, ask, sent } = await signInServer(t, { PASSCODES_PER_NUMBER: '1' });
   const phone = newPhone();
   texts.answer = () => ({ status: 500 });
-  for (const _ of [1, 2]) assertRefused(await ask(phone), 502, 'text_failed');
+  for (let round = 0; round < 2; round += 1) assertRefused(await ask(phone), 502, 'text_failed');
   texts.answer = () => ({});
   assert.ok(await sent(phone));
 });
@@ -143,7 +143,7 @@ test('only the allowed countries are texted', async (t) => {
 test('the default caps let a depot of 200 sign in from one address, twice over', async (t) => {
   const { server, texts, ask } = await signInServer(t);
   const phones = Array.from({ length: 200 }, newPhone);
-  for (const _ of [1, 2]) {
+  for (let round = 0; round < 2; round += 1) {
     for (const phone of phones) await ask(phone);
     server.clock.advance(MINUTE);
   }
