@@ -6,6 +6,9 @@ import { ownRecord } from '../http/access.js';
 /** A point every 100 m for 16 hours at motorway speed is under 20,000. */
 export const POINTS_A_SHIFT = 50_000;
 
+/** Phones send times in this form already, and formatting a time is slow. */
+const AS_STORED = /^.{10}T.{8}\.\d{3}Z$/;
+
 /** Points lock their own shift, not the company, so that tracking never holds up a fault report. */
 const lockShift = prepared((db, p) =>
   db
@@ -43,24 +46,45 @@ function rowsWithin(shift, id, points, now) {
     const time = Date.parse(point.recorded_at);
     if (!(time >= first && time <= last) || !isAccurate(point) || rows.has(client_id)) continue;
     if (shift.point_count + rows.size >= POINTS_A_SHIFT) break;
-    rows.set(client_id, { shift_id: id, client_id, lat, lng, accuracy_m, recorded_at: toIso(time) });
+    const recorded_at = AS_STORED.test(point.recorded_at) ? point.recorded_at : toIso(time);
+    rows.set(client_id, { shift_id: id, client_id, lat, lng, accuracy_m, recorded_at });
   }
   return rows;
 }
 
-/** Stores the points that are new, and gives how many those were. The rest are dropped, and that is no error. */
-export const addPoints = ({ db, clock }, caller, id, points) =>
-  db.transact(async (tx) => {
-    const shift = ownRecord(caller, (await lockShift(tx, { id }))[0], 'Shift');
-    const rows = rowsWithin(shift, id, points, clock.now());
-    const added = await insertRows(tx, 'location_points', [...rows.values()], { skipDuplicates: 'client_id' });
-    if (added.length === 0) return 0;
+async function storePoints(tx, caller, { id, points, now }, insert) {
+  const shift = ownRecord(caller, (await lockShift(tx, { id }))[0], 'Shift');
+  const added = await insert(tx, rowsWithin(shift, id, points, now));
+  if (added.length === 0) return 0;
 
-    const track = { ...shift, id, point_count: shift.point_count + added.length };
-    for (const { lat, lng, recorded_at } of added.map(({ client_id }) => rows.get(client_id))) {
-      if (track.last_point_at > recorded_at) continue;
-      Object.assign(track, { last_lat: lat, last_lng: lng, last_point_at: recorded_at });
-    }
-    await noteTrack(tx, track);
-    return added.length;
-  });
+  const newest = added.reduce((best, row) => (row.recorded_at < best.recorded_at ? best : row));
+  const position = { last_lat: newest.lat, last_lng: newest.lng, last_point_at: newest.recorded_at };
+  const hasNewer = shift.last_point_at > newest.recorded_at;
+  await noteTrack(tx, { ...(hasNewer ? shift : position), id, point_count: shift.point_count + added.length });
+  return added.length;
+}
+
+async function insertAll(tx, rows) {
+  const all = [...rows.values()];
+  await insertRows(tx, 'location_points', all);
+  return all;
+}
+
+async function insertNew(tx, rows) {
+  const added = await insertRows(tx, 'location_points', [...rows.values()], { skipDuplicates: 'client_id' });
+  return added.map(({ client_id }) => rows.get(client_id));
+}
+
+/**
+ * Stores the points that are new, and gives how many those were. The rest are dropped, and that is no error. Nearly
+ * every batch is all new, so it is first tried as such, which needs no answer from the database until the commit.
+ */
+export async function addPoints({ db, clock }, caller, id, points) {
+  const attempt = (insert) => db.transact((tx) => storePoints(tx, caller, { id, points, now: clock.now() }, insert));
+  try {
+    return await attempt(insertAll);
+  } catch (error) {
+    if (error.code !== 'client_id_taken') throw error;
+    return attempt(insertNew);
+  }
+}

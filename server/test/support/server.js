@@ -29,7 +29,7 @@ function stoppedClock(time = Date.parse('2027-01-05T17:30:00Z')) {
 export async function startServer({ env, onDisk, realCodes, periodicJobs = false, logStream, ...options } = {}) {
   const scratch = (onDisk || process.env.TEST_DATABASE_URL) && (await scratchDatabase());
   const config = readConfig({ PORT: '0', LOG_LEVEL: logStream ? 'debug' : 'error', ...scratch?.env, ...env });
-  if (!scratch) config.dataDir = null;
+  if (!scratch && !env?.DATA_DIR) config.dataDir = null;
   const clock = options.clock ?? stoppedClock();
   const server = { clock, config, printed: [] };
   let running;
