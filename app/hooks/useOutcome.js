@@ -2,6 +2,7 @@ import { SHIFT_REFUSALS, WORDS } from '@prestart/domain';
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState } from 'react';
 
+import { isUnsent } from '../services/offline/timeline';
 import { counted } from '../utils/counted';
 import useLocalRecords from './useLocalRecords';
 import useMyFaults from './useMyFaults';
@@ -17,19 +18,26 @@ const FELT = {
 };
 
 /** The answer to the driver's one question: may I drive? */
-function verdictOf({ status, starting, shift, shift_refused, registration, fault_count }, vehicle) {
+function verdictOf(prestart, vehicle) {
+  const { status, starting, shift, shift_refused, registration, fault_count } = prestart;
   const becameUnfit = shift && vehicle?.condition === 'unfit';
   if (status === 'unfit' || becameUnfit || (!shift && shift_refused === 'vehicle_unfit')) {
-    const message = `Do not drive ${registration}.${shift ? '' : '\nNo shift has started.'}`;
+    const isNews = status === 'unfit' && isUnsent(prestart);
+    const lines = [
+      `Do not drive ${registration}.`,
+      !shift && 'No shift has started.',
+      isNews && 'The office does not know yet.',
+    ];
+    const message = lines.filter(Boolean).join('\n');
     return { tone: 'error', icon: 'hand-left', title: WORDS.vehicleUnfit, message };
   }
   if (shift) {
     const started = { icon: 'checkmark', title: 'Shift started' };
-    if (fault_count === 0) return { ...started, tone: 'success', message: `${registration} passed. Drive safely.` };
+    if (fault_count === 0) return { ...started, tone: 'success', message: `${registration} passed.\nDrive safely.` };
     return {
       ...started,
       tone: 'warning',
-      message: `${registration} has ${counted(fault_count, 'fault')}. Drive with care.`,
+      message: `${registration} has ${counted(fault_count, 'fault')}.\nDrive with care.`,
     };
   }
   if (starting) return { tone: 'accent', title: 'Starting your shift…', message: 'This takes 3 seconds at most.' };

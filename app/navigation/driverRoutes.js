@@ -14,7 +14,7 @@ export const driverScreens = [
   { name: 'Odometer', component: Odometer, title: 'Start reading' },
   // A wet glove on the screen's edge must not leave the check.
   { name: 'ChecklistRun', component: ChecklistRun, title: 'Pre-start', options: { gestureEnabled: false } },
-  { name: 'Outcome', component: Outcome, title: 'Pre-start', options: { headerBackVisible: false } },
+  { name: 'Outcome', component: Outcome },
   { name: 'ActiveShift', component: ActiveShift, title: 'Your shift' },
   { name: 'EndShift', component: EndShift, title: 'End reading' },
   { name: 'Outbox', component: Outbox, title: 'Pending items' },

@@ -19,7 +19,8 @@ export async function openLink(serverUrl) {
     requests.push(line);
     if (refusal?.pattern.test(line)) {
       incoming.resume();
-      answer.writeHead(refusal.status, { 'content-type': 'application/json' });
+      // Without the server's stamp, the app takes an answer for a Wi-Fi portal's.
+      answer.writeHead(refusal.status, { 'content-type': 'application/json', 'x-server-time': Date.now() });
       return answer.end(JSON.stringify({ error: { code: 'refused', message: refusal.message } }));
     }
 

@@ -6,7 +6,7 @@ import useForm from '../../hooks/useForm';
 import useRuntime from '../../hooks/useRuntime';
 import { offChecklist } from '../../services/offline/draftView';
 import { placeOf } from '../../utils/vehicleFaults';
-import { AppText, Button, ListRow, Notice, Panel, Sheet } from '../common';
+import { Button, Icon, ListRow, Notice, Panel, Sheet } from '../common';
 import StartReading from '../Driver/StartReading';
 import FaultSummary from '../Fault/FaultSummary';
 import RepairNote from './RepairNote';
@@ -57,11 +57,7 @@ export default function CheckOpening({ template, vehicle, repairs }) {
           aria-label={[reading, doubt, 'Change'].filter(Boolean).join(', ')}
           subtitle={doubt}
           chevron={false}
-          trailing={
-            <AppText variant="strong" color="accent">
-              Change
-            </AppText>
-          }
+          trailing={<Icon name="create-outline" size={22} color="accent" />}
           onPress={() => setEditing(true)}
         />
       </Panel>

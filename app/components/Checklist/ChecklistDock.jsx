@@ -16,7 +16,7 @@ function NotYet({ left, first, onPress }) {
   const { colors } = useTheme();
   return (
     <View style={styles.share}>
-      <Touch disabled aria-label="Submit" style={[styles.notYet, { backgroundColor: colors.well }]}>
+      <Touch disabled style={[styles.notYet, { backgroundColor: colors.well }]}>
         <AppText variant="heading" color="muted" maxFontSizeMultiplier={1.5}>
           Submit
         </AppText>

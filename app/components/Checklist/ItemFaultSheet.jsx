@@ -1,4 +1,5 @@
 import { SEVERITY_LABELS } from '@prestart/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
 import useDraft from '../../hooks/useDraft';
@@ -8,6 +9,7 @@ import FaultSheet from '../Fault/FaultSheet';
 /** The sheet of whichever item's fault is open, also after the app was killed with it open. */
 export default function ItemFaultSheet({ items, knownFaults, guide }) {
   const { faults } = useRuntime();
+  const isFocused = useIsFocused();
   const { item, known, isSaved, isUntouched } = useDraft(({ draft, forms, openForm }) => {
     const form = forms[openForm];
     const repeated = form && knownFaults?.find(({ id }) => id === form.repeat_of);
@@ -18,7 +20,7 @@ export default function ItemFaultSheet({ items, knownFaults, guide }) {
       isUntouched: Boolean(repeated) && form.description === repeated.description && !form.severity && !form.photos[0],
     };
   }, shallowEqual);
-  if (!item) return null;
+  if (!item || !isFocused) return null;
 
   return (
     <FaultSheet

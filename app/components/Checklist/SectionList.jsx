@@ -5,23 +5,28 @@ import { SPACE } from '../../constants/tokens';
 import { Stack } from '../common';
 import { COLUMN } from '../common/column';
 import ChecklistItem from './ChecklistItem';
+import RowBatch from './RowBatch';
 
-const FIRST_SCREENFUL = 12;
+const BATCH = 10;
 const NONE = [];
 
 /**
  * One section's items, under `children`. Rows aren't recycled, so scrolling to the next one draws nothing; a long
- * section draws its first screenful at once and the rest in the background.
+ * section draws its first batch at once and the rest in the background.
  */
 export default function SectionList({ items, faults = NONE, repairs, guide, children }) {
   const { setScroller, setContent, onLayout } = guide;
-  const drawn = useDeferredValue(items.length, Math.min(items.length, FIRST_SCREENFUL));
+  const batches = useDeferredValue(Math.ceil(items.length / BATCH), 1);
   return (
     <ScrollView ref={setScroller} onLayout={onLayout}>
       <Stack ref={setContent} collapsable={false} style={[COLUMN, styles.content]}>
         {children}
-        {items.slice(0, drawn).map((item) => (
-          <ChecklistItem key={item.id} item={item} faults={faults} repairs={repairs} guide={guide} />
+        {Array.from({ length: batches }, (_, batch) => (
+          <RowBatch key={batch}>
+            {items.slice(batch * BATCH, (batch + 1) * BATCH).map((item) => (
+              <ChecklistItem key={item.id} item={item} faults={faults} repairs={repairs} guide={guide} />
+            ))}
+          </RowBatch>
         ))}
       </Stack>
     </ScrollView>

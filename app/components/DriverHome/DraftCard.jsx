@@ -12,7 +12,7 @@ export default function DraftCard({ desk, draft, resume, discard, offersResume }
       icon="clipboard-outline"
       tone="accent"
       title={draft.vehicle.registration}
-      subtitle={`Unfinished check · ${when(draft.started_at)}`}
+      subtitle={when(draft.started_at)}
       action={<StatusPill kind="prestart" value="draft" />}
     >
       <ProgressBar label="Draft progress" percent={percent} />

@@ -7,8 +7,8 @@ import useTheme from '../../hooks/useTheme';
 import { AppText, FieldError, Icon, Stack, Touch } from '../common';
 
 const MEANINGS = {
-  minor: 'Safe to drive. Fix at the next service.',
-  major: 'Can be driven, but needs fixing soon.',
+  minor: 'Safe to drive. It can wait.',
+  major: 'Drivable, but fix it soon.',
   critical: 'Not safe. Nobody may drive it.',
 };
 

@@ -21,7 +21,7 @@ export default function Panel({ title, subtitle, icon, tone, action, rows, style
       style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border, boxShadow: shadow }, style]}
     >
       {Boolean(title) && (
-        <Row gap="md" style={styles.header}>
+        <Row wrap gap="md" style={styles.header}>
           {icon && <IconChip icon={icon} tone={tone} />}
           <View style={styles.titles}>
             <AppText role="heading" variant="strong">
@@ -51,7 +51,8 @@ export default function Panel({ title, subtitle, icon, tone, action, rows, style
 
 const styles = StyleSheet.create({
   card: { borderRadius: CORNER.xl, borderWidth: 1 },
-  header: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, minHeight: 64 },
-  titles: { flex: 1, minWidth: 0 },
+  header: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, minHeight: 64, alignContent: 'center' },
+  // With large text the action drops to a line of its own before it can squeeze the title.
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 96, minWidth: 0 },
   body: { padding: SPACE.lg, gap: SPACE.md },
 });
