@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { LIMITS } from '#domain';
 
+import { CAPS } from '../src/db/caps.js';
+import { insertRows } from '../src/db/prepared.js';
 import { assertRefused } from './support/client.js';
 import { ITEMS, startFleet } from './support/fleet.js';
 
@@ -82,6 +85,16 @@ test('the largest checklist saves, publishes and takes a pre-start with every it
     answers.map((answer) => answer.label),
   );
   assert.equal(defects.length, LIMITS.templateItems);
+});
+
+test('a company has a limited number of checklists in use, and retiring one makes room', async (t) => {
+  const { server, company, owner, template } = await startFleet(t);
+  const row = () => ({ id: randomUUID(), company_id: company.id, retired: false });
+  await insertRows(server.db, 'templates', Array.from({ length: CAPS.checklists - 1 }, row));
+  const create = () => owner.try.post('/templates', { name: 'One more', items: ITEMS });
+  assertRefused(await create(), 409, 'limit_reached');
+  await owner.delete(`/templates/${template.id}`);
+  assert.equal((await create()).status, 201);
 });
 
 test('a draft takes no pre-start; a replaced or retired version still does, with its own items', async (t) => {

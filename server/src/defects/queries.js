@@ -1,6 +1,7 @@
 import { DEFECT_STATUSES } from '#domain';
 
 import { prepared, preparedByShape } from '../db/prepared.js';
+import { presentRecord, selectRecords } from '../db/records.js';
 import { isAdmin } from '../http/access.js';
 import { lister } from '../http/listing.js';
 
@@ -8,50 +9,35 @@ import { lister } from '../http/listing.js';
 // is the group's highest, and every row of the group carries the same status.
 
 const selectDefects = (db) =>
-  db
-    .selectFrom('defects')
-    .innerJoin('members as driver', 'driver.id', 'defects.driver_id')
-    .innerJoin('vehicles', 'vehicles.id', 'defects.vehicle_id')
+  selectRecords(db, 'defects')
     .leftJoin('members as acknowledger', 'acknowledger.id', 'defects.acknowledged_by')
     .leftJoin('members as resolver', 'resolver.id', 'defects.resolved_by')
-    .selectAll('defects')
-    .select(['driver.display_name as driver_name', 'registration', 'vehicles.name as vehicle_name'])
     .select(['acknowledger.display_name as acknowledged_by_name', 'resolver.display_name as resolved_by_name']);
 
 /** A report as its driver made it. */
-export const presentReport = (row) => ({
-  id: row.id,
-  client_id: row.id,
-  company_id: row.company_id,
-  driver_id: row.driver_id,
-  driver_name: row.driver_name,
-  vehicle_id: row.vehicle_id,
-  registration: row.registration,
-  vehicle_name: row.vehicle_name,
-  prestart_id: row.prestart_id,
-  shift_id: row.shift_id,
-  item_id: row.item_id,
-  item_key: row.item_key,
-  item_label: row.item_label,
-  description: row.description,
-  severity: row.reported_severity,
-  reported_severity: row.reported_severity,
-  repeat_of: row.repeat_of,
-  repeat_count: row.repeat_count,
-  photo_count: Math.max(row.photo_count, row.photo_ids.length),
-  photo_paths: row.photo_ids.map((photoId) => `/defects/${row.id}/photos/${photoId}`),
-  status: row.status,
-  acknowledged_at: row.acknowledged_at,
-  acknowledged_by_name: row.acknowledged_by_name ?? null,
-  resolved_at: row.resolved_at,
-  resolved_by: row.resolved_by,
-  resolved_by_name: row.resolved_by_name ?? null,
-  resolution_note: row.resolution_note,
-  flags: row.flags,
-  reported_times: row.reported_times,
-  created_at: row.created_at,
-  received_at: row.received_at,
-});
+export const presentReport = (row) =>
+  presentRecord(row, {
+    prestart_id: row.prestart_id,
+    shift_id: row.shift_id,
+    item_id: row.item_id,
+    item_key: row.item_key,
+    item_label: row.item_label,
+    description: row.description,
+    severity: row.reported_severity,
+    reported_severity: row.reported_severity,
+    repeat_of: row.repeat_of,
+    repeat_count: row.repeat_count,
+    photo_count: Math.max(row.photo_count, row.photo_ids.length),
+    photo_paths: row.photo_ids.map((photoId) => `/defects/${row.id}/photos/${photoId}`),
+    status: row.status,
+    acknowledged_at: row.acknowledged_at,
+    acknowledged_by_name: row.acknowledged_by_name ?? null,
+    resolved_at: row.resolved_at,
+    resolved_by: row.resolved_by,
+    resolved_by_name: row.resolved_by_name ?? null,
+    resolution_note: row.resolution_note,
+    created_at: row.created_at,
+  });
 
 /** Admins see a fault at the highest severity of its repeats, with the words that went with it. */
 export const presentDefect = (caller, row) =>

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 /** A vehicle shows this many of its latest repairs at most, so the fleet list stays short if none is ever seen. */
 const UNSEEN_REPAIRS = 20;
 
+/** Like the next, it compares the vehicle as text to keep the planner off the index of its whole history. */
 export function forgetOldRepairs(tx, { company_id, vehicle_id }) {
   const older = tx
     .selectFrom('defects')

@@ -26,7 +26,7 @@ const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 /** Serves the app's web build at /app/. */
 export async function serveWebApp(app, { config }) {
-  await app.register(serveStatic, { root: config.webDir, serve: false, suppressWarning: true, preCompressed: true });
+  await app.register(serveStatic, { root: config.webDir, serve: false, suppressWarning: true });
   const options = { config: { access: 'public' }, schema: { hide: true } };
   for (const path of ['/', '/app']) app.get(path, options, (_, reply) => reply.redirect('/app/'));
   app.get('/app/*', options, (request, reply) => {

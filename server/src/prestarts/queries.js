@@ -1,6 +1,7 @@
 import { PRESTART_STATUSES } from '#domain';
 
 import { prepared } from '../db/prepared.js';
+import { presentRecord, selectRecords } from '../db/records.js';
 import { defectsOf } from '../defects/queries.js';
 import { lister } from '../http/listing.js';
 import { shiftsByPrestart } from '../shifts/queries.js';
@@ -9,42 +10,27 @@ import { shiftsByPrestart } from '../shifts/queries.js';
 const STORED_STATUSES = PRESTART_STATUSES.filter((status) => status !== 'draft');
 
 const selectPrestarts = (db) =>
-  db
-    .selectFrom('prestarts')
-    .innerJoin('members as driver', 'driver.id', 'prestarts.driver_id')
-    .innerJoin('vehicles', 'vehicles.id', 'prestarts.vehicle_id')
+  selectRecords(db, 'prestarts')
     .innerJoin('template_versions as template', (join) =>
       join.onRef('template.template_id', '=', 'prestarts.template_id').onRef('version', '=', 'template_version'),
     )
-    .selectAll('prestarts')
-    .select(['driver.display_name as driver_name', 'driver.deactivated_at', 'template.name as template_name'])
-    .select(['registration', 'vehicles.name as vehicle_name']);
+    .select('template.name as template_name');
 
-export const presentPrestart = (row, shift = null) => ({
-  id: row.id,
-  client_id: row.id,
-  company_id: row.company_id,
-  driver_id: row.driver_id,
-  driver_name: row.driver_name,
-  vehicle_id: row.vehicle_id,
-  registration: row.registration,
-  vehicle_name: row.vehicle_name,
-  template_id: row.template_id,
-  template_version: row.template_version,
-  template_name: row.template_name,
-  odometer: row.odometer,
-  status: row.status,
-  fault_count: row.fault_count,
-  worst_severity: row.worst_severity,
-  started_at: row.started_at,
-  submitted_at: row.submitted_at,
-  received_at: row.received_at,
-  duration_ms: row.duration_ms,
-  flags: row.flags,
-  reported_times: row.reported_times,
-  shift_refused: row.shift_refused,
-  shift,
-});
+export const presentPrestart = (row, shift = null) =>
+  presentRecord(row, {
+    template_id: row.template_id,
+    template_version: row.template_version,
+    template_name: row.template_name,
+    odometer: row.odometer,
+    status: row.status,
+    fault_count: row.fault_count,
+    worst_severity: row.worst_severity,
+    started_at: row.started_at,
+    submitted_at: row.submitted_at,
+    duration_ms: row.duration_ms,
+    shift_refused: row.shift_refused,
+    shift,
+  });
 
 const prestartById = prepared((db, p) => selectPrestarts(db).where('prestarts.id', '=', p.id));
 

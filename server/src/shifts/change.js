@@ -23,7 +23,7 @@ const dropLaterPoints = (tx, { id, end_at }) =>
 
 /** Shifts that waited behind a clash become active if they now can, in the order that they reached the server. */
 async function clearClashes(tx, companyId, now) {
-  const waiting = (await shiftsUnderWay(tx, companyId)).filter((shift) => shift.status !== 'active');
+  const waiting = await shiftsUnderWay(tx, companyId, { waiting: true });
   const events = [];
   for (const shift of waiting.sort((a, b) => a.received_at.localeCompare(b.received_at))) {
     const { driverBusy, vehicleBusy } = await readBusyFacts(tx, shift);
