@@ -1,17 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { vehiclesQuery } from '../services/offline/fleetQueries';
 import { unansweredFaults, worstFirst } from '../utils/readiness';
-import useRuntime from './useRuntime';
+import { useAllVehicles } from './useSetupReads';
 
-/** The fleet as the server last gave it: `all` with the archived, `ranked` worst first, and `unanswered` faults. */
+/** The fleet as the server last gave it: `ranked` worst first, and its `unanswered` faults. */
 export default function useReadiness() {
-  const query = useQuery(vehiclesQuery(useRuntime()));
-  const items = query.data?.items;
+  const query = useAllVehicles();
+  const { data } = query;
   const views = useMemo(() => {
-    const all = items ?? [];
-    return { all, ranked: worstFirst(all), unanswered: unansweredFaults(all) };
-  }, [items]);
+    const all = data ?? [];
+    return { ranked: worstFirst(all), unanswered: unansweredFaults(all) };
+  }, [data]);
   return { query, ...views };
 }

@@ -61,6 +61,13 @@ test('when a whole depot starts at once the ringing is held back, but never for 
   expect(rung().slice(11)).toEqual([...Array(3).fill('Shift started'), '27 more alerts']);
 });
 
+test('an alert that a push has rung for is toasted and does not ring again', async () => {
+  const { take, toasts, rung } = await announcing();
+  take({ ...fault('A', 'major'), rangAlready: true }, { late: true });
+  await pass(1000);
+  expect([toasts, rung()]).toEqual([['Fault: A'], []]);
+});
+
 test('an alert already read, or already told, is not told', async () => {
   const { take, toasts } = await announcing();
   take({ ...fault('A', 'major'), read_at: '2027-01-06T04:30:00.000Z' });

@@ -2,8 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
-import useReadiness from '../../hooks/useReadiness';
-import { useAllMembers } from '../../hooks/useSetupReads';
+import { useAllMembers, useAllVehicles } from '../../hooks/useSetupReads';
 import useToday from '../../hooks/useToday';
 import { Chip, ChoiceSheet, Row } from '../common';
 import DateRangeSheet from './DateRangeSheet';
@@ -52,7 +51,7 @@ export default function RecordFilters({ filters, onChange }) {
   const [choosingDates, setChoosingDates] = useState(false);
   const today = useToday();
   const members = useAllMembers().data ?? [];
-  const vehicles = useReadiness().all;
+  const vehicles = useAllVehicles().data ?? [];
   return (
     <Row wrap>
       <ChoiceFilter

@@ -42,16 +42,16 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
 
   function listen(memory) {
     let position = memory.position();
-    let device = null;
+    let registered = false;
 
     const register = oneAtATime(async () => {
-      if (device) return;
+      if (registered) return;
       const { token, platform } = await gateway.register();
       if (stopped) return;
       // Registering may have asked for the permission, which screens show.
       refresh();
       await changeMe(api, { push_token: token, push_platform: platform });
-      device = { pushable: platform !== 'install' };
+      registered = true;
     });
 
     const sendReceipts = oneAtATime(async () => {
@@ -89,7 +89,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
           member_id: account,
           ...(happened && { happened: `Happened ${happened}` }),
           // The relay has rung for what came while the app was away, even if that has been swiped from the tray since.
-          rangAlready: late && Boolean(alert.pushed_at) && isInFront() && device?.pushable,
+          rangAlready: late && Boolean(alert.pushed_at) && isInFront(),
         },
         { late },
       );

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns';
-import { createElement, useRef } from 'react';
+import { useRef } from 'react';
 import { TextInput } from 'react-native';
 
 /** The calendar, as a field named "Calendar": a test picks a day by filling it with YYYY-MM-DD. */
@@ -11,9 +11,7 @@ export default function DateTimePicker({ onValueChange, minimumDate, maximumDate
     if (date < minimumDate || date > maximumDate) return;
     onValueChange({ nativeEvent: { timestamp: date.getTime(), utcOffset: -date.getTimezoneOffset() } }, date);
   };
-  return createElement(TextInput, {
-    'aria-label': 'Calendar',
-    onBlur: () => pick(typed.current),
-    onChangeText: (day) => (typed.current = day),
-  });
+  return (
+    <TextInput aria-label="Calendar" onChangeText={(day) => (typed.current = day)} onBlur={() => pick(typed.current)} />
+  );
 }
