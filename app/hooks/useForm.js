@@ -1,4 +1,5 @@
 import { getIn, setIn, useFormik } from 'formik';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 /**
  * Formik, with this app's habits: `onSubmit` gets the values as the schema cleans them, and whatever it throws is
@@ -23,10 +24,17 @@ export default function useForm({ initialValues, schema, onSubmit, ...options })
     },
   });
 
+  // Formik submits what was last drawn, so a submit waits for the draw that shows whatever was set just before it.
+  const [requests, setRequests] = useState(0);
+  const submitNow = useEffectEvent(() => formik.isSubmitting || formik.submitForm());
+  useEffect(() => {
+    if (requests > 0) submitNow();
+  }, [requests]);
+
   return {
     ...formik,
     failure: formik.status,
-    submit: () => (formik.isSubmitting ? undefined : formik.submitForm()),
+    submit: () => setRequests((count) => count + 1),
     // Errors wait for the first submit: one that appeared on blur would move the button from under the thumb.
     errorOf: (name) => (formik.submitCount > 0 ? getIn(formik.errors, name) : undefined),
   };

@@ -41,11 +41,11 @@ export default function useServerChange() {
     },
   });
 
-  async function scanned(text) {
+  function scanned(text) {
     setScanning(false);
     const address = /^https?:/i.test(text) && readServerAddress(text);
     if (!address) return form.setStatus('That QR code is not a server address. Ask an admin to show theirs.');
-    await form.setFieldValue('address', address);
+    form.setFieldValue('address', address, false);
     return form.submit();
   }
 

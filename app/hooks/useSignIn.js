@@ -72,11 +72,10 @@ export default function useSignIn() {
     resending: resend.isPending,
     changeNumber: () => setSent(null),
     /** The sixth digit signs in, which saves a gloved tap. */
-    async typeCode(text) {
-      const whole = codeField().isValidSync(text);
-      await codeForm.setFieldValue('code', text, whole);
-      if (whole) codeForm.submit();
-      else codeForm.setErrors({});
+    typeCode(text) {
+      codeForm.setFieldValue('code', text, false);
+      codeForm.setErrors({});
+      if (codeField().isValidSync(text)) codeForm.submit();
     },
   };
 }

@@ -12,6 +12,8 @@ export default memo(function TimeZoneField({ zones, value, error, onChange }) {
   return (
     <FieldFrame label="Time zone" hint="Sets “today” and the times on your records." error={error}>
       <Picker
+        // The native picker tracks a position, which means another zone once the whole list has arrived.
+        key={zones.length}
         aria-label="Time zone"
         accessibilityLabel="Time zone"
         selectedValue={value}

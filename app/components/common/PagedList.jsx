@@ -104,8 +104,14 @@ const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingTop: SPACE.xs },
   filled: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
   heading: { paddingBottom: SPACE.sm },
-  row: { borderWidth: 1, borderTopWidth: 0 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: CORNER.xl, borderTopRightRadius: CORNER.xl },
-  last: { borderBottomLeftRadius: CORNER.xl, borderBottomRightRadius: CORNER.xl, marginBottom: SPACE.md },
+  // The divider is a row's top edge, because the list may place the next row over its last pixel.
+  row: { borderWidth: 1, borderBottomWidth: 0 },
+  first: { borderTopLeftRadius: CORNER.xl, borderTopRightRadius: CORNER.xl },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: CORNER.xl,
+    borderBottomRightRadius: CORNER.xl,
+    marginBottom: SPACE.md,
+  },
   footer: { gap: SPACE.md, paddingBottom: SPACE.xxl },
 });

@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+
+import { itemsOf, moveItem, moveSection, outlineOf, putItem, putSection } from '../utils/checklistOutline';
+
+const item = (section, label) => ({
+  id: label,
+  key: `key ${label}`,
+  section,
+  label,
+  hint: null,
+  required: true,
+  allow_na: false,
+});
+const ITEMS = [item('Cab', 'Horn'), item('Cab', 'Belts'), item('Outside', 'Tyres'), item('Load', 'Straps')];
+const outline = outlineOf(ITEMS);
+const [cab, outside] = outline;
+const order = (edited) => itemsOf(edited).map(({ section, label }) => `${section}/${label}`);
+
+test('an item crosses into the next section at the edge of its own', () => {
+  expect(order(moveItem(outline, 'Belts', 1))).toEqual(['Cab/Horn', 'Outside/Belts', 'Outside/Tyres', 'Load/Straps']);
+  expect(order(moveItem(outline, 'Tyres', -1))).toEqual(['Cab/Horn', 'Cab/Belts', 'Cab/Tyres', 'Load/Straps']);
+});
+
+test('nothing moves past either end', () => {
+  expect(moveItem(outline, 'Horn', -1)).toBe(outline);
+  expect(moveItem(outline, 'Straps', 1)).toBe(outline);
+  expect(moveSection(outline, cab.id, -1)).toBe(outline);
+});
+
+test('an item keeps its key when it is reworded, moved or its section is renamed', () => {
+  const edited = putSection(putItem(outline, outside.id, { ...ITEMS[0], label: 'Air horn' }), {
+    id: outside.id,
+    name: 'Yard',
+  });
+  expect(itemsOf(edited)[2]).toMatchObject({ key: 'key Horn', section: 'Yard', label: 'Air horn' });
+});
+
+test('no run of moves loses, doubles or copies an item', () => {
+  const move = fc.tuple(fc.constantFrom(...ITEMS), fc.constantFrom(-1, 1));
+  const holds = fc.property(fc.array(move), (moves) => {
+    const moved = moves.reduce((before, [{ id }, step]) => moveItem(before, id, step), outline);
+    const after = moved.flatMap((section) => section.items);
+    return after.length === ITEMS.length && ITEMS.every((original) => after.includes(original));
+  });
+  fc.assert(holds, { seed: 1 });
+});

@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+
+import { scenario } from '#scenario';
+
+import { managing } from '../support/manage.js';
+
+const stored = async (owner) => (await owner.get('/templates')).items;
+const order = ({ items }) => items.map(({ section, label }) => `${section}/${label}`);
+
+scenario('a checklist is written, reordered and published', async (world) => {
+  const owner = await world.api.company();
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('New checklist');
+  await phone.tap('Publish');
+  await phone.see('Checklist name is required.');
+  await phone.fill('Checklist name', 'Yard check');
+  await phone.tap('Van');
+  await phone.tap('Publish');
+  await phone.see(/needs at least one required item/);
+
+  await phone.tap('Add item to Walk-around');
+  await phone.fill('Item', 'Tyres');
+  await phone.fill('What to look for', 'No cuts');
+  await phone.tap('Add another');
+  await phone.see('Tyres added');
+  await phone.fill('Item', 'Roof rack');
+  await phone.tap('Required');
+  await phone.tap('Allow N/A');
+  await phone.tap('Done');
+  await phone.tap('Move Roof rack up');
+
+  await phone.tap('Add section');
+  await phone.fill('Section name', 'walk-around');
+  await phone.tap('Done');
+  await phone.see('Another section has this name.');
+  await phone.fill('Section name', 'Cab');
+  await phone.tap('Done');
+  await phone.tap('Add item to Cab');
+  await phone.fill('Item', 'Horn');
+  await phone.tap('Done');
+  await phone.tap('Options for Cab');
+  await phone.tap('Move section up');
+  await phone.tap('Publish');
+  await phone.see('Version 1');
+
+  const [template, ...others] = await stored(owner);
+  assert.deepEqual([template.name, template.vehicle_type, others], ['Yard check', 'Van', []]);
+  assert.deepEqual(order(template), ['Cab/Horn', 'Walk-around/Roof rack', 'Walk-around/Tyres']);
+  assert.deepEqual(
+    template.items.map(({ required, allow_na, hint }) => [required, allow_na, hint]),
+    [
+      [true, false, null],
+      [false, true, null],
+      [true, false, 'No cuts'],
+    ],
+  );
+});
+
+scenario('edits stay a draft until they are published as a new version, and items keep their keys', async (world) => {
+  const { owner, driver, template } = await world.api.fleet();
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('Daily check');
+  assert.equal(await phone.isDisabled('Publish'), true);
+  await phone.tap('Edit Brakes');
+  await phone.fill('Item', 'Service brakes');
+  await phone.tap('Done');
+  await phone.tap('Edit Lights');
+  await phone.tap('Remove item');
+  await phone.tap('Remove');
+  await phone.tap('Save draft');
+  await phone.see('Draft');
+  assert.deepEqual((await stored(driver)).map(order), [order(template)]);
+
+  await phone.tap('Daily check');
+  await phone.tap('Publish');
+  await phone.see('Version 2');
+  const [{ items }] = await stored(driver);
+  assert.deepEqual(
+    items.map(({ label }) => label),
+    ['Service brakes', 'Tyres', 'Mirrors'],
+  );
+  assert.equal(items[0].key, template.items[0].key);
+});
+
+scenario('unsaved edits survive a failed save, and are dropped only after a question', async (world) => {
+  const { owner } = await world.api.fleet();
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('Daily check');
+  await phone.tap('Edit Brakes');
+  await phone.fill('Item', 'Air brakes');
+  await phone.tap('Close');
+  await phone.tap('Keep editing');
+  await phone.tap('Done');
+  await phone.see('Unsaved changes');
+
+  phone.link.cut();
+  await phone.tap('Publish');
+  await phone.see(/Can't reach the server/);
+  await phone.back();
+  await phone.tap('Keep editing');
+  await phone.see('Air brakes');
+
+  phone.link.restore();
+  await phone.tap('Publish');
+  await phone.see('Version 2');
+});
+
+scenario('a starter is published in a tap, and can then be edited', async (world) => {
+  const owner = await world.api.company();
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('Use Forklift pre-start');
+  await phone.see('Version 1');
+  await phone.notSee('Use Forklift pre-start');
+
+  await phone.tap('Forklift pre-start');
+  await phone.tap('Move Mast up');
+  await phone.tap('Publish');
+  await phone.see('Version 2');
+  const [{ items }] = await stored(owner);
+  assert.deepEqual([items[0].label, items[1].label], ['Mast', 'Forks']);
+  assert.ok(items.every(({ hint }) => hint));
+});
+
+scenario('retiring a checklist warns of the vehicles that it leaves without one', async (world) => {
+  const { owner } = await world.api.fleet();
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('Daily check');
+  await phone.tap('Retire checklist');
+  await phone.tap('Retire');
+  await phone.see('ABC123 has no checklist');
+  await phone.tap('Choose one for ABC123');
+  await phone.tap('Van pre-start');
+  await phone.see('Version 1');
+  await phone.notSee('ABC123 has no checklist');
+});
+
+scenario('a checklist of 200 items draws only what is in view, and saves them all', async (world) => {
+  const { owner } = await world.api.fleet({ items: Array.from({ length: 200 }, (_, n) => `Point ${n + 1}`) });
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('Daily check');
+  await phone.tap('Move Point 2 up');
+  assert.ok((await phone.count(/^Point \d+$/)) < 100);
+  await phone.tap('Publish');
+  await phone.see('Version 2');
+  const [{ items }] = await stored(owner);
+  assert.deepEqual([items.length, items[0].label, items[199].label], [200, 'Point 2', 'Point 200']);
+});

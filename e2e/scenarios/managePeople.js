@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+
+import { scenario } from '#scenario';
+
+import { managing } from '../support/manage.js';
+
+/** Picks a change for someone, and agrees to it. */
+async function change(phone, name, label) {
+  await phone.tap(name);
+  await phone.tap(label);
+  await phone.see('Cancel');
+  await phone.tap(label);
+}
+
+const standing = async (owner, person) => {
+  const { role, active } = (await owner.get('/members')).items.find(({ id }) => id === person.member.id);
+  return [role, active];
+};
+
+scenario('an invite is checked, listed and revoked', async (world) => {
+  const { owner, driver } = await world.api.fleet();
+  const phone = await managing(world, owner, 'People');
+  await phone.tap('Invite someone');
+  await phone.fill('Phone number', driver.phone);
+  await phone.tap('Invite');
+  await phone.see('This phone number is already in the company.');
+
+  await phone.fill('Phone number', '0061 400 111 222');
+  await phone.tap('Admin');
+  await phone.tap('Invite');
+  await phone.see('Invited');
+  const [invite] = (await owner.get('/invites')).items;
+  assert.deepEqual([invite.phone, invite.role], ['+61400111222', 'admin']);
+
+  await change(phone, '+61 400 111 222', 'Revoke invite');
+  await phone.notSee('Invited');
+  assert.deepEqual((await owner.get('/invites')).items, []);
+});
+
+scenario('a number corrected after a lost answer leaves only the right invite', async (world) => {
+  const owner = await world.api.company();
+  const phone = await managing(world, owner, 'People');
+  await phone.tap('Invite someone');
+  await phone.fill('Phone number', '+61400111222');
+  phone.link.loseAnswers(/POST \/invites/);
+  await phone.tap('Invite');
+  await phone.see(/Can't reach the server/);
+
+  phone.link.restore();
+  await phone.fill('Phone number', '+61400111333');
+  await phone.tap('Invite');
+  await phone.see('Invited');
+  assert.deepEqual(
+    (await owner.get('/invites')).items.map((invite) => invite.phone),
+    ['+61400111333'],
+  );
+});
+
+scenario('an owner promotes, removes and brings back an admin, and stays the last owner', async (world) => {
+  const { owner, driver } = await world.api.fleet();
+  const phone = await managing(world, owner, 'People');
+  await change(phone, 'Sam Lee', 'Make admin');
+  await phone.notSee('Drivers');
+  await change(phone, 'Sam Lee', 'Deactivate');
+  await phone.see('Deactivated');
+  assert.deepEqual(await standing(owner, driver), ['admin', false]);
+  await change(phone, 'Sam Lee', 'Reactivate');
+  await phone.notSee('Deactivated');
+
+  await change(phone, 'Olive Park (you)', 'Make driver');
+  await phone.see(/Test Haulage needs an owner/);
+  await change(phone, 'Sam Lee', 'Make owner');
+  await phone.see('Owner', { times: 2 });
+  await change(phone, 'Olive Park (you)', 'Make driver');
+  await phone.see('Start pre-start');
+  await phone.notSee('Manage');
+});
+
+scenario('an admin manages drivers, but not owners or other admins', async (world) => {
+  const { owner } = await world.api.fleet();
+  const admin = await world.api.member(owner, { role: 'admin', name: 'Ada Ng' });
+  const phone = await managing(world, admin, 'People');
+  await phone.see('Olive Park');
+  assert.doesNotMatch(await phone.outline(), /\[[^\]]*(Olive Park|Ada Ng)/);
+  await phone.tap('Sam Lee');
+  await phone.see('Deactivate');
+  assert.equal(await phone.count('Make owner'), 0);
+});
+
+scenario('a deactivated driver sees "No access" until they are brought back', async (world) => {
+  const { owner, driver } = await world.api.fleet();
+  const phone = await world.phone();
+  await phone.signIn(driver.phone);
+  await phone.see('Start pre-start');
+  await owner.patch(`/members/${driver.member.id}`, { active: false });
+  await phone.see('No access');
+  await phone.tap('Check again');
+  await phone.see('Still no access');
+
+  await owner.patch(`/members/${driver.member.id}`, { active: true });
+  await phone.relaunch();
+  await phone.see('Start pre-start');
+});
