@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   words: { width: '100%' },
-  title: { width: '100%', maxWidth: 280 },
+  title: { width: '100%', maxWidth: 256 },
 });
