@@ -9,8 +9,14 @@ const RULES = [
 
 const UNIQUE_CODES = ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'];
 
-/** A unique violation as the refusal that it means; any other error as it is. Unlisted rules are all on ids. */
+const FOREIGN_KEY_CODES = ['23503', 'SQLITE_CONSTRAINT_FOREIGNKEY'];
+
+/**
+ * A broken constraint as the refusal that it means; any other error as it is. Unlisted unique rules are all on ids,
+ * and a parent row goes missing only when its company or account was deleted while the request waited.
+ */
 export function asProblem(error) {
+  if (FOREIGN_KEY_CODES.includes(error?.code)) return problems.notFound('That company or account');
   if (!UNIQUE_CODES.includes(error?.code)) return error;
   const rule = RULES.find(([index, column]) => error.constraint === index || error.message.endsWith(column));
   return rule ? rule[2]() : problems.clientIdTaken();

@@ -18,8 +18,8 @@ async function lastOf(answers) {
 
 /**
  * Round trips are most of a write's cost, and the company's lock is held through them. So `begin`, and a transaction's
- * prepared writes that return nothing, are not waited for: they leave with the next statement that is, at the latest
- * `commit`, and that statement fails with their error. Prepared statements are named, to be planned only once.
+ * prepared locks and writes that return nothing, are not waited for: they leave with the next statement that is, at
+ * the latest `commit`, which fails with their error. Prepared statements are named, to be planned only once.
  */
 class PipelinedClient extends pg.Client {
   #sentAhead = [];
@@ -35,7 +35,8 @@ class PipelinedClient extends pg.Client {
     const statement = preparedStatement(text);
     const send = () => super.query(statement ? { name: statement.name, text } : text, values);
     if (text === 'begin') this.#transaction = 'begun';
-    if (text === 'begin' || (this.#transaction === 'open' && statement?.returnsNothing)) return this.#sendAhead(send);
+    const mayGoAhead = this.#transaction === 'open' || (this.#transaction === 'begun' && text.startsWith('select'));
+    if (text === 'begin' || (mayGoAhead && statement?.returnsNothing)) return this.#sendAhead(send);
     if (this.#transaction === 'begun') this.#transaction = 'open';
     if (text === 'commit' || text === 'rollback') this.#transaction = 'none';
     const earlier = this.#sentAhead.splice(0);

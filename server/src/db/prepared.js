@@ -17,7 +17,7 @@ const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
 
 function compile(query) {
   const compiled = query.compile();
-  const returnsNothing = /^(insert|update|delete) /.test(compiled.sql) && !compiled.query.returning;
+  const returnsNothing = /^(insert|update|delete|select from) /.test(compiled.sql) && !compiled.query.returning;
   if (!statements.has(compiled.sql)) statements.set(compiled.sql, { name: `s${statements.size}`, returnsNothing });
   return compiled;
 }
