@@ -1,3 +1,4 @@
+import { spacedPhone } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import useSession from '../../hooks/useSession';
@@ -14,7 +15,7 @@ function Links({ defect: { prestart_id, shift_id }, driver }) {
         <ListRow
           icon="call-outline"
           title={`Call ${driver.display_name}`}
-          subtitle={driver.phone}
+          subtitle={spacedPhone(driver.phone)}
           onPress={() => dial(driver.phone).catch(showFailure)}
         />
       )}
