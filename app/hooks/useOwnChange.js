@@ -1,14 +1,16 @@
+import { profileLoaded, selectAccount, selectMe } from '../redux/sessionSlice';
 import { changeMe } from '../services/api/auth.service';
 import useRemoteAction from './useRemoteAction';
 import useRuntime from './useRuntime';
 
-/** Changes the signed-in member's name or alert toggles. */
+/** Changes the signed-in member's name or alert toggles. It keeps the answer itself, as a second read could fail. */
 export default function useOwnChange() {
-  const { session } = useRuntime();
+  const { store } = useRuntime();
   return useRemoteAction(
     async (api, changes) => {
-      await changeMe(api, changes);
-      await session.refresh();
+      const account = selectAccount(store.getState());
+      const member = await changeMe(api, changes);
+      store.dispatch(profileLoaded({ account, me: { ...selectMe(store.getState()), member } }));
     },
     { invalidates: ['members', 'alerts'] },
   );
