@@ -44,4 +44,5 @@ function project(displayName, { watchPlugins, ...preset }) {
 module.exports = {
   projects: [project('ios', getIOSPreset()), project('android', getAndroidPreset())],
   testTimeout: 120_000,
+  workerIdleMemoryLimit: '1.5GB',
 };
