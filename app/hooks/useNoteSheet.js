@@ -1,16 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import useForm from './useForm';
 import useLeaveGuard from './useLeaveGuard';
 
-/**
- * The state of a NoteSheet. What was typed outlasts the sheet, which steps aside when a tapped alert covers the
- * screen. `needed` turns false once the note has nothing left to do.
- */
+/** The state of a NoteSheet. What was typed outlasts the sheet. `needed` is false once the note has nothing to do. */
 export default function useNoteSheet({ needed, onSubmit, ...formOptions }) {
   const [opened, setOpened] = useState(false);
-  const isFocused = useIsFocused();
   const form = useForm({
     ...formOptions,
     async onSubmit(values) {
@@ -19,5 +14,5 @@ export default function useNoteSheet({ needed, onSubmit, ...formOptions }) {
     },
   });
   useLeaveGuard(form.dirty && needed);
-  return { form, isOpen: opened && isFocused, open: () => setOpened(true), close: () => setOpened(false) };
+  return { form, isOpen: opened, open: () => setOpened(true), close: () => setOpened(false) };
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
 import { SHIFT_FORM } from '../redux/draftsSlice';
@@ -15,11 +14,10 @@ function pick({ forms, openForm }) {
 /** The form for a fault found during a shift. A half-typed one outlasts its shift, and still names that `vehicle`. */
 export default function useShiftFault() {
   const { faults } = useRuntime();
-  const isFocused = useIsFocused();
   const { shiftId, isOpen, hasWork } = useDraft(pick, shallowEqual);
   const { shifts } = useLocalRecords();
   return {
-    isOpen: isOpen && isFocused,
+    isOpen,
     isPutAside: hasWork && !isOpen,
     registration: shifts.find(({ id }) => id === shiftId)?.registration,
     open: (shift) => faults.open(SHIFT_FORM, { shift_id: shift?.id }),

@@ -51,6 +51,20 @@ scenario('a toast shows on any screen, and opens the fault', async (world) => {
   await phone.see('ABC123 is unfit to drive');
 });
 
+scenario('a sheet steps aside for a tapped alert, and comes back with what was typed', async (world) => {
+  const fleet = await world.api.fleet();
+  const phone = await officePhone(world, fleet.owner);
+  await phone.tap('Settings');
+  await phone.tap('Olive Park');
+  await phone.fill('Your name', 'Olive Par');
+  await reportFault(world, fleet, BRAKES);
+  await phone.openNotification('Fault: ABC123');
+  await phone.tap('Acknowledge');
+  await phone.see('Acknowledged by Olive Park');
+  await phone.back();
+  assert.equal(await phone.valueOf('Your name'), 'Olive Par');
+});
+
 scenario(
   'no alert is missed or repeated across lost signal, an app restart and a server restart',
   async (world) => {

@@ -1,5 +1,4 @@
 import { SEVERITY_LABELS } from '@prestart/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
 import useDraft from '../../hooks/useDraft';
@@ -9,7 +8,6 @@ import FaultSheet from '../Fault/FaultSheet';
 /** The sheet of whichever item's fault is open, also after the app was killed with it open. */
 export default function ItemFaultSheet({ items, knownFaults, guide }) {
   const { faults } = useRuntime();
-  const isFocused = useIsFocused();
   const { item, known, isSaved, isUntouched } = useDraft(({ draft, forms, openForm }) => {
     const form = forms[openForm];
     const repeated = form && knownFaults?.find(({ id }) => id === form.repeat_of);
@@ -20,7 +18,7 @@ export default function ItemFaultSheet({ items, knownFaults, guide }) {
       isUntouched: Boolean(repeated) && form.description === repeated.description && !form.severity && !form.photos[0],
     };
   }, shallowEqual);
-  if (!item || !isFocused) return null;
+  if (!item) return null;
 
   return (
     <FaultSheet

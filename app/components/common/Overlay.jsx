@@ -1,4 +1,4 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
 import { createContext, use, useCallback, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -69,4 +69,9 @@ export default function Overlay({ onDismiss, children }) {
   }, [place, id]);
 
   return null;
+}
+
+/** An Overlay that belongs to a screen. It steps aside while another covers that screen, as a tapped alert's does. */
+export function ScreenOverlay(props) {
+  return useIsFocused() && <Overlay {...props} />;
 }

@@ -8,7 +8,7 @@ import { INK, SPACE } from '../../constants/tokens';
 import usePhotoSource from '../../hooks/usePhotoSource';
 import Button from './Button';
 import IconButton from './IconButton';
-import Overlay from './Overlay';
+import { ScreenOverlay } from './Overlay';
 import Row from './Row';
 
 const MOST_ZOOM = 5;
@@ -86,9 +86,9 @@ function ZoomablePhoto({ photo, label, onClose, onRemove }) {
 /** A photo over the whole screen. It zooms by pinch, double tap or, for gloves, a button. */
 export default function PhotoViewer(props) {
   return (
-    <Overlay onDismiss={props.onClose}>
+    <ScreenOverlay onDismiss={props.onClose}>
       <ZoomablePhoto {...props} />
-    </Overlay>
+    </ScreenOverlay>
   );
 }
 

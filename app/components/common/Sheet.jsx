@@ -7,7 +7,7 @@ import { CORNER, SIZE, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import IconButton from './IconButton';
-import Overlay from './Overlay';
+import { ScreenOverlay } from './Overlay';
 import Row from './Row';
 import Scrim from './Scrim';
 
@@ -64,9 +64,9 @@ function SheetBody({ title, subtitle, guarded, rows, onClose, children }) {
 export default function Sheet({ open = true, ...props }) {
   if (!open) return null;
   return (
-    <Overlay onDismiss={props.onClose}>
+    <ScreenOverlay onDismiss={props.onClose}>
       <SheetBody {...props} />
-    </Overlay>
+    </ScreenOverlay>
   );
 }
 
