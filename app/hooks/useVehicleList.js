@@ -1,6 +1,7 @@
 import { searchKey, templateFor } from '@prestart/domain';
 import { useMemo, useState } from 'react';
 
+import { matchingVehicles } from '../utils/search';
 import { useAllTemplates, useAllVehicles } from './useSetupReads';
 
 /** The admin's vehicles by registration, active ones first, narrowed by a search. */
@@ -12,17 +13,11 @@ export default function useVehicleList() {
   const sorted = useMemo(
     () =>
       (query.data ?? [])
-        .map((vehicle) => ({
-          ...vehicle,
-          words: searchKey([vehicle.registration, vehicle.name, vehicle.type].join('')),
-        }))
-        .sort((a, b) => a.archived - b.archived || (a.words < b.words ? -1 : 1)),
+        .map((vehicle) => ({ ...vehicle, order: searchKey(vehicle.registration) }))
+        .sort((a, b) => a.archived - b.archived || (a.order < b.order ? -1 : 1)),
     [query.data],
   );
-  const vehicles = useMemo(() => {
-    const key = searchKey(search);
-    return sorted.filter((vehicle) => vehicle.words.includes(key));
-  }, [sorted, search]);
+  const vehicles = useMemo(() => matchingVehicles(sorted, search), [sorted, search]);
 
   return {
     query,

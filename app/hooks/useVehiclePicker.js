@@ -1,6 +1,6 @@
-import { searchKey } from '@prestart/domain';
 import { useEffect, useMemo, useState } from 'react';
 
+import { matchingVehicles } from '../utils/search';
 import useFleet from './useFleet';
 import useMyRecords from './useMyRecords';
 
@@ -15,14 +15,10 @@ export default function useVehiclePicker() {
   useEffect(() => void refetch(), [refetch]);
 
   const all = fleet.data?.vehicles;
-  const vehicles = useMemo(() => {
-    const words = search.split(/\s+/).map(searchKey);
-    const found = (all ?? []).filter(({ registration, name, type }) => {
-      const text = searchKey([registration, name, type].join(' '));
-      return words.every((word) => text.includes(word));
-    });
-    return found.sort((a, b) => (b.id === lastId) - (a.id === lastId));
-  }, [all, search, lastId]);
+  const vehicles = useMemo(
+    () => matchingVehicles(all ?? [], search).sort((a, b) => (b.id === lastId) - (a.id === lastId)),
+    [all, search, lastId],
+  );
 
   return { fleet, vehicles, lastId, isSearching: search.trim() !== '', setSearch };
 }

@@ -1,20 +1,17 @@
-import { searchKey } from '@prestart/domain';
 import { useMemo, useState } from 'react';
 
 import { NothingHere, Page, PagedList, SearchField } from '../components/common';
 import ReadinessRow from '../components/Dashboard/ReadinessRow';
 import { statusLook } from '../constants/statuses';
 import useReadiness from '../hooks/useReadiness';
+import { matchingVehicles } from '../utils/search';
 
 const conditionOf = (vehicle) => statusLook('condition', vehicle.condition).label;
 
 export default function FleetReadiness() {
   const { query, ranked } = useReadiness();
   const [search, setSearch] = useState('');
-  const found = useMemo(() => {
-    const key = searchKey(search);
-    return ranked.filter(({ registration, name }) => searchKey(`${registration} ${name ?? ''}`).includes(key));
-  }, [ranked, search]);
+  const found = useMemo(() => matchingVehicles(ranked, search), [ranked, search]);
   return (
     <Page scroll={false} header={<SearchField label="Search vehicles" onSearch={setSearch} />}>
       <PagedList

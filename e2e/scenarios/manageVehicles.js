@@ -77,4 +77,6 @@ scenario('a long list of vehicles is searched as people type', async (world) => 
   await phone.see('TRK-004');
   await phone.fill('Search vehicles', 'bus');
   await phone.see('No vehicle matches');
+  await phone.fill('Search vehicles', 'kenworth 002');
+  await phone.see('TRK-002');
 });

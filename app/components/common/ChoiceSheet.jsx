@@ -1,8 +1,8 @@
-import { searchKey } from '@prestart/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
+import { matching } from '../../utils/search';
 import AppText from './AppText';
 import Icon from './Icon';
 import ListRow from './ListRow';
@@ -14,8 +14,7 @@ const MOST_SHOWN = 50;
 
 function Choices({ options, value, onChoose, onClose }) {
   const [search, setSearch] = useState('');
-  const key = searchKey(search);
-  const found = options.filter((option) => searchKey(`${option.label} ${option.subtitle ?? ''}`).includes(key));
+  const found = matching(options, search, ({ label, subtitle }) => [label, subtitle]);
   return (
     <>
       {options.length >= SEARCH_FROM && (
