@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { showFailure, showToast } from '../utils/toast';
-import useOtherCompanies from './useOtherCompanies';
 import useRuntime from './useRuntime';
 import useSession from './useSession';
 
@@ -14,10 +13,5 @@ export default function useNoAccess() {
     onError: (error) =>
       error.status === 403 ? showToast({ tone: 'neutral', title: 'Still no access' }) : showFailure(error),
   });
-  return {
-    companyName: company.name,
-    companies: useOtherCompanies(),
-    checkAgain: check.mutate,
-    checking: check.isPending,
-  };
+  return { companyName: company.name, checkAgain: check.mutate, checking: check.isPending };
 }

@@ -9,13 +9,12 @@ import useSession from './useSession';
 /** The other companies that this phone number belongs to, and the way into one. */
 export default function useOtherCompanies() {
   const { session } = useRuntime();
-  const { member, memberships, status } = useSession();
+  const { member, memberships } = useSession();
   const { shift } = useActiveShift();
   const confirm = useConfirm();
   const entry = useMutation({ mutationFn: session.enterCompany, onError: showFailure });
 
   const mayLeave = () =>
-    status !== 'member' ||
     !shift ||
     confirm({
       title: 'Switch during your shift?',

@@ -1,12 +1,11 @@
 import { WORDS } from '@prestart/domain';
 
-import { NothingHere, Page, Panel } from '../components/common';
-import CompanyRow from '../components/Company/CompanyRow';
+import { AppText, NothingHere, Page, Panel } from '../components/common';
 import AccountPanel from '../components/Settings/AccountPanel';
 import useNoAccess from '../hooks/useNoAccess';
 
 export default function NoAccess() {
-  const { companyName, companies, checkAgain, checking } = useNoAccess();
+  const { companyName, checkAgain, checking } = useNoAccess();
   return (
     <Page centered>
       <Panel rows>
@@ -17,11 +16,11 @@ export default function NoAccess() {
           message={`${companyName} has deactivated your account. If that is a mistake, ask one of its admins.`}
           action={{ label: 'Check again', icon: 'refresh', busy: checking, onPress: checkAgain }}
         />
-        {companies.others.map((membership) => (
-          <CompanyRow key={membership.member_id} membership={membership} companies={companies} />
-        ))}
       </Panel>
       <AccountPanel />
+      <AppText center variant="small" color="muted">
+        To use another company or delete your account, sign out and sign in again.
+      </AppText>
     </Page>
   );
 }

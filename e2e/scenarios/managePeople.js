@@ -101,3 +101,22 @@ scenario('a deactivated driver sees "No access" until they are brought back', as
   await phone.relaunch();
   await phone.see('Start pre-start');
 });
+
+scenario('a deactivated driver is offered only what works, and reaches their other company', async (world) => {
+  const other = await world.api.company({ name: 'Other Freight' });
+  const owner = await world.api.company();
+  const driver = await world.api.signIn(other.phone);
+  const invite = await owner.post('/invites', { phone: driver.phone, role: 'driver' });
+  const member = await driver.post(`/invites/${invite.id}/accept`, { display_name: 'Sam Lee' });
+  const phone = await world.phone();
+  await phone.signIn(driver.phone);
+  await phone.see('Start pre-start');
+  await owner.patch(`/members/${member.id}`, { active: false });
+  await phone.see(/^To use another company/);
+  assert.equal(await phone.count(/^Switch to|^Delete account/), 0);
+
+  await phone.tap('Sign out');
+  await phone.tap('Sign out');
+  await phone.signIn(driver.phone);
+  await phone.see('Other Freight');
+});

@@ -10,7 +10,7 @@ import DeleteCompanySheet from './DeleteCompanySheet';
 
 const DANGER = { tone: 'error', titleColor: 'error', chevron: false };
 
-/** The ways out. It also serves someone who is in no company, or was deactivated. */
+/** The ways out. It also serves someone in no company, and a deactivated member, whose token can only sign out. */
 export default function AccountPanel() {
   const { status, member, company } = useSession();
   const { pendingCount } = useOutbox();
@@ -27,7 +27,9 @@ export default function AccountPanel() {
           chevron={false}
           onPress={signOut}
         />
-        <ListRow {...DANGER} icon="person-remove-outline" title="Delete account" onPress={deleteAccount} />
+        {status !== 'noAccess' && (
+          <ListRow {...DANGER} icon="person-remove-outline" title="Delete account" onPress={deleteAccount} />
+        )}
         {status === 'member' && member.role === 'owner' && (
           <ListRow {...DANGER} icon="trash-outline" title="Delete company" onPress={() => setDeleting(true)} />
         )}
