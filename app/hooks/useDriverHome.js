@@ -9,6 +9,8 @@ import useNow from './useNow';
 import useOpenDraft from './useOpenDraft';
 import useRuntime from './useRuntime';
 import useStartShift from './useStartShift';
+import useTopOnChange from './useTopOnChange';
+import useVehicle from './useVehicle';
 
 const RECENT_RECORDS = 5;
 const SENT_FAULTS = 3;
@@ -28,6 +30,8 @@ export default function useDriverHome() {
   const { entries, query } = useMyRecords();
   const { canStart, start } = useStartShift();
   const openDraft = useOpenDraft();
+  const isUnfit = useVehicle(shift?.vehicle_id)?.condition === 'unfit';
+  const scrollRef = useTopOnChange([shift?.id, shift?.flags, isUnfit, openDraft.draft?.id].join());
   const faults = faultsToShow(useMyFaults(), useNow());
 
   // A later check or shift on the same vehicle has overtaken an earlier check.
@@ -49,6 +53,7 @@ export default function useDriverHome() {
     openDraft,
     faults,
     refresh,
+    scrollRef,
     action: mainAction(),
     recent: { query, entries: entries.slice(0, RECENT_RECORDS) },
     ready: ready?.record,

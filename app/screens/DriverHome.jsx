@@ -15,11 +15,11 @@ import useSession from '../hooks/useSession';
 
 export default function DriverHome({ navigation }) {
   const { member, company } = useSession();
-  const { shift, openDraft, ready, startReady, faults, recent, action, refresh } = useDriverHome();
+  const { shift, openDraft, ready, startReady, faults, recent, action, refresh, scrollRef } = useDriverHome();
   const openShift = () => navigation.navigate('ActiveShift', { id: shift.id });
 
   return (
-    <Page floating onRefresh={refresh} footer={<Button {...action} haptic="firm" />}>
+    <Page floating scrollRef={scrollRef} onRefresh={refresh} footer={<Button {...action} haptic="firm" />}>
       <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />}>
         <SyncBadge />
       </HelloPanel>
