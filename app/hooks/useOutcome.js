@@ -72,7 +72,7 @@ export default function useOutcome(id) {
     prestart,
     vehicle,
     verdict,
-    defects: myFaults.filter((defect) => prestart?.defects.some((own) => own.id === defect.id)),
+    defects: myFaults.filter((defect) => defect.prestart_id === id && defect.item_id),
     startAgain: verdict?.tone === 'warning' && canStart(prestart) ? () => start(prestart) : null,
   };
 }

@@ -40,7 +40,8 @@ export default function useRecordDetail({ prestartId, shiftId }) {
   };
 
   return {
-    query: shiftId ? shiftQuery : prestartQuery,
+    // Until its answers load, a pre-start that this phone only started a shift from is still known in brief.
+    query: shiftId ? shiftQuery : { ...prestartQuery, data: prestart ?? byId(local.prestarts, prestartId) },
     prestartQuery,
     prestart,
     shift,

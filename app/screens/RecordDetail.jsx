@@ -37,14 +37,10 @@ export default function RecordDetail({ navigation, route: { params } }) {
             {ofShift && <ShiftPanel shift={shift} />}
             <FaultsPanel faults={faults} />
             <Loaded query={prestartQuery}>
-              {() => (
-                <>
-                  <PrestartPanel prestart={prestart} marks={ofShift && prestartMarks(prestart, isAdmin)} />
-                  {!ofShift && shift && <ShiftPanel shift={shift} marks={shiftMarks(shift, isAdmin)} />}
-                  <Answers prestart={prestart} />
-                </>
-              )}
+              {() => <PrestartPanel prestart={prestart} marks={ofShift && prestartMarks(prestart, isAdmin)} />}
             </Loaded>
+            {!ofShift && shift && <ShiftPanel shift={shift} marks={shiftMarks(shift, isAdmin)} />}
+            {prestart && <Answers prestart={prestart} />}
           </>
         )}
       </Loaded>

@@ -4,6 +4,7 @@ import { WORDS } from '#domain';
 import { scenario } from '#scenario';
 
 import { cleanCheck, describeFault, driverPhone } from '../support/driving.js';
+import { fillStorage } from '../support/mishaps.js';
 
 async function onShift(world) {
   const fleet = await world.api.fleet();
@@ -126,4 +127,37 @@ scenario('a shift started with no signal that clashes is kept, and the driver is
   await phone.goOnline();
   await phone.see('Your shift clashes with another');
   assert.deepEqual((await fleet.driver.get('/shifts')).items[0].flags, ['conflict']);
+});
+
+scenario('a check made on another phone starts a shift with no signal, and its record opens', async (world) => {
+  const fleet = await world.api.fleet();
+  const faults = { Mirrors: { severity: 'minor', description: 'Chipped' } };
+  await world.api.prestart(fleet, { faults, shift: false });
+  const phone = await driverPhone(world, fleet.driver);
+  await phone.see('Chipped');
+  await phone.see('Start shift');
+  await phone.goOffline();
+  await phone.tap('Start shift');
+  await phone.see('Shift started');
+  await phone.see('Chipped');
+  await phone.tap('Done');
+
+  await phone.tap(/^Pre-start · ABC123/);
+  await phone.see('Not on this phone yet');
+  await phone.see('Failed');
+  await phone.see('Shift and route');
+  assert.equal(await phone.count('Export PDF'), 0);
+  await phone.goOnline();
+  await phone.tap('Export PDF');
+  await world.eventually(async () => assert.match((await phone.sharedFiles())[0].html, /Shift started[^]*Chipped/));
+});
+
+scenario('a fault that the phone could not store says so', async (world) => {
+  const { phone } = await onShift(world);
+  await phone.goOffline();
+  await fillStorage(phone);
+  await phone.tap('Report a fault');
+  await describeFault(phone, { severity: 'Minor', description: 'Rattle' });
+  await phone.tap('Report fault');
+  await phone.see('Your fault is not saved');
 });

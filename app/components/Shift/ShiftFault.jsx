@@ -9,12 +9,14 @@ import FaultSheet from '../Fault/FaultSheet';
 import UnsavedFault from '../Fault/UnsavedFault';
 
 const ONLINE = { title: 'Fault saved', message: 'Sending it to the office.' };
+const NOT_SAVED = { tone: 'error', title: 'Your fault is not saved', message: 'Keep the app open until it is sent.' };
 const OFFLINE = { tone: 'warning', title: WORDS.officeNotTold };
 
 /** "Report a fault" and its sheet. With no `shift` it shows only a fault that an earlier shift left half typed. */
 export default function ShiftFault({ shift }) {
   const { isOpen, isPutAside, registration, open, close } = useShiftFault();
   const { offline } = useConnection();
+  const savedToast = offline ? OFFLINE : ONLINE;
   return (
     <>
       {isPutAside && <UnsavedFault about={registration} onFinish={() => open(shift)} />}
@@ -27,7 +29,7 @@ export default function ShiftFault({ shift }) {
           title={`Fault on ${registration}`}
           subtitle="Stop safely before you type."
           saveLabel="Report fault"
-          onSaved={({ saved }) => saved && showToast(offline ? OFFLINE : ONLINE)}
+          onSaved={({ saved }) => showToast(saved ? savedToast : NOT_SAVED)}
           onClose={close}
         />
       )}
