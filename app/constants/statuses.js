@@ -61,3 +61,6 @@ export const STATUS_LOOKS = Object.freeze({
 /** A newer server may send a word that this build doesn't know; it shows plainly. */
 export const statusLook = (kind, value) =>
   STATUS_LOOKS[kind][value] ?? look(String(value).replace(/_/g, ' '), 'neutral', 'ellipse-outline');
+
+/** States as the options of a ChipRow or Segments. */
+export const statusOptions = (kind, values) => values.map((value) => ({ value, label: statusLook(kind, value).label }));

@@ -1,9 +1,8 @@
 import { adminEndSchema, isUnderWay } from '@prestart/domain';
-import { useState } from 'react';
 
 import { endShift } from '../services/api/shifts.service';
-import { newId } from '../services/device/ids';
 import { showToast } from '../utils/toast';
+import useClientId from './useClientId';
 import useNoteSheet from './useNoteSheet';
 import useRemoteAction from './useRemoteAction';
 import useRuntime from './useRuntime';
@@ -11,7 +10,7 @@ import useRuntime from './useRuntime';
 /** The sheet in which an admin ends a shift that its driver forgot. */
 export default function useAdminEndShift(shift) {
   const { refresh } = useRuntime();
-  const [client_id] = useState(newId);
+  const client_id = useClientId();
   // The shift may be the admin's own, which this phone is tracking, so everything is reloaded.
   const end = useRemoteAction((api, { reason }) => endShift(api, shift.id, { client_id, reason }), {
     onSuccess: refresh,

@@ -30,16 +30,16 @@ function useRecentPoints(shiftId, limit) {
 /**
  * The driver's own recent track, and whether it is growing. That is judged by the last point, since a task that is
  * registered may still get no fixes.
- * @returns {{status: 'tracking'|'searching'|'unavailable'|'stopped', lastFixAt: string|null, points: object[]}}
+ * @returns {{status: 'tracking'|'searching'|'unavailable'|'stopped', points: object[]}}
  */
 export default function useTracking(shift, limit = 1000) {
   const points = useRecentPoints(shift?.id, limit);
   const { level, isAvailable } = useLocationLevel();
   const now = useNow(15 * SECOND);
-  const lastFixAt = points.at(-1)?.recorded_at ?? null;
+  const lastFixAt = points.at(-1)?.recorded_at;
 
   let status = lastFixAt && now - Date.parse(lastFixAt) < QUIET_AFTER ? 'tracking' : 'searching';
   if (level && !isAvailable) status = 'unavailable';
   if (!shift || now >= Date.parse(autoCloseTime(shift.start_at))) status = 'stopped';
-  return { status, lastFixAt, points };
+  return { status, points };
 }

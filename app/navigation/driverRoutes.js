@@ -24,5 +24,5 @@ export const driverScreens = [
 export const driverTabs = [
   { name: 'DriverHome', component: DriverHome, label: 'Home', icon: 'home', order: 10, only: 'driver' },
   { name: 'MyHistory', component: MyHistory, label: 'History', icon: 'time', order: 20, only: 'driver' },
-  { name: 'DriverHome', component: DriverHome, label: 'Drive', icon: 'bus', order: 30, only: 'admin' },
+  { name: 'DriverHome', component: DriverHome, label: 'Drive', icon: 'truck', order: 30, only: 'admin' },
 ];

@@ -7,16 +7,13 @@ let waiting = null;
 /** Opens the screen that was asked for before the navigator was ready, as after a cold start from an alert. */
 export function openWaitingScreen() {
   if (!waiting || !navigationRef.isReady()) return;
-  const { name, params, options } = waiting;
+  const { name, params } = waiting;
   waiting = null;
-  if (navigationRef.getRootState().routeNames.includes(name)) navigationRef.navigate(name, params, options);
+  if (navigationRef.getRootState().routeNames.includes(name)) navigationRef.navigate(name, params);
 }
 
 /** Opens a stack screen from anywhere, inside React or not. One that this user doesn't have is ignored. */
-export function openScreen(name, params, options) {
-  waiting = { name, params, options };
+export function openScreen(name, params) {
+  waiting = { name, params };
   openWaitingScreen();
 }
-
-/** Closes any stack screens, and shows a tab. */
-export const openTab = (name, params) => openScreen('Tabs', { screen: name, params }, { pop: true });

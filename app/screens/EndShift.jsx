@@ -12,7 +12,7 @@ export default function EndShift({ route }) {
   if (isOver) return <ShiftOver />;
   return (
     <Page footer={<Button label="End shift" icon="flag" onPress={form.submit} />}>
-      <Panel icon="bus-outline" title={shift.registration} subtitle={shift.vehicle_name}>
+      <Panel icon="truck" title={shift.registration} subtitle={shift.vehicle_name}>
         <TextField
           {...READING_INPUT}
           autoFocus

@@ -1,9 +1,9 @@
 import { AppText, Button, FormFailure, Notice, Page, Panel, Segments, Stack, TextField } from '../components/common';
-import { statusLook } from '../constants/statuses';
+import { statusOptions } from '../constants/statuses';
 import useInviteForm from '../hooks/useInviteForm';
 import { ROLE_POWERS } from '../utils/memberChanges';
 
-const ROLES = ['driver', 'admin'].map((value) => ({ value, label: statusLook('role', value).label }));
+const ROLES = statusOptions('role', ['driver', 'admin']);
 
 export default function InviteForm() {
   const form = useInviteForm();

@@ -3,15 +3,13 @@ import { PRESTART_STATUSES, SHIFT_STATUSES, WORDS } from '@prestart/domain';
 import { ChipRow, NothingHere, Page, PagedList } from '../components/common';
 import TimelineRow from '../components/Driver/TimelineRow';
 import PrestartRow from '../components/Records/PrestartRow';
-import { statusLook } from '../constants/statuses';
+import { statusOptions } from '../constants/statuses';
 import useMyHistory from '../hooks/useMyHistory';
-
-const filtersOf = (kind, statuses) => statuses.map((value) => ({ value, label: statusLook(kind, value).label }));
 
 const FILTERS = [
   { value: null, label: 'All' },
-  ...filtersOf('prestart', PRESTART_STATUSES),
-  ...filtersOf('shift', SHIFT_STATUSES),
+  ...statusOptions('prestart', PRESTART_STATUSES),
+  ...statusOptions('shift', SHIFT_STATUSES),
 ];
 
 export default function MyHistory() {

@@ -34,7 +34,7 @@ export default function Odometer({ route }) {
         <Notice title={WORDS.vehicleInUse} message="You can check it now, and start once their shift has ended." />
       )}
       <Panel
-        icon="bus-outline"
+        icon="truck"
         title={vehicle.registration}
         subtitle={vehicle.name}
         action={<StatusPill kind="condition" value={vehicle.condition} />}

@@ -4,7 +4,7 @@ import VehicleChoice from '../components/Driver/VehicleChoice';
 import useVehiclePicker from '../hooks/useVehiclePicker';
 
 const NO_MATCH = { icon: 'search', title: 'No vehicle matches', message: 'Try part of its registration or name.' };
-const NO_VEHICLES = { icon: 'bus-outline', title: 'No vehicles yet', message: 'An admin adds them under Manage.' };
+const NO_VEHICLES = { icon: 'truck', title: 'No vehicles yet', message: 'An admin adds them under Manage.' };
 
 export default function VehiclePicker({ navigation }) {
   const { fleet, vehicles, lastId, isSearching, setSearch } = useVehiclePicker();

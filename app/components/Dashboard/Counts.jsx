@@ -14,13 +14,13 @@ function Count({ label, count, icon, tone, onPress }) {
       onPress={onPress}
       style={[styles.tile, { backgroundColor: colors.card, borderColor: colors.border, boxShadow: shadow }]}
     >
-      <IconChip icon={icon} tone={count > 0 ? tone : 'neutral'} size={32} />
-      <AppText variant="display" maxFontSizeMultiplier={1.3} style={styles.count}>
-        {groupDigits(count)}
-      </AppText>
       <AppText variant="small" color="muted" maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
+      <AppText variant="display" maxFontSizeMultiplier={1.3} style={styles.count}>
+        {groupDigits(count)}
+      </AppText>
+      <IconChip icon={icon} tone={count > 0 ? tone : 'neutral'} size={32} />
     </Touch>
   );
 }
@@ -56,6 +56,14 @@ export default function Counts({ counts, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, padding: SPACE.md, borderRadius: CORNER.xl, borderWidth: 1 },
+  // Reversed, so that its words are in the order of its spoken name.
+  tile: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    padding: SPACE.md,
+    borderRadius: CORNER.xl,
+    borderWidth: 1,
+  },
   count: { marginTop: SPACE.sm },
 });

@@ -1,3 +1,4 @@
+import { spacedPhone } from '@prestart/domain';
 import { useState } from 'react';
 
 import useSession from '../../hooks/useSession';
@@ -30,8 +31,8 @@ export default function CallAdminButton({ about, ...props }) {
         title="Call an admin"
         options={contacts.map(({ display_name, phone }) => ({
           value: phone,
-          label: display_name || phone,
-          subtitle: phone,
+          label: display_name || spacedPhone(phone),
+          subtitle: display_name ? spacedPhone(phone) : undefined,
           icon: 'call',
         }))}
         onChoose={call}

@@ -11,9 +11,7 @@ export default function RecentRecords({ query, entries }) {
       ))}
       {entries.length === 0 && (
         <Loaded bare query={query}>
-          {() => (
-            <NothingHere icon="bus-outline" title={WORDS.noShifts} message="Start a pre-start to begin your first." />
-          )}
+          {() => <NothingHere icon="truck" title={WORDS.noShifts} message="Start a pre-start to begin your first." />}
         </Loaded>
       )}
     </Panel>

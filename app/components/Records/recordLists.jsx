@@ -1,14 +1,11 @@
 import { DEFECT_STATUSES, PRESTART_STATUSES, SHIFT_STATUSES } from '@prestart/domain';
 
-import { statusLook } from '../../constants/statuses';
+import { statusOptions } from '../../constants/statuses';
 import DefectRow from './DefectRow';
 import PrestartRow from './PrestartRow';
 import ShiftRow from './ShiftRow';
 
-const chips = (kind, statuses) => [
-  { value: null, label: 'All' },
-  ...statuses.map((value) => ({ value, label: statusLook(kind, value).label })),
-];
+const chips = (kind, statuses) => [{ value: null, label: 'All' }, ...statusOptions(kind, statuses)];
 
 /** What differs between an admin's three lists. */
 export const RECORD_LISTS = {

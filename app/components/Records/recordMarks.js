@@ -18,7 +18,7 @@ export const prestartMarks = (prestart, isAdmin) => [
 ];
 
 /** A shift that waits behind a clash is stored as ended, but somebody is driving. */
-export const shiftStatus = (shift) => (isUnderWay(shift) ? 'active' : shift.status);
+const shiftStatus = (shift) => (isUnderWay(shift) ? 'active' : shift.status);
 
 export const shiftMarks = (shift, isAdmin) => [
   statusLook('shift', shiftStatus(shift)),

@@ -19,7 +19,7 @@ function Elapsed({ since }) {
 export default function ShiftCard({ shift, action, children }) {
   const { time } = useCompanyTime();
   return (
-    <Panel icon="bus" tone="accent" title={shift.registration} subtitle={shift.vehicle_name} action={action}>
+    <Panel icon="truck" tone="accent" title={shift.registration} subtitle={shift.vehicle_name} action={action}>
       <Stack gap="xs">
         <AppText variant="small" color="muted">
           On shift since {time(shift.start_at)}
