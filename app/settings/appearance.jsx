@@ -1,6 +1,8 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { setNativeScheme } from './nativeScheme';
+
 const STORAGE_KEY = 'appearance';
 
 const AppearanceContext = createContext({ appearance: 'system', dark: false, setAppearance: () => {} });
@@ -22,6 +24,10 @@ export function AppearanceProvider({ store, children }) {
       .catch(() => null)
       .then((stored) => setChoice(stored ?? 'system'));
   }, [store]);
+
+  useEffect(() => {
+    if (appearance) setNativeScheme(appearance);
+  }, [appearance]);
 
   const value = useMemo(() => {
     const setAppearance = (choice) => {

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { format, parseISO } from 'date-fns';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import useTheme from '../../hooks/useTheme';
@@ -15,10 +15,15 @@ const toDate = (day) => (day ? parseISO(day) : undefined);
 export default function DateField({ label, value, onChange, min, max, error }) {
   const { colors, dark } = useTheme();
   const [open, setOpen] = useState(false);
-  const pick = (_, date) => {
-    setOpen(false);
-    onChange(format(date, 'yyyy-MM-dd'));
-  };
+  // Android's dialog goes back to `value` whenever it is given new handlers, so `onChange` must be stable too.
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback(
+    (_, date) => {
+      setOpen(false);
+      onChange(format(date, 'yyyy-MM-dd'));
+    },
+    [onChange],
+  );
   return (
     <View>
       <FieldFrame label={label} error={error} focused={open}>
@@ -44,7 +49,7 @@ export default function DateField({ label, value, onChange, min, max, error }) {
           accentColor={colors.accent}
           themeVariant={dark ? 'dark' : 'light'}
           onValueChange={pick}
-          onDismiss={() => setOpen(false)}
+          onDismiss={close}
         />
       )}
     </View>

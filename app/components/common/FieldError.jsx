@@ -1,9 +1,11 @@
+import useSpoken from '../../hooks/useSpoken';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 
 /** What is wrong with the control above it, or nothing. */
 export default function FieldError({ message }) {
+  useSpoken(message);
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">

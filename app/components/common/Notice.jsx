@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
+import useSpoken from '../../hooks/useSpoken';
 import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -11,9 +12,11 @@ const ICONS = { success: 'checkmark-circle', warning: 'warning', error: 'alert-c
 /** A tinted banner. Warnings and errors are read out as they appear. Children, such as a button, go underneath. */
 export default function Notice({ tone = 'info', icon, title, message, style, children }) {
   const { tint, border } = useTheme().tones[tone];
+  const isAlert = tone === 'error' || tone === 'warning';
+  useSpoken(isAlert && title, isAlert && message);
   return (
     <View
-      role={tone === 'error' || tone === 'warning' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: tint, borderColor: border }, style]}
     >

@@ -1,0 +1,2 @@
+/** A page can't change the browser's scheme. */
+export function setNativeScheme() {}
