@@ -1,5 +1,4 @@
 import { accountErased } from '../../redux/events';
-import { selectMyItems } from '../../redux/selectors';
 import { NEWCOMER, selectAccount, selectMe, serverChosen, signedIn, signedOut } from '../../redux/sessionSlice';
 import { checkHealth, deleteMe, getMe, redeemCode, requestCode, revokeToken, switchMember } from '../api/auth.service';
 import { createCompany, deleteCompany } from '../api/companies.service';
@@ -8,6 +7,7 @@ import { acceptInvite } from '../api/invites.service';
 
 const NOT_OUR_SERVER = "No pre-start server answered at that address. Check it, and this phone's connection.";
 const NO_SERVER = "Set your company's server address first.";
+const SERVER_CHANGED = 'The server address changed while you were signing in. Sign in again.';
 const WORK_PENDING = 'Some records on this phone have not reached the office yet. Let them send first.';
 
 /** Signing in and out, and moving between companies and servers. */
@@ -29,18 +29,22 @@ export function createSession(parts) {
     return () => token && revokeToken(clients.forToken(earlier.server, token)).catch(() => {});
   }
 
-  async function enter({ token, member }) {
+  /** @param {() => Promise<{token: string, member: object|null}>} getToken asks the present server for one */
+  async function enter(getToken) {
+    const issuer = server();
+    const { token, member } = await getToken();
     const account = member?.id ?? NEWCOMER;
-    const me = await getMe(clients.forToken(server(), token));
+    const me = await getMe(clients.forToken(issuer, token));
+    if (issuer !== server()) throw new ApiFailure({ code: 'server_changed', message: SERVER_CHANGED });
     const retire = await retireEarlierToken(account);
     await tokens.write(account, token);
-    store.dispatch(signedIn({ account, server: server(), me }));
+    store.dispatch(signedIn({ account, server: issuer, me }));
     await save();
     retire();
   }
 
   async function enterCompany(memberId) {
-    if (memberId !== selectAccount(state())) await enter(await switchMember(api(), memberId));
+    if (memberId !== selectAccount(state())) await enter(() => switchMember(api(), memberId));
   }
 
   function signOut() {
@@ -50,8 +54,8 @@ export function createSession(parts) {
     return save();
   }
 
-  async function erase() {
-    const account = selectAccount(state());
+  /** Takes the account from the caller, since a 401 may have signed it out while its deletion was answered. */
+  async function erase(account) {
     store.dispatch(accountErased({ account }));
     await Promise.all([save(), tokens.erase(account), pointStore.forgetAccount(account)]);
   }
@@ -69,8 +73,10 @@ export function createSession(parts) {
 
     async verifyCode(phone, code) {
       const attempt = [server(), phone, code].join();
-      if (redeemed?.attempt !== attempt) redeemed = { attempt, answer: await redeemCode(anonymous(), phone, code) };
-      await enter(redeemed.answer);
+      await enter(async () => {
+        if (redeemed?.attempt !== attempt) redeemed = { attempt, answer: await redeemCode(anonymous(), phone, code) };
+        return redeemed.answer;
+      });
       redeemed = null;
     },
 
@@ -92,15 +98,22 @@ export function createSession(parts) {
     },
 
     async deleteAccount() {
-      if (selectMyItems(state()).length > 0) throw new ApiFailure({ code: 'work_pending', message: WORK_PENDING });
+      // It ends every membership of this number, and with them the only tokens that could send their work.
+      const mine = [selectAccount(state()), ...selectMe(state()).memberships.map(({ member_id }) => member_id)];
+      if (state().outbox.some((item) => mine.includes(item.account))) {
+        throw new ApiFailure({ code: 'work_pending', message: WORK_PENDING });
+      }
       await deleteMe(api());
-      await erase();
+      await Promise.all([...new Set(mine)].map(erase));
     },
 
     async deleteCompany(name) {
-      const next = await deleteCompany(api(), selectMe(state()).company.id, name);
-      await erase();
-      await enter(next);
+      const account = selectAccount(state());
+      await enter(async () => {
+        const next = await deleteCompany(api(), selectMe(state()).company.id, name);
+        await erase(account);
+        return next;
+      });
     },
   };
 }
