@@ -5,7 +5,9 @@ import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events'
 
 // The phone's own copy of what its drivers did, in the API's shapes, so that screens can show a record before the
 // server has it. Each entry also has `account`, and once the server has it `sent_at` and `sent_seq`. `seq` counts
-// the server's answers: a read that began at a given count already includes every entry sent up to it.
+// the server's answers: a read that began at a given count already includes every entry sent up to it. A pre-start's
+// `unfit_seq` is the count at which the server last refused it a shift because the vehicle was unfit. A defect is
+// `relayed` when it is unsent, but the office has heard of it from a repeat that is as serious.
 
 const TABLES = ['prestarts', 'shifts', 'defects'];
 const KEPT_AFTER_SENDING = 3 * DAY;
@@ -24,6 +26,20 @@ function hearShift(state, shift, extra) {
   else put(state.shifts, shift, { status: mine.status, end_at: mine.end_at, end_odometer: mine.end_odometer });
 }
 
+function hearRefusal(state, prestartId, reason) {
+  put(
+    state.prestarts,
+    { id: prestartId, shift_refused: reason },
+    reason === 'vehicle_unfit' && { unfit_seq: state.seq },
+  );
+}
+
+function hearDefect(state, defect, sent) {
+  const first = state.defects[state.defects[defect.id]?.repeat_of];
+  if (first && !first.sent_at && first.severity === defect.severity) first.relayed = true;
+  put(state.defects, { ...defect, relayed: false }, sent);
+}
+
 function removeWhere(state, test) {
   for (const name of TABLES) {
     for (const entry of Object.values(state[name])) if (test(entry, name)) delete state[name][entry.id];
@@ -36,6 +52,10 @@ const journal = createSlice({
   reducers: {
     shiftHeard(state, { payload: { account, shift, at } }) {
       hearShift(state, shift, { account, sent_at: at, sent_seq: state.seq });
+    },
+    refusalHeard(state, { payload: { prestartId, reason } }) {
+      state.seq += 1;
+      hearRefusal(state, prestartId, reason);
     },
     startRefused(state, { payload: { prestartId, reason } }) {
       state.prestarts[prestartId].shift_refused = reason;
@@ -62,8 +82,9 @@ const journal = createSlice({
         state.seq += 1;
         const sent = { account: item.account, sent_at: at, sent_seq: state.seq };
         put(state.prestarts, prestart, sent);
+        if (prestart?.shift_refused) hearRefusal(state, prestart.id, prestart.shift_refused);
         if (shift) hearShift(state, shift, sent);
-        for (const defect of defects) put(state.defects, defect, sent);
+        for (const defect of defects) hearDefect(state, defect, sent);
       })
       .addCase(itemsDiscarded, (state, { payload: { items } }) => {
         const made = (name, id) => items.some((item) => TABLE_MADE_BY[item.kind] === name && item.subject === id);
@@ -72,6 +93,6 @@ const journal = createSlice({
       .addCase(accountErased, (state, { payload }) => removeWhere(state, (entry) => entry.account === payload.account)),
 });
 
-export const { journalPruned, shiftHeard, startRefused } = journal.actions;
+export const { journalPruned, refusalHeard, shiftHeard, startRefused } = journal.actions;
 
 export default journal.reducer;

@@ -58,6 +58,8 @@ export async function startRuntime(device) {
     photos,
     /** Reloads the profile, the fleet and every read on screen. It never rejects. */
     refresh: upkeep.refresh,
+    /** Reloads only the reads that pass a test, such as readCache's `among`. */
+    reload: (test) => upkeep.reads().reload(test),
     /** Resolves once all that can be sent now has been. */
     sendNow: upkeep.sendNow,
     /** The signed-in member's token, for the alert stream, which can't go through axios. */

@@ -127,3 +127,40 @@ rigTest('a newcomer whose company was made, with the answer lost, becomes its ow
   const { current, accounts } = phone.state().session;
   expect(accounts[current].me.member).toMatchObject({ id: current, role: 'owner' });
 });
+
+rigTest('unsent work in another company also holds back deleting the account', async ({ rig, fleet, phone }) => {
+  const other = await rig.api.company({ name: 'Other Freight' });
+  const invite = await other.post('/invites', { phone: fleet.driver.phone, role: 'driver' });
+  phone.line.fate = refuseSubmits;
+  await doCheck(phone, { faults: BRAKES });
+  await phone.app.session.acceptInvite(invite.id);
+  await expect(phone.app.session.deleteAccount()).rejects.toThrow(/not reached the office/);
+});
+
+rigTest('a deleted account leaves the phone even if a 401 overtakes the answer', async ({ rig, fleet, phone }) => {
+  await beginCheck(phone);
+  phone.app.api.interceptors.response.use(async (response) => {
+    if (response.config.method === 'delete') await phone.app.refresh();
+    return response;
+  });
+  await phone.app.session.deleteAccount();
+  await rig.quiet();
+  expect([...phone.disk.values, ...phone.disk.secrets].join()).not.toContain(fleet.driver.member.id);
+});
+
+rigTest('a slow sign-in never takes its token to a server chosen meanwhile', async ({ rig, fleet }) => {
+  const [phone, elsewhere] = [await rig.phone(), rig.wire.connect()];
+  phone.line.fate = (line) =>
+    line.endsWith('/verify') ? phone.app.session.changeServer(elsewhere.address) : undefined;
+  await expect(rig.signIn(phone, fleet.owner)).rejects.toThrow(/address changed/);
+  expect([phone.state().session.current, elsewhere.log.filter(({ token }) => token)]).toEqual([null, []]);
+});
+
+rigTest('a mistyped server address is not asked again and again', async ({ rig, phone }) => {
+  const typo = Object.assign(rig.wire.connect(), { fate: () => 'drop' });
+  await expect(phone.app.session.changeServer(typo.address)).rejects.toThrow(/No pre-start server/);
+  await rig.pass(5 * SECOND);
+  const asked = typo.log.length;
+  await rig.pass(MINUTE, 3);
+  expect(typo.log).toHaveLength(asked);
+});

@@ -154,3 +154,16 @@ rigTest(
     expect(await photoFiles.names()).toEqual(held.defects[0].kept_photos);
   },
 );
+
+rigTest('one failed read does not cost a phone with no signal its vehicles', async ({ rig, phone }) => {
+  phone.setSignal(false);
+  await phone.relaunch();
+  phone.disk.unreadable = true;
+  await rig.quiet();
+  phone.app.queryClient.clear();
+  await phone.app.refresh();
+  phone.disk.unreadable = false;
+  await phone.relaunch();
+  await rig.quiet();
+  expect(await doCheck(phone)).toMatchObject({ status: 'passed' });
+});

@@ -195,3 +195,18 @@ for (const years of [-9, 9]) {
     },
   );
 }
+
+rigTest('a start that a dead battery cut short is settled at the next launch', async ({ rig, phone, list }) => {
+  phone.line.fate = () => 'hang';
+  await beginCheck(phone);
+  await answerAll(phone);
+  await phone.app.checklist.submit(START);
+  await rig.quiet();
+  phone.setSignal(false);
+  await phone.relaunch();
+  await rig.quiet();
+  expect(shiftOf(phone)).toMatchObject({ started_offline: true });
+  phone.setSignal(true);
+  await rig.quiet();
+  expect(await list('/shifts')).toMatchObject([{ id: shiftOf(phone).id, status: 'active', flags: [] }]);
+});

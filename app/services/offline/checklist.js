@@ -13,7 +13,6 @@ import { workRecorded } from '../../redux/events';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
 import { holdsCritical, repairsReached } from './draftView';
 import { isBlankForm } from './faultForms';
-import { hasUnsentCritical } from './fleetView';
 import { prestartWork } from './workItems';
 
 /** The signed-in driver's one draft, from its first tap to the queue. Every change is saved as it is made. */
@@ -37,13 +36,17 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
   async function file({ declared, locationAvailable }) {
     const { draft } = desk();
     const context = { me: selectMe(state()), vehicle: draft.vehicle, at: clock.nowIso() };
-    const grounded = holdsCritical(draft) || hasUnsentCritical(state().journal, draft.vehicle.id);
-    const start = grounded ? null : { client_id: newId(), location_available: locationAvailable };
+    const unfit = holdsCritical(draft);
+    // A request inside the pre-start can't be taken back once tried, so one that the phone may refuse goes apart.
+    const asksAlong = !unfit && !shifts.hasDoubt(context, { vehicle_id: draft.vehicle.id, submitted_at: context.at });
+    const start = asksAlong ? { client_id: newId(), location_available: locationAvailable } : null;
     const work = prestartWork(context, { ...draft, declared }, start);
-    const outlook = grounded ? { shift_refused: 'vehicle_unfit' } : { next_shift_id: start.client_id };
+    const outlook = unfit ? { shift_refused: 'vehicle_unfit' } : { next_shift_id: start?.client_id };
     act(workRecorded, { ...work, prestart: { ...work.prestart, ...outlook }, closesDraft: true });
 
-    const settled = start ? shifts.settleStart(context, work.items[0], draft.id, start) : outbox.drain();
+    let settled;
+    if (start) settled = shifts.settleStart(context, work.items[0], draft.id, start);
+    else settled = unfit ? outbox.drain() : shifts.start(work.prestart, { locationAvailable });
     return { id: draft.id, saved: await save(), settled };
   }
 

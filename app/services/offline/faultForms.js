@@ -34,7 +34,8 @@ export function createFaultForms({ store, save, clock, outbox, photos, newId }) 
     ...form,
     ...faultSchema.validateSync({ description: form.description, severity: form.severity }),
     client_id: earlier?.client_id ?? newId(),
-    created_at: earlier?.created_at ?? clock.nowIso(),
+    // A repeat that is dated before a repair counts as repaired, so a new severity is a new sighting.
+    created_at: earlier && earlier.severity === form.severity ? earlier.created_at : clock.nowIso(),
   });
 
   function saveOnItem(item_id, form) {

@@ -15,6 +15,12 @@ function readingsOf(prestarts, shifts) {
   ].sort(([a], [b]) => Date.parse(a) - Date.parse(b));
 }
 
+/** The vehicles that the server has called unfit since its list was asked for. */
+const refusedSince = (seq, journal) =>
+  Object.values(journal.prestarts)
+    .filter((prestart) => prestart.unfit_seq > seq)
+    .map((prestart) => prestart.vehicle_id);
+
 /**
  * The server's vehicles with what this phone knows and the server's list doesn't yet. Of other members' work on
  * this phone, only a Critical fault shows: it makes the vehicle unfit for everyone.
@@ -25,11 +31,12 @@ export function fleetView(snapshot, journal, account) {
     Object.values(table).filter((entry) => entry.sent_seq == null || entry.sent_seq > snapshot.seq);
   const isMine = (entry) => entry.account === account;
   const defects = news(journal.defects).filter(
-    (defect) => defect.status !== 'resolved' && (isMine(defect) || defect.severity === 'critical'),
+    (defect) => defect.status !== 'resolved' && !defect.relayed && (isMine(defect) || defect.severity === 'critical'),
   );
   const prestarts = news(journal.prestarts).filter(isMine);
   const shifts = news(journal.shifts).filter(isMine);
-  const touched = new Set([...defects, ...prestarts, ...shifts].map((entry) => entry.vehicle_id));
+  const refused = refusedSince(snapshot.seq, journal);
+  const touched = new Set([...refused, ...[...defects, ...prestarts, ...shifts].map((entry) => entry.vehicle_id)]);
 
   return snapshot.items.map((vehicle) => {
     if (!touched.has(vehicle.id)) return vehicle;
@@ -39,7 +46,7 @@ export function fleetView(snapshot, journal, account) {
     return {
       ...vehicle,
       faults,
-      condition: vehicleCondition(faults.map((fault) => fault.severity)),
+      condition: refused.includes(vehicle.id) ? 'unfit' : vehicleCondition(faults.map((fault) => fault.severity)),
       repairs: vehicle.repairs.filter((repair) => !seen.includes(repair.id)),
       last_odometer: readingsOf(its(prestarts), its(shifts)).at(-1)?.[1] ?? vehicle.last_odometer,
       in_use: its(shifts).length > 0 ? its(shifts).some(isUnderWay) : vehicle.in_use,
@@ -50,5 +57,12 @@ export function fleetView(snapshot, journal, account) {
 /** Whether anyone on this phone found the vehicle unfit and the server hasn't been told. */
 export const hasUnsentCritical = (journal, vehicleId) =>
   Object.values(journal.defects).some(
-    (defect) => defect.vehicle_id === vehicleId && defect.severity === 'critical' && !defect.sent_at,
+    (defect) => defect.vehicle_id === vehicleId && defect.severity === 'critical' && !defect.sent_at && !defect.relayed,
   );
+
+/** Whether anything on this phone says that the vehicle is unfit. The list may lack it, or be missing altogether. */
+export function isKnownUnfit(snapshot, journal, vehicleId) {
+  const listed = snapshot?.items.find(({ id }) => id === vehicleId) ?? { id: vehicleId, faults: [], repairs: [] };
+  const [vehicle] = fleetView({ seq: snapshot?.seq ?? 0, items: [listed] }, journal, null);
+  return vehicle.condition === 'unfit';
+}

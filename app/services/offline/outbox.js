@@ -1,7 +1,7 @@
 import { isUnderWay, SECOND, SHIFT_REFUSALS } from '@prestart/domain';
 
 import { itemsDiscarded, itemSent } from '../../redux/events';
-import { startRefused } from '../../redux/journalSlice';
+import { refusalHeard } from '../../redux/journalSlice';
 import { trackRetryStateChanged, tracksCounted } from '../../redux/liveSlice';
 import { attemptBegun, itemWithdrawn, retryStateChanged } from '../../redux/outboxSlice';
 import { oneAtATime } from '../../utils/oneAtATime';
@@ -68,7 +68,7 @@ export function createOutbox(parts) {
 
   async function noteFailure(entry, failure) {
     if (entry.kind === 'shift_start' && !entry.body.started_offline && failure.code in SHIFT_REFUSALS) {
-      store.dispatch(startRefused({ prestartId: entry.body.prestart_id, reason: failure.code }));
+      store.dispatch(refusalHeard({ prestartId: entry.body.prestart_id, reason: failure.code }));
       store.dispatch(itemWithdrawn({ id: entry.id }));
       return;
     }
@@ -160,7 +160,9 @@ export function createOutbox(parts) {
         };
         const look = () => {
           const item = state().outbox.find((queued) => queued.id === id);
-          if (!item || item.failures || !tests.isLive(item)) finish();
+          const isHeldUp = (entry) => entry.failures || !tests.isLive(entry);
+          const needs = state().outbox.filter((queued) => item?.needs.includes(queued.id));
+          if (!item || [item, ...needs].some(isHeldUp)) finish();
         };
         const unsubscribe = store.subscribe(look);
         timers.after(`wait:${id}`, ms, finish);

@@ -5,6 +5,18 @@ import { hashKey, QueryClient } from '@tanstack/react-query';
 const PREFIX = 'read';
 const UNREAD_FOR = 30 * DAY;
 
+/** The resources that a driver's work changes, beside the vehicles. */
+export const RECORDS = ['dashboard', 'prestarts', 'shifts', 'defects'];
+
+/** A test for the reads of these resources. */
+export const among =
+  (...resources) =>
+  (query) =>
+    resources.includes(query.queryKey[0]);
+
+/** Those on screen, and those that are kept for a day with no signal. */
+const isWanted = (query) => query.isActive() || query.gcTime === Infinity;
+
 /** One member's reads: a React Query client whose every answer is also kept on the phone. */
 export function createReadCache(keyValueStore, account) {
   const prefix = `${PREFIX}.${account}`;
@@ -12,7 +24,8 @@ export function createReadCache(keyValueStore, account) {
 
   const myKeys = async () => (await keyValueStore.keys()).filter((key) => key.startsWith(prefix));
   const storage = {
-    getItem: keyValueStore.getItem,
+    // The persister deletes whatever it fails to read.
+    getItem: (key) => keyValueStore.getItem(key).catch(() => null),
     removeItem: keyValueStore.removeItem,
     // A read that can't be kept is still good on screen, and a full phone is reported by the queue's own writes.
     setItem: async (key, value) => open && keyValueStore.setItem(key, value).catch(() => {}),
@@ -36,6 +49,8 @@ export function createReadCache(keyValueStore, account) {
   return {
     client,
     close,
+    /** Loads again the wanted reads that pass a test. It never rejects. */
+    reload: (test) => client.refetchQueries({ predicate: (query) => test(query) && isWanted(query) }),
     /** The last answer to a read, without asking the server. */
     peek: async (key) => client.getQueryData(key) ?? persister.retrieveQuery(hashKey(key)),
     /** Drops what hasn't been loaded for a month. Call it only just after the fleet was refreshed. */

@@ -4,10 +4,10 @@ import { workRecorded } from '../../redux/events';
 import { startRefused } from '../../redux/journalSlice';
 import { startingChanged } from '../../redux/liveSlice';
 import { bodyRevised, itemWithdrawn } from '../../redux/outboxSlice';
-import { selectActiveShift } from '../../redux/selectors';
+import { selectActiveShift, selectMyItems } from '../../redux/selectors';
 import { selectMe } from '../../redux/sessionSlice';
 import { VEHICLES_KEY } from './fleetQueries';
-import { fleetView, hasUnsentCritical } from './fleetView';
+import { hasUnsentCritical, isKnownUnfit } from './fleetView';
 import { endInTheWay } from './queueOrder';
 import { itemId, makeItem, stamp } from './workItems';
 
@@ -28,12 +28,11 @@ export function createShifts({ store, save, clock, outbox, reads, newId }) {
   function decideHere({ me, at }, prestart, snapshot) {
     const { journal } = state();
     const shifts = Object.values(journal.shifts);
-    const vehicle = snapshot && fleetView(snapshot, journal, me.member.id).find(({ id }) => id === prestart.vehicle_id);
     return decideShift(null, {
       type: 'start',
       at,
       prestart,
-      vehicleUnfit: vehicle?.condition === 'unfit' || hasUnsentCritical(journal, prestart.vehicle_id),
+      vehicleUnfit: isKnownUnfit(snapshot, journal, prestart.vehicle_id),
       driverBusy: shifts.some((shift) => shift.account === me.member.id && isUnderWay(shift)),
       vehicleDrivenSince: shifts.some(
         (shift) => shift.vehicle_id === prestart.vehicle_id && shift.start_at > prestart.submitted_at,
@@ -41,17 +40,16 @@ export function createShifts({ store, save, clock, outbox, reads, newId }) {
     });
   }
 
-  /** Stops a request that has not left the phone from starting a shift hours from now. */
-  function takeBackRequests(prestartId, startsHere) {
+  /** Stops a request from starting a shift hours from now. If one did arrive, the next profile brings its shift. */
+  function takeBackRequests(prestartId) {
     const carrier = queued(itemId('prestart', prestartId));
     if (carrier) store.dispatch(bodyRevised({ id: carrier.id, body: { ...carrier.body, shift: undefined } }));
-    const request = queued(itemId('shift_request', prestartId));
-    if (request && (startsHere || !request.attempted)) store.dispatch(itemWithdrawn({ id: request.id }));
+    store.dispatch(itemWithdrawn({ id: itemId('shift_request', prestartId) }));
   }
 
   function startHere(context, prestart, start, snapshot) {
     const { refused, change } = decideHere(context, prestart, snapshot);
-    takeBackRequests(prestart.id, !refused);
+    takeBackRequests(prestart.id);
     if (refused) return refuse(prestart.id, refused);
     const body = { ...start, prestart_id: prestart.id, start_at: context.at, started_offline: true };
     return store.dispatch(
@@ -75,10 +73,8 @@ export function createShifts({ store, save, clock, outbox, reads, newId }) {
   /** Gives the server 3 s to answer a queued request for a shift, and failing that decides here. */
   async function settleStart(context, request, prestartId, start) {
     store.dispatch(startingChanged({ prestartId, starting: true }));
-    const [snapshot] = await Promise.all([
-      reads().peek(VEHICLES_KEY),
-      outbox.firstOutcome(request.id, SPANS.shiftAnswerWait),
-    ]);
+    await outbox.firstOutcome(request.id, SPANS.shiftAnswerWait);
+    const snapshot = await reads().peek(VEHICLES_KEY);
     if (!serverDecided(request, prestartId, start.client_id)) {
       startHere(context, state().journal.prestarts[prestartId], start, snapshot);
     }
@@ -89,6 +85,23 @@ export function createShifts({ store, save, clock, outbox, reads, newId }) {
 
   return {
     settleStart,
+
+    /** Whether the phone would refuse this start if it had to decide now. */
+    hasDoubt: (context, prestart) =>
+      Boolean(decideHere(context, prestart, reads().client.getQueryData(VEHICLES_KEY)).refused),
+
+    /** Settles the starts that the app's end or a sign-out cut short, which would otherwise begin unseen. */
+    resumeStarts() {
+      for (const item of selectMyItems(state())) {
+        const asked = item.kind === 'prestart' ? item.body.shift : item.kind === 'shift_start' && item.body;
+        const prestart = asked && state().journal.prestarts[item.body.prestart_id ?? item.subject];
+        if (!prestart || prestart.shift_refused || state().journal.shifts[asked.client_id]) continue;
+        if (state().live.starting[prestart.id]) continue;
+        const at = asked.start_at ?? prestart.submitted_at;
+        const start = { client_id: asked.client_id, location_available: asked.location_available };
+        settleStart({ me: selectMe(state()), vehicle: vehicleOf(prestart), at }, item, prestart.id, start);
+      }
+    },
 
     /**
      * Starts a shift from one of the driver's own earlier pre-starts. When it resolves, that pre-start's local record
@@ -118,7 +131,7 @@ export function createShifts({ store, save, clock, outbox, reads, newId }) {
           },
         }),
       );
-      await (heldBack ? save() : settleStart(context, request, prestart.id, start));
+      await (heldBack ? Promise.all([save(), outbox.drain()]) : settleStart(context, request, prestart.id, start));
     },
 
     /**

@@ -1,18 +1,21 @@
-import { MINUTE, SECOND } from '@prestart/domain';
+import { isAdminRole, MINUTE, SECOND } from '@prestart/domain';
 
 import { journalPruned } from '../../redux/journalSlice';
+import { selectActiveShift } from '../../redux/selectors';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
 import { oneAtATime } from '../../utils/oneAtATime';
-import { templatesQuery, vehiclesQuery } from './fleetQueries';
-import { createReadCache } from './readCache';
+import { templatesQuery, VEHICLES_KEY, vehiclesQuery } from './fleetQueries';
+import { fleetView } from './fleetView';
+import { among, createReadCache, RECORDS } from './readCache';
 
 const REFRESH_EVERY = 5 * MINUTE;
+const ASK_ABOUT_REPAIRS_EVERY = 30 * SECOND;
 const TIDY_AFTER = 30 * SECOND;
 const SAVE_AGAIN_AFTER = 5 * SECOND;
 
 /** Decides when the queue drains and the reads refresh: at launch, sign-in, foreground, and when signal returns. */
 export function createUpkeep(parts) {
-  const { store, save, clock, timers, clients, connection, session, outbox, checklist, faults, report } = parts;
+  const { store, save, clock, timers, clients, connection, outbox, shifts, checklist, faults, report } = parts;
   const state = () => store.getState();
   const seeOffLeavers = oneAtATime(parts.seeOffLeavers);
   let account = selectAccount(state());
@@ -55,6 +58,18 @@ export function createUpkeep(parts) {
     if (results.every((result) => result.status === 'fulfilled')) tidyDaily();
   });
 
+  const reloadOwnWork = oneAtATime(() => reads.reload(among('vehicles', ...RECORDS)));
+
+  /** Only admins and a fault's reporters are told of its repair, and another driver may be waiting by the vehicle. */
+  function askAboutRepairs() {
+    timers.after('repairs', ASK_ABOUT_REPAIRS_EVERY, askAboutRepairs);
+    const member = selectMe(state())?.member;
+    if (!inFront || !member || isAdminRole(member.role) || selectActiveShift(state())) return;
+    const snapshot = reads.client.getQueryData(VEHICLES_KEY);
+    const vehicles = snapshot ? fleetView(snapshot, state().journal, account) : [];
+    if (vehicles.some(({ condition }) => condition === 'unfit')) reads.reload(among('vehicles'));
+  }
+
   function catchUp() {
     checklist.ageDraft();
     outbox.drain();
@@ -75,19 +90,15 @@ export function createUpkeep(parts) {
   /** A Critical fault can be left in a draft by a dead battery or a sign-out, and must not wait for a tap. */
   function welcome() {
     checklist.reportNow();
+    shifts.resumeStarts();
     outbox.revive();
     catchUp();
-  }
-
-  function probeAll() {
-    const servers = [session.server(), ...Object.values(state().session.accounts).map(({ server }) => server)];
-    return Promise.all([...new Set(servers)].filter(Boolean).map((server) => connection.probe(server)));
   }
 
   function onForeground(front) {
     inFront = front;
     if (front) {
-      probeAll();
+      connection.probeAll();
       catchUp();
     } else {
       if (!faults.isPickingPhoto()) checklist.reportNow();
@@ -101,7 +112,7 @@ export function createUpkeep(parts) {
 
     async sendNow() {
       timers.fireOverdue();
-      await probeAll();
+      await connection.probeAll();
       await outbox.drain();
       await save();
     },
@@ -113,13 +124,13 @@ export function createUpkeep(parts) {
 
     onQueueIdle({ sentAny }) {
       seeOffLeavers();
-      if (sentAny) refresh();
+      if (sentAny) reloadOwnWork();
     },
 
     start() {
       subscriptions = [
         store.subscribe(followStore),
-        parts.onNetworkChange(probeAll),
+        parts.onNetworkChange(connection.probeAll),
         parts.onForegroundChange(onForeground),
         parts.pointStore.subscribe(() => {
           timers.fireOverdue();
@@ -127,6 +138,7 @@ export function createUpkeep(parts) {
         }),
       ];
       welcome();
+      askAboutRepairs();
       outbox.noticePoints();
     },
 
