@@ -1,5 +1,4 @@
-import { isDelayed, SECOND } from '@prestart/domain';
-import debounce from 'lodash.debounce';
+import { isDelayed } from '@prestart/domain';
 import { AppState } from 'react-native';
 
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
@@ -11,12 +10,12 @@ import { crashReporter } from '../crash/crashReporter';
 import { keyValueStore } from '../device/keyValueStore';
 import { onForegroundChange } from '../device/network';
 import { pointStore } from '../location/pointStore';
+import { among } from '../offline/readCache';
 import { createTimers } from '../offline/timers';
 import { openAlertMemory } from './alertMemory';
 import { openAlertStream } from './alertStream';
 import { createAnnouncer } from './announcer';
-
-const REFRESH_AT_MOST_EVERY = SECOND;
+import { createNewsReloads } from './newsReloads';
 
 const isInFront = () => AppState.currentState !== 'background';
 
@@ -32,9 +31,9 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
   const account = selectAccount(store.getState());
   const server = runtime.session.server();
   const timers = createTimers(globalThis);
-  const refresh = debounce(runtime.refresh, REFRESH_AT_MOST_EVERY, { leading: true, maxWait: REFRESH_AT_MOST_EVERY });
+  const news = createNewsReloads(runtime, isInFront);
   const opening = openAlertMemory(keyValueStore, account, selectMe(store.getState()).last_alert_seq ?? null);
-  const closers = [timers.stop, refresh.cancel];
+  const closers = [timers.stop, news.stop];
   let stopped = false;
 
   const isSignedIn = () => store.getState().session.accounts[account]?.state === 'active';
@@ -49,7 +48,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
       const { token, platform } = await gateway.register();
       if (stopped) return;
       // Registering may have asked for the permission, which screens show.
-      refresh();
+      runtime.reload(among('notificationPermission'));
       await changeMe(api, { push_token: token, push_platform: platform });
       registered = true;
     });
@@ -93,6 +92,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
         },
         { late },
       );
+      news.alert(alert);
     }
 
     const stream = openAlertStream({
@@ -102,11 +102,12 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
       getToken: async () => (isSignedIn() ? runtime.token() : Promise.reject(new Error('Signed out'))),
       onEvent(event) {
         position = event.position;
-        if (event.type === 'ready') [register, sendReceipts].forEach(tryNow);
+        // Changes that raised no alert are not replayed, so a stream that opens may have missed some.
+        if (event.type === 'ready') [register, sendReceipts, runtime.refresh].forEach(tryNow);
+        if (event.type === 'changed') news.changed();
         if (!connection.isReachable(server)) connection.probe(server);
         if (event.type === 'alert') take(event.data, Date.parse(event.data.created_at) < event.openedAt);
         if (announcer.isIdle()) memory.moveTo(position);
-        if (event.type !== 'changed' || isInFront()) refresh();
       },
       onDrop: (status) => (status === 401 || status === 403 ? runtime.refresh() : connection.probe(server)),
     });
@@ -120,7 +121,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
       gateway.onReceive((alert) => {
         if (!isMine(alert)) return;
         announcer.take(alert);
-        refresh();
+        news.alert(alert);
       }),
       gateway.onOpen((alert) => {
         if (!isMine(alert)) return;

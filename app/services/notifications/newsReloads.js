@@ -1,0 +1,55 @@
+import { alertChannel, SECOND } from '@prestart/domain';
+import debounce from 'lodash.debounce';
+
+import { selectActiveShift } from '../../redux/selectors';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { among, RECORDS } from '../offline/readCache';
+
+const PROMPTLY = SECOND;
+const SELDOM = 10 * SECOND;
+
+/** Reloading a list costs one request for each page that has been scrolled through. */
+const isLong = (query) => query.state.data?.pages?.length > 1;
+const short = (test) => (query) => test(query) && !isLong(query);
+
+/**
+ * Reloads the reads that news from the server can have changed. The first news after a lull is acted on at once; in
+ * a rush, the costly reads wait longer than the cheap ones. Coming to the front reloads everything, so behind other
+ * apps most are left alone.
+ */
+export function createNewsReloads({ reload, session, store }, isInFront) {
+  const paced = (ms, test) =>
+    debounce(
+      oneAtATime(() => reload(test)),
+      ms,
+      { leading: true, maxWait: ms },
+    );
+  const isList = among('alerts', ...RECORDS);
+  const jobs = {
+    bell: paced(PROMPTLY, short(among('alerts'))),
+    records: paced(PROMPTLY, short(among(...RECORDS))),
+    fitness: paced(PROMPTLY, among('vehicles')),
+    setup: paced(PROMPTLY, among('templates', 'members', 'invites')),
+    longLists: paced(SELDOM, (query) => isList(query) && isLong(query)),
+    usage: paced(SELDOM, among('vehicles', 'points')),
+  };
+  const run = (...names) => names.forEach((name) => jobs[name]());
+
+  return {
+    alert(alert) {
+      const aboutShift = alertChannel(alert) === 'shifts';
+      run('bell');
+      if (!aboutShift) run('fitness');
+      if (isInFront()) run('records', 'longLists', ...(aboutShift ? ['usage'] : []));
+      // The office may have ended it, and tracking must then stop.
+      if (aboutShift && alert.shift_id === selectActiveShift(store.getState())?.id) session.refresh().catch(() => {});
+    },
+
+    /** Something changed that raised no alert for this admin. */
+    changed() {
+      if (isInFront()) run('records', 'fitness', 'setup', 'longLists');
+    },
+
+    stop: () => Object.values(jobs).forEach((job) => job.cancel()),
+  };
+}
