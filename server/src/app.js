@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { LogController } from 'fastify';
 import helmet from 'helmet';
@@ -32,10 +33,11 @@ const SUBJECTS = [
   alertRoutes,
 ];
 
-/** Many clients label every POST as JSON, with a body or without. */
-function acceptEmptyJson(app) {
+/** A body is JSON whatever its label, because many clients give every POST one of their own, even with no body. */
+function readBodiesAsJson(app) {
   const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parse(request, body, done),
   );
 }
@@ -61,7 +63,7 @@ export async function buildApp(deps) {
   app.decorateRequest('caller', null);
   app.decorate('routeTable', []);
   logRequests(app);
-  acceptEmptyJson(app);
+  readBodiesAsJson(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(problems.notFound('Route'), request, reply));
   // Not Fastify's helmet plugin, which builds its middleware again for every request.
@@ -77,6 +79,9 @@ export async function buildApp(deps) {
     exposedHeaders: ['X-Server-Time', 'Retry-After'],
     maxAge: 7200,
   });
+
+  // Writes' answers are under the threshold, and the alert stream writes to its socket itself.
+  await app.register(compress, { encodings: ['gzip'], threshold: 8 * 1024, globalDecompression: false });
 
   app.addHook('onRoute', guardRoutes(deps));
   app.addHook('onRoute', validateForms);

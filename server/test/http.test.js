@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { assertRefused } from './support/client.js';
+import { openStream } from './support/eventStream.js';
+import { makeFleet } from './support/fleet.js';
 import { startServer } from './support/server.js';
-import { BUNDLE, webFolder } from './support/webFolder.js';
+import { BUNDLE, BUNDLE_TEXT, webFolder } from './support/webFolder.js';
 
 const server = await startServer({ env: { WEB_DIR: await webFolder() } });
 const { anyone } = server;
@@ -52,4 +54,19 @@ test('OpenAPI describes the schemas that validate, of both kinds', async () => {
   assert.deepEqual(bodyOf('/prestarts').properties.answers.items.properties.value.enum, ['pass', 'fail', 'na']);
   assert.deepEqual(bodyOf('/defects/{id}/photos', 'multipart/form-data').required, ['client_id', 'photo']);
   assert.ok(paths['/shifts'].get.parameters.some(({ name }) => name === 'driver_id'));
+});
+
+test('the web app and long lists are compressed; short answers and the stream never are', async () => {
+  const { owner, addVehicle } = await makeFleet(server);
+  const encodingOf = async (path) => (await owner.try.get(path)).headers.get('content-encoding');
+  assert.equal(await encodingOf('/vehicles'), null);
+  for (let count = 0; count < 60; count += 1) await addVehicle(`V${count}`);
+  assert.equal(await encodingOf('/vehicles'), 'gzip');
+  assert.equal((await owner.get('/vehicles')).items.length, 62);
+  assert.equal(await encodingOf(`/app/${BUNDLE}`), 'gzip');
+  assert.equal(String(await anyone.get(`/app/${BUNDLE}`)), BUNDLE_TEXT);
+
+  const stream = await openStream(server.url, owner.token);
+  stream.close();
+  assert.equal(stream.response.headers['content-encoding'], undefined);
 });

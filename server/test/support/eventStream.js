@@ -9,7 +9,11 @@ function parseEvent(block) {
 
 /** Opens a member's alert stream, and resolves once the server has said that it is ready. */
 export async function openStream(url, token, { lastEventId, onAlert } = {}) {
-  const headers = { authorization: `Bearer ${token}`, ...(lastEventId != null && { 'last-event-id': lastEventId }) };
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'accept-encoding': 'gzip, br',
+    ...(lastEventId != null && { 'last-event-id': lastEventId }),
+  };
   const [response] = await once(get(`${url}/alerts/stream`, { headers, agent: false }), 'response');
   const changes = new EventEmitter();
   let unparsed = '';
