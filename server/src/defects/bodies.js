@@ -1,6 +1,6 @@
 import { LIMITS, SEVERITIES } from '#domain';
 
-import { objectOf, orNull, time, typed, uuid } from '../http/jsonSchemas.js';
+import { objectOf, time, typed, uuid } from '../http/jsonSchemas.js';
 
 const faultWith = (required) =>
   objectOf(
@@ -9,7 +9,7 @@ const faultWith = (required) =>
       description: typed(`Required: text of up to ${LIMITS.description} characters`),
       severity: typed(`Required: one of ${SEVERITIES.join(', ')}`),
       photo_count: { type: 'integer', minimum: 0, maximum: LIMITS.photosPerFault },
-      repeat_of: orNull(uuid),
+      repeat_of: uuid,
       created_at: time,
     },
   );

@@ -1,5 +1,6 @@
 import { believableTime } from '#domain';
 
+import { withFullOffset } from './jsonSchemas.js';
 import { problems } from './problems.js';
 
 /**
@@ -11,7 +12,7 @@ export function timesReceivedAt(receivedAt) {
     reported: null,
     flags: [],
     take(field, time) {
-      const { at, doubted } = believableTime(time, receivedAt);
+      const { at, doubted } = believableTime(withFullOffset(time), receivedAt);
       if (doubted) Object.assign(times, { reported: { ...times.reported, [field]: time }, flags: ['clock'] });
       return at;
     },

@@ -11,7 +11,7 @@ export const idField = (name) =>
     .matches(UUID, `${name} must be a UUID.`);
 
 /** A form that makes a record, and can be sent again with the same `client_id` when its answer was lost. */
-export const repeatable = (form) => form.shape({ client_id: idField('client_id').nullable() });
+export const repeatable = (form) => form.shape({ client_id: idField('client_id') });
 
 /**
  * The tidied values of one of domain's forms, or a 400 that names every bad field.
@@ -31,6 +31,15 @@ export function readForm(form, values, prefix = '') {
   }
 }
 
+/** Null stands for a field left out, except where the form gives null a meaning of its own. */
+function withoutNulls({ fields, innerType }, value) {
+  if (Array.isArray(value)) return innerType ? value.map((entry) => withoutNulls(innerType, entry)) : value;
+  if (!fields || typeof value !== 'object' || value === null) return value;
+  const isGiven = ([name, field]) => value[name] != null || (value[name] === null && field.spec.nullable);
+  const given = Object.entries(fields).filter(isGiven);
+  return Object.fromEntries(given.map(([name, field]) => [name, withoutNulls(field, value[name])]));
+}
+
 const PARTS = { body: 'body', querystring: 'query' };
 
 /** An `onRoute` hook that lets a route's body or query schema be yup. They move to `config.forms`, for OpenAPI. */
@@ -41,7 +50,9 @@ export function validateForms(route) {
   route.config = { ...route.config, forms };
   route.preHandler = [
     async (request) => {
-      for (const [part, form] of forms) request[PARTS[part]] = readForm(form, request[PARTS[part]] ?? {});
+      for (const [part, form] of forms) {
+        request[PARTS[part]] = readForm(form, withoutNulls(form, request[PARTS[part]] ?? {}));
+      }
     },
     ...[route.preHandler ?? []].flat(),
   ];

@@ -8,19 +8,24 @@ export const WRITE_ID = /^[\w-]{1,64}$/;
 
 export const isUuid = (text) => UUID.test(text);
 
+/** ISO 8601 lets an offset end at its hours, as in +10, which `Date` can't read. */
+export const withFullOffset = (time) => (/[+-]\d\d$/.test(time) ? `${time}:00` : time);
+
 export const uuid = { type: 'string', pattern: UUID.source };
 export const writeId = { type: 'string', pattern: WRITE_ID.source };
 export const time = { type: 'string', format: 'date-time', maxLength: 40 };
 export const flag = { type: 'boolean' };
-export const orNull = (schema) => ({ ...schema, nullable: true });
 
 export const typed = (description) => ({ description });
 export const odometer = typed(`A whole number from 0 to ${LIMITS.odometer}`);
 
+const orNull = ([name, schema]) => [name, schema.type ? { ...schema, nullable: true } : schema];
+
+/** Many JSON libraries write null for a field that was left out, so every optional one takes it. */
 export const objectOf = (required, optional = {}) => ({
   type: 'object',
   required: Object.keys(required),
-  properties: { ...required, ...optional },
+  properties: { ...required, ...Object.fromEntries(Object.entries(optional).map(orNull)) },
 });
 
 export const listOf = (items, maxItems) => ({ type: 'array', maxItems, items });

@@ -1,3 +1,5 @@
+import { toIso } from '#domain';
+
 import { inCompany, lockCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
 import { presentShift, shiftsUnderWay } from '../shifts/queries.js';
@@ -52,22 +54,22 @@ export async function describeCaller({ db, clock }, caller) {
 const NO_DEVICE = { push_token: null, push_platform: null };
 
 /** A phone rings for whoever registered it last, in each of their companies, and once in each. */
-async function registerDevice(tx, caller, { push_token, push_platform = null }) {
+async function registerDevice(tx, caller, { push_token, push_platform = null, now }) {
   await tx
     .updateTable('tokens')
     .set(NO_DEVICE)
     .where('push_token', '=', push_token)
     .where((eb) => eb('account_id', '<>', caller.accountId).or('member_id', '=', caller.member.id))
     .execute();
-  const device = push_token === null ? NO_DEVICE : { push_token, push_platform };
+  const device = push_token === null ? NO_DEVICE : { push_token, push_platform, last_used_at: toIso(now) };
   await tx.updateTable('tokens').set(device).where('id', '=', caller.tokenId).execute();
 }
 
-export const changeSelf = ({ db }, caller, { push_token, push_platform, ...change }) =>
+export const changeSelf = ({ db, clock }, caller, { push_token, push_platform, ...change }) =>
   inCompany(db, caller.company.id, async (tx) => {
     const { id } = caller.member;
     if (Object.keys(change).length > 0) await tx.updateTable('members').set(change).where('id', '=', id).execute();
-    if (push_token !== undefined) await registerDevice(tx, caller, { push_token, push_platform });
+    if (push_token !== undefined) await registerDevice(tx, caller, { push_token, push_platform, now: clock.now() });
     return findOwnMember(tx, id);
   });
 

@@ -19,11 +19,18 @@ import { changeSelf, deleteAccount, describeCaller, forgetDevice } from './me.js
 import { changeMember, listMembers } from './members.js';
 import { zoneNames } from './zones.js';
 
+/** Well under what an entry of a PostgreSQL index can hold. */
+const PUSH_TOKEN_BYTES = 1024;
+
 const selfSchema = object({
   display_name: nameSchema.fields.display_name.optional().min(1, 'Name is required.'),
   notify_fault: flagField('notify_fault'),
   notify_shift: flagField('notify_shift'),
-  push_token: optionalLine('push_token', 1024),
+  push_token: optionalLine('push_token', PUSH_TOKEN_BYTES).test(
+    'bytes',
+    `push_token must be ${PUSH_TOKEN_BYTES} bytes or fewer.`,
+    (token) => Buffer.byteLength(token ?? '') <= PUSH_TOKEN_BYTES,
+  ),
   push_platform: choiceField('push_platform', ['ios', 'android', 'web', 'install']).nullable(),
 });
 

@@ -6,7 +6,7 @@ import { checklistFault } from '../defects/bodies.js';
 import { readFault } from '../defects/report.js';
 import { timesReceivedAt } from '../http/evidence.js';
 import { readForm } from '../http/forms.js';
-import { flag, listOf, objectOf, odometer, orNull, time, typed, uuid } from '../http/jsonSchemas.js';
+import { flag, listOf, objectOf, odometer, time, typed, uuid, withFullOffset } from '../http/jsonSchemas.js';
 import { problems } from '../http/problems.js';
 import { shiftRequest } from '../shifts/bodies.js';
 
@@ -14,7 +14,7 @@ const LONGEST_CHECK = 7 * DAY;
 
 const answer = objectOf(
   { item_id: uuid, value: { type: 'string', enum: ANSWER_VALUES } },
-  { note: typed(`Text of up to ${LIMITS.note} characters`), fault: orNull(checklistFault) },
+  { note: typed(`Text of up to ${LIMITS.note} characters`), fault: checklistFault },
 );
 
 export const prestartBody = objectOf(
@@ -29,10 +29,10 @@ export const prestartBody = objectOf(
     answers: listOf(answer, LIMITS.templateItems),
   },
   {
-    duration_ms: orNull({ type: 'number' }),
+    duration_ms: { type: 'number' },
     declared: flag,
     repairs_seen: listOf(uuid, LIMITS.templateItems),
-    shift: orNull(shiftRequest),
+    shift: shiftRequest,
   },
 );
 
@@ -60,7 +60,8 @@ function readAnswers(body, template, now) {
 
 /** A wrong clock is equally wrong at both ends, so the time spent comes from the times as they were reported. */
 function durationOf({ duration_ms, started_at, submitted_at }) {
-  const spent = duration_ms ?? (Date.parse(submitted_at) - Date.parse(started_at) || 0);
+  const [from, until] = [started_at, submitted_at].map((each) => Date.parse(withFullOffset(each)));
+  const spent = duration_ms ?? (until - from || 0);
   return Math.round(Math.min(Math.max(spent, 0), LONGEST_CHECK));
 }
 

@@ -1,13 +1,13 @@
 import { LIMITS } from '#domain';
 
-import { flag, listOf, objectOf, odometer, orNull, time, typed, uuid, writeId } from '../http/jsonSchemas.js';
+import { flag, listOf, objectOf, odometer, time, typed, uuid, writeId } from '../http/jsonSchemas.js';
 
 const between = (minimum, maximum) => ({ type: 'number', minimum, maximum });
 
 const startOptions = {
   location_available: flag,
   started_offline: flag,
-  end: orNull(objectOf({ end_at: time, end_odometer: odometer }, { client_id: writeId })),
+  end: objectOf({ end_at: time, end_odometer: odometer }, { client_id: writeId }),
 };
 
 /** The shift that a pre-start asks for. */
@@ -22,7 +22,7 @@ export const endBody = objectOf(
 
 const point = objectOf(
   { client_id: writeId, lat: between(-90, 90), lng: between(-180, 180), recorded_at: time },
-  { accuracy_m: orNull({ type: 'number' }) },
+  { accuracy_m: { type: 'number' } },
 );
 
 export const pointsBody = objectOf({ points: listOf(point, LIMITS.pointsPerBatch) });

@@ -2,6 +2,7 @@ import { SPANS, autoCloseTime, isAccurate, toIso } from '#domain';
 
 import { insertRows, prepared } from '../db/prepared.js';
 import { ownRecord } from '../http/access.js';
+import { withFullOffset } from '../http/jsonSchemas.js';
 
 /** A point every 100 m for 16 hours at motorway speed is under 20,000. */
 export const POINTS_A_SHIFT = 50_000;
@@ -43,7 +44,7 @@ function rowsWithin(shift, id, points, now) {
   const rows = new Map();
   for (const point of points) {
     const { client_id, lat, lng, accuracy_m = null } = point;
-    const time = Date.parse(point.recorded_at);
+    const time = Date.parse(withFullOffset(point.recorded_at));
     if (!(time >= first && time <= last) || !isAccurate(point) || rows.has(client_id)) continue;
     if (shift.point_count + rows.size >= POINTS_A_SHIFT) break;
     const recorded_at = AS_STORED.test(point.recorded_at) ? point.recorded_at : toIso(time);
