@@ -126,3 +126,24 @@ test('a filter that matches nothing gives an empty page, a blank one is ignored,
     assertRefused(await owner.try.get(`/prestarts?${field}=${value}`), 400, 'invalid', field);
   }
 });
+
+test("an admin's driver filter finds every fault that the driver reported, first or again, once each", async (t) => {
+  const { owner, sam, kim, van, clock, submit, resolve } = await startFleet(t);
+  async function report(driver, repeat_of) {
+    clock.advance(MINUTE);
+    return (await submit(driver, { faults: { Mirrors: { severity: 'minor', repeat_of } }, shift: null })).defects[0].id;
+  }
+  const kims = [];
+  for (let count = 0; count < 33; count += 1) kims.unshift(await report(count % 3 ? sam : kim));
+  const samsAlone = await report(sam);
+  for (const id of [...kims, ...kims.slice(0, 3)]) await report(kim, id);
+  await resolve({ id: kims[0] });
+
+  const byKim = (filters, reader = owner) => readAll(reader, 'defects', { driver_id: kim.member.id, ...filters });
+  assert.deepEqual(await byKim(), kims);
+  assert.deepEqual(await byKim({ status: 'resolved' }), [kims[0]]);
+  assert.deepEqual(await byKim({ vehicle_id: van.id }), []);
+  assert.deepEqual(await byKim({ from: '2027-01-07' }), []);
+  assert.deepEqual(await byKim({}, sam), []);
+  assert.equal((await readAll(owner, 'defects', { driver_id: sam.member.id }))[0], samsAlone);
+});

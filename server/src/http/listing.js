@@ -51,14 +51,19 @@ export function lister({ table, date, select }) {
 
   const build = (scope, statuses, rootsOnly) => (db, p) => {
     const conditions = scope.map((column) => sql`${sql.ref(column)} = ${p[column]}`);
-    if (rootsOnly) conditions.push(sql`repeat_of is null`);
-    const runs = statuses.map(
-      (status) => sql`select * from (
-        select ${id}, ${at} from ${sql.table(table)}
-        where ${sql.join(conditions, sql` and `)} and status = ${sql.lit(status)}
-          and ${at} >= ${p.since} and (${at}, ${id}) < (${p.at}, ${p.id})
-        order by ${at} desc, ${id} desc limit ${ROWS}) as run`,
-    );
+    const inScope = sql.join(conditions, sql` and `);
+    const run = (condition) => sql`select * from (
+      select ${id}, ${at} from ${sql.table(table)}
+      where ${condition} and ${at} >= ${p.since} and (${at}, ${id}) < (${p.at}, ${p.id})
+      order by ${at} desc, ${id} desc limit ${ROWS}) as run`;
+    const onlyRoots = rootsOnly ? sql`and repeat_of is null` : sql``;
+    const runs = statuses.map((status) => run(sql`${inScope} and status = ${sql.lit(status)} ${onlyRoots}`));
+    if (rootsOnly && scope.includes('driver_id')) {
+      // Also the faults that this driver repeated after someone else. A repeat has its fault's vehicle and status.
+      const repeated = sql`select repeat_of from ${sql.table(table)}
+        where ${inScope} and status in (${sql.join(statuses.map(sql.lit))}) and repeat_of is not null`;
+      runs.push(run(sql`${id} in (${repeated}) and driver_id <> ${p.driver_id}`));
+    }
     const ids = sql`(
       select ${id} from (${sql.join(runs, sql` union all `)}) as runs order by ${at} desc, ${id} desc limit ${ROWS})`;
     return select(db)

@@ -128,6 +128,7 @@ const records = (isPostgres) => `
   create index defects_prestart on defects (prestart_id) where prestart_id is not null;
   create index defects_shift on defects (shift_id) where shift_id is not null;
   create index defects_repeats on defects (repeat_of) where repeat_of is not null;
+  create index defects_repeated_by on defects (driver_id, status, repeat_of) where repeat_of is not null;
   create index defects_critical on defects (vehicle_id, resolved_at) where reported_severity = 'critical';
   create index defects_standing on defects (company_id, created_at)
     where repeat_of is null and (resolved_at is null or repair_unseen);
