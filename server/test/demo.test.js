@@ -7,7 +7,22 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 
+import { HOUR, MINUTE } from '#domain';
+
+import { sampleMornings } from '../src/demo/sample.js';
 import { clientOf } from './support/client.js';
+
+const inSydney = (time) => new Date(time).toLocaleTimeString('en-GB', { timeZone: 'Australia/Sydney' });
+
+test("whenever the demo starts, past days begin at 05:30 and today's shifts are under way", () => {
+  // Summer time ends in Sydney on 4 April 2027.
+  for (let now = Date.parse('2027-04-03'); now < Date.parse('2027-04-06'); now += 30 * MINUTE) {
+    const [today, ...past] = sampleMornings(now);
+    assert.deepEqual(past.map(inSydney), Array(7).fill('05:30:00'));
+    assert.ok(now - today >= 90 * MINUTE && now - today <= 12 * HOUR && today - past[0] > 10 * HOUR);
+    if (/^(0[7-9]|1[0-6])/.test(inSydney(now))) assert.equal(inSydney(today), '05:30:00');
+  }
+});
 
 test('the demo says who to sign in as, has a fleet to explore, and ignores settings for stored data', async (t) => {
   const DATA_DIR = path.join(tmpdir(), `prestart-unused-${process.pid}`);
@@ -33,7 +48,8 @@ test('the demo says who to sign in as, has a fleet to explore, and ignores setti
   assert.ok(vehicles.some(({ repairs }) => repairs.length > 0));
   const defects = (await owner.get('/defects')).items;
   assert.ok(defects.some(({ repeat_count, photo_paths }) => repeat_count > 0 && photo_paths.length > 0));
-  assert.equal((await driver.get('/shifts')).items.length, 7);
+  const starts = (await driver.get('/shifts')).items.map(({ start_at }) => inSydney(start_at).slice(0, 2));
+  assert.deepEqual(starts, Array(7).fill('05'));
   assert.equal((await driver.get('/me')).shift, null);
   assert.ok(!existsSync(DATA_DIR));
 });
