@@ -77,3 +77,16 @@ test('a prepared write that fails sinks its transaction with its own error, what
   await db.destroy();
   assert.deepEqual(rows, [{ phone: 'taken' }, { phone: 'unharmed' }]);
 });
+
+test('a transaction that carries on past a failed statement is either kept or refused, never lost', async (t) => {
+  const db = await openDatabase(await scratchOptions(t));
+  const write = db.transact(async (tx) => {
+    const add = () => tx.insertInto('passcodes').values({ phone: 'one' }).execute();
+    await add();
+    await assert.rejects(add());
+  });
+  const [{ status }] = await Promise.allSettled([write]);
+  const rows = await db.selectFrom('passcodes').select('phone').execute();
+  await db.destroy();
+  assert.equal(rows.length, status === 'fulfilled' ? 1 : 0);
+});
