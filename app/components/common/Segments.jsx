@@ -26,7 +26,7 @@ export default function Segments({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && raised]}
           >
-            <AppText center variant="strong" color={chosen ? 'accent' : 'soft'}>
+            <AppText center variant="strong" color={chosen ? 'accent' : 'soft'} style={styles.label}>
               {option.label}
             </AppText>
           </Touch>
@@ -37,9 +37,9 @@ export default function Segments({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderRadius: CORNER.lg, borderWidth: 1 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderRadius: CORNER.lg, borderWidth: 1 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: SIZE.tap,
     justifyContent: 'center',
     paddingHorizontal: SPACE.xs,
@@ -47,4 +47,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  // Equal widths at usual sizes, while large text takes a new line rather than break a word.
+  label: { minWidth: 70 },
 });

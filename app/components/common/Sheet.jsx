@@ -31,6 +31,9 @@ function SheetBody({ title, subtitle, guarded, rows, onClose, children }) {
           backgroundComponent={null}
           animationConfigs={SLIDE}
           topInset={insets.top + SPACE.xxl}
+          // Room for over-drag hangs below the screen, and a browser scrolls into it to show a focused field.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={!guarded}
           keyboardBlurBehavior="restore"
           onClose={onClose}
