@@ -20,7 +20,7 @@ scenario('check 8: live location', async (world) => {
 
   const office = await world.phone();
   await office.signIn(owner.phone);
-  await office.see('Open Sam Lee on the map');
+  await office.see(/^Sam Lee, .+, on the map$/);
   await office.see(/^Seen (just now|1 min ago)$/);
 });
 

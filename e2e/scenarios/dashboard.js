@@ -48,7 +48,7 @@ scenario('each driver shows the age of their position, or why there is none, and
   await phone.tap(/^Shift · Kim Wu, XYZ789, .*location unavailable/);
   await phone.see('The driver’s phone did not share its location.');
   await phone.back();
-  await phone.tap('Open Sam Lee on the map');
+  await phone.tap(/^Sam Lee, .+, on the map$/);
   await phone.see('Route map');
 });
 

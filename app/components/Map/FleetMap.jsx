@@ -17,13 +17,14 @@ export default function FleetMap({ drivers, onOpen, height = 280 }) {
     .filter((driver) => driver.position)
     .map((driver) => {
       const { lat, lng, recorded_at } = driver.position;
+      const age = ago(recorded_at, now);
       return {
         id: driver.shift_id,
         lat,
         lng,
         title: driver.driver_name,
-        detail: ago(recorded_at, now),
-        name: `Open ${driver.driver_name} on the map`,
+        detail: age,
+        name: `${driver.driver_name}, ${age}, on the map`,
         tone: positionTone(driver.position, now),
         onPress: () => onOpen(driver),
       };

@@ -41,6 +41,7 @@ const ItemLine = memo(function ItemLine({ item, sectionId, top, bottom, actions 
     <Row gap="none" style={styles.row}>
       <Touch
         aria-label={`Edit ${item.label}`}
+        accessibilityHint={item.hint || undefined}
         onPress={() => actions.editItem(sectionId, item)}
         style={[styles.words, styles.fill]}
       >
