@@ -1,3 +1,5 @@
+import { mayChangeMember } from '@prestart/domain';
+
 export const ROLE_POWERS = Object.freeze({
   owner: 'An owner can also remove admins and delete the company.',
   admin: 'An admin gets alerts, and sees and manages the whole fleet.',
@@ -21,14 +23,13 @@ const REACTIVATE = {
   change: { active: true },
 };
 
-/** The changes to offer `actor` for a member. Admins manage drivers; everything else is an owner's to do. */
+/** The changes to offer `actor` for a member. */
 export function memberChanges(actor, member) {
-  const isOwner = actor.role === 'owner';
-  if (!isOwner && member.role !== 'driver') return [];
+  if (!mayChangeMember(actor, member)) return [];
   if (!member.active) return member.phone ? [REACTIVATE] : [];
 
   const roles = Object.entries(ROLE_POWERS)
-    .filter(([role]) => role !== member.role && (isOwner || role !== 'owner'))
+    .filter(([role]) => role !== member.role && mayChangeMember(actor, member, role))
     .map(([role, effect]) => ({ label: `Make ${role}`, icon: ROLE_ICONS[role], effect, change: { role } }));
   return member.id === actor.id ? roles : [...roles, DEACTIVATE];
 }

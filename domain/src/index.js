@@ -4,6 +4,7 @@ export * from './faults.js';
 export * from './fields.js';
 export * from './limits.js';
 export * from './odometer.js';
+export * from './people.js';
 export * from './phone.js';
 export * from './points.js';
 export * from './schemas.js';

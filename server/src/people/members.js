@@ -1,4 +1,4 @@
-import { isAdminRole, toIso } from '#domain';
+import { isAdminRole, mayChangeMember, toIso } from '#domain';
 
 import { inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
@@ -48,8 +48,7 @@ export const changeMember = (deps, caller, id, change) =>
 
     // Read again under the lock: the caller may have been demoted while this request waited for it.
     const by = await findMember(tx, caller.member.id);
-    const needsOwner = isAdminRole(member.role) || role === 'owner';
-    if (!by.active || !(needsOwner ? by.role === 'owner' : isAdminRole(by.role))) throw problems.noAccess();
+    if (!by.active || !mayChangeMember(by, member, role)) throw problems.noAccess();
     if (member.auth_uid === null) throw problems.accountDeleted();
     await setStanding(tx, deps, member, { role, active, by });
     return findMember(tx, id, caller.member.id);
