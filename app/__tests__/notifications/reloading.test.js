@@ -69,3 +69,10 @@ test("behind other apps only the bell, a vehicle's fitness and one's own shift a
   expect(await loadsAfter(() => news.alert({ kind: 'vehicle_unfit' }))).toEqual({ alerts: 1, vehicles: 1 });
   expect(await loadsAfter(news.changed)).toEqual({});
 });
+
+test('a read that is off screen is not loaded, but is stale when next opened', async () => {
+  const queryKey = ['defects', 'one', 'mirror'];
+  await reads.client.fetchQuery({ queryKey, queryFn: async () => (loads.defect = 1) });
+  expect((await loadsAfter(() => news.alert({ kind: 'fault' }))).defect).toBeUndefined();
+  expect(reads.client.getQueryState(queryKey).isInvalidated).toBe(true);
+});

@@ -49,8 +49,11 @@ export function createReadCache(keyValueStore, account) {
   return {
     client,
     close,
-    /** Loads again the wanted reads that pass a test. It never rejects. */
-    reload: (test) => client.refetchQueries({ predicate: (query) => test(query) && isWanted(query) }),
+    /** Marks the reads that pass a test as stale, and loads the wanted ones again. It never rejects. */
+    reload(test) {
+      client.invalidateQueries({ predicate: test, refetchType: 'none' });
+      return client.refetchQueries({ predicate: (query) => test(query) && isWanted(query) });
+    },
     /** The last answer to a read, without asking the server. */
     peek: async (key) => client.getQueryData(key) ?? persister.retrieveQuery(hashKey(key)),
     /** Drops what hasn't been loaded for a month. Call it only just after the fleet was refreshed. */
