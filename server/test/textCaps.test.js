@@ -93,6 +93,27 @@ test('passcodes are capped by number until the next day', async (t) => {
   assert.ok(await sent(phone));
 });
 
+test('a burst of requests for one number costs it only the code that was sent', async (t) => {
+  const { server, texts, sent } = await signInServer(t, { PASSCODES_PER_NUMBER: '2' });
+  const phone = newPhone();
+  const ask = () => server.app.inject({ method: 'POST', url: '/auth/otp/send', payload: { phone } });
+  await Promise.all(Array.from({ length: 8 }, ask));
+  assert.equal(texts.requests.length, 1);
+  server.clock.advance(MINUTE);
+  assert.ok(await sent(phone));
+});
+
+test('one address cannot use up all of a number’s passcodes', async (t) => {
+  const { server, sent } = await signInServer(t, { PASSCODES_PER_NUMBER: '5', TRUST_PROXY: 'loopback' });
+  const phone = newPhone();
+  const outcomes = [];
+  for (const host of [1, 1, 1, 1, 1, 2, 3]) {
+    outcomes.push(await sent(phone, `203.0.113.${host}`));
+    server.clock.advance(MINUTE);
+  }
+  assert.deepEqual(outcomes, [true, true, true, true, false, true, false]);
+});
+
 test('a gateway outage is reported at once and does not use up a number’s passcodes', async (t) => {
   const { texts, ask, sent } = await signInServer(t, { PASSCODES_PER_NUMBER: '1' });
   const phone = newPhone();

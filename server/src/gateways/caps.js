@@ -5,8 +5,8 @@ import { sql } from 'kysely';
 
 // Texts cost money and anyone can create a company, so each one is counted against several daily allowances.
 
-/** The share of a number's and a company's texts that lesser faults may use. The rest waits for a Critical. */
-const ROUTINE_SHARE = 0.8;
+/** An allowance less its last fifth, which is kept for when it matters most, such as a Critical fault. */
+const routineShare = (limit) => Math.ceil(limit * 0.8);
 
 const dayOf = (now) => toIso(now).slice(0, 10);
 const hashed = (text) => createHash('sha256').update(text).digest('base64url').slice(0, 22);
@@ -24,7 +24,7 @@ const serverAllowance = (caps, useReserve) => ({
 });
 
 export function alertTextAllowances(caps, { phone, company_id }, severity) {
-  const share = (limit) => (severity === 'critical' ? limit : Math.ceil(limit * ROUTINE_SHARE));
+  const share = (limit) => (severity === 'critical' ? limit : routineShare(limit));
   return [
     { name: 'TEXTS_PER_NUMBER', of: phone, limit: share(caps.textsPerNumber) },
     { name: 'TEXTS_PER_COMPANY', of: company_id, limit: share(caps.textsPerCompany) },
@@ -32,14 +32,14 @@ export function alertTextAllowances(caps, { phone, company_id }, severity) {
   ];
 }
 
-export const numberPasscodes = (caps, phone) => ({
-  name: 'PASSCODES_PER_NUMBER',
-  of: phone,
-  limit: caps.passcodesPerNumber,
-});
+/** One address gets only a share of a number's passcodes, so a stranger there can't shut its owner out for the day. */
+export const numberPasscodes = ({ passcodesPerNumber: limit }, { phone, address }) => [
+  { name: 'PASSCODES_PER_NUMBER', of: phone, limit },
+  { name: 'PASSCODES_PER_NUMBER, from one address', of: `${phone} ${address}`, limit: routineShare(limit) },
+];
 
 export const passcodeAllowances = (caps, { phone, address, isMember }) => [
-  numberPasscodes(caps, phone),
+  ...numberPasscodes(caps, { phone, address }),
   { name: 'PASSCODES_PER_ADDRESS', of: address, limit: caps.passcodesPerAddress },
   ...(isMember ? [] : [{ name: 'PASSCODES_TO_NEWCOMERS', limit: caps.passcodesToNewcomers }]),
   serverAllowance(caps, isMember),
@@ -52,7 +52,7 @@ const countOf = (query, allowance, now) => query.where('day', '=', dayOf(now)).w
 
 /**
  * Takes one from every allowance, or from none. Each count stays locked until `tx` ends, so parallel senders can't
- * overshoot; lists run from the narrowest allowance to the widest, so they can't deadlock.
+ * overshoot; every list takes them in the same order, so they can't deadlock.
  * @returns {Promise<Allowance|null>} the allowance that has run out
  */
 export async function spend(tx, allowances, now) {
