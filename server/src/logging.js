@@ -2,7 +2,7 @@ import pino from 'pino';
 
 const PHONE = /\+\d{4,12}(\d{3})\b/g;
 
-export const maskPhones = (text) => text.replace(PHONE, '+…$1');
+const maskPhones = (text) => text.replace(PHONE, '+…$1');
 
 /** Only these parts of an error are logged: database drivers put the offending row's values in the others. */
 const describeError = (error) => ({

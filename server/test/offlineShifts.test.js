@@ -95,3 +95,9 @@ test('a finished shift is judged by whether the vehicle was unfit when it began'
   assert.deepEqual(await flagsOfShiftAt(-6), ['unfit_vehicle']);
   assert.deepEqual(await flagsOfShiftAt(-2), []);
 });
+
+test("a finished shift's end reading counts even if the phone's clock stepped back meanwhile", async (t) => {
+  const { sam, truck, clock, submit, ending, vehicleNow } = await startFleet(t);
+  const { shift } = await submit(sam, { shift: { ...OFFLINE, end: ending({ end_at: clock.iso(-MINUTE) }) } });
+  assert.deepEqual([shift.end_at, (await vehicleNow(truck)).last_odometer], [shift.start_at, 1200]);
+});

@@ -101,6 +101,7 @@ test("an admin ends a forgotten shift with a reason, and the driver's later end 
     [closed.end_at, closed.end_reason, closed.ended_by_name],
     [clock.iso(), 'Truck is in the yard', 'Olive Owner'],
   );
+  assert.deepEqual(await owner.post(`/shifts/${shift.id}/end`, {}), closed);
   assert.deepEqual(await alertKinds(sam), ['shift_closed']);
   clock.advance(HOUR);
   assert.deepEqual(await endShift(sam, shift), { ...closed, end_odometer: 1200 });

@@ -2,7 +2,7 @@ import { LIMITS } from '#domain';
 
 import { problems } from '../http/problems.js';
 
-export const PHOTO_PIXELS = 25_000_000;
+const PHOTO_PIXELS = 25_000_000;
 const THUMB_EDGE = 320;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 

@@ -1,11 +1,11 @@
-import { adminEndSchema, endOdometerSchema, toIso } from '#domain';
+import { adminEndSchema, endOdometerSchema, isUnderWay, toIso } from '#domain';
 
 import { inCompany } from '../db/locks.js';
 import { isAdmin, readableRecord } from '../http/access.js';
 import { lateWorkFlags, timesReceivedAt } from '../http/evidence.js';
 import { readForm } from '../http/forms.js';
 import { problems } from '../http/problems.js';
-import { recordReading } from '../vehicles/queries.js';
+import { recordEndReading } from '../vehicles/queries.js';
 import { changeShift, shiftEvent } from './change.js';
 import { findShift, presentShift, shiftsUnderWay } from './queries.js';
 
@@ -16,7 +16,7 @@ async function endByDriver(tx, shift, body, now) {
   const at = times.take('end_at', body.end_at ?? now);
   const flags = new Set([...shift.flags, ...times.flags, ...lateWorkFlags(shift.deactivated_at, at)]);
 
-  await recordReading(tx, { id: shift.vehicle_id, odometer, at: at < shift.start_at ? shift.start_at : at });
+  await recordEndReading(tx, shift, odometer, at);
   return changeShift(tx, shift, { type: 'driver_end', at, odometer, now }, () => ({
     flags: JSON.stringify([...flags]),
     ...(times.reported && { reported_times: JSON.stringify({ ...shift.reported_times, ...times.reported }) }),
@@ -51,6 +51,7 @@ export const endShift = ({ db, clock, alerts }, caller, id, body) =>
     const givesReason = isAdmin(caller) && body.reason != null && body.end_odometer == null;
     const asDriver = shift.driver_id === caller.member.id && !givesReason;
     if (!asDriver && !caller.member.active) throw problems.deactivated();
+    if (!asDriver && !isUnderWay(shift)) return presentShift(shift);
     const events = asDriver
       ? await endByDriver(tx, shift, body, now)
       : await endByAdmin(tx, shift, { ...readForm(adminEndSchema, body), by: caller.member, now });

@@ -8,7 +8,7 @@ import { readForm } from '../http/forms.js';
 import { problems } from '../http/problems.js';
 import { createOnce } from '../http/repeats.js';
 import { findPrestart } from '../prestarts/queries.js';
-import { recordReading } from '../vehicles/queries.js';
+import { recordEndReading } from '../vehicles/queries.js';
 import { shiftEvent } from './change.js';
 import { readStartFacts } from './facts.js';
 import { findShift, presentShift } from './queries.js';
@@ -62,7 +62,7 @@ export async function startShift(tx, prestart, request, { now, presumed }) {
     const inserted = await insertRows(tx, 'shifts', [row], insertOptions);
     if (insertOptions && inserted.length === 0) return null;
     if (row.end_odometer !== null) {
-      await recordReading(tx, { id: row.vehicle_id, odometer: row.end_odometer, at: start.end.at });
+      await recordEndReading(tx, row, row.end_odometer, start.end.at);
     }
     const { driver_name, registration, vehicle_name } = prestart;
     const shift = presentShift(Object.assign(row, { driver_name, registration, vehicle_name }));

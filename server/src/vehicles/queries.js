@@ -84,9 +84,11 @@ function readingChange(p) {
   return { last_odometer: ifLatest(p.odometer, 'last_odometer'), last_odometer_at: ifLatest(p.at, 'last_odometer_at') };
 }
 
-export const recordReading = prepared((db, p) =>
-  db.updateTable('vehicles').set(readingChange(p)).where('id', '=', p.id),
-);
+const recordReading = prepared((db, p) => db.updateTable('vehicles').set(readingChange(p)).where('id', '=', p.id));
+
+/** A shift's end reading comes after its start reading, whatever the phone's clock said. */
+export const recordEndReading = (tx, { vehicle_id, start_at }, odometer, at) =>
+  recordReading(tx, { id: vehicle_id, odometer, at: at < start_at ? start_at : at });
 
 const markChecked = prepared((db, p) =>
   db
