@@ -7,6 +7,10 @@ import useRemote from './useRemote';
  */
 export default function useKnownRecord(resource, id, load, local) {
   const unsent = Boolean(local) && !local.sent_at;
-  const query = useRemote([resource, 'one', id], (api) => load(api, id), { enabled: Boolean(id) && !unsent });
+  const query = useRemote([resource, 'one', id], (api) => load(api, id), {
+    enabled: Boolean(id) && !unsent,
+    // It is often opened because of news that is a moment younger than the last read.
+    refetchOnMount: 'always',
+  });
   return { ...query, data: unsent ? local : (query.data ?? local) };
 }
