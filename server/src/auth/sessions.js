@@ -34,7 +34,7 @@ export async function signIn(deps, { phone, code }) {
 export async function switchCompany({ db, clock }, caller, memberId) {
   const memberships = await membershipsOf(db, caller.accountId);
   if (!memberships.some((each) => each.member_id === memberId)) throw problems.notFound('Membership');
-  return openSession(db, { accountId: caller.accountId, memberId, now: clock.now() });
+  return db.transact((tx) => openSession(tx, { accountId: caller.accountId, memberId, now: clock.now() }));
 }
 
 export async function signOut({ db, alerts }, { tokenId }) {

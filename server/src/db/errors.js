@@ -22,6 +22,8 @@ export function asProblem(error) {
   return rule ? rule[2]() : problems.clientIdTaken();
 }
 
+export const isDeadlock = (error) => error?.code === '40P01';
+
 /** Connection loss, shutdown and lack of resources in PostgreSQL; a full, busy or failing disk in SQLite. */
 const OUTAGE_CODE = /^(08|53|57P|SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { Kysely } from 'kysely';
 
 import { migrate } from './migrate.js';
-import { asProblem } from './errors.js';
+import { asProblem, isDeadlock } from './errors.js';
 
 export const databaseFile = (dataDir) => path.join(dataDir, 'prestart.sqlite');
 
@@ -15,13 +15,15 @@ async function connect({ databaseUrl, dataDir, log }) {
   return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : ':memory:');
 }
 
-async function transact(db, work) {
+/** Deleting a company or an account reaches rows in an order of its own, so PostgreSQL may undo a party to it. */
+async function transact(db, work, retries = 2) {
   const hooks = [];
   const extras = { isPostgres: db.isPostgres, afterCommit: (hook) => hooks.push(hook) };
   let result;
   try {
     result = await db.transaction().execute((tx) => work(Object.assign(tx, extras)));
   } catch (error) {
+    if (isDeadlock(error) && retries > 0) return transact(db, work, retries - 1);
     throw asProblem(error);
   }
   for (const hook of hooks) hook();
@@ -31,7 +33,8 @@ async function transact(db, work) {
 /**
  * A migrated database: PostgreSQL with a URL, a SQLite file with a folder, else SQLite in memory. It is a Kysely
  * instance with `isPostgres`, the driver's own `pool` or `sqlite`, and `transact(work)`. `work` gets a transaction
- * with `afterCommit(hook)`, and must query only through it, because SQLite has one connection.
+ * with `afterCommit(hook)`, and must query only through it, because SQLite has one connection. It may be run
+ * again after a deadlock, so what it does outside the database belongs in that hook.
  */
 export async function openDatabase(options = {}) {
   const { dialect, pool, sqlite } = await connect(options);

@@ -2,6 +2,7 @@ import { toIso } from '#domain';
 
 import { inCompany, lockCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
+import { problems } from '../http/problems.js';
 import { presentShift, shiftsUnderWay } from '../shifts/queries.js';
 import { presentCompany } from './companies.js';
 import { pendingInvites } from './invites.js';
@@ -24,12 +25,14 @@ const alertPosition = prepared((db, p) => db.selectFrom('members').select('alert
 async function describeMember(db, { member, company }, now) {
   const shifts = await shiftsUnderWay(db, company.id, { driverId: member.id });
   const shift = shifts.find((each) => each.status === 'active') ?? shifts.at(-1);
+  const [position] = await alertPosition(db, member);
+  if (!position) throw problems.notSignedIn();
   return {
     member: await findOwnMember(db, member.id),
     company: presentCompany(company, now),
     contacts: await contactsOf(db, member),
     shift: shift ? presentShift(shift) : null,
-    last_alert_seq: (await alertPosition(db, member))[0].alert_seq,
+    last_alert_seq: position.alert_seq,
   };
 }
 
