@@ -1,5 +1,6 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
+import { among } from '../services/offline/readCache';
 import useRuntime from './useRuntime';
 
 /**
@@ -9,13 +10,12 @@ import useRuntime from './useRuntime';
  *   the write may have landed with its answer lost, or lost a race.
  */
 export default function useRemoteAction(act, { invalidates = [], ...options } = {}) {
-  const { api } = useRuntime();
-  const queryClient = useQueryClient();
+  const { api, reload } = useRuntime();
   return useMutation({
     mutationFn: (input) => act(api, input),
     onSettled(_, error) {
-      const reloads = invalidates.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] }));
-      return error ? undefined : Promise.all(reloads);
+      const reloading = reload(among(...invalidates));
+      return error ? undefined : reloading;
     },
     ...options,
   });

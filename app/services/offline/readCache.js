@@ -41,6 +41,15 @@ export function createReadCache(keyValueStore, account) {
     },
   });
 
+  // A load that is under way may have been answered before the change, so it doesn't count. Nor is it cancelled: on a
+  // slow connection, a run of alerts would then keep any load from finishing.
+  async function reloadOne(query) {
+    if (query.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
+    query.invalidate();
+    if (open && isWanted(query))
+      await client.refetchQueries({ predicate: (each) => each === query }, { cancelRefetch: false });
+  }
+
   function close() {
     open = false;
     client.clear();
@@ -50,10 +59,7 @@ export function createReadCache(keyValueStore, account) {
     client,
     close,
     /** Marks the reads that pass a test as stale, and loads the wanted ones again. It never rejects. */
-    reload(test) {
-      client.invalidateQueries({ predicate: test, refetchType: 'none' });
-      return client.refetchQueries({ predicate: (query) => test(query) && isWanted(query) });
-    },
+    reload: (test) => Promise.all(client.getQueryCache().findAll({ predicate: test }).map(reloadOne)),
     /** The last answer to a read, without asking the server. */
     peek: async (key) => client.getQueryData(key) ?? persister.retrieveQuery(hashKey(key)),
     /** Drops what hasn't been loaded for a month. Call it only just after the fleet was refreshed. */

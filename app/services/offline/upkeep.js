@@ -52,7 +52,7 @@ export function createUpkeep(parts) {
     timers.after('refresh', REFRESH_EVERY, () => inFront && refresh());
     const results = await Promise.allSettled([
       parts.refreshProfile(),
-      reads.client.invalidateQueries(),
+      reads.reload(() => true),
       selectMe(state()).member && refreshFleet(),
     ]);
     if (results.every((result) => result.status === 'fulfilled')) tidyDaily();
