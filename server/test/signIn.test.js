@@ -55,6 +55,22 @@ test('a malformed number or code is refused by name', async (t) => {
   assertRefused(await server.verify('12345'), 400, 'invalid', 'code');
 });
 
+test('a number with a digit missing gets no code and no invite', async (t) => {
+  const server = await startWithRealCodes(t);
+  await server.send();
+  const owner = clientOf(server, (await server.verify(server.lastCode())).body.token);
+  await owner.post('/companies', { name: 'Test Haulage', timezone: 'UTC' });
+  const phone = '+1 202 555 012';
+  for (const { status, body } of [
+    await server.send(phone),
+    await owner.try.post('/invites', { phone, role: 'driver' }),
+  ]) {
+    assert.equal(status, 400);
+    assert.match(body.error.fields.phone, /^Phone number has .* too few/);
+  }
+  assert.equal(server.printed.length, 1);
+});
+
 test('a code can be sent again after 30 s, and lasts 5 minutes', async (t) => {
   const server = await startWithRealCodes(t);
   const racing = await Promise.all([server.send(), server.send(), server.send()]);

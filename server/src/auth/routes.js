@@ -4,6 +4,7 @@ import { SECOND, SPANS, passcodeSchema, phoneSchema } from '#domain';
 
 import { idField } from '../http/forms.js';
 import { route } from '../http/route.js';
+import { refuseImpossibleNumber } from '../people/numbers.js';
 import { sendPasscode } from './passcodes.js';
 import { signIn, signOut, switchCompany } from './sessions.js';
 
@@ -11,6 +12,7 @@ const switchSchema = object({ member_id: idField('member_id').required() });
 
 export function authRoutes(app, deps) {
   app.post('/auth/otp/send', route('public', 'Send a passcode', { body: phoneSchema }), async ({ body, ip }) => {
+    refuseImpossibleNumber(deps, body.phone);
     await sendPasscode(deps, { phone: body.phone, address: ip });
     return { phone: body.phone, resend_after_s: SPANS.codeResend / SECOND };
   });

@@ -8,6 +8,7 @@ import { inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
 import { problems } from '../http/problems.js';
 import { createOnce } from '../http/repeats.js';
+import { refuseImpossibleNumber } from './numbers.js';
 import { findOwnMember, joinCompany } from './queries.js';
 
 const findInvite = (db, id) => db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
@@ -41,7 +42,9 @@ export const listInvites = ({ db, clock }, caller) =>
     .execute();
 
 /** A new invite to a number replaces the one that it had. */
-export function createInvite({ db, clock }, caller, { client_id, phone, role, display_name }) {
+export function createInvite(deps, caller, { client_id, phone, role, display_name }) {
+  refuseImpossibleNumber(deps, phone);
+  const { db, clock } = deps;
   const now = clock.now();
   const companyId = caller.company.id;
   const invite = {
