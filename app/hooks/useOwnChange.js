@@ -1,5 +1,5 @@
 import { profileLoaded, selectAccount, selectMe } from '../redux/sessionSlice';
-import { changeMe } from '../services/api/auth.service';
+import { changeMe } from '../services/api/account.service';
 import useRemoteAction from './useRemoteAction';
 import useRuntime from './useRuntime';
 

@@ -5,7 +5,7 @@ import { selectAccount, selectMe } from '../../redux/sessionSlice';
 import { ago } from '../../utils/durations';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { confirmAlert } from '../api/alerts.service';
-import { changeMe } from '../api/auth.service';
+import { changeMe } from '../api/account.service';
 import { crashReporter } from '../crash/crashReporter';
 import { keyValueStore } from '../device/keyValueStore';
 import { onForegroundChange } from '../device/network';

@@ -1,7 +1,7 @@
 import { SECOND } from '@prestart/domain';
 
 import { reachabilityChanged } from '../../redux/liveSlice';
-import { checkHealth } from '../api/auth.service';
+import { checkHealth } from '../api/account.service';
 import { createClient } from '../api/client';
 
 const PROBE_EVERY = 5 * SECOND;

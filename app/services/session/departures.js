@@ -1,5 +1,5 @@
 import { accountClosed, deviceRemoved } from '../../redux/sessionSlice';
-import { removeDevice, revokeToken } from '../api/auth.service';
+import { removeDevice, revokeToken } from '../api/account.service';
 
 /**
  * Sees off members who have signed out: alerts to this phone stop at once, and the token is revoked when the last

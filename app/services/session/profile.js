@@ -3,7 +3,7 @@ import { isUnderWay } from '@prestart/domain';
 import { shiftHeard } from '../../redux/journalSlice';
 import { NEWCOMER, profileLoaded, selectAccount } from '../../redux/sessionSlice';
 import { oneAtATime } from '../../utils/oneAtATime';
-import { getMe } from '../api/auth.service';
+import { getMe } from '../api/account.service';
 import { getShift } from '../api/shifts.service';
 
 /** Reloads who the member is, and learns of a shift that was started on another phone or ended by the office. */

@@ -1,6 +1,14 @@
 import { accountErased } from '../../redux/events';
 import { NEWCOMER, selectAccount, selectMe, serverChosen, signedIn, signedOut } from '../../redux/sessionSlice';
-import { checkHealth, deleteMe, getMe, redeemCode, requestCode, revokeToken, switchMember } from '../api/auth.service';
+import {
+  checkHealth,
+  deleteMe,
+  getMe,
+  redeemCode,
+  requestCode,
+  revokeToken,
+  switchMember,
+} from '../api/account.service';
 import { createCompany, deleteCompany } from '../api/companies.service';
 import { ApiFailure } from '../api/failure';
 import { acceptInvite } from '../api/invites.service';
