@@ -29,5 +29,8 @@ export const searchKey = (text) =>
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 
-/** Vehicle types match when they differ only in case and spacing. */
-export const typeKey = (type) => tidyLine(type ?? '').toLowerCase();
+/** Vehicle types match when they differ only in case, spacing and the width of their letters. */
+export const typeKey = (type) =>
+  tidyLine(type ?? '')
+    .normalize('NFKC')
+    .toLowerCase();

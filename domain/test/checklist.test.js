@@ -106,6 +106,7 @@ test('a vehicle gets the latest checklist for its type, else the latest for any'
   const typed = [published('old', 'Truck', 1), published('new', ' TRUCK', 2), { id: 'draft', vehicle_type: 'truck' }];
   const all = [...typed, published('any', null, 3)];
   assert.equal(templateFor(all, 'truck ').id, 'new');
+  assert.equal(templateFor(all, 'Ｔｒｕｃｋ').id, 'new');
   assert.equal(templateFor(all, 'Van').id, 'any');
   assert.equal(templateFor(all, '').id, 'any');
   assert.equal(templateFor(typed, 'Van'), null);
