@@ -1,4 +1,4 @@
-import { isUnderWay, MINUTE, SEVERITIES } from '@prestart/domain';
+import { isUnderWay, MINUTE, SEVERITIES, SPANS } from '@prestart/domain';
 import fc from 'fast-check';
 
 import { SHIFT_FORM } from '../../redux/draftsSlice';
@@ -56,19 +56,23 @@ export async function simulate(rig, { seed, actions, tamper }) {
 
   const someFault = () => ({ severity: chance(0.1) ? 'critical' : pick(SEVERITIES.slice(0, 2)), photos: below(3) });
 
+  /** A start that is held up behind other work is decided only when the wait for the server runs out. */
+  const decided = (starting) => Promise.all([starting, rig.pass(SPANS.shiftAnswerWait)]);
+
   async function check(phone) {
     if (!vehiclesOn(phone) || !templatesOn(phone)) return;
     if (!deskOf(phone).draft) await beginCheck(phone, { vehicleId: pick(vehiclesOn(phone)).id, odometer: below(9000) });
     await answerAll(phone, chance(0.35) ? { [pick(['Brakes', 'Mirrors'])]: someFault() } : {});
     if (chance(0.1)) return;
     const filed = await phone.app.checklist.submit({ locationAvailable: true });
-    if (chance(0.85)) await filed?.settled;
+    if (chance(0.85)) await decided(filed?.settled);
   }
 
   async function drive(phone) {
     const shift = shiftOf(phone);
     const spare = recordsOf(phone).prestarts.find((prestart) => !prestart.shift && prestart.status !== 'unfit');
-    if (!shift) return spare && chance(0.2) ? phone.app.shifts.start(spare, { locationAvailable: true }) : check(phone);
+    if (!shift)
+      return spare && chance(0.2) ? decided(phone.app.shifts.start(spare, { locationAvailable: true })) : check(phone);
     if (chance(0.4)) return ledger.points.push(...(await phone.record(shift, 1 + below(5))));
     if (chance(0.25)) return saveFault(phone, SHIFT_FORM, someFault());
     const odometer = shift.start_odometer + below(500);
