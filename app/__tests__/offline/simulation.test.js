@@ -29,10 +29,15 @@ test.each(seeds)(
 );
 
 test('the audit fails when the server is kept from recognising a repeat', async () => {
+  // Each fault's first answer is lost, and its retry then looks like a new fault.
+  const sent = new Set();
   const tamper = (config) => {
-    if (config.url !== '/defects' && config.url !== '/prestarts') return;
-    config.data = config.data.replace(/"client_id":"[^"]+"(?=,"description")/g, () => `"client_id":"${randomUUID()}"`);
+    if (config.url !== '/defects') return undefined;
+    const fault = JSON.parse(config.data);
+    if (!sent.has(fault.client_id)) return sent.add(fault.client_id) && 'lose';
+    config.data = JSON.stringify({ ...fault, client_id: randomUUID() });
+    return undefined;
   };
-  const { findings } = await run({ seed: 1, actions: 40, tamper });
+  const { findings } = await run({ seed: 1, actions: 120, tamper });
   expect(findings).toContainEqual(expect.stringMatching(/one too many/));
 });

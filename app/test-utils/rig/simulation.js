@@ -16,7 +16,7 @@ function dice(seed) {
 
 /**
  * Several drivers share phones and vehicles while everything that can go wrong does.
- * @param {(config: object) => void} [tamper] may change each request on its way
+ * @param {(config: object) => string|undefined} [tamper] may change a request on its way, or give its fate
  * @returns the fleet, and a ledger of everything that a phone told its driver was saved
  */
 export async function simulate(rig, { seed, actions, tamper }) {
@@ -38,7 +38,8 @@ export async function simulate(rig, { seed, actions, tamper }) {
   function setWeather(phone, trouble) {
     phone.setSignal(trouble < 1);
     phone.line.fate = (_, config) => {
-      tamper?.(config);
+      const forced = trouble < 1 && tamper?.(config);
+      if (forced) return forced;
       if (!weather.chance(trouble)) return undefined;
       tally.mishaps += 1;
       return trouble === 1 ? 'drop' : weather.pick(MISHAPS);
