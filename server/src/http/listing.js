@@ -60,8 +60,10 @@ export function lister({ table, date, select }) {
     const runs = statuses.map((status) => run(sql`${inScope} and status = ${sql.lit(status)} ${onlyRoots}`));
     if (rootsOnly && scope.includes('driver_id')) {
       // Also the faults that this driver repeated after someone else. A repeat has its fault's vehicle and status.
-      const repeated = sql`select repeat_of from ${sql.table(table)}
-        where ${inScope} and status in (${sql.join(statuses.map(sql.lit))}) and repeat_of is not null`;
+      // The cast keeps SQLite on the small index of repeats, and off the one of all the driver's faults on the vehicle.
+      const onVehicle = scope.includes('vehicle_id') ? sql`and cast(vehicle_id as text) = ${p.vehicle_id}` : sql``;
+      const repeated = sql`select repeat_of from ${sql.table(table)} where driver_id = ${p.driver_id}
+        ${onVehicle} and status in (${sql.join(statuses.map(sql.lit))}) and repeat_of is not null`;
       runs.push(run(sql`${id} in (${repeated}) and driver_id <> ${p.driver_id}`));
     }
     const ids = sql`(
