@@ -46,7 +46,7 @@ function Launcher() {
   if (!runtime) return null;
   return (
     <RuntimeContext value={runtime}>
-      <Provider store={runtime.store}>
+      <Provider store={runtime.screenStore}>
         <CrashBoundary>
           <Shell />
         </CrashBoundary>

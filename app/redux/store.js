@@ -6,6 +6,7 @@ import drafts from './draftsSlice';
 import journal from './journalSlice';
 import live, { storageChanged } from './liveSlice';
 import outbox from './outboxSlice';
+import { createScreenHold } from './screenHold';
 import session from './sessionSlice';
 
 // A change to a stored shape needs a higher version and a `migrate` step. __tests__/fixtures holds a store from each
@@ -14,8 +15,8 @@ const PERSISTED = { key: 'work', version: 1, blacklist: ['live'], timeout: 0 };
 
 /**
  * Reads the phone's store, and rejects without touching it if it can't be read.
- * @returns {Promise<{store: object, save: () => Promise<boolean>, close: () => void}>} `save` resolves once the
- *   present state is on disk, with false if the phone would not take it
+ * @returns {Promise<{store: object, screenStore: object, save: () => Promise<boolean>, close: () => void}>} `save`
+ *   resolves once the present state is on disk, with false if the phone would not take it
  */
 export async function openStore(backend, onWriteError) {
   const storage = carefulStorage(backend, (error) => {
@@ -29,9 +30,10 @@ export async function openStore(backend, onWriteError) {
     if (action.type === REHYDRATE) readError = action.err;
     return next(action);
   };
+  const hold = createScreenHold(save);
   const store = configureStore({
     reducer: persistReducer({ ...PERSISTED, storage }, combineReducers({ session, drafts, outbox, journal, live })),
-    middleware: () => [noticeReadError],
+    middleware: () => [noticeReadError, hold.middleware],
     devTools: false,
   });
 
@@ -41,13 +43,11 @@ export async function openStore(backend, onWriteError) {
   if (readError) throw readError;
   storage.allowWrites(true);
 
-  return {
-    store,
-    async save() {
-      persistor.flush();
-      await storage.settle();
-      return !store.getState().live.storageFailed;
-    },
-    close: () => storage.allowWrites(false),
-  };
+  async function save() {
+    persistor.flush();
+    await storage.settle();
+    return !store.getState().live.storageFailed;
+  }
+
+  return { store, screenStore: hold.viewOf(store), save, close: () => storage.allowWrites(false) };
 }

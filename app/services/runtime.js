@@ -21,7 +21,7 @@ import { createTokenVault } from './session/tokenVault';
  * @param {ReturnType<import('./device/thisPhone').thisPhone>} device
  */
 export async function startRuntime(device) {
-  const { store, save, close } = await openStore(device.keyValueStore, device.report);
+  const { store, screenStore, save, close } = await openStore(device.keyValueStore, device.report);
   let stopped = false;
 
   // Each part is built from those above it. The arrows reach parts further down, and are only called later.
@@ -47,6 +47,8 @@ export async function startRuntime(device) {
   const { session, checklist, faults, shifts, outbox, photos, clock, connection, tokens, clients } = parts;
   return {
     store,
+    /** What screens draw from. It shows a record only once that is saved. */
+    screenStore,
     save,
     clock,
     connection,

@@ -10,7 +10,7 @@ export function withRuntime() {
   const options = {
     wrapper: ({ children }) => (
       <RuntimeContext value={options.runtime}>
-        <Provider store={options.runtime.store}>
+        <Provider store={options.runtime.screenStore}>
           <ConfirmHost>{children}</ConfirmHost>
         </Provider>
       </RuntimeContext>

@@ -7,6 +7,7 @@ import useTheme from '../../hooks/useTheme';
 import ConfirmHost from './ConfirmHost';
 import ConnectionBanner from './ConnectionBanner';
 import Insets from './Insets';
+import TapShield from './TapShield';
 import ToastHost from './ToastHost';
 
 function ClearArea({ children }) {
@@ -32,6 +33,7 @@ export default function AppFrame({ children }) {
         <ConfirmHost>
           <ClearArea>{children}</ClearArea>
         </ConfirmHost>
+        <TapShield />
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

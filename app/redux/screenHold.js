@@ -1,0 +1,50 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { answered, draftDiscarded } from './draftsSlice';
+import { accountErased, itemsDiscarded, workRecorded } from './events';
+import { signedIn, signedOut } from './sessionSlice';
+
+/** What a person relies on once they see it. A Pass or a typed letter is drawn at once, and saved just after. */
+const mustBeSavedFirst = isAnyOf(
+  workRecorded,
+  (action) => answered.match(action) && Boolean(action.payload.answer.fault),
+  draftDiscarded,
+  itemsDiscarded,
+  signedIn,
+  signedOut,
+  accountErased,
+);
+
+/** True, for screens only, while they are held at an earlier state. */
+export const selectIsHeld = (state) => state.isHeld === true;
+
+/**
+ * Holds screens at the state before such a change until it is on disk, or has failed to get there, so that a battery
+ * which dies can't undo what the screen had shown as done.
+ * @param {() => Promise} save
+ */
+export function createScreenHold(save) {
+  let held = null;
+  let unsaved = 0;
+
+  return {
+    middleware: (store) => (next) => (action) => {
+      if (!mustBeSavedFirst(action)) return next(action);
+      held ??= { ...store.getState(), isHeld: true };
+      unsaved += 1;
+      try {
+        return next(action);
+      } finally {
+        save().finally(() => {
+          unsaved -= 1;
+          if (unsaved > 0) return;
+          held = null;
+          store.dispatch({ type: 'screensReleased' });
+        });
+      }
+    },
+
+    /** The store as screens see it. */
+    viewOf: (store) => ({ ...store, getState: () => held ?? store.getState() }),
+  };
+}
