@@ -106,7 +106,9 @@ export function createPhone(device, link) {
       await device.setOnline(true);
     },
 
-    /** Ends the app with no warning: nothing that it had yet to save is kept. */
+    untilWritten: device.untilWritten,
+
+    /** Ends the app with no warning, once the writes that it has begun have landed. */
     kill: device.kill,
 
     async relaunch() {

@@ -17,12 +17,19 @@ const { tapNotification, tray } = require('expo-notifications');
 
 const FIX_EVERY_MS = 500;
 const LAST_BREATH_MS = 50;
+const TURNS_TO_WRITE = 10;
 
 /** Jest has one React Native, so one phone's app runs at a time. */
 let running = null;
 
+/** The app begins a write a few timer turns after a change, and the fakes finish it at once. */
+async function untilWritten() {
+  for (let turn = 0; turn < TURNS_TO_WRITE; turn += 1) await sleep(1);
+}
+
 async function stopRunningApp() {
   if (!running) return;
+  await untilWritten();
   const { link, cancelTimers } = running;
   running = null;
   // Unmounting gives the app a chance to tidy up that a kill doesn't, so it does that on a phone that is thrown away.
@@ -83,6 +90,7 @@ export async function openNativeDevice(link, { location = 'granted' }) {
   return {
     launch,
     pickUp: launch,
+    untilWritten,
     kill,
     close: kill,
     read: () => readTree(running.view.UNSAFE_root),

@@ -6,11 +6,13 @@ import { PHOTO } from '../api.js';
 import { DEPOT } from '../world.js';
 import { readPage } from './readPage.js';
 import { watchPage } from './watchPage.js';
+import { watchStorage } from './watchStorage.js';
 
 /** The browser's own notes on a refused or cut request, which scenarios cause on purpose. */
 const NETWORK_NOTE = /^Failed to load resource/;
 const ONE_TRY = { timeout: 5000 };
 const SETTLE_MS = 600;
+const WRITE_MS = Number(process.env.E2E_WRITE_MS ?? 0);
 
 /** A phone in Chromium: a browser profile of its own, with the app in one tab. Trouble is added to `problems`. */
 export async function openBrowserDevice(browser, link, problems, options) {
@@ -27,6 +29,7 @@ export async function openBrowserDevice(browser, link, problems, options) {
   const told = { problem: problems, printed: [], notified: [] };
   await context.exposeFunction('tellDriver', (kind, detail) => void told[kind].push(detail));
   await context.addInitScript(watchPage);
+  await context.addInitScript(watchStorage, WRITE_MS);
   context.on('weberror', (event) => problems.push(event.error().stack));
   context.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_NOTE.test(message.text())) problems.push(message.text());
@@ -42,10 +45,12 @@ export async function openBrowserDevice(browser, link, problems, options) {
     await context.setOffline(!online);
   }
 
+  const untilWritten = () => page.evaluate(() => window.untilWritten());
   const elementOf = ({ index }) => page.evaluateHandle((at) => window.thingsOnScreen[at], index);
 
   return {
     launch,
+    untilWritten,
     pickUp: async () => page ?? launch(),
     read: () => page.evaluate(readPage),
     tap: async (thing) => (await elementOf(thing)).click(ONE_TRY),
@@ -70,6 +75,7 @@ export async function openBrowserDevice(browser, link, problems, options) {
     // A closing tab tells the app that it is hidden, which a phone's kill doesn't. With scripts off it can't hear.
     async kill() {
       if (!page) return;
+      await untilWritten();
       const session = await context.newCDPSession(page);
       await session.send('Emulation.setScriptExecutionDisabled', { value: true });
       await page.close();
