@@ -1,4 +1,4 @@
-import { DAY } from '@prestart/domain';
+import { awaitsReading, DAY } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { isUnsent } from '../services/offline/timeline';
@@ -14,6 +14,7 @@ import useVehicle from './useVehicle';
 
 const RECENT_RECORDS = 5;
 const SENT_FAULTS = 3;
+const ASKS_FOR_READING = 7 * DAY;
 
 /** Every fault that the office lacks, then the latest few that were reported or answered in the last day. */
 function faultsToShow(defects, now) {
@@ -21,6 +22,12 @@ function faultsToShow(defects, now) {
     now - Date.parse(resolved_at ?? acknowledged_at ?? created_at) < DAY;
   const sent = defects.filter((defect) => !isUnsent(defect) && isNews(defect));
   return [...defects.filter(isUnsent), ...sent.slice(0, SENT_FAULTS)];
+}
+
+/** The latest shift, if it lacks its end reading. An older one can be given its reading from its record. */
+function closedShift(entries, now) {
+  const latest = entries.find(({ kind }) => kind === 'shift')?.record;
+  return latest && awaitsReading(latest, now) && now - Date.parse(latest.end_at) < ASKS_FOR_READING ? latest : null;
 }
 
 export default function useDriverHome() {
@@ -32,7 +39,8 @@ export default function useDriverHome() {
   const openDraft = useOpenDraft();
   const isUnfit = useVehicle(shift?.vehicle_id)?.condition === 'unfit';
   const scrollRef = useTopOnChange([shift?.id, shift?.flags, isUnfit, openDraft.draft?.id].join());
-  const faults = faultsToShow(useMyFaults(), useNow());
+  const now = useNow();
+  const faults = faultsToShow(useMyFaults(), now);
 
   // A later check or shift on the same vehicle has overtaken an earlier check.
   const isLatestOnVehicle = (entry) =>
@@ -50,6 +58,7 @@ export default function useDriverHome() {
 
   return {
     shift,
+    closed: shift ? null : closedShift(entries, now),
     openDraft,
     faults,
     refresh,

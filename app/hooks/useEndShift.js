@@ -50,7 +50,8 @@ export default function useEndShift(id) {
       if (!(await agrees(end_odometer))) return undefined;
       fault.discard();
       setLeaving(true);
-      const ended = await shifts.end(end_odometer);
+      // The office may have ended it while the question was open, and the reading still counts.
+      const ended = (await shifts.end(end_odometer)) ?? (await shifts.addReading(shift, end_odometer));
       navigation.popToTop();
       if (!ended) return showToast({ tone: 'info', title: 'This shift had already ended' });
       return showToast(ended.saved ? { title: 'Shift ended' } : NOT_SAVED);

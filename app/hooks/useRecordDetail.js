@@ -1,5 +1,6 @@
 import { getPrestart } from '../services/api/prestarts.service';
 import { getShift } from '../services/api/shifts.service';
+import { endsFurther } from '../services/offline/timeline';
 import { withLocalState } from '../utils/withLocalState';
 import useExportPdf from './useExportPdf';
 import useKnownRecord from './useKnownRecord';
@@ -14,7 +15,12 @@ function usePrestart(id, { prestarts }) {
   return useKnownRecord('prestarts', id, getPrestart, local?.answers && local);
 }
 
-const useShift = (id, { shifts }) => useKnownRecord('shifts', id, getShift, byId(shifts, id));
+function useShift(id, { shifts }) {
+  const local = byId(shifts, id);
+  const query = useKnownRecord('shifts', id, getShift, local);
+  if (!local || !endsFurther(local, query.data)) return query;
+  return { ...query, data: { ...local, defects: query.data.defects } };
+}
 
 /** Faults reported on the road: the server's, then this phone's that the server's list lacks. */
 function faultsDuring(shift, { shifts }) {

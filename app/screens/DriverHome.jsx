@@ -2,6 +2,7 @@ import AlertBell from '../components/Alerts/AlertBell';
 import { Button, HelloPanel, Page } from '../components/common';
 import KnowledgeAge from '../components/Driver/KnowledgeAge';
 import SyncBadge from '../components/Driver/SyncBadge';
+import ClosedShiftCard from '../components/DriverHome/ClosedShiftCard';
 import DraftCard from '../components/DriverHome/DraftCard';
 import ReadyCard from '../components/DriverHome/ReadyCard';
 import RecentRecords from '../components/DriverHome/RecentRecords';
@@ -15,7 +16,7 @@ import useSession from '../hooks/useSession';
 
 export default function DriverHome({ navigation }) {
   const { member, company } = useSession();
-  const { shift, openDraft, ready, startReady, faults, recent, action, refresh, scrollRef } = useDriverHome();
+  const { shift, closed, openDraft, ready, startReady, faults, recent, action, refresh, scrollRef } = useDriverHome();
   const openShift = () => navigation.navigate('ActiveShift', { id: shift.id });
 
   return (
@@ -38,6 +39,7 @@ export default function DriverHome({ navigation }) {
       )}
       {openDraft.draft && <DraftCard {...openDraft} offersResume={Boolean(shift)} />}
       {ready && <ReadyCard prestart={ready} onStart={startReady} />}
+      {closed && <ClosedShiftCard key={closed.id} shift={closed} />}
       <ReportedFaults named title="Faults you reported" defects={faults} />
       {shift && <LocationBanner />}
       <RecentRecords {...recent} />

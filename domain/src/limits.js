@@ -36,6 +36,7 @@ export const SPANS = Object.freeze({
   requestTimeout: 20 * SECOND,
   shiftAnswerWait: 3 * SECOND,
   longestShift: 16 * HOUR,
+  lateReading: 30 * DAY,
   prestartLife: 12 * HOUR,
   draftLife: 12 * HOUR,
   rushedPerItem: 2 * SECOND,

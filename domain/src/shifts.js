@@ -38,6 +38,13 @@ export const autoCloseTime = (startAt) => toIso(ms(startAt) + SPANS.longestShift
 /** Active, or waiting behind a clash: either way somebody is driving. */
 export const isUnderWay = (shift) => shift.end_at == null;
 
+/** The status that people see. A shift that waits behind a clash is stored as ended, but somebody is driving. */
+export const shownStatus = (shift) => (isUnderWay(shift) ? 'active' : shift.status);
+
+/** Closed by an admin or the 16-hour rule, and recent enough for its driver to know the end reading. */
+export const awaitsReading = (shift, now) =>
+  !isUnderWay(shift) && shift.end_odometer == null && now - ms(shift.end_at) < SPANS.lateReading;
+
 const notBeforeStart = (shift, at) => (ms(at) < ms(shift.start_at) ? shift.start_at : at);
 
 function refusalOf(start) {

@@ -1,4 +1,4 @@
-import { groupDigits, isUnderWay } from '@prestart/domain';
+import { awaitsReading, groupDigits, isUnderWay } from '@prestart/domain';
 
 import useAdminEndShift from '../../hooks/useAdminEndShift';
 import useCompanyTime from '../../hooks/useCompanyTime';
@@ -9,6 +9,7 @@ import { elapsed } from '../../utils/durations';
 import { Button, Fact, Loaded, Notice, Panel, Row } from '../common';
 import RouteMap from '../Map/RouteMap';
 import Marks from '../Records/Marks';
+import LateReading from '../Shift/LateReading';
 import NoteSheet from './NoteSheet';
 
 const REASON = { name: 'reason', label: 'Reason', hint: 'The driver sees this, and it stays on the record.' };
@@ -55,7 +56,7 @@ function Route({ shift }) {
 
 /** A shift's times, readings and route. `marks` are its pills, where the head of the record isn't already its own. */
 export default function ShiftPanel({ shift, marks }) {
-  const { isAdmin } = useSession();
+  const { isAdmin, member } = useSession();
   const { dateTime } = useCompanyTime();
   const now = useNow();
   const { start_at, end_at, start_odometer, end_odometer } = shift;
@@ -85,6 +86,7 @@ export default function ShiftPanel({ shift, marks }) {
       {shift.status === 'auto_closed' && (
         <Notice tone="warning" icon="timer" message="Nobody ended this shift, so it was closed after 16 hours." />
       )}
+      {shift.driver_id === member.id && awaitsReading(shift, now) && <LateReading shift={shift} />}
       <Route shift={shift} />
       {isAdmin && Boolean(shift.received_at) && <AdminEnd shift={shift} />}
     </Panel>

@@ -1,4 +1,4 @@
-import { decideShift, endOdometerSchema, isUnderWay, SPANS } from '@prestart/domain';
+import { awaitsReading, decideShift, endOdometerSchema, isUnderWay, SPANS } from '@prestart/domain';
 
 import { workRecorded } from '../../redux/events';
 import { startRefused } from '../../redux/journalSlice';
@@ -83,6 +83,28 @@ export function createShifts({ store, save, clock, outbox, reads, newId }) {
     outbox.drain();
   }
 
+  /** Queues a driver's end, dated `endAt`. Throws a yup error for a bad reading. */
+  async function recordEnd({ defects: _defects, sync: _sync, ...shift }, typedOdometer, endAt) {
+    const { end_odometer } = endOdometerSchema(shift.start_odometer).validateSync({ end_odometer: typedOdometer });
+    const context = { me: selectMe(state()), vehicle: vehicleOf(shift), at: clock.nowIso() };
+    const end = { client_id: newId(), end_at: endAt, end_odometer };
+    const { change } = decideShift(shift, { type: 'driver_end', at: endAt, odometer: end_odometer });
+
+    // An unsent start carries the end too, so that the server sees a finished shift and not a clash.
+    const start = queued(itemId('shift_start', shift.id));
+    if (start) store.dispatch(bodyRevised({ id: start.id, body: { ...start.body, end } }));
+    store.dispatch(
+      workRecorded({
+        account: context.me.member.id,
+        items: [makeItem(context, 'shift_end', shift.id, end, [itemId('shift_start', shift.id)])],
+        shift: { ...shift, ...change },
+      }),
+    );
+    const saved = await save();
+    outbox.drain();
+    return { id: shift.id, saved };
+  }
+
   return {
     settleStart,
 
@@ -140,25 +162,19 @@ export function createShifts({ store, save, clock, outbox, reads, newId }) {
      */
     async end(typedOdometer) {
       const shift = selectActiveShift(state());
-      if (!shift) return null;
-      const { end_odometer } = endOdometerSchema(shift.start_odometer).validateSync({ end_odometer: typedOdometer });
-      const context = { me: selectMe(state()), vehicle: vehicleOf(shift), at: clock.nowIso() };
-      const end = { client_id: newId(), end_at: context.at, end_odometer };
-      const { change } = decideShift(shift, { type: 'driver_end', at: context.at, odometer: end_odometer });
+      return shift && recordEnd(shift, typedOdometer, clock.nowIso());
+    },
 
-      // An unsent start carries the end too, so that the server sees a finished shift and not a clash.
-      const start = queued(itemId('shift_start', shift.id));
-      if (start) store.dispatch(bodyRevised({ id: start.id, body: { ...start.body, end } }));
-      store.dispatch(
-        workRecorded({
-          account: context.me.member.id,
-          items: [makeItem(context, 'shift_end', shift.id, end, [itemId('shift_start', shift.id)])],
-          shift: { id: shift.id, ...change },
-        }),
-      );
-      const saved = await save();
-      outbox.drain();
-      return { id: shift.id, saved };
+    /**
+     * Gives the end reading of one of the driver's shifts that was closed without one. It goes as an end dated at the
+     * shift's own, which changes neither that time nor the status. Throws a yup error for a bad reading.
+     * @param {object} record the shift, from the server or this phone
+     * @returns {Promise<{id: string, saved: boolean}|null>} null if it needs no reading
+     */
+    async addReading(record, typedOdometer) {
+      const known = state().journal.shifts[record.id];
+      const shift = known?.end_at ? known : record;
+      return awaitsReading(shift, clock.now()) ? recordEnd(shift, typedOdometer, shift.end_at) : null;
     },
   };
 }

@@ -12,7 +12,11 @@ function merge(remote, local, combine) {
 
 const ofPrestart = (theirs, mine) => ({ ...theirs, ...mine, flags: theirs.flags, shift: mine.shift ?? theirs.shift });
 
-const ofShift = (theirs, mine) => (isUnsent(mine) || (mine.end_at && !theirs.end_at) ? mine : theirs);
+/** Whether the phone's copy of a shift has an end, or an end reading, that an older read of the server's lacks. */
+export const endsFurther = (mine, theirs) =>
+  ['end_at', 'end_odometer'].some((field) => mine[field] != null && theirs[field] == null);
+
+const ofShift = (theirs, mine) => (isUnsent(mine) || endsFurther(mine, theirs) ? mine : theirs);
 
 export const mergeDefects = (remote, local) =>
   merge(remote, local, (theirs, { photos_pending }) => ({ ...theirs, photos_pending })).sort(

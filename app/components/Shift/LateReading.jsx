@@ -1,0 +1,39 @@
+import { groupDigits } from '@prestart/domain';
+import { useState } from 'react';
+
+import useLateReading from '../../hooks/useLateReading';
+import { Button, FormFailure, Sheet, TextField } from '../common';
+import { READING_INPUT } from '../Driver/readingInput';
+
+function ReadingSheet({ shift, onClose }) {
+  const { form, sheet } = useLateReading(shift, onClose);
+  return (
+    <Sheet
+      title={`End reading for ${shift.registration}`}
+      subtitle="What the odometer showed when you finished."
+      {...sheet}
+    >
+      <TextField
+        {...READING_INPUT}
+        form={form}
+        name="end_odometer"
+        label="End odometer"
+        hint={`Start reading: ${groupDigits(shift.start_odometer)}`}
+        onSubmitEditing={form.submit}
+      />
+      <FormFailure form={form} />
+      <Button label="Save reading" busy={form.isSubmitting} onPress={form.submit} />
+    </Sheet>
+  );
+}
+
+/** Asks the driver of a shift that was closed for them for its end reading. */
+export default function LateReading({ shift }) {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="tinted" icon="speedometer-outline" label="Add end reading" onPress={() => setOpen(true)} />
+      {isOpen && <ReadingSheet shift={shift} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
