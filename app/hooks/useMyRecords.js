@@ -1,4 +1,4 @@
-import { PRESTART_STATUSES, SHIFT_STATUSES } from '@prestart/domain';
+import { PRESTART_STATUSES, SHIFT_STATUSES, shownStatus } from '@prestart/domain';
 import { useMemo } from 'react';
 
 import { listPrestarts } from '../services/api/prestarts.service';
@@ -8,6 +8,8 @@ import useLocalRecords from './useLocalRecords';
 import useRemotePages from './useRemotePages';
 import useRuntime from './useRuntime';
 import useSession from './useSession';
+
+const statusOf = ({ kind, record }) => (kind === 'shift' ? shownStatus(record) : record.status);
 
 function useMyPages(resource, list, status, enabled) {
   const params = { driver_id: useSession().member.id, ...(status && { status }) };
@@ -38,7 +40,7 @@ export default function useMyRecords(status = null) {
       prestarts: { items: prestarts.items, hasMore: prestarts.hasMore },
       shifts: { items: shifts.items, hasMore: shifts.hasMore },
     };
-    return timeline(remote, local).filter(({ record }) => !status || record.status === status);
+    return timeline(remote, local).filter((entry) => !status || statusOf(entry) === status);
   }, [prestarts.items, prestarts.hasMore, shifts.items, shifts.hasMore, local, status]);
 
   const reads = [prestarts.query, shifts.query];

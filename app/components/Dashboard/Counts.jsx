@@ -10,7 +10,7 @@ function Count({ label, count, icon, tone, onPress }) {
   const { colors, shadow } = useTheme();
   return (
     <Touch
-      aria-label={`${label}: ${count}`}
+      aria-label={`${label}: ${groupDigits(count)}`}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: colors.card, borderColor: colors.border, boxShadow: shadow }]}
     >
@@ -32,7 +32,8 @@ export default function Counts({ counts, onOpen }) {
     <Row align="stretch">
       <Count
         label="Active shifts"
-        count={counts.active_shifts}
+        // As in its list, a clashing shift counts: `active_shifts` leaves it out.
+        count={counts.drivers.length}
         icon="speedometer-outline"
         tone="accent"
         onPress={() => onOpen({ list: 'shifts', status: 'active' })}

@@ -1,4 +1,4 @@
-import { isUnderWay } from '@prestart/domain';
+import { shownStatus } from '@prestart/domain';
 
 import { statusLook } from '../../constants/statuses';
 import { counted } from '../../utils/counted';
@@ -17,11 +17,8 @@ export const prestartMarks = (prestart, isAdmin) => [
   ...syncMarks(prestart),
 ];
 
-/** A shift that waits behind a clash is stored as ended, but somebody is driving. */
-const shiftStatus = (shift) => (isUnderWay(shift) ? 'active' : shift.status);
-
 export const shiftMarks = (shift, isAdmin) => [
-  statusLook('shift', shiftStatus(shift)),
+  statusLook('shift', shownStatus(shift)),
   ...(shift.location_available === false ? [statusLook('flag', 'location_unavailable')] : []),
   ...flagMarks(shift, isAdmin),
   ...syncMarks(shift),

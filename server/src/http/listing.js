@@ -22,9 +22,11 @@ const dateField = (name) =>
     .transform(blankAsNone)
     .test('date', `${name} must be a date, like 2027-01-31.`, (text) => text === undefined || isDate(text));
 
+export const statusFilter = (name, statuses) => choiceField(name, statuses).transform(blankAsNone);
+
 export const listFilters = (statuses) =>
   object({
-    status: choiceField('status', statuses).transform(blankAsNone),
+    status: statusFilter('status', statuses),
     driver_id: idField('driver_id'),
     vehicle_id: idField('vehicle_id'),
     from: dateField('from'),
@@ -43,9 +45,10 @@ function boundsOf({ from, to, cursor }, zone) {
 /**
  * Reads pages of pre-starts, shifts or defects, newest first. Each status is read from its own run of one index and
  * the runs are merged, so four indexes serve all eight filter combinations and no page scans history.
- * @param {{table: string, date: string, select: Function}} list `select(db)` gives the columns and joins of a row
+ * @param {{table: string, date: string, select: Function, views?: Record<string, Function>}} list `select(db)` gives
+ *   the columns and joins of a row. A view can be asked for as if it were a status, and gives its run's condition.
  */
-export function lister({ table, date, select }) {
+export function lister({ table, date, select, views = {} }) {
   const queryOfShape = preparedByShape();
   const [id, at] = [sql.ref('id'), sql.ref(date)];
 
@@ -57,7 +60,8 @@ export function lister({ table, date, select }) {
       where ${condition} and ${at} >= ${p.since} and (${at}, ${id}) < (${p.at}, ${p.id})
       order by ${at} desc, ${id} desc limit ${ROWS}) as run`;
     const onlyRoots = rootsOnly ? sql`and repeat_of is null` : sql``;
-    const runs = statuses.map((status) => run(sql`${inScope} and status = ${sql.lit(status)} ${onlyRoots}`));
+    const stored = (status) => sql`${inScope} and status = ${sql.lit(status)} ${onlyRoots}`;
+    const runs = statuses.map((status) => run(views[status]?.({ stored, scope, p }) ?? stored(status)));
     if (rootsOnly && scope.includes('driver_id')) {
       // Also the faults that this driver repeated after someone else. A repeat has its fault's vehicle and status.
       // The cast keeps SQLite on the small index of repeats, and off the one of all the driver's faults on the vehicle.

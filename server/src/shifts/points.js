@@ -1,4 +1,4 @@
-import { SPANS, autoCloseTime, isAccurate, toIso } from '#domain';
+import { SPANS, autoCloseTime, isAccurate, isUnderWay, toIso } from '#domain';
 
 import { insertRows, prepared } from '../db/prepared.js';
 import { ownRecord } from '../http/access.js';
@@ -56,13 +56,14 @@ function rowsWithin(shift, id, points, now) {
 async function storePoints(tx, caller, { id, points, now }, insert) {
   const shift = ownRecord(caller, (await lockShift(tx, { id }))[0], 'Shift');
   const added = await insert(tx, rowsWithin(shift, id, points, now));
-  if (added.length === 0) return 0;
+  const outcome = { stored: added.length, shift_over: !isUnderWay(shift) };
+  if (added.length === 0) return outcome;
 
   const newest = added.reduce((best, row) => (row.recorded_at < best.recorded_at ? best : row));
   const position = { last_lat: newest.lat, last_lng: newest.lng, last_point_at: newest.recorded_at };
   const hasNewer = shift.last_point_at > newest.recorded_at;
   await noteTrack(tx, { ...(hasNewer ? shift : position), id, point_count: shift.point_count + added.length });
-  return added.length;
+  return outcome;
 }
 
 async function insertAll(tx, rows) {
@@ -77,8 +78,9 @@ async function insertNew(tx, rows) {
 }
 
 /**
- * Stores the points that are new, and gives how many those were. The rest are dropped, and that is no error. Nearly
- * every batch is all new, so it is first tried as such, which needs no answer from the database until the commit.
+ * Stores the points that are new. The rest are dropped, and that is no error. Nearly every batch is all new, so it is
+ * first tried as such, which needs no answer from the database until the commit.
+ * @returns {Promise<{stored: number, shift_over: boolean}>} `shift_over` tells a phone in a pocket to stop tracking
  */
 export async function addPoints({ db, clock }, caller, id, points) {
   const attempt = (insert) => db.transact((tx) => storePoints(tx, caller, { id, points, now: clock.now() }, insert));

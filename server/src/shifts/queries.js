@@ -68,9 +68,21 @@ export async function shiftsByPrestart(db, prestartIds) {
   return new Map(rows.map((row) => [row.prestart_id, presentShift(row)]));
 }
 
-const readPage = lister({ table: 'shifts', date: 'start_at', select: selectShifts });
+/** Domain's shownStatus in SQL. The cast keeps the planner on the few shifts under way, as in NARROWINGS. */
+const VIEWS = {
+  under_way({ scope, p }) {
+    const narrowed = scope.filter((column) => column !== 'company_id');
+    const conditions = narrowed.map((column) => sql`cast(${sql.ref(column)} as text) = ${p[column]}`);
+    return sql.join([sql`company_id = ${p.company_id} and end_at is null`, ...conditions], sql` and `);
+  },
+  finished: ({ stored }) => sql`${stored('ended')} and end_at is not null`,
+};
+const SHOWN_AS = { active: 'under_way', ended: 'finished', auto_closed: 'auto_closed' };
+
+const readPage = lister({ table: 'shifts', date: 'start_at', select: selectShifts, views: VIEWS });
 
 export async function listShifts(db, caller, filters) {
-  const page = await readPage(db, caller, filters, { statuses: filters.status ? [filters.status] : SHIFT_STATUSES });
+  const status = SHOWN_AS[filters.shown_as] ?? filters.status;
+  const page = await readPage(db, caller, filters, { statuses: status ? [status] : SHIFT_STATUSES });
   return { ...page, items: page.items.map(presentShift) };
 }

@@ -3,7 +3,7 @@ import { SHIFT_STATUSES } from '#domain';
 import { defectsOf } from '../defects/queries.js';
 import { readableRecord } from '../http/access.js';
 import { shownTo } from '../http/evidence.js';
-import { listFilters } from '../http/listing.js';
+import { listFilters, statusFilter } from '../http/listing.js';
 import { sendOnce } from '../http/repeats.js';
 import { route } from '../http/route.js';
 import { endBody, pointsBody, startBody } from './bodies.js';
@@ -12,11 +12,13 @@ import { addPoints, readTrack } from './points.js';
 import { findShift, listShifts, presentShift } from './queries.js';
 import { startFromSavedPrestart } from './start.js';
 
+const shiftFilters = listFilters(SHIFT_STATUSES).shape({ shown_as: statusFilter('shown_as', SHIFT_STATUSES) });
+
 export function shiftRoutes(app, deps) {
   const { db } = deps;
   const readShift = async ({ caller, params }) => readableRecord(caller, await findShift(db, params.id), 'Shift');
 
-  app.get('/shifts', route('member', 'A page of shifts', { query: listFilters(SHIFT_STATUSES) }), ({ caller, query }) =>
+  app.get('/shifts', route('member', 'A page of shifts', { query: shiftFilters }), ({ caller, query }) =>
     listShifts(db, caller, query),
   );
 
@@ -47,6 +49,6 @@ export function shiftRoutes(app, deps) {
   app.post(
     '/shifts/:id/points',
     route('member', "Add to a shift's track", { body: pointsBody, bodyLimit: 512 * 1024, deactivated: 'uploads' }),
-    async ({ caller, params, body }) => ({ stored: await addPoints(deps, caller, params.id, body.points) }),
+    ({ caller, params, body }) => addPoints(deps, caller, params.id, body.points),
   );
 }
