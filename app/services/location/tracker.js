@@ -68,6 +68,13 @@ export const tracker = {
     if (level === 'foreground') watch = await fixSource.watch((fix) => tracker.record([fix]));
   }),
 
+  /** Stops tracking a shift that is over, unless another has taken its place meanwhile. */
+  finish: inTurn(async (shiftId) => {
+    if ((await trackingOrder.read())?.shiftId !== shiftId) return;
+    await trackingOrder.write(null);
+    await stopListening();
+  }),
+
   /** Ends what belongs to the open app, and leaves the background task running. */
   release: inTurn(stopWatching),
 

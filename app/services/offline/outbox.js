@@ -26,6 +26,11 @@ export function createOutbox(parts) {
   /** Shifts whose newest point has gone since their last new one. */
   const upToDate = new Set();
 
+  function isRunning(shiftId) {
+    const shift = state().journal.shifts[shiftId];
+    return Boolean(shift) && isUnderWay(shift);
+  }
+
   const tests = {
     isLive(entry) {
       const account = state().session.accounts[entry.account];
@@ -34,10 +39,7 @@ export function createOutbox(parts) {
       );
     },
     isDue: (entry) => !timers.isPending(restOf(entry)),
-    wantsNewest({ subject }) {
-      const shift = state().journal.shifts[subject];
-      return Boolean(shift) && isUnderWay(shift) && !upToDate.has(subject);
-    },
+    wantsNewest: ({ subject }) => isRunning(subject) && !upToDate.has(subject),
   };
 
   function setRetryState({ id, kind }, { failures, problem }) {
@@ -49,10 +51,14 @@ export function createOutbox(parts) {
   async function sendTrack(track) {
     const { account, subject, newestOnly } = track;
     upToDate.add(subject);
-    await sendPoints(clients.forAccount(account), pointStore, { shiftId: subject, newestOnly }).catch((error) => {
-      upToDate.delete(subject);
-      throw error;
-    });
+    const isOver = await sendPoints(clients.forAccount(account), pointStore, { shiftId: subject, newestOnly }).catch(
+      (error) => {
+        upToDate.delete(subject);
+        throw error;
+      },
+    );
+    // In a pocket, this may be the only word of an admin's end. If the reload fails, the next batch says it again.
+    if (isOver && isRunning(subject)) parts.refreshProfile().catch(() => {});
     if (track.failures) setRetryState(track, FRESH_START);
     if (track.count <= FEW_POINTS) timers.after(restOf(track), POINTS_REST, drainBulk);
     await countTracks();
