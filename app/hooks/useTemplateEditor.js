@@ -1,7 +1,8 @@
 import { templateSchema } from '@prestart/domain';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { createTemplate, publishTemplate, retireTemplate, saveTemplateDraft } from '../services/api/templates.service';
+import { retireTemplate } from '../services/api/templates.service';
+import { createTemplateWriter } from '../services/api/templateWriter';
 import { newId } from '../services/device/ids';
 import { itemsOf, outlineOf } from '../utils/checklistOutline';
 import { showFailure, showToast } from '../utils/toast';
@@ -22,19 +23,28 @@ const firstOutline = (template) =>
 export default function useTemplateEditor(template) {
   const client_id = useClientId();
   const confirm = useConfirm();
-  const id = useRef(template.id);
+  const [writer] = useState(() => createTemplateWriter(template, client_id));
   const [outline, setOutline] = useState(() => firstOutline(template));
   const items = useMemo(() => itemsOf(outline), [outline]);
   const wording = useMemo(() => JSON.stringify(items), [items]);
   const [savedWording, setSavedWording] = useState(wording);
+  const [isDraft, setDraft] = useState(!template.published);
   const [intent, setIntent] = useState(null);
+  const [clash, setClash] = useState(null);
 
   const saving = useRemoteAction(async (api, heading) => {
-    // Creating and saving are two steps, because a repeated create ignores whatever was edited since the first.
-    id.current ??= (await createTemplate(api, { ...heading, items: [], client_id })).id;
-    await saveTemplateDraft(api, id.current, { ...heading, items });
-    setSavedWording(wording);
-    return intent === 'publish' ? publishTemplate(api, id.current) : null;
+    try {
+      await writer.save(api, { ...heading, items });
+      setSavedWording(wording);
+      setDraft(true);
+      return intent === 'publish' ? await writer.publish(api) : null;
+    } catch (failure) {
+      if (failure.code === 'checklist_changed') {
+        setSavedWording(null);
+        setClash(await writer.findClash(api));
+      }
+      throw failure;
+    }
   }, RELOADS);
 
   const form = useForm({
@@ -75,10 +85,21 @@ export default function useTemplateEditor(template) {
     outline,
     setOutline,
     unsaved,
-    canPublish: unsaved || !template.published,
+    canPublish: unsaved || isDraft,
     sending: form.isSubmitting ? intent : null,
     saveDraft: () => send('draft'),
     publish: () => send('publish'),
     retire,
+    /** Set when someone else saved first, until the admin chooses what to do. */
+    clash: clash && {
+      ...clash,
+      intent,
+      close: () => setClash(null),
+      keepMine() {
+        writer.overrule(clash.theirs);
+        setClash(null);
+        form.submit();
+      },
+    },
   };
 }

@@ -2,6 +2,7 @@ import useOutlineEdits from '../../hooks/useOutlineEdits';
 import useTemplateEditor from '../../hooks/useTemplateEditor';
 import { AppText, Button, FieldError, Page, PagedList, Panel, Row, TextField } from '../common';
 import VehicleTypeField from '../Setup/VehicleTypeField';
+import ClashSheet from './ClashSheet';
 import OutlineRow from './OutlineRow';
 import OutlineSheets from './OutlineSheets';
 
@@ -12,9 +13,12 @@ function standing(template, unsaved) {
   return template.published ? `Version ${template.version} is published` : 'Drivers see this once it is published';
 }
 
-/** A checklist's editor. `template` is the wording to start from, and has no `id` when the checklist is new. */
-export default function Editor({ template }) {
-  const { form, outline, setOutline, unsaved, canPublish, sending, saveDraft, publish, retire } =
+/**
+ * A checklist's editor. `template` is the wording to start from, and has no `id` when the checklist is new.
+ * `onRestart(template)` asks for a fresh editor on someone else's wording.
+ */
+export default function Editor({ template, onRestart }) {
+  const { form, outline, setOutline, unsaved, canPublish, sending, saveDraft, publish, retire, clash } =
     useTemplateEditor(template);
   const { rows, open, actions } = useOutlineEdits(outline, setOutline);
   const problem =
@@ -70,6 +74,7 @@ export default function Editor({ template }) {
         }
       />
       {open && <OutlineSheets open={open} outline={outline} actions={actions} />}
+      {clash && <ClashSheet {...clash} onTakeTheirs={onRestart} />}
     </Page>
   );
 }

@@ -37,6 +37,7 @@ export const problems = {
   accountDeleted: () => problem(409, 'account_deleted', 'This person deleted their account. Invite them again.'),
   lastOwner: (company) =>
     problem(409, 'last_owner', `${company} needs an owner. Make someone else an owner first, or delete the company.`),
+  checklistChanged: () => problem(409, 'checklist_changed', 'Someone else changed this checklist after you opened it.'),
   shiftRefused: (reason) => problem(409, reason, SHIFT_REFUSALS[reason]),
   alreadyResolved: (name) => problem(409, 'already_resolved', `${name} has already resolved this fault.`),
   backwardStep: (status) => problem(409, 'backward_step', `This fault is already ${status} and can't go back.`),

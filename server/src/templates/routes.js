@@ -1,3 +1,5 @@
+import { object, string } from 'yup';
+
 import { LIMITS, templateSchema } from '#domain';
 
 import { isAdmin } from '../http/access.js';
@@ -5,12 +7,15 @@ import { repeatable } from '../http/forms.js';
 import { sendOnce } from '../http/repeats.js';
 import { route } from '../http/route.js';
 import { listTemplates } from './queries.js';
+import { withRevision } from './revisions.js';
 import { createTemplate, publishTemplate, retireTemplate, saveDraft } from './templates.js';
 
 /** yup would check every entry of an overlong list. One over the limit is enough to have it refused. */
 async function shortenOverlongList({ body }) {
   if (Array.isArray(body?.items)) body.items.splice(LIMITS.templateItems + 1);
 }
+
+const basedOn = { base_revision: string().typeError('base_revision must be text.') };
 
 const draftRoute = (summary, body) => ({
   ...route('admin', summary, { body, bodyLimit: 2 * 1024 * 1024 }),
@@ -20,19 +25,23 @@ const draftRoute = (summary, body) => ({
 export function templateRoutes(app, deps) {
   app.get('/templates', route('member', 'Checklists in use, with drafts for admins'), async ({ caller }) => {
     const templates = await listTemplates(deps.db, caller.company.id);
-    return { items: templates.filter((template) => template.published || isAdmin(caller)) };
+    return { items: templates.filter((template) => template.published || isAdmin(caller)).map(withRevision) };
   });
 
   app.post('/templates', draftRoute('Start a checklist', repeatable(templateSchema)), async ({ caller, body }, reply) =>
     sendOnce(reply, await createTemplate(deps, caller, body)),
   );
 
-  app.put('/templates/:id', draftRoute("Save a checklist's draft", templateSchema), ({ caller, params, body }) =>
-    saveDraft(deps, caller, params.id, body),
+  app.put(
+    '/templates/:id',
+    draftRoute("Save a checklist's draft", templateSchema.shape(basedOn)),
+    ({ caller, params, body }) => saveDraft(deps, caller, params.id, body).then(withRevision),
   );
 
-  app.post('/templates/:id/publish', route('admin', 'Publish the draft as a new version'), ({ caller, params }) =>
-    publishTemplate(deps, caller, params.id),
+  app.post(
+    '/templates/:id/publish',
+    route('admin', 'Publish the draft as a new version', { body: object(basedOn) }),
+    ({ caller, params, body }) => publishTemplate(deps, caller, params.id, body).then(withRevision),
   );
 
   app.delete('/templates/:id', route('admin', 'Retire a checklist'), async ({ caller, params }) => {

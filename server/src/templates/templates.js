@@ -9,6 +9,7 @@ import { inOwnCompany } from '../http/access.js';
 import { problems } from '../http/problems.js';
 import { createOnce } from '../http/repeats.js';
 import { findNewestVersion } from './queries.js';
+import { isOvertaken, revisionOf, withRevision } from './revisions.js';
 
 /** A known fault follows its item's key, so an item sent without one takes the key that it had before. */
 function withKeys(items, itemsBefore) {
@@ -28,14 +29,20 @@ function withKeys(items, itemsBefore) {
 
 const ofVersion = (query, { id, version }) => query.where('template_id', '=', id).where('version', '=', version);
 
-async function writeDraft(tx, id, before, { name, vehicle_type = null, items }) {
+/** The wording as it would be stored after the version `before`. */
+function asStored({ name, vehicle_type = null, items }, before) {
+  const ordered = sectionsOf(withKeys(items, before?.items ?? [])).flatMap((section) => section.items);
+  return { name, vehicle_type, items: ordered };
+}
+
+async function writeDraft(tx, id, before, values) {
+  const { name, vehicle_type, items } = asStored(values, before);
   const isDraft = before?.published === false;
   const version = (before?.version ?? 0) + (isDraft ? 0 : 1);
   if (isDraft) await ofVersion(tx.deleteFrom('template_versions'), before).execute();
   await tx.insertInto('template_versions').values({ template_id: id, version, name, vehicle_type }).execute();
 
-  const ordered = sectionsOf(withKeys(items, before?.items ?? [])).flatMap((section) => section.items);
-  const rows = ordered.map(({ key, section, label, hint = null, required, allow_na }, position) => {
+  const rows = items.map(({ key, section, label, hint = null, required, allow_na }, position) => {
     return { id: randomUUID(), template_id: id, version, key, section, position, label, hint, required, allow_na };
   });
   await insertRows(tx, 'template_items', rows);
@@ -51,11 +58,11 @@ export function createTemplate({ db }, caller, values) {
         await tx.insertInto('templates').values({ id, company_id, retired: false }).execute();
         const inUse = tx.selectFrom('templates').where('company_id', '=', company_id).where('retired', '=', false);
         await refuseOverCap('checklists', inUse);
-        return writeDraft(tx, id, undefined, values);
+        return withRevision(await writeDraft(tx, id, undefined, values));
       }),
     find: () => findNewestVersion(db, id),
     isOwn: (stored) => stored.company_id === company_id,
-    present: (stored) => stored,
+    present: withRevision,
   });
 }
 
@@ -67,11 +74,17 @@ const withTemplate = (db, caller, id, work) =>
     return work(tx, await findNewestVersion(tx, id));
   });
 
-export const saveDraft = ({ db }, caller, id, values) =>
-  withTemplate(db, caller, id, (tx, newest) => writeDraft(tx, id, newest, values));
-
-export const publishTemplate = ({ db, clock, alerts }, caller, id) =>
+export const saveDraft = ({ db }, caller, id, { base_revision, ...values }) =>
   withTemplate(db, caller, id, async (tx, newest) => {
+    if (!isOvertaken(base_revision, newest)) return writeDraft(tx, id, newest, values);
+    // A save that is sent again after a lost answer finds its own words there.
+    if (revisionOf(asStored(values, newest)) === revisionOf(newest)) return newest;
+    throw problems.checklistChanged();
+  });
+
+export const publishTemplate = ({ db, clock, alerts }, caller, id, { base_revision }) =>
+  withTemplate(db, caller, id, async (tx, newest) => {
+    if (isOvertaken(base_revision, newest)) throw problems.checklistChanged();
     if (newest.published) return newest;
     if (!newest.items.some((item) => item.required)) {
       throw problems.invalid({ items: 'A checklist needs at least one required item before it can be published.' });
