@@ -17,6 +17,9 @@ jest.mock('../../components/common/AppText', () => {
   };
 });
 
+// Home stays mounted under the checklist, and would draw "updated 1 min ago" whenever its clock ticked.
+jest.mock('../../hooks/useNow', () => () => require('react').useState(Date.now)[0]);
+
 const NO_BRAKES = { severity: 'Critical', description: 'No pedal' };
 
 /** At the checklist with no signal, so that no answer from the server draws anything. */
@@ -39,7 +42,7 @@ scenario('an answer draws only its own row and the progress, and gives a haptic'
   await phone.tap('Item 7: Pass');
   await phone.see('5%');
 
-  const row = ['Item 7', 'Pass', 'Fail'];
+  const row = ['Item 7', 'Pass'];
   const progress = ['5%', 'Walk-around · 19', 'Submit', '19 left · Item 1'];
   expect([...mockDrawn].sort()).toEqual([...row, ...progress].sort());
   expect(phoneState('haptics')).toEqual(['heavy']);
@@ -68,6 +71,22 @@ scenario('leaving the app files a Critical fault, and the screen follows it to t
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await phone.tap('Call Olive Park');
   expect(openURL).toHaveBeenCalledWith(`tel:${owner.phone}`);
+});
+
+scenario('a question that was open when its check was filed can no longer change it', async (world) => {
+  const { phone } = await atChecklist(world);
+  await phone.tap('Tyres: Fail');
+  await phone.fill('Description', 'Cut in the');
+  await phone.tap('Close');
+  await fail(phone, 'Brakes', NO_BRAKES);
+  await phone.tap('Tyres: Pass');
+  await phone.see('Remove the fault on Tyres?');
+  await phone.setAppState('background');
+  await phone.setAppState('active');
+  await phone.tap('Change to Pass');
+
+  await phone.tap('Done');
+  await phone.see('The fault on Tyres is not saved yet');
 });
 
 scenario('leaving the app for a photo does not file it', async (world) => {

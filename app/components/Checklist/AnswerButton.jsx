@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
@@ -5,7 +6,7 @@ import useTheme from '../../hooks/useTheme';
 import { AppText, Icon, Row, Touch } from '../common';
 
 /** One answer, sized for a glove. The chosen one turns solid, so it reads at arm's length and without colour. */
-export default function AnswerButton({ about, label, icon, tone, chosen, onPress }) {
+function AnswerButton({ about, value, label, icon, tone, chosen, onPress }) {
   const { colors, tones } = useTheme();
   const look = chosen
     ? { backgroundColor: tones[tone].text, borderColor: tones[tone].text }
@@ -16,7 +17,7 @@ export default function AnswerButton({ about, label, icon, tone, chosen, onPress
       aria-label={`${about}: ${label}`}
       aria-checked={chosen}
       haptic={tone === 'error' ? 'warning' : 'firm'}
-      onPress={onPress}
+      onPress={() => onPress(value)}
       style={[styles.button, look]}
     >
       <Row gap="xs" style={styles.face}>
@@ -28,6 +29,8 @@ export default function AnswerButton({ about, label, icon, tone, chosen, onPress
     </Touch>
   );
 }
+
+export default memo(AnswerButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -78,8 +78,9 @@ function ChecklistItem({ item, faults, repairs, guide }) {
             key={value}
             {...statusLook('answer', value)}
             about={item.label}
+            value={value}
             chosen={answer?.value === value}
-            onPress={() => choose(value)}
+            onPress={choose}
           />
         ))}
       </Row>
