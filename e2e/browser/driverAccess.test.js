@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
 import { scenario } from '#scenario';
 
+import { axeFindings } from '../support/browser/axe.js';
 import { beginCheck, describeFault, driverPhone, fail, pass } from '../support/driving.js';
 
-const AXE = readFileSync(fileURLToPath(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 const GLOVE = 56;
 
 const ITEMS = [
@@ -82,23 +80,10 @@ async function tour(world, options, inspect) {
   await at(/^Do not drive/, 'Unfit');
 }
 
-/** Runs in the page. Waits for fades to end, since a half-faded text has less contrast. */
-async function seriousViolations() {
-  await new Promise((resolve) => setTimeout(resolve, 350));
-  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`);
-}
-
 scenario("axe finds nothing serious on the driver's screens, light or dark", async (world) => {
   const found = [];
   await tour(world, {}, async (phone, name) => {
-    if (name === 'Home') await phone.page().evaluate(AXE);
-    for (const scheme of ['light', 'dark']) {
-      await phone.setColorScheme(scheme);
-      found.push(...(await phone.page().evaluate(seriousViolations)).map((line) => `${name}, ${scheme}: ${line}`));
-    }
+    found.push(...(await axeFindings(phone)).map((line) => `${name}, ${line}`));
   });
   assert.deepEqual(found, []);
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import useLatestAlerts from '../../hooks/useLatestAlerts';
+import { badgeText } from '../../utils/counted';
 import { IconButton } from '../common';
 
 /** Opens the Alerts list, and counts what is unread. */
@@ -10,7 +11,7 @@ export default function AlertBell() {
   return (
     <IconButton
       icon={unread > 0 ? 'notifications' : 'notifications-outline'}
-      label={unread > 0 ? `Alerts, ${unread} unread` : 'Alerts'}
+      label={unread > 0 ? `Alerts, ${badgeText(unread)} unread` : 'Alerts'}
       count={unread}
       onPress={() => navigation.navigate('Alerts')}
     />

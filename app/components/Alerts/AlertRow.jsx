@@ -18,7 +18,8 @@ export default function AlertRow({ alert, timeOnly }) {
   const happened = useWhen(timeOnly)(alert.occurred_at);
   const unread = !alert.read_at;
   const target = alertTarget(alert);
-  const delayed = isDelayed(alert.occurred_at, alert.created_at);
+  const arrived = isDelayed(alert.occurred_at, alert.created_at) && `Arrived ${when(alert.created_at)}`;
+  const time = arrived ? `Happened ${happened}` : happened;
 
   function open() {
     if (unread) markRead.mutate({ ids: [alert.id] });
@@ -32,15 +33,15 @@ export default function AlertRow({ alert, timeOnly }) {
       titleColor={unread ? 'text' : 'soft'}
       subtitle={alert.body}
       subtitleLines={target ? 3 : undefined}
-      aria-label={[unread && 'Unread', alert.title, alert.body, happened].filter(Boolean).join(', ')}
+      aria-label={[unread && 'Unread', alert.title, alert.body, time, arrived].filter(Boolean).join(', ')}
       trailing={unread && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
       chevron={Boolean(target)}
       onPress={open}
     >
       <AppText variant="caption" color="muted" style={styles.time}>
-        {delayed ? `Happened ${happened}` : happened}
+        {time}
       </AppText>
-      {delayed && <Pill icon="time-outline" label={`Arrived ${when(alert.created_at)}`} />}
+      {arrived && <Pill icon="time-outline" label={arrived} />}
     </ListRow>
   );
 }

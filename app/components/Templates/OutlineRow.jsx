@@ -27,6 +27,7 @@ function SectionHead({ section, actions }) {
 }
 
 const ItemLine = memo(function ItemLine({ item, sectionId, top, bottom, actions }) {
+  const marks = [!item.required && 'Optional', item.allow_na && 'N/A allowed'].filter(Boolean);
   const move = (icon, word, step, disabled) => (
     <IconButton
       plain
@@ -40,15 +41,15 @@ const ItemLine = memo(function ItemLine({ item, sectionId, top, bottom, actions 
   return (
     <Row gap="none" style={styles.row}>
       <Touch
-        aria-label={`Edit ${item.label}`}
-        accessibilityHint={item.hint || undefined}
+        aria-label={[`Edit ${item.label}`, ...marks, item.hint].filter(Boolean).join(', ')}
         onPress={() => actions.editItem(sectionId, item)}
         style={[styles.words, styles.fill]}
       >
         <Row wrap gap="xs">
           <AppText style={styles.label}>{item.label}</AppText>
-          {!item.required && <Pill label="Optional" />}
-          {item.allow_na && <Pill label="N/A allowed" />}
+          {marks.map((mark) => (
+            <Pill key={mark} label={mark} />
+          ))}
         </Row>
         {Boolean(item.hint) && (
           <AppText variant="small" color="muted" numberOfLines={1}>

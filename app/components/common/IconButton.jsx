@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/useTheme';
+import { badgeText } from '../../utils/counted';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touch from './Touch';
@@ -21,7 +22,7 @@ export default function IconButton({ icon, label, count = 0, color, plain, disab
       {count > 0 && (
         <View style={[styles.badge, { backgroundColor: tones.error.text }]}>
           <AppText variant="caption" color="card" maxFontSizeMultiplier={1.2}>
-            {count > 99 ? '99+' : count}
+            {badgeText(count)}
           </AppText>
         </View>
       )}
