@@ -43,12 +43,12 @@ scenario('a typed address is checked, shown and agreed to before it is used', as
 
   phone.link.cut();
   await phone.tap('Use this server');
-  await phone.tap('Switch server');
+  await phone.tap('Connect');
   await phone.see(/No pre-start server answered/);
 
   phone.link.restore();
   await phone.tap('Use this server');
-  await phone.tap('Switch server');
+  await phone.tap('Connect');
   await phone.see('Send code');
   await phone.relaunch();
   await phone.signIn(world.api.newNumber());
@@ -68,6 +68,6 @@ scenario('a scanned code sets the address, and any other code is turned down', a
 
   await phone.withFakes(() => Object.assign(lens(), { facing: phone.link.url }));
   await phone.tap('Scan QR code');
-  await phone.tap('Switch server');
+  await phone.tap('Connect');
   await phone.see(`Server: ${phone.link.url}`);
 });

@@ -27,7 +27,7 @@ export default function useServerChange() {
       ]
         .filter(Boolean)
         .join('\n\n'),
-      confirmLabel: 'Switch server',
+      confirmLabel: server ? 'Switch server' : 'Connect',
     });
 
   const form = useForm({
