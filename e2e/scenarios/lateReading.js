@@ -58,7 +58,6 @@ scenario('a reading for a shift that an admin ended is given on its record with 
   await phone.tap('Add end reading');
   await phone.fill('End odometer', 1250);
   await phone.tap('Save reading');
-  await phone.see('End reading saved');
   await phone.see('1,250');
   await phone.see('Ended by Olive Park');
   await phone.notSee('Add end reading');

@@ -18,11 +18,11 @@ import { withServer } from '../../test-utils/rig/rig';
 const isTracking = () => gps().tasks.size > 0;
 
 /** Runs the app with no screens. */
-async function withApp(use) {
+async function withApp(act) {
   const { starting, release } = holdRuntime();
   const app = await starting;
   try {
-    return await use(app);
+    return await act(app);
   } finally {
     release();
     // It stops once its start has been awaited again.
