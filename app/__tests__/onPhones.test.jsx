@@ -10,11 +10,12 @@ import { scenario } from '../test-utils/driver/scenario';
 
 scenario('pulling a list down reloads it', async (world) => {
   const fleet = await world.api.fleet();
-  const phone = await officePhone(world, fleet.owner);
+  const phone = await world.phone();
+  // With no stream ever open, nothing but the pull can bring the news.
+  phone.link.refuse(/^GET \/alerts\/stream/, { status: 503 });
+  await phone.signIn(fleet.owner.phone);
   await openList(phone, 'Pre-starts');
   await phone.see('No pre-starts yet');
-  phone.link.refuse(/^GET \/alerts\/stream/, { status: 503 });
-  phone.link.dropConnections();
   await world.api.prestart(fleet, { shift: false });
   expect(await phone.count(/^Pre-start · /)).toBe(0);
 

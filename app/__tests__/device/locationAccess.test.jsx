@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, toIso } from '@prestart/domain';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { gps } from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
@@ -9,6 +9,9 @@ import TrackingBadge from '../../components/Map/TrackingBadge';
 import useLocationAccess from '../../hooks/useLocationAccess';
 import { pointStore } from '../../services/location/pointStore';
 import { withRuntime } from '../../test-utils/withRuntime';
+
+// React Native loads its parts on first use, and with a cold Babel cache that outlasts the default second.
+configure({ asyncUtilTimeout: 20_000 });
 
 const app = withRuntime();
 const NEW_INSTALL = { foreground: 'undetermined', background: 'undetermined' };

@@ -1,9 +1,9 @@
+import { setOnline } from '@react-native-community/netinfo';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { build } from 'expo-constants';
 
 import FleetMap from '../../components/Map/FleetMap';
 import RouteMap from '../../components/Map/RouteMap';
-import { phoneState } from '../../test-utils/phoneState';
 import { withRuntime } from '../../test-utils/withRuntime';
 
 const app = withRuntime();
@@ -17,7 +17,7 @@ const point = (lat, minute, accuracy_m = 5) => ({
 const POINTS = [point(-33.8, 10), point(-33.81, 11), point(-20, 12, 3000)];
 
 const minutesAgo = (minutes) => new Date(Date.now() - minutes * 60_000).toISOString();
-const DRIVERS = [
+const driversNow = () => [
   { shift_id: 'a', driver_name: 'Sam Lee', position: { lat: -33.8, lng: 151, recorded_at: minutesAgo(7) } },
   { shift_id: 'b', driver_name: 'Kim Ito', position: null },
 ];
@@ -60,13 +60,13 @@ test('a shift with no usable point says so', () => {
 test.each([
   ['no key', () => {}],
   ['a key', addKeys],
-  ['a key but no tiles', () => [addKeys(), (phoneState('network', () => ({})).online = false)]],
+  ['a key but no tiles', () => [addKeys(), setOnline(false)]],
 ])('with %s, a driver shows with the age of their position and opens on a tap', async (_, arrange) => {
   arrange();
-  const onOpen = jest.fn();
-  render(<FleetMap drivers={DRIVERS} onOpen={onOpen} />, app);
+  const [drivers, onOpen] = [driversNow(), jest.fn()];
+  render(<FleetMap drivers={drivers} onOpen={onOpen} />, app);
   expect(screen.getByText('7 min ago')).toBeOnTheScreen();
   expect(screen.queryByText('Kim Ito')).toBeNull();
   await userEvent.press(screen.getByRole('button', { name: /^Sam Lee, .+, on the map$/ }));
-  expect(onOpen).toHaveBeenCalledWith(DRIVERS[0]);
+  expect(onOpen).toHaveBeenCalledWith(drivers[0]);
 });

@@ -9,6 +9,9 @@ const titles = async (phone) => (await phone.notifications()).map(({ title }) =>
 const confirmed = (world, admin, defect) =>
   world.eventually(async () => expect(await receiptsOf(admin, defect)).toBe(1));
 
+/** The app asks only once its stream is open, which may be after the Dashboard has loaded. */
+const untilAllowed = (world) => world.eventually(() => expect(centre().permission).toBe('granted'));
+
 /** The push that the relay would send for an admin's latest alert. */
 async function latestPush({ get, member }) {
   const [{ id, title, body, kind, defect_id }] = (await get('/alerts')).items;
@@ -35,7 +38,7 @@ scenario('the device’s token is saved to the member', async (world) => {
 scenario('behind other apps an alert rings in the tray and is confirmed', async (world) => {
   const fleet = await world.api.fleet();
   const phone = await officePhone(world, fleet.owner);
-  await world.eventually(() => expect(centre().permission).toBe('granted'));
+  await untilAllowed(world);
   await phone.setAppState('background');
   await confirmed(world, fleet.owner, await reportFault(world, fleet));
   expect(centre().shown[0].request.trigger?.channelId).toBe(Platform.select({ android: 'faults' }));
@@ -87,6 +90,7 @@ scenario('an alert that arrives by push and by stream shows once, whichever is f
 scenario('a receipt that could not be sent goes later, after a restart too', async (world) => {
   const fleet = await world.api.fleet();
   const phone = await officePhone(world, fleet.owner);
+  await untilAllowed(world);
   await phone.goOffline();
   const defect = await reportFault(world, fleet);
   await relayPush(await latestPush(fleet.owner));
