@@ -8,6 +8,9 @@ import { ROOT } from './run.js';
 /** How many test files run at once. Each may bring a server or a browser with it. */
 export const WORKERS = Math.min(availableParallelism(), 6);
 
+/** Node's runner would wait for ever on a file that hangs. The slowest takes a few minutes on a busy machine. */
+const LONGEST_FILE_MS = 20 * 60_000;
+
 /** The test files directly in a folder of the checkout. Node 20's runner takes no patterns. */
 export const testsIn = (folder, ending = '.test.js') =>
   readdirSync(join(ROOT, folder))
@@ -21,4 +24,7 @@ export function runSuite(args, { env, cwd = ROOT } = {}) {
 }
 
 export const runNodeTests = (files, { env, workers = WORKERS } = {}) =>
-  runSuite(['--test', '--test-reporter=spec', `--test-concurrency=${workers}`, ...files], { env });
+  runSuite(
+    ['--test', '--test-reporter=spec', `--test-concurrency=${workers}`, `--test-timeout=${LONGEST_FILE_MS}`, ...files],
+    { env },
+  );

@@ -152,10 +152,12 @@ test('a gateway that hangs holds up neither submits nor other deliveries', async
 });
 
 test('a gateway that is too slow is tried again', async (t) => {
-  const { report, texts, pass } = await startAlerting(t, { env: { SMS_TIMEOUT_MS: '1000' } });
+  const { server, report, texts, pass } = await startAlerting(t, { env: { SMS_TIMEOUT_MS: '2000' } });
   texts.answer = silence;
   await report(MINOR);
   await pass(10 * SECOND);
+  // Only the first try is to run out of time, however busy this machine is.
+  server.config.sms.timeoutMs = MINUTE;
   texts.answer = () => ({});
   await pass(2 * SECOND);
   await pass(HOUR);

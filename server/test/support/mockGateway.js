@@ -33,6 +33,8 @@ export async function startMockGateway() {
     if (answer === 'drop') response.destroy();
     else response.writeHead(answer.status ?? 200, answer.headers).end(answer.body);
   });
+  // Closing an idle connection could cut a request that has just been sent on it.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(gateway, { url: `http://127.0.0.1:${server.address().port}` });
 }
