@@ -67,12 +67,15 @@ export function updateAlerts(db, narrow, change) {
 
 const firstTime = (column, at) => sql`coalesce(${sql.ref(column)}, ${at})`;
 
+/** Every open app confirms every alert, and in a transaction they share SQLite's commits. */
 export async function confirmReceipt({ db, clock }, member, id) {
-  const confirmed = await visibleTo(db.updateTable('alerts'), member)
-    .set({ confirmed_at: firstTime('confirmed_at', toIso(clock.now())) })
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirst();
+  const confirmed = await db.transact((tx) =>
+    visibleTo(tx.updateTable('alerts'), member)
+      .set({ confirmed_at: firstTime('confirmed_at', toIso(clock.now())) })
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirst(),
+  );
   if (!confirmed) throw problems.notFound('Alert');
 }
 

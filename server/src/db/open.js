@@ -5,6 +5,7 @@ import { Kysely } from 'kysely';
 
 import { migrate } from './migrate.js';
 import { asProblem, isDeadlock } from './errors.js';
+import { sharedCommits } from './sharedCommits.js';
 
 export const databaseFile = (dataDir) => path.join(dataDir, 'prestart.sqlite');
 
@@ -15,19 +16,23 @@ async function connect({ databaseUrl, dataDir, log }) {
   return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : ':memory:');
 }
 
-/** Deleting a company or an account reaches rows in an order of its own, so PostgreSQL may undo a party to it. */
-async function transact(db, work, retries = 2) {
-  const hooks = [];
-  const extras = { isPostgres: db.isPostgres, afterCommit: (hook) => hooks.push(hook) };
-  let result;
-  try {
-    result = await db.transaction().execute((tx) => work(Object.assign(tx, extras)));
-  } catch (error) {
-    if (isDeadlock(error) && retries > 0) return transact(db, work, retries - 1);
-    throw asProblem(error);
-  }
-  for (const hook of hooks) hook();
-  return result;
+function transactionsOn(db) {
+  const run = db.isPostgres ? (work) => db.transaction().execute(work) : sharedCommits(db);
+
+  /** Deleting a company or an account reaches rows in an order of its own, so PostgreSQL may undo a party to it. */
+  return async function transact(work, retries = 2) {
+    const hooks = [];
+    const extras = { isPostgres: db.isPostgres, afterCommit: (hook) => hooks.push(hook) };
+    let result;
+    try {
+      result = await run((tx) => work(Object.assign(tx, extras)));
+    } catch (error) {
+      if (isDeadlock(error) && retries > 0) return transact(work, retries - 1);
+      throw asProblem(error);
+    }
+    for (const hook of hooks) hook();
+    return result;
+  };
 }
 
 /**
@@ -38,8 +43,8 @@ async function transact(db, work, retries = 2) {
  */
 export async function openDatabase(options = {}) {
   const { dialect, pool, sqlite } = await connect(options);
-  const db = new Kysely({ dialect });
-  Object.assign(db, { isPostgres: Boolean(pool), pool, sqlite, transact: (work) => transact(db, work) });
+  const db = Object.assign(new Kysely({ dialect }), { isPostgres: Boolean(pool), pool, sqlite });
+  db.transact = transactionsOn(db);
   try {
     await migrate(db);
   } catch (error) {

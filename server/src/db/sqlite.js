@@ -2,6 +2,8 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 
 const CACHED_STATEMENTS = 400;
+/** A submit changes about 80 pages. At four times SQLite's default, more are copied once for several commits. */
+const CHECKPOINT_PAGES = 4000;
 const READERS = { boolean: Boolean, json: JSON.parse };
 
 const bindable = (value) => (typeof value === 'boolean' ? Number(value) : value);
@@ -62,6 +64,7 @@ export function connectSqlite(file) {
   const sqlite = new Database(file, { timeout: 15_000 });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
+  sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   sqlite.pragma('foreign_keys = ON');
   const config = { database: withStatementCache(sqlite) };
   const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config, sqlite) });
