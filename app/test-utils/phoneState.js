@@ -9,6 +9,9 @@ export function phoneState(slot, initial) {
   return inHand.get(slot);
 }
 
+/** The signal of the phone in hand. NetInfo's `setOnline` changes it. */
+export const network = () => phoneState('network', () => ({ online: true }));
+
 /** Picks up the phone with these slots, or a new one, and returns its slots. */
 export function holdPhone(slots = new Map()) {
   inHand = slots;

@@ -1,3 +1,4 @@
+import { setOnline } from '@react-native-community/netinfo';
 import { act, renderHook } from '@testing-library/react-native';
 import { printer } from 'expo-print';
 import { Platform } from 'react-native';
@@ -35,7 +36,7 @@ test('shares an A4 file under its proper name, as often as asked', async () => {
 });
 
 test('with no signal, a photo on the phone is shrunk into it, and one on the server is marked missing', async () => {
-  phoneState('network', () => ({})).online = false;
+  setOnline(false);
   const prestart = samplePrestart({ photosPerFault: 2 });
   prestart.defects[0].photo_paths[0] = await photoFiles.keep((await pickPhotos({ source: 'camera' }))[0]);
   await exportPdf(prestart);

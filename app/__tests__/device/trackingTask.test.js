@@ -1,43 +1,42 @@
 import { resolve } from 'node:path';
 
+import { setOnline } from '@react-native-community/netinfo';
 import { HOUR, MINUTE, SECOND, SPANS } from '@prestart/domain';
 import { gps, reportFixes } from 'expo-location';
+import { keychain } from 'expo-secure-store';
 import { sqliteDisk } from 'expo-sqlite';
 import { runTask } from 'expo-task-manager';
 import { getDistance } from 'geolib';
 import { moveAppTo } from 'react-native/Libraries/AppState/AppState';
 
-import { createApi } from '../../../e2e/support/api';
-import { startStandIn } from '../../../e2e/support/standIn';
+import { DEPOT, openWorld } from '../../../e2e/support/world';
 import { secrets } from '../../services/device/secrets';
 import { TRACKING_TASK } from '../../services/location/fixSource';
 import { pointStore } from '../../services/location/pointStore';
 import { tracker } from '../../services/location/tracker';
 import '../../services/location/trackingTask';
 import { createTokenVault } from '../../services/session/tokenVault';
-import { phoneState } from '../../test-utils/phoneState';
 
 const root = resolve(__dirname, '../../..');
-const DEPOT = { lat: -33.8688, lng: 151.2093 };
 const FIX_EVERY = 3 * SECOND;
 
-let server;
+let world;
 let trip;
 
-/** Starts a shift and its tracking, then leaves only the background task: no React tree, no store. */
+/** Starts a shift and its tracking, then leaves only the background task on a locked phone: no React tree, no store. */
 async function startTrip({ clockError = 0 } = {}) {
-  server = await startStandIn(root, {});
-  const api = createApi({ serverUrl: () => server.url, root, now: Date.now });
-  const fleet = await api.fleet();
-  const { shift } = await api.prestart(fleet);
-  await server.ask({ advance: HOUR });
+  world = await openWorld({ root });
+  const fleet = await world.api.fleet();
+  const { shift } = await world.api.prestart(fleet);
+  await world.advance(HOUR);
 
   const startAt = Date.parse(shift.start_at);
-  const order = { shiftId: shift.id, account: 'sam', server: server.url, clockOffset: -clockError, startAt };
+  const order = { shiftId: shift.id, account: 'sam', server: world.serverUrl(), clockOffset: -clockError, startAt };
   await createTokenVault(secrets).write('sam', fleet.driver.token);
   await tracker.follow({ ...order, stopAt: startAt + SPANS.longestShift });
   await tracker.listen('always');
   moveAppTo('background');
+  keychain().locked = true;
 
   trip = { shift, fleet, startAt, now: startAt, place: DEPOT };
   jest.spyOn(Date, 'now').mockImplementation(() => trip.now + clockError);
@@ -63,7 +62,7 @@ const legs = (points) =>
 
 afterEach(async () => {
   jest.restoreAllMocks();
-  await server.kill();
+  await world.close();
 });
 
 test('a drive with a 20-minute stop reaches the server as a point every 100 m or 60 s', async () => {
@@ -94,12 +93,11 @@ test('wild fixes move nothing, even when a point is due', async () => {
 
 test('points wait out a dead spot, and each arrives once', async () => {
   await startTrip();
-  const network = phoneState('network', () => ({ online: true }));
-  network.online = false;
+  setOnline(false);
   await drive(5 * MINUTE, 0);
   expect(await pointStore.pending()).toEqual([{ account: 'sam', shift_id: trip.shift.id, count: 5 }]);
 
-  network.online = true;
+  setOnline(true);
   await drive(MINUTE, 0);
   expect(await route()).toHaveLength(6);
 });

@@ -1,6 +1,5 @@
-import { phoneState } from '../phoneState';
+import { network, phoneState } from '../phoneState';
 
-const network = () => phoneState('network', () => ({ online: true }));
 const listeners = () => phoneState('networkListeners', () => new Set());
 const stateNow = () => ({ isConnected: network().online, isInternetReachable: null });
 

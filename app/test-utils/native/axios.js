@@ -1,5 +1,5 @@
 import { nodeGlobals } from '../../../e2e/support/nodeGlobals';
-import { phoneState } from '../phoneState';
+import { network } from '../phoneState';
 
 // The real axios over real HTTP, with what a phone's XMLHttpRequest adds: uploads from {uri}, and one error for every
 // way in which the network can fail.
@@ -21,7 +21,7 @@ async function withFilesRead(config) {
 
 axios.defaults.adapter = async (config) => {
   try {
-    if (!phoneState('network', () => ({ online: true })).online) throw new Error('No network');
+    if (!network().online) throw new Error('No network');
     return await sendOverHttp({ ...(await withFilesRead(config)), proxy: false, maxRedirects: 0 });
   } catch (error) {
     const answeredOrGivenUp = error.response || axios.isCancel(error) || error.code === 'ECONNABORTED';

@@ -1,7 +1,7 @@
 import { phoneState } from '../phoneState';
 
-/** Set `full`, and every write throws. `files` maps each uri to its bytes. */
-export const fileDisk = () => phoneState('files', () => ({ files: new Map(), folders: new Set(), full: false }));
+/** `files` maps each uri to its bytes. */
+export const fileDisk = () => phoneState('files', () => ({ files: new Map(), folders: new Set() }));
 
 const uriOf = ([first, ...rest]) =>
   [(first.uri ?? first).replace(/\/$/, ''), ...rest.map(encodeURIComponent)].join('/');
@@ -38,7 +38,6 @@ export class File extends Entry {
   }
 
   write(bytes) {
-    if (fileDisk().full) throw new Error('ENOSPC (No space left on device)');
     if (!new Directory(this.uri.replace(/\/[^/]*$/, '')).exists) throw new Error('The folder does not exist');
     fileDisk().files.set(this.uri, new Uint8Array(Buffer.from(bytes)));
   }

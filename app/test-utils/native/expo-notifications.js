@@ -58,8 +58,6 @@ export async function setNotificationChannelAsync(id, channel) {
   return (centre().channels[id] ??= { id, ...channel });
 }
 
-export const getNotificationChannelAsync = async (id) => centre().channels[id] ?? null;
-
 export async function scheduleNotificationAsync({ identifier, content, trigger }) {
   await present({ identifier, content, trigger });
   return identifier;

@@ -2,8 +2,8 @@ import { phoneState } from '../phoneState';
 
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
 
-/** Set `locked` for an iPhone in a pocket, and `broken` for a keystore that fails every read. */
-export const keychain = () => phoneState('keychain', () => ({ entries: new Map(), locked: false, broken: false }));
+/** Set `locked` for an iPhone in a pocket. */
+export const keychain = () => phoneState('keychain', () => ({ entries: new Map(), locked: false }));
 
 function checked(key) {
   if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore');
@@ -15,9 +15,9 @@ export async function setItemAsync(key, value, options = {}) {
 }
 
 export async function getItemAsync(key) {
-  const { entries, locked, broken } = keychain();
+  const { entries, locked } = keychain();
   const entry = entries.get(checked(key));
-  if (broken || (locked && entry && entry.keychainAccessible !== AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY)) {
+  if (locked && entry && entry.keychainAccessible !== AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY) {
     throw new Error('User interaction is not allowed.');
   }
   return entry?.value ?? null;

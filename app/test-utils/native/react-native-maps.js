@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { createElement, useEffect, useEffectEvent } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 
-import { phoneState } from '../phoneState';
+import { network } from '../phoneState';
 
 export const PROVIDER_GOOGLE = 'google';
 
@@ -10,7 +10,7 @@ export const PROVIDER_GOOGLE = 'google';
 export default function MapView({ onMapLoaded, ...props }) {
   if (Platform.OS === 'android' && !Constants.expoConfig.extra.googleMaps?.android)
     throw new Error('API key not found');
-  const loadTiles = useEffectEvent(() => phoneState('network', () => ({ online: true })).online && onMapLoaded?.());
+  const loadTiles = useEffectEvent(() => network().online && onMapLoaded?.());
   useEffect(() => void loadTiles(), []);
   return createElement(View, { testID: 'google-map', ...props });
 }

@@ -16,7 +16,7 @@ export async function makeScene(server) {
   return { ...fleet, admin, deactivated, prestart, shift, defect, invite, alert };
 }
 
-export const CALLERS = ['nobody', 'newcomer', 'driver', 'colleague', 'admin', 'owner', 'deactivated', 'outsider'];
+const CALLERS = ['nobody', 'newcomer', 'driver', 'colleague', 'admin', 'owner', 'deactivated', 'outsider'];
 
 // The status for each of CALLERS, in order. "driver" made the scene's records; "outsider" owns another company.
 const PUBLIC = '200 200 200 200 200 200 200 200';

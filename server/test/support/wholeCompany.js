@@ -5,13 +5,7 @@ import sharp from 'sharp';
 import { toIso } from '#domain';
 
 import { newPhone } from './fleet.js';
-
-export function uploadPhoto(driver, defect, jpeg) {
-  const form = new FormData();
-  form.set('client_id', randomUUID());
-  form.set('photo', new Blob([jpeg], { type: 'image/jpeg' }), 'photo.jpg');
-  return driver.post(`/defects/${defect.id}/photos`, form);
-}
+import { photoForm } from './photos.js';
 
 /** Gives a fleet some of every kind of record, ending with a shift under way and a Critical fault unacknowledged. */
 export async function fillCompany({ server, owner, sam, kim, van, submit, endShift, resolve }) {
@@ -21,7 +15,7 @@ export async function fillCompany({ server, owner, sam, kim, van, submit, endShi
   const { shift, defects } = await submit(sam, { faults });
   for (const background of ['red', 'blue']) {
     const image = sharp({ create: { width: 48, height: 32, channels: 3, background } });
-    await uploadPhoto(sam, defects[0], await image.jpeg().toBuffer());
+    await sam.post(`/defects/${defects[0].id}/photos`, photoForm(await image.jpeg().toBuffer()));
   }
   const point = { client_id: randomUUID(), lat: -33.87, lng: 151.21, accuracy_m: 8 };
   await sam.post(`/shifts/${shift.id}/points`, { points: [{ ...point, recorded_at: toIso(server.clock.now()) }] });
