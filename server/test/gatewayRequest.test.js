@@ -111,3 +111,18 @@ test('a gateway that hangs up or never answers is a passing failure', async (t) 
     assert.equal(passing, true);
   }
 });
+
+test('an answer that stops half-way is a passing failure if its body was needed', async (t) => {
+  const { mock, send } = await gatewayWith(t, { SMS_SUCCESS: 'queued', SMS_TIMEOUT_MS: '100' });
+  mock.answer = () => ({ headers: { 'content-length': 100 }, body: 'queued' });
+  const { problem, passing } = await send();
+  assert.match(problem, /^gave no answer/);
+  assert.equal(passing, true);
+});
+
+test('a body is sent with its length, since some gateways refuse one in chunks', async (t) => {
+  const { mock, send } = await gatewayWith(t);
+  await send();
+  const [{ headers, body }] = mock.requests;
+  assert.equal(Number(headers['content-length']), Buffer.byteLength(body));
+});

@@ -1,9 +1,16 @@
+import http from 'node:http';
+import https from 'node:https';
+
 import { SECOND } from '#domain';
 
 import { asText, fillJson, fillText } from './template.js';
 
 const LONGEST_ANSWER = 64 * 1024;
 const CONTENT_TYPES = { json: 'application/json', form: 'application/x-www-form-urlencoded' };
+/** Some gateways' firewalls turn away a request that lacks these. */
+const USUAL_HEADERS = { accept: '*/*', 'user-agent': 'driver-prestart' };
+
+const timedOut = () => Object.assign(new Error('No answer in time'), { code: 'ETIMEDOUT' });
 
 /** Spaces become %20, which every gateway reads in both a form and a query. A list repeats its field. */
 const urlEncoded = (fields) =>
@@ -25,9 +32,20 @@ function requestFor(gateway, values) {
   };
 }
 
+/** Node's own client follows no redirect, and takes a fraction of the CPU time that `fetch` would from submits. */
+function exchange({ method, timeoutMs }, { url, headers, body }) {
+  return new Promise((resolve, reject) => {
+    const options = { method, headers: { ...USUAL_HEADERS, ...headers } };
+    const request = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
+    const timer = setTimeout(() => request.destroy(timedOut()), timeoutMs);
+    request.on('error', reject).on('close', () => clearTimeout(timer));
+    request.end(body);
+  });
+}
+
 async function startOfAnswer(response) {
   let text = '';
-  for await (const chunk of response.body?.pipeThrough(new TextDecoderStream()) ?? []) {
+  for await (const chunk of response.setEncoding('utf8')) {
     text += chunk;
     if (text.length > LONGEST_ANSWER) break;
   }
@@ -35,18 +53,20 @@ async function startOfAnswer(response) {
 }
 
 function retryAfterMs(response, now) {
-  const header = response.headers.get('retry-after') ?? '';
+  const header = response.headers['retry-after'] ?? '';
   return (/^\d+$/.test(header) ? Number(header) * SECOND : Date.parse(header) - now) || 0;
 }
 
 async function problemWith(response, { success, failure }) {
-  if (!response.ok || !(success || failure)) {
-    await response.body?.cancel();
-    return response.ok ? null : `answered ${response.status}`;
+  const isOk = response.statusCode < 300;
+  if (!isOk || !(success || failure)) {
+    // Read to its end, the connection can be used again.
+    response.resume();
+    return isOk ? null : `answered ${response.statusCode}`;
   }
   const answer = await startOfAnswer(response);
   const refused = (success && !success.test(answer)) || failure?.test(answer);
-  return refused ? `answered ${response.status}, but reported failure` : null;
+  return refused ? `answered ${response.statusCode}, but reported failure` : null;
 }
 
 /**
@@ -58,20 +78,14 @@ async function problemWith(response, { success, failure }) {
  */
 export async function callGateway(gateway, values, clock) {
   try {
-    const { url, ...request } = requestFor(gateway, values);
-    const response = await fetch(url, {
-      ...request,
-      method: gateway.method,
-      redirect: 'manual',
-      signal: AbortSignal.timeout(gateway.timeoutMs),
-    });
+    const response = await exchange(gateway, requestFor(gateway, values));
     return {
       problem: await problemWith(response, gateway),
-      passing: response.status >= 500 || [408, 429].includes(response.status),
+      passing: response.statusCode >= 500 || [408, 429].includes(response.statusCode),
       retryAfterMs: retryAfterMs(response, clock.now()),
     };
   } catch (error) {
-    return { problem: `gave no answer (${error.cause?.code ?? error.name})`, passing: true, retryAfterMs: 0 };
+    return { problem: `gave no answer (${error.code ?? error.name})`, passing: true, retryAfterMs: 0 };
   }
 }
 
