@@ -1,3 +1,4 @@
+import { PERSONAL_CAPS } from '../db/caps.js';
 import { AlertStream } from './stream.js';
 
 const REVIEW_BATCH = 500;
@@ -31,6 +32,9 @@ export function createHub({ db, log }) {
       streams.delete(stream);
       if (streams.size === 0) byCompany.delete(companyId);
     });
+    // The oldest is the likeliest to be a connection that died unnoticed.
+    const sameToken = [...streams].filter(({ tokenId }) => tokenId === stream.tokenId);
+    for (const old of sameToken.slice(0, -PERSONAL_CAPS.streamsOnAToken)) old.close();
   }
 
   /** Holds streams against the database: closes those that lost their right, and brings the rest up to date. */

@@ -5,11 +5,12 @@ import { toIso } from '#domain';
 import { problems } from '../http/problems.js';
 import { findOwnMember, membershipsOf } from '../people/queries.js';
 import { tryPasscode } from './passcodes.js';
-import { issueToken } from './tokens.js';
+import { issueToken, makeRoomForToken } from './tokens.js';
 
 /** A new token that acts as the member. With none named, it is the account's newest membership, if it has one. */
 export async function openSession(db, { accountId, memberId, now }) {
   const id = memberId ?? (await membershipsOf(db, accountId)).at(-1)?.member_id ?? null;
+  await makeRoomForToken(db, { accountId, memberId: id });
   const token = await issueToken(db, { accountId, memberId: id, now });
   return { token, member: id && (await findOwnMember(db, id)) };
 }

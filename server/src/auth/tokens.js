@@ -2,6 +2,7 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 
 import { HOUR, SPANS, toIso } from '#domain';
 
+import { PERSONAL_CAPS } from '../db/caps.js';
 import { isOutage } from '../db/errors.js';
 import { prepared } from '../db/prepared.js';
 
@@ -27,6 +28,20 @@ export async function issueToken(db, { accountId, memberId, now }) {
   const row = { id: randomUUID(), hash: digest(token), account_id: accountId, member_id: memberId, ...times };
   await db.insertInto('tokens').values(row).execute();
   return token;
+}
+
+/**
+ * Makes room for one more of a member's tokens, or a newcomer's, by revoking those that have gone unused longest. A
+ * phone that held one gets a 401, and keeps its queue until that member signs in on it again.
+ */
+export function makeRoomForToken(db, { accountId, memberId }) {
+  const theirs = (query) =>
+    query.where('account_id', '=', accountId).where('member_id', memberId ? '=' : 'is', memberId);
+  const kept = theirs(db.selectFrom('tokens'))
+    .select('id')
+    .orderBy('last_used_at', 'desc')
+    .limit(PERSONAL_CAPS.tokens - 1);
+  return theirs(db.deleteFrom('tokens')).where('id', 'not in', kept).execute();
 }
 
 /** A newcomer's token takes its first member and keeps it for life. */

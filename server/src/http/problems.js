@@ -44,6 +44,7 @@ export const problems = {
   tooManyPhotos: () =>
     onField(409, 'too_many_photos', 'photo', `A fault can have at most ${LIMITS.photosPerFault} photos.`),
   full: (things, most) => problem(409, 'limit_reached', `A company can have at most ${most} ${things}.`),
+  tooManyCompanies: (most) => problem(409, 'limit_reached', `A phone number can be in at most ${most} companies.`),
 
   tooLarge: (message) => problem(413, 'too_large', message),
   tooSoon: (seconds, message) => later('too_soon', seconds, message),

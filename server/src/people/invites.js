@@ -10,6 +10,7 @@ import { problems } from '../http/problems.js';
 import { createOnce } from '../http/repeats.js';
 import { refuseImpossibleNumber } from './numbers.js';
 import { findOwnMember, joinCompany } from './queries.js';
+import { refuseIfCompanyFull } from './room.js';
 
 const findInvite = (db, id) => db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
 
@@ -64,6 +65,7 @@ export function createInvite(deps, caller, { client_id, phone, role, display_nam
         const member = await memberWithPhone(tx, companyId, phone);
         if (member?.active) throw problems.alreadyMember();
         if (isAdminRole(member?.role) && caller.member.role !== 'owner') throw problems.noAccess();
+        await refuseIfCompanyFull(tx, companyId, member, role);
         await revokeInvites(tx, companyId, 'phone', phone);
         await tx.insertInto('invites').values(invite).execute();
         await refuseOverCap('pending invites', pendingInvites(tx, now).where('company_id', '=', companyId));
@@ -94,6 +96,7 @@ export async function acceptInvite({ db, clock, alerts }, caller, id, { display_
     const isRepeat = invite.status === 'accepted' && member?.active;
     const isOpen = invite.status === 'pending' && invite.expires_at > toIso(now);
     if (!isRepeat && !isOpen) throw problems.inviteClosed();
+    if (!member?.active) await refuseIfCompanyFull(tx, companyId, member, invite.role);
 
     const joining = { companyId, role: invite.role, name: display_name || invite.display_name, now };
     const memberId = member?.active ? member.id : await joinCompany(tx, caller, joining);

@@ -1,5 +1,6 @@
 import { toIso } from '#domain';
 
+import { PERSONAL_CAPS } from '../db/caps.js';
 import { inCompany, lockCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
 import { problems } from '../http/problems.js';
@@ -44,6 +45,7 @@ export async function describeCaller({ db, clock }, caller) {
     .select(['phone', 'status'])
     .where('phone', '=', caller.phone)
     .orderBy('invites.created_at', 'desc')
+    .limit(PERSONAL_CAPS.invitesShown)
     .execute();
   const newcomer = { member: null, company: null, contacts: [], shift: null, last_alert_seq: null };
   return {

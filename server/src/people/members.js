@@ -6,6 +6,7 @@ import { problems } from '../http/problems.js';
 import { closeShiftsOf } from '../shifts/end.js';
 import { revokeInvites } from './invites.js';
 import { findMember, selectMembers } from './queries.js';
+import { refuseIfCompanyFull } from './room.js';
 
 export async function listMembers({ db }, caller) {
   const members = await selectMembers(db, caller.member.id).where('company_id', '=', caller.company.id).execute();
@@ -50,6 +51,7 @@ export const changeMember = (deps, caller, id, change) =>
     const by = await findMember(tx, caller.member.id);
     if (!by.active || !mayChangeMember(by, member, role)) throw problems.noAccess();
     if (member.auth_uid === null) throw problems.accountDeleted();
+    if (active) await refuseIfCompanyFull(tx, member.company_id, member, role);
     await setStanding(tx, deps, member, { role, active, by });
     return findMember(tx, id, caller.member.id);
   });

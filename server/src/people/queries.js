@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { toIso } from '#domain';
 
 import { prepared } from '../db/prepared.js';
+import { refuseIfInTooManyCompanies } from './room.js';
 
 const MEMBER_COLUMNS = [
   ...['id', 'company_id', 'auth_uid', 'phone', 'display_name', 'role', 'active', 'notify_fault', 'notify_shift'],
@@ -67,5 +68,6 @@ export async function joinCompany(tx, caller, { companyId, role, name, now }) {
     .onConflict((conflict) => conflict.columns(['auth_uid', 'company_id']).doUpdateSet(standing))
     .returning('id')
     .executeTakeFirst();
+  await refuseIfInTooManyCompanies(tx, caller.accountId);
   return id;
 }

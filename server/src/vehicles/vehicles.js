@@ -17,6 +17,7 @@ const saveVehicle = ({ db, clock, alerts }, caller, id, write) =>
   inCompany(db, caller.company.id, async (tx) => {
     await write(tx);
     const fleet = tx.selectFrom('vehicles').where('company_id', '=', caller.company.id);
+    await refuseOverCap('vehicles, counting archived ones', fleet);
     await refuseOverCap('active vehicles', fleet.where('archived', '=', false));
     tx.afterCommit(() => alerts.changed(caller.company.id));
     return (await describeVehicles(tx, caller, clock.now(), id))[0];
