@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY, MINUTE, SECOND } from '#domain';
+import { DAY, HOUR, MINUTE, SECOND } from '#domain';
 
 import { startAlerting } from './support/alerting.js';
 import { assertRefused } from './support/client.js';
@@ -77,7 +77,7 @@ test('a passcode is the only run of six digits in its text, and is printed only 
   assert.match(bare.server.printed[0], /^Passcode for the number ending 5678: \d{6}$/);
 });
 
-test('passcodes are capped by number until the next day', async (t) => {
+test('a number whose passcodes were used up gets one an hour, and all of them again the next day', async (t) => {
   const { server, ask, sent } = await signInServer(t, { PASSCODES_PER_NUMBER: '2' });
   const phone = newPhone();
   for (let round = 0; round < 2; round += 1) {
@@ -91,6 +91,24 @@ test('passcodes are capped by number until the next day', async (t) => {
   assert.ok(!(await sent(phone)));
   server.clock.advance(SECOND);
   assert.ok(await sent(phone));
+  assert.deepEqual([refusal.error.retry_after_s, refusal.error.message.endsWith('in 59 min.')], [59 * 60, true]);
+
+  const outcomes = [];
+  for (const wait of [MINUTE, HOUR, MINUTE, DAY, MINUTE, MINUTE]) {
+    server.clock.advance(wait);
+    outcomes.push(await sent(phone));
+  }
+  assert.deepEqual(outcomes, [false, true, false, true, true, false]);
+});
+
+test('the hourly passcode still counts against the wider caps', async (t) => {
+  const { server, sent } = await signInServer(t, { PASSCODES_PER_NUMBER: '1', PASSCODES_PER_ADDRESS: '2' });
+  const [phone, outcomes] = [newPhone(), []];
+  for (let round = 0; round < 3; round += 1) {
+    outcomes.push(await sent(phone));
+    server.clock.advance(HOUR);
+  }
+  assert.deepEqual(outcomes, [true, true, false]);
 });
 
 test('a burst of requests for one number costs it only the code that was sent', async (t) => {

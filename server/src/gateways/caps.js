@@ -32,14 +32,17 @@ export function alertTextAllowances(caps, { phone, company_id }, severity) {
   ];
 }
 
-/** One address gets only a share of a number's passcodes, so a stranger there can't shut its owner out for the day. */
+/** One address gets only a share of a number's passcodes, so a stranger there can't use them all up. */
 export const numberPasscodes = ({ passcodesPerNumber: limit }, { phone, address }) => [
   { name: 'PASSCODES_PER_NUMBER', of: phone, limit },
   { name: 'PASSCODES_PER_NUMBER, from one address', of: `${phone} ${address}`, limit: routineShare(limit) },
 ];
 
-export const passcodeAllowances = (caps, { phone, address, isMember }) => [
-  ...numberPasscodes(caps, { phone, address }),
+const NO_LIMIT = 2 ** 31 - 1;
+
+/** With `isOwed`, the number's own allowances count this passcode but can't refuse it. */
+export const passcodeAllowances = (caps, { phone, address, isMember, isOwed }) => [
+  ...numberPasscodes(caps, { phone, address }).map((each) => (isOwed ? { ...each, limit: NO_LIMIT } : each)),
   { name: 'PASSCODES_PER_ADDRESS', of: address, limit: caps.passcodesPerAddress },
   ...(isMember ? [] : [{ name: 'PASSCODES_TO_NEWCOMERS', limit: caps.passcodesToNewcomers }]),
   serverAllowance(caps, isMember),

@@ -1,17 +1,26 @@
-import { countryOfPhone, MINUTE, SPANS } from '#domain';
+import { countryOfPhone, HOUR, MINUTE, SECOND, SPANS } from '#domain';
 import ipaddr from 'ipaddr.js';
 
 import { problem, problems } from '../http/problems.js';
 import { numberPasscodes, passcodeAllowances, refund, secondsUntilReset, spend } from './caps.js';
 import { sendText } from './send.js';
 
+/** Anyone can ask for a number's passcodes. Once they are used up it still gets one this often, not none all day. */
+const TRICKLE = HOUR;
+
 const NETWORK_CAPPED = 'Too many codes were asked for from this network today. Try mobile data, or another network.';
-const CAPPED = {
-  PASSCODES_PER_NUMBER: 'Too many codes were sent to this number today. Try again tomorrow.',
-  'PASSCODES_PER_NUMBER, from one address': NETWORK_CAPPED,
-  PASSCODES_PER_ADDRESS: NETWORK_CAPPED,
-};
 const SERVER_CAPPED = 'This server has sent all the codes that it may today. Try again tomorrow, or tell your admin.';
+
+/** @param {number} owedIn seconds until the number may have one whatever its own count */
+function refusalFor({ name }, owedIn, now) {
+  const untilReset = secondsUntilReset(now);
+  if (!name.startsWith('PASSCODES_PER_NUMBER')) {
+    return problems.tooSoon(untilReset, name === 'PASSCODES_PER_ADDRESS' ? NETWORK_CAPPED : SERVER_CAPPED);
+  }
+  const wait = Math.min(owedIn, untilReset);
+  const numberCapped = `Too many codes were sent to this number today. Try again in ${Math.ceil(wait / 60)} min.`;
+  return problems.tooSoon(wait, name === 'PASSCODES_PER_NUMBER' ? numberCapped : NETWORK_CAPPED);
+}
 
 /** One IPv6 customer holds a whole /64, so that counts as one address. */
 function networkOf(address) {
@@ -38,17 +47,19 @@ async function isMemberPhone(db, phone) {
 export function createPasscodeTexts({ db, clock, config, log, print = (line) => process.stdout.write(`${line}\n`) }) {
   return {
     /** Counts one passcode against the caps, in the transaction that issues it, or throws the refusal. */
-    async admit(tx, { phone, address }) {
+    async admit(tx, { phone, address, lastSentAt }) {
       if (config.countries && !config.countries.includes(countryOfPhone(phone))) {
         const allowed = config.countries.join(', ');
         throw problems.invalid({ phone: `Phone number must be from a country that this server texts: ${allowed}.` });
       }
       const now = clock.now();
-      const sender = { phone, address: networkOf(address), isMember: await isMemberPhone(tx, phone) };
+      const owedIn = lastSentAt ? (Date.parse(lastSentAt) + TRICKLE - now) / SECOND : Infinity;
+      const isMember = await isMemberPhone(tx, phone);
+      const sender = { phone, address: networkOf(address), isMember, isOwed: owedIn <= 0 };
       const spent = await spend(tx, passcodeAllowances(config.caps, sender), now);
       if (!spent) return;
       log.warn({ cap: spent.name }, 'passcode not sent: daily cap reached');
-      throw problems.tooSoon(secondsUntilReset(now), CAPPED[spent.name] ?? SERVER_CAPPED);
+      throw refusalFor(spent, owedIn, now);
     },
 
     async send({ phone, address }, code) {
