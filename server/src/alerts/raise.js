@@ -34,7 +34,7 @@ const numberForMember = prepared((db, p) =>
 );
 
 /** A version 7 UUID. It starts with the time, so a commit's alerts share one page of the index instead of one each. */
-function idFrom(time) {
+export function timeOrderedId(time) {
   const stamp = Date.parse(time).toString(16).padStart(12, '0');
   return `${stamp.slice(0, 8)}-${stamp.slice(8)}-7${randomUUID().slice(15)}`;
 }
@@ -43,7 +43,7 @@ function alertRow(event, audience, memberId, seq, now) {
   const words = KINDS[event.kind][audience](event);
   const forAdmins = audience === 'admins';
   return {
-    id: idFrom(now),
+    id: timeOrderedId(now),
     member_id: memberId,
     seq,
     admins_only: forAdmins,

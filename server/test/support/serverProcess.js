@@ -24,8 +24,9 @@ export const runCli = (args, env) =>
  * @param {object} [options]
  * @param {string} [options.entry] a script to run in place of the command
  * @param {object} [options.texts] the mock gateway that passcodes go to, if one is set
+ * @param {string[]} [options.execArgv] options for Node
  */
-export async function startProcess(env, { entry = CLI, texts } = {}) {
+export async function startProcess(env, { entry = CLI, texts, execArgv = [] } = {}) {
   const output = new EventEmitter().setMaxListeners(0);
   let exit;
 
@@ -49,7 +50,7 @@ export async function startProcess(env, { entry = CLI, texts } = {}) {
     async start(options) {
       server.lines = [];
       const stdio = ['ignore', 'pipe', 'inherit', 'ipc'];
-      server.child = fork(entry, ['serve'], { env: environment(env), execArgv: [], stdio, ...options });
+      server.child = fork(entry, ['serve'], { env: environment(env), execArgv, stdio, ...options });
       exit = once(server.child, 'close');
       exit.then(() => output.emit('change'));
       createInterface(server.child.stdout).on('line', (line) => output.emit('change', server.lines.push(line)));
