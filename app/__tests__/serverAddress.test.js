@@ -26,6 +26,8 @@ async function phoneWithNoServer(world) {
   await phone.kill();
   await phone.withFakes(() => delete build().serverUrl);
   await phone.tap('Set server address');
+  // The first launch, which still had a server, may have asked after it.
+  phone.link.requests.length = 0;
   return phone;
 }
 
