@@ -86,6 +86,23 @@ scenario('an older shift takes its reading on its record, and the vehicle keeps 
   assert.equal((await owner.get('/vehicles')).items[0].last_odometer, 1300);
 });
 
+scenario('an unsent reading does not hide that another driver has taken the vehicle since', async (world) => {
+  const { owner, ...fleet } = await world.api.fleet();
+  await endForDriver(owner, (await world.api.prestart(fleet)).shift);
+  await world.advance(HOUR);
+  await world.api.prestart({ ...fleet, driver: await world.api.member(owner, { name: 'Kim Wu' }) }, { odometer: 1300 });
+  const phone = await driverPhone(world, fleet.driver);
+  await phone.goOffline();
+  await phone.tap('Add end reading');
+  await phone.fill('End odometer', 1200);
+  await phone.tap('Save reading');
+  await phone.notSee(PROMPT);
+
+  await phone.tap('Start pre-start');
+  await phone.tap(/^ABC123, .*In use/);
+  await phone.see('Last reading: 1,300');
+});
+
 scenario('a reading still counts when an admin ends the shift while the driver is confirming it', async (world) => {
   const { owner, ...fleet } = await world.api.fleet();
   const { shift } = await world.api.prestart(fleet);

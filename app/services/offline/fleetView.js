@@ -42,14 +42,16 @@ export function fleetView(snapshot, journal, account) {
     if (!touched.has(vehicle.id)) return vehicle;
     const its = (entries) => entries.filter((entry) => entry.vehicle_id === vehicle.id);
     const faults = its(defects).reduce(withFault, vehicle.faults);
+    // A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news.
+    const latest = its(shifts).filter(({ end_at }) => !(Date.parse(end_at) < Date.parse(vehicle.last_checked_at)));
     const seen = its(prestarts).flatMap((prestart) => (prestart.repairs_seen ?? []).map((repair) => repair.id));
     return {
       ...vehicle,
       faults,
       condition: refused.includes(vehicle.id) ? 'unfit' : vehicleCondition(faults.map((fault) => fault.severity)),
       repairs: vehicle.repairs.filter((repair) => !seen.includes(repair.id)),
-      last_odometer: readingsOf(its(prestarts), its(shifts)).at(-1)?.[1] ?? vehicle.last_odometer,
-      in_use: its(shifts).length > 0 ? its(shifts).some(isUnderWay) : vehicle.in_use,
+      last_odometer: readingsOf(its(prestarts), latest).at(-1)?.[1] ?? vehicle.last_odometer,
+      in_use: latest.length > 0 ? latest.some(isUnderWay) : vehicle.in_use,
     };
   });
 }
