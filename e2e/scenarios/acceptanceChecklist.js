@@ -3,13 +3,7 @@ import assert from 'node:assert/strict';
 import { scenario } from '#scenario';
 
 import { beginCheck, cleanCheck, driverPhone, fail, pass } from '../support/driving.js';
-
-async function officePhone(world, owner) {
-  const phone = await world.phone();
-  await phone.signIn(owner.phone);
-  await phone.see('Active shifts: 0');
-  return phone;
-}
+import { officePhone } from '../support/office.js';
 
 const statusesOf = async (owner, list) => (await owner.get(list)).items.map(({ status }) => status);
 
@@ -27,6 +21,7 @@ scenario('check 4: progress bar', async (world) => {
 scenario('check 5: passed pre-start', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const office = await officePhone(world, owner);
+  await office.see('Active shifts: 0');
   const phone = await driverPhone(world, driver);
   await cleanCheck(phone);
 
@@ -57,9 +52,9 @@ scenario('check 6: major fault', async (world) => {
       defects.map(({ status, severity, photo_paths }) => [status, severity, photo_paths.length]),
       [['open', 'major', 1]],
     );
+    assert.deepEqual(await statusesOf(owner, '/prestarts'), ['failed']);
+    assert.deepEqual(await statusesOf(owner, '/shifts'), ['active']);
   });
-  assert.deepEqual(await statusesOf(owner, '/prestarts'), ['failed']);
-  assert.deepEqual(await statusesOf(owner, '/shifts'), ['active']);
 
   assert.equal((await office.notified('Fault: ABC123')).body, 'Major: Left mirror cracked');
   await office.openNotification('Fault: ABC123');

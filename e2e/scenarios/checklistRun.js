@@ -31,7 +31,7 @@ scenario('a clean check takes at most items + sections + 4 taps from Home to a r
   await phone.see('End shift');
 
   assert.ok(phone.taps <= THREE_SECTIONS.length + 3 + 4, `${phone.taps} taps`);
-  assert.equal((await owner.get('/dashboard')).active_shifts, 1);
+  await world.eventually(async () => assert.equal((await owner.get('/dashboard')).active_shifts, 1));
 });
 
 scenario('sections say what is left, and a disabled Submit leads to it', async (world) => {
@@ -134,6 +134,7 @@ scenario('a vehicle with no checklist says what an admin must do', async (world)
   await phone.tap('ABC123');
   await phone.see('An admin must publish a checklist for the type "Truck", or for any vehicle.');
 
+  await phone.untilIdle();
   await world.api.template(owner);
   await phone.tap('Check again');
   await phone.see('Continue');

@@ -64,7 +64,7 @@ scenario('nothing removes a fault without a question, saved or half typed', asyn
   await phone.tap('Submit without it');
 
   await phone.see('Shift started');
-  assert.equal((await owner.get('/prestarts')).items[0].status, 'passed');
+  await world.eventually(async () => assert.equal((await owner.get('/prestarts')).items[0].status, 'passed'));
 });
 
 scenario('Report now files a Critical fault without the rest of the checklist', async (world) => {

@@ -57,6 +57,7 @@ for (const type of ['Truck', 'Tipper', '']) {
 scenario('creating a company again after a lost answer makes one company', async (world) => {
   const number = world.api.newNumber();
   const phone = await createCompany(world, number);
+  await phone.untilIdle();
   phone.link.loseAnswers(/POST \/companies/);
   await phone.tap('Create company');
   await phone.see(/Can't reach the server/);

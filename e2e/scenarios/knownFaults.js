@@ -103,7 +103,9 @@ scenario('one fault, from its report through a stopped driver to its repair and 
   await pass(kim, ...ITEMS);
   await kim.tap('Submit');
   await kim.see('Shift started');
-  const [{ id }] = (await owner.get('/prestarts')).items;
-  const { repairs_seen, shift } = await owner.get(`/prestarts/${id}`);
-  assert.deepEqual([repairs_seen[0].resolution_note, shift.status], ['Master cylinder replaced', 'active']);
+  await world.eventually(async () => {
+    const [{ id }] = (await owner.get('/prestarts')).items;
+    const { repairs_seen, shift } = await owner.get(`/prestarts/${id}`);
+    assert.deepEqual([repairs_seen[0].resolution_note, shift.status], ['Master cylinder replaced', 'active']);
+  });
 });

@@ -80,7 +80,8 @@ scenario('a draft on version 1 still submits with its own items after version 2 
   await pass(phone, 'Lights');
   await phone.tap('Submit');
   await phone.see('Shift started');
-  const { template_version, answers } = await owner.get(`/prestarts/${(await owner.get('/prestarts')).items[0].id}`);
+  const id = await world.eventually(async () => (await owner.get('/prestarts')).items[0].id);
+  const { template_version, answers } = await owner.get(`/prestarts/${id}`);
   assert.deepEqual([template_version, answers.map(({ label }) => label)], [1, ['Brakes', 'Lights']]);
 });
 

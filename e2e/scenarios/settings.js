@@ -30,6 +30,7 @@ scenario('alert toggles are saved, and turning off the last fault toggle warns',
   const owner = await world.api.company();
   const toggles = (expected) =>
     world.eventually(async () => {
+      await phone.untilIdle();
       const { member } = await owner.get('/me');
       assert.deepEqual([member.notify_fault, member.notify_shift], expected);
       assert.deepEqual([await phone.isChecked('Fault alerts'), await phone.isChecked('Shift alerts')], expected);

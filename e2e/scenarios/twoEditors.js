@@ -72,6 +72,7 @@ scenario("an admin's own lost answers are no clash, even after more edits, and m
     phone.link.loseAnswers(lost);
     await phone.tap('Publish');
     await world.eventually(async () => assert.ok(hasLanded(await newestOf(owner))));
+    await phone.untilIdle();
     await phone.see(/^Can't reach the server/);
     phone.link.restore();
   }

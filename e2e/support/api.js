@@ -11,6 +11,9 @@ const FOUR_ITEMS = ['Brakes', 'Lights', 'Tyres', 'Mirrors'];
 
 const asItem = (item) => ({ section: 'Walk-around', ...(typeof item === 'string' ? { label: item } : item) });
 
+/** A zone with no summer time in which it is now daytime, so that "today" can't end during a scenario. */
+const daytimeZone = (now) => ((new Date(now).getUTCHours() + 16) % 24 < 12 ? 'America/Noronha' : 'Australia/Brisbane');
+
 /** Arranges records over HTTP, as other people's phones would. */
 export function createApi({ serverUrl, root, now }) {
   const { Blob, fetch, FormData } = nodeGlobals;
@@ -43,7 +46,7 @@ export function createApi({ serverUrl, root, now }) {
     return { phone, token, member, ...Object.fromEntries(verbs) };
   }
 
-  async function company({ name = 'Test Haulage', timezone = 'Australia/Sydney', ownerName = 'Olive Park' } = {}) {
+  async function company({ name = 'Test Haulage', timezone = daytimeZone(now()), ownerName = 'Olive Park' } = {}) {
     const owner = await signIn();
     await owner.post('/companies', { name, timezone, display_name: ownerName });
     return { ...owner, member: (await owner.get('/me')).member };

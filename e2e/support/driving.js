@@ -13,6 +13,7 @@ export async function driverPhone(world, driver, options) {
 export async function signInToDrive(phone, driver) {
   await phone.signIn(driver.phone);
   await phone.see(/^Vehicles and faults updated/);
+  await phone.untilListening();
 }
 
 /** From Driver Home to the checklist's first section. */

@@ -4,9 +4,9 @@ const PATIENCE_MS = Number(process.env.E2E_TIMEOUT_MS ?? 20_000);
 
 /** Runs `check` until it stops throwing and returns its result, or throws its last error when time is up. */
 export async function eventually(check, { timeout = PATIENCE_MS } = {}) {
-  const deadline = Date.now() + timeout;
+  const deadline = performance.now() + timeout;
   for (;;) {
-    const lastTry = Date.now() >= deadline;
+    const lastTry = performance.now() >= deadline;
     try {
       return await check();
     } catch (error) {

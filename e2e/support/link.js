@@ -1,5 +1,8 @@
 import { once } from 'node:events';
 import { createServer, request } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const LATENCY_MS = Number(process.env.E2E_LATENCY_MS ?? 0);
 
 /**
  * One phone's connection to the server: a proxy on loopback that a scenario can cut. The web app's own files always
@@ -10,13 +13,18 @@ export async function openLink(serverUrl) {
   let isCut = false;
   let lostAnswers = null;
   let refusal = null;
+  let unanswered = 0;
   const requests = [];
 
-  const proxy = createServer((incoming, answer) => {
+  const proxy = createServer(async (incoming, answer) => {
     const { method, url, headers } = incoming;
     const line = `${method} ${url}`;
     if (isCut && !url.startsWith('/app/')) return answer.destroy();
     requests.push(line);
+    if (!url.startsWith('/alerts/stream')) {
+      unanswered += 1;
+      answer.on('close', () => (unanswered -= 1));
+    }
     if (refusal?.pattern.test(line)) {
       incoming.resume();
       // Without the server's stamp, the app takes an answer for a Wi-Fi portal's.
@@ -24,6 +32,8 @@ export async function openLink(serverUrl) {
       return answer.end(JSON.stringify({ error: { code: 'refused', message: refusal.message } }));
     }
 
+    if (LATENCY_MS) await sleep(Math.random() * LATENCY_MS);
+    if (answer.destroyed) return undefined;
     const forwarded = request(`${serverUrl()}${url}`, { method, headers, agent: false }, (response) => {
       if (lostAnswers?.test(line)) return answer.destroy();
       answer.writeHead(response.statusCode, response.headers).flushHeaders();
@@ -40,6 +50,8 @@ export async function openLink(serverUrl) {
     url: `http://127.0.0.1:${proxy.address().port}`,
     /** Every request that got through, as "POST /prestarts". */
     requests,
+    /** Whether every request but the alert stream has had its answer. */
+    isIdle: () => unanswered === 0,
     /** Drops what is open and all that follows, while the phone still believes that it has a network. */
     cut() {
       isCut = true;

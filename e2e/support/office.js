@@ -3,11 +3,12 @@
 export const MIRROR = { Mirrors: { severity: 'major', description: 'Left mirror cracked' } };
 export const BRAKES = { Brakes: { severity: 'critical', description: 'No brakes' } };
 
-/** A new phone at the Dashboard, once it has loaded. */
+/** A new phone at the Dashboard, once it has loaded and is listening for alerts. */
 export async function officePhone(world, admin, options) {
   const phone = await world.phone(options);
   await phone.signIn(admin.phone);
   await phone.see(/^Active shifts/);
+  await phone.untilListening();
   return phone;
 }
 

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { eventually } from './eventually.js';
 import { named, outline, saying, textsOf } from './screen.js';
 
@@ -107,6 +109,21 @@ export function createPhone(device, link) {
     },
 
     untilWritten: device.untilWritten,
+
+    /** Waits until the app has its answers, has saved them, and has asked for nothing more meanwhile. */
+    untilIdle: () =>
+      eventually(async () => {
+        const { length } = link.requests;
+        assert.ok(link.isIdle(), 'A request is unanswered.');
+        await device.untilWritten();
+        assert.equal(link.requests.length, length, 'The app is still making requests.');
+      }),
+
+    /** Waits for the alert stream to open, on which the app registers the device, and for the reloads that follow. */
+    async untilListening() {
+      await eventually(() => assert.ok(link.requests.includes('PATCH /me'), 'The device is not registered.'));
+      await phone.untilIdle();
+    },
 
     /** Ends the app with no warning, once the writes that it has begun have landed. */
     kill: device.kill,

@@ -95,7 +95,6 @@ export async function openBrowserDevice(browser, link, problems, options) {
     extras: {
       page: () => page,
       setColorScheme: (scheme) => page.emulateMedia({ colorScheme: scheme }),
-      setViewport: (width, height) => page.setViewportSize({ width, height }),
       /** Waits a moment for animations to end, then saves a PNG. */
       async screenshot(path) {
         await sleep(SETTLE_MS);
