@@ -1,4 +1,6 @@
 import { format } from 'node:util';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
 import { holdPhone } from './phoneState';
 
@@ -14,4 +16,11 @@ beforeEach(() => {
 
 afterEach(() => {
   if (errors.length > 0) throw new Error(`Unexpected console.error:\n\n${[...new Set(errors)].join('\n\n')}`);
+});
+
+// Each file leaves a whole React Native behind, and V8 lets gigabytes of them gather. A worker that large takes longer
+// to exit than the half second that Jest allows, and is then reported as a leak.
+afterAll(() => {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
 });
