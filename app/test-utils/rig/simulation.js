@@ -151,6 +151,8 @@ export async function simulate(rig, { seed, actions, tamper }) {
     }
   }
   await rig.pass(5 * MINUTE, 5);
+  // A shift past its 16 hours must be closed before the audit, which goes by each shift's end.
+  await rig.runJobs();
   await checkShiftRules();
   return { owner, phones, ledger, tally };
 }
