@@ -1,6 +1,9 @@
 import { lens } from 'expo-camera';
 import { build } from 'expo-constants';
 
+import { driverPhone } from '../../e2e/support/driving';
+import { stallStorage } from '../../e2e/support/mishaps';
+import { trackingOrder } from '../services/location/trackingOrder';
 import { scenario } from '../test-utils/driver/scenario';
 import { readServerAddress } from '../utils/serverAddress';
 
@@ -72,4 +75,23 @@ scenario('a scanned code sets the address, and any other code is turned down', a
   await phone.tap('Scan QR code');
   await phone.tap('Connect');
   await phone.see(`Server: ${phone.link.url}`);
+});
+
+scenario("while a move to another server is saved, a shift's tracking stays with its own", async (world) => {
+  const fleet = await world.api.fleet();
+  await world.api.prestart(fleet);
+  const phone = await driverPhone(world, fleet.driver);
+  await world.eventually(async () => expect((await trackingOrder.read()).server).toBe(phone.link.url));
+  await phone.tap('Settings');
+  await phone.tap('Server');
+  await phone.fill('Server address', world.serverUrl());
+  await phone.tap('Use this server');
+
+  const stall = await stallStorage(phone);
+  await phone.tap('Switch server');
+  await stall.reached();
+  await phone.untilWritten();
+  expect((await trackingOrder.read()).server).toBe(phone.link.url);
+  await stall.end();
+  await world.eventually(async () => expect(await trackingOrder.read()).toBeNull());
 });

@@ -21,7 +21,7 @@ export default function useChecklistItem(item, guide) {
     async function replaceWith(label, write) {
       const desk = selectDesk(store.getState());
       const agreed =
-        !(desk.draft.answers[item.id]?.fault || isHalfTyped(desk, item.id)) ||
+        !(desk.draft?.answers[item.id]?.fault || isHalfTyped(desk, item.id)) ||
         (await confirm({
           title: `Remove the fault on ${item.label}?`,
           message: 'Its description and photos will be deleted, and the office will not hear of it.',
@@ -30,7 +30,7 @@ export default function useChecklistItem(item, guide) {
           destructive: true,
         }));
       // The check may have been filed behind the question, if the app was left with a Critical fault in it.
-      if (!agreed || selectDesk(store.getState()).draft?.id !== desk.draft.id) return;
+      if (!agreed || selectDesk(store.getState()).draft?.id !== desk.draft?.id) return;
       write();
       guide.moveOnFrom(item);
     }

@@ -32,7 +32,7 @@ function closedShift(entries, now) {
 
 export default function useDriverHome() {
   const navigation = useNavigation();
-  const { refresh } = useRuntime();
+  const { refresh, save } = useRuntime();
   const { shift } = useActiveShift();
   const { entries, query } = useMyRecords();
   const { canStart, start } = useStartShift();
@@ -66,8 +66,10 @@ export default function useDriverHome() {
     action: mainAction(),
     recent: { query, entries: entries.slice(0, RECENT_RECORDS) },
     ready: ready?.record,
-    startReady() {
+    async startReady() {
       start(ready.record);
+      // Until the request is saved, the outcome would show the check's earlier refusal.
+      await save();
       navigation.navigate('Outcome', { id: ready.record.id });
     },
   };

@@ -36,6 +36,7 @@ export default function useFaultForm(formKey, onSaved) {
 
     async discard() {
       const agreed =
+        !stored() ||
         isBlankForm(stored()) ||
         (await confirm({
           title: 'Discard this fault?',

@@ -19,7 +19,8 @@ export default function useSession() {
   const account = useSelector(selectAccount);
   const details = useSelector((state) => state.session.accounts[account]);
   const notice = useSelector((state) => state.session.notice);
-  const server = useSelector(session.server);
+  // A member's token goes only to the server that issued it, even while the phone is moving to another.
+  const server = useSelector(() => details?.server ?? session.server());
 
   return useMemo(() => {
     const me = { ...NOBODY, ...details?.me };

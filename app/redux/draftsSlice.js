@@ -52,6 +52,9 @@ const onDesk =
     change(state[payload.account], payload);
   };
 
+/** A keyboard or screen reader can still reach a checklist while its filing is saved. That changes nothing. */
+const onDraft = (change) => onDesk((desk, payload) => desk.draft && change(desk, payload));
+
 const drafts = createSlice({
   name: 'drafts',
   initialState: {},
@@ -61,13 +64,13 @@ const drafts = createSlice({
       desk.draft = draft;
       Object.assign(desk.forms, forms);
     }),
-    draftChanged: onDesk((desk, { changes }) => Object.assign(desk.draft, changes)),
+    draftChanged: onDraft((desk, { changes }) => Object.assign(desk.draft, changes)),
     draftDiscarded: onDesk(dropDraft),
     draftAged: onDesk(({ draft }, { at }) => {
       for (const [itemId, answer] of Object.entries(draft.answers)) if (!answer.fault) delete draft.answers[itemId];
       Object.assign(draft, { started_at: at, touched_at: at, spent_ms: 0, section: 0, aged: true });
     }),
-    answered: onDesk((desk, { answer, at }) => {
+    answered: onDraft((desk, { answer, at }) => {
       desk.draft.answers[answer.item_id] = answer;
       dropForm(desk, answer.item_id);
       touch(desk.draft, at);

@@ -24,27 +24,24 @@ export const selectIsHeld = (state) => state.isHeld === true;
  * @param {() => Promise} save
  */
 export function createScreenHold(save) {
-  let held = null;
-  let unsaved = 0;
+  /** The state before each change that is not yet saved, oldest first. Saves end in that order. */
+  const held = [];
 
   return {
     middleware: (store) => (next) => (action) => {
       if (!mustBeSavedFirst(action)) return next(action);
-      held ??= { ...store.getState(), isHeld: true };
-      unsaved += 1;
+      held.push({ ...store.getState(), isHeld: true });
       try {
         return next(action);
       } finally {
         save().finally(() => {
-          unsaved -= 1;
-          if (unsaved > 0) return;
-          held = null;
+          held.shift();
           store.dispatch({ type: 'screensReleased' });
         });
       }
     },
 
     /** The store as screens see it. */
-    viewOf: (store) => ({ ...store, getState: () => held ?? store.getState() }),
+    viewOf: (store) => ({ ...store, getState: () => held[0] ?? store.getState() }),
   };
 }

@@ -51,3 +51,12 @@ scenario('a Pass is drawn without waiting for the disk, but the outcome waits', 
   await stall.end();
   await showsOnceSaved(phone, () => phone.tap('Submit'), /^Starting your shift|^Shift started/);
 });
+
+scenario('a shift started from a check made on another phone opens its outcome only once saved', async (world) => {
+  const fleet = await world.api.fleet();
+  await world.api.prestart(fleet, { shift: false });
+  const phone = await driverPhone(world, fleet.driver);
+  await showsOnceSaved(phone, () => phone.tap('Start shift'), 'Done');
+  assert.equal(await phone.count('This check was discarded'), 0);
+  await phone.see('Shift started');
+});

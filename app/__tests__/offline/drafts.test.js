@@ -17,6 +17,20 @@ const CRITICAL = { severity: 'critical', description: 'Pedal goes to the floor' 
 const submit = (phone) => phone.app.checklist.submit({ locationAvailable: true });
 const openCamera = (phone, key) => void phone.app.faults.addPhotos(key, () => new Promise(() => {}));
 
+rigTest('an answer or a change of section that comes after Submit changes nothing', async ({ phone }) => {
+  await beginCheck(phone);
+  const brakes = itemOf(phone, 'Brakes').id;
+  answerAll(phone);
+  const filing = submit(phone);
+  phone.app.checklist.change({ section: 1 });
+  phone.app.checklist.answer(brakes, 'na');
+  await (
+    await filing
+  ).settled;
+  expect(deskOf(phone).draft).toBeNull();
+  expect(recordsOf(phone).prestarts.map(({ status }) => status)).toEqual(['passed']);
+});
+
 rigTest('answers, fault text and photos survive a kill while the camera is open', async ({ rig, phone }) => {
   await beginCheck(phone);
   const [brakes, lights] = ['Brakes', 'Lights'].map((label) => itemOf(phone, label).id);
