@@ -10,5 +10,10 @@ export default function TemplateEditor({ route }) {
   const versions = (useAllTemplates().data ?? []).filter((template) => template.id === id);
   // Held from the start, so that a reload in the background never replaces what is being edited.
   const [template, setTemplate] = useState(newestWording(versions) ?? { vehicle_type, items: [] });
-  return <Editor key={template.revision} template={template} onRestart={setTemplate} />;
+  const [restarts, setRestarts] = useState(0);
+  function restart(theirs) {
+    setTemplate(theirs);
+    setRestarts(restarts + 1);
+  }
+  return <Editor key={restarts} template={template} onRestart={restart} />;
 }
