@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { test } from 'node:test';
 
 import fc from 'fast-check';
@@ -118,6 +119,32 @@ test('an answer that stops half-way is a passing failure if its body was needed'
   const { problem, passing } = await send();
   assert.match(problem, /^gave no answer/);
   assert.equal(passing, true);
+});
+
+test('an answer of no stated length that stalls, or that changes protocol, is not taken for success', async (t) => {
+  const { mock, send } = await gatewayWith(t, { SMS_FAILURE: '^ERR', SMS_TIMEOUT_MS: '100' });
+  for (const head of ['200 OK\r\nconnection: close', '101 Switching Protocols\r\nconnection: upgrade\r\nupgrade: x']) {
+    mock.answer = () => ({ raw: `HTTP/1.1 ${head}\r\n\r\nE` });
+    assert.match((await send()).problem, /^gave no answer/);
+  }
+});
+
+test('an answer that stalls after a status that settles it does no harm', async (t) => {
+  const { mock, send } = await gatewayWith(t, { SMS_TIMEOUT_MS: '2000' });
+  let hungUp;
+  mock.answer = ({ socket }) => {
+    hungUp = once(socket, 'close');
+    return { raw: 'HTTP/1.1 200 OK\r\ncontent-length: 9\r\n\r\nE' };
+  };
+  assert.equal((await send()).problem, null);
+  await hungUp;
+});
+
+test('an answer is asked for uncompressed, and tested without its byte order mark', async (t) => {
+  const { mock, send } = await gatewayWith(t, { SMS_FAILURE: '^ERR' });
+  mock.answer = () => ({ body: '\uFEFFERR no credit' });
+  assert.equal((await send()).problem, 'answered 200, but reported failure');
+  assert.equal(mock.requests[0].headers['accept-encoding'], 'identity');
 });
 
 test('a body is sent with its length, since some gateways refuse one in chunks', async (t) => {

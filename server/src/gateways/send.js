@@ -7,10 +7,10 @@ import { asText, fillJson, fillText } from './template.js';
 
 const LONGEST_ANSWER = 64 * 1024;
 const CONTENT_TYPES = { json: 'application/json', form: 'application/x-www-form-urlencoded' };
-/** Some gateways' firewalls turn away a request that lacks these. */
-const USUAL_HEADERS = { accept: '*/*', 'user-agent': 'driver-prestart' };
+/** Some gateways' firewalls turn away a request that lacks these. A compressed answer could not be tested. */
+const USUAL_HEADERS = { accept: '*/*', 'accept-encoding': 'identity', 'user-agent': 'driver-prestart' };
 
-const timedOut = () => Object.assign(new Error('No answer in time'), { code: 'ETIMEDOUT' });
+const noAnswer = (code) => Object.assign(new Error('No answer'), { code });
 
 /** Spaces become %20, which every gateway reads in both a form and a query. A list repeats its field. */
 const urlEncoded = (fields) =>
@@ -37,16 +37,23 @@ function exchange({ method, timeoutMs }, { url, headers, body }) {
   return new Promise((resolve, reject) => {
     const options = { method, headers: { ...USUAL_HEADERS, ...headers } };
     const request = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
-    const timer = setTimeout(() => request.destroy(timedOut()), timeoutMs);
-    request.on('error', reject).on('close', () => clearTimeout(timer));
+    // Ending only the request would make an answer of no stated length look complete.
+    let underWay = request;
+    const timer = setTimeout(() => underWay.destroy(noAnswer('ETIMEDOUT')), timeoutMs);
+    request.on('response', (response) => (underWay = response)).on('error', reject);
+    request.on('close', () => {
+      clearTimeout(timer);
+      reject(noAnswer('ECONNRESET'));
+    });
     request.end(body);
   });
 }
 
 async function startOfAnswer(response) {
+  const decoder = new TextDecoder();
   let text = '';
-  for await (const chunk of response.setEncoding('utf8')) {
-    text += chunk;
+  for await (const chunk of response) {
+    text += decoder.decode(chunk, { stream: true });
     if (text.length > LONGEST_ANSWER) break;
   }
   return text;

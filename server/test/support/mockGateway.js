@@ -4,7 +4,8 @@ import { text } from 'node:stream/consumers';
 
 /**
  * A text gateway or push relay on loopback. `answer` may be replaced at any time; it gets the request and gives
- * `{status, headers, body}`, a promise of that, or `'drop'` to cut the connection.
+ * `{status, headers, body}`, a promise of that, or `'drop'` to cut the connection. With `{raw}`, those bytes are
+ * sent and the connection is left open.
  */
 export async function startMockGateway() {
   const arrivals = new EventEmitter();
@@ -24,13 +25,14 @@ export async function startMockGateway() {
   };
 
   const server = createServer(async (incoming, response) => {
-    const { method, url, headers } = incoming;
-    const request = { method, url, headers, body: await text(incoming).catch(() => null) };
+    const { method, url, headers, socket } = incoming;
+    const request = { method, url, headers, socket, body: await text(incoming).catch(() => null) };
     if (request.body === null) return;
     gateway.requests.push(request);
     arrivals.emit('request');
     const answer = await gateway.answer(request);
     if (answer === 'drop') response.destroy();
+    else if (answer.raw) socket.write(answer.raw);
     else response.writeHead(answer.status ?? 200, answer.headers).end(answer.body);
   });
   // Closing an idle connection could cut a request that has just been sent on it.
