@@ -138,3 +138,16 @@ test('an end that arrives after auto-close gives the reading, and the time too i
   assert.deepEqual(outcome(await endShift(sam, early, { end_at: before })), ['ended', before, 1200]);
   assert.deepEqual(outcome(await endShift(kim, late)), ['auto_closed', limit, 1200]);
 });
+
+test('a reading given after the close does not wind back one taken since the shift began', async (t) => {
+  const { server, clock, owner, sam, kim, submit, endShift } = await startFleet(t);
+  const { shift } = await submit(sam);
+  const closedAt = clock.iso(16 * HOUR);
+  clock.advance(10 * HOUR);
+  await submit(kim, { odometer: 1500 });
+  clock.advance(10 * HOUR);
+  await server.jobs.runNow();
+  assert.equal((await endShift(sam, shift, { end_at: closedAt })).end_odometer, 1200);
+  const { items } = await owner.get('/vehicles');
+  assert.equal(items.find(({ id }) => id === shift.vehicle_id).last_odometer, 1500);
+});

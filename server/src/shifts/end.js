@@ -16,7 +16,9 @@ async function endByDriver(tx, shift, body, now) {
   const at = times.take('end_at', body.end_at ?? now);
   const flags = new Set([...shift.flags, ...times.flags, ...lateWorkFlags(shift.deactivated_at, at)]);
 
-  await recordEndReading(tx, shift, odometer, at);
+  // A reading for a shift that was closed for its driver comes dated at that close. When it was really read is
+  // unknown, so it gives way to any that the vehicle has had since the shift began.
+  await recordEndReading(tx, shift, odometer, at === shift.end_at ? shift.start_at : at);
   return changeShift(tx, shift, { type: 'driver_end', at, odometer, now }, () => ({
     flags: JSON.stringify([...flags]),
     ...(times.reported && { reported_times: JSON.stringify({ ...shift.reported_times, ...times.reported }) }),
