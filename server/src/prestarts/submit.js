@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
+import { SHIFT_REFUSALS, isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
 
 import { inCompany } from '../db/locks.js';
 import { insertRows, prepared } from '../db/prepared.js';
@@ -79,23 +79,37 @@ async function storeEvidence(tx, caller, { body, template, check, now }) {
   };
 }
 
-/** The evidence is stored first and whatever else is true. Whether a shift starts is decided after, on its own. */
+/** The evidence is stored whatever else is true. Whether a shift starts is decided on its own. */
 async function submit({ db, clock, alerts, findVersion }, caller, body) {
   const now = toIso(clock.now());
   const template = await findVersion(caller.company.id, body.template_id.toLowerCase(), body.template_version);
   if (!template) throw problems.notFound('That version of the checklist');
   const check = readCheck(body, template, now);
 
-  return inCompany(db, caller.company.id, async (tx) => {
-    const { prestart, defects, events, vehicleUnfit } = await storeEvidence(tx, caller, { body, template, check, now });
-    const request = body.shift && { ...body.shift, start_at: body.submitted_at, path: 'shift.' };
-    const start = request
-      ? await startShift(tx, prestart, request, { now, presumed: { vehicleUnfit } })
-      : { refused: vehicleUnfit && 'vehicle_unfit', events: [] };
-    if (start.refused) await noteRefusal(tx, Object.assign(prestart, { shift_refused: start.refused }));
-    await alerts.raise(tx, caller.company.id, [...events, ...start.events]);
-    return { prestart: presentPrestart(prestart, start.shift), defects };
-  });
+  const attempt = ({ presumeFree }) =>
+    inCompany(db, caller.company.id, async (tx) => {
+      const { prestart, defects, events, vehicleUnfit } = await storeEvidence(tx, caller, {
+        body,
+        template,
+        check,
+        now,
+      });
+      const request = body.shift && { ...body.shift, start_at: body.submitted_at, path: 'shift.' };
+      const start = request
+        ? await startShift(tx, prestart, request, { now, presumed: presumeFree && { vehicleUnfit } })
+        : { refused: vehicleUnfit && 'vehicle_unfit', events: [] };
+      if (start.refused) await noteRefusal(tx, Object.assign(prestart, { shift_refused: start.refused }));
+      await alerts.raise(tx, caller.company.id, [...events, ...start.events]);
+      return { prestart: presentPrestart(prestart, start.shift), defects };
+    });
+
+  // The driver and the vehicle are nearly always free. Presuming so saves a round trip under the company's lock.
+  try {
+    return await attempt({ presumeFree: true });
+  } catch (error) {
+    if (!(error.code in SHIFT_REFUSALS)) throw error;
+    return attempt({ presumeFree: false });
+  }
 }
 
 /** @param {object} deps with `findVersion` from publishedVersions */

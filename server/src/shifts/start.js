@@ -29,8 +29,8 @@ function startEventOf(prestart, request, times, now) {
 /**
  * Starts a shift from a stored pre-start, or says why not. Needs the company's lock.
  *
- * Given `presumed` facts, it goes straight to the insert, and the unique indexes decide whether the driver and the
- * vehicle are free. The other facts are read only to word a refusal, or to place a shift that has already happened.
+ * Given `presumed` facts, it reads none, unless the shift has already happened. If the driver or the vehicle is not
+ * free after all, a unique index then fails the transaction, with that refusal.
  * @param {object} prestart with the names of its driver and vehicle, and the driver's `deactivated_at`
  * @param {object} request the API's shift fields, and the `path` to them in the body
  * @returns {Promise<{shift?: object, refused?: string, events: object[]}>}
@@ -42,35 +42,28 @@ export async function startShift(tx, prestart, request, { now, presumed }) {
   const start = startEventOf(prestart, request, times, now);
   const flags = [...times.flags, ...lateWorkFlags(prestart.deactivated_at, start.at)];
 
-  async function attempt(facts, insertOptions) {
-    const { refused, change, alerts } = decideShift(null, { ...start, ...facts });
-    if (refused) return { refused, events: [] };
-    const row = {
-      id: request.client_id.toLowerCase(),
-      company_id: prestart.company_id,
-      driver_id: prestart.driver_id,
-      vehicle_id: prestart.vehicle_id,
-      prestart_id: prestart.id,
-      start_odometer: prestart.odometer,
-      location_available: request.location_available ?? false,
-      started_offline: start.startedOffline,
-      received_at: now,
-      reported_times: times.reported,
-      ...change,
-      flags: [...change.flags, ...flags],
-    };
-    const inserted = await insertRows(tx, 'shifts', [row], insertOptions);
-    if (insertOptions && inserted.length === 0) return null;
-    if (row.end_odometer !== null) {
-      await recordEndReading(tx, row, row.end_odometer, start.end.at);
-    }
-    const { driver_name, registration, vehicle_name } = prestart;
-    const shift = presentShift(Object.assign(row, { driver_name, registration, vehicle_name }));
-    return { shift, events: alerts.map((kind) => shiftEvent(kind, shift)) };
-  }
-
-  const outcome = presumed && !hasHappened && (await attempt(presumed, { skipDuplicates: 'id' }));
-  return outcome || attempt(await readStartFacts(tx, start));
+  const facts = presumed && !hasHappened ? presumed : await readStartFacts(tx, start);
+  const { refused, change, alerts } = decideShift(null, { ...start, ...facts });
+  if (refused) return { refused, events: [] };
+  const row = {
+    id: request.client_id.toLowerCase(),
+    company_id: prestart.company_id,
+    driver_id: prestart.driver_id,
+    vehicle_id: prestart.vehicle_id,
+    prestart_id: prestart.id,
+    start_odometer: prestart.odometer,
+    location_available: request.location_available ?? false,
+    started_offline: start.startedOffline,
+    received_at: now,
+    reported_times: times.reported,
+    ...change,
+    flags: [...change.flags, ...flags],
+  };
+  await insertRows(tx, 'shifts', [row]);
+  if (row.end_odometer !== null) await recordEndReading(tx, row, row.end_odometer, start.end.at);
+  const { driver_name, registration, vehicle_name } = prestart;
+  const shift = presentShift(Object.assign(row, { driver_name, registration, vehicle_name }));
+  return { shift, events: alerts.map((kind) => shiftEvent(kind, shift)) };
 }
 
 /** A start asked for later, or one that the phone made when it got no answer. */
