@@ -1,8 +1,6 @@
-import { groupDigits } from '@prestart/domain';
-
-import { Button, FormFailure, Page, Panel, TextField } from '../components/common';
-import { READING_INPUT } from '../components/Driver/readingInput';
+import { Button, Page, Panel } from '../components/common';
 import ReportedFaults from '../components/Fault/ReportedFaults';
+import EndReading from '../components/Shift/EndReading';
 import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftOver from '../components/Shift/ShiftOver';
 import useEndShift from '../hooks/useEndShift';
@@ -13,16 +11,7 @@ export default function EndShift({ route }) {
   return (
     <Page footer={<Button label="End shift" icon="flag" onPress={form.submit} />}>
       <Panel icon="truck" title={shift.registration} subtitle={shift.vehicle_name}>
-        <TextField
-          {...READING_INPUT}
-          autoFocus
-          form={form}
-          name="end_odometer"
-          label="End odometer"
-          hint={`Start reading: ${groupDigits(shift.start_odometer)}`}
-          onSubmitEditing={form.submit}
-        />
-        <FormFailure form={form} />
+        <EndReading autoFocus form={form} shift={shift} />
       </Panel>
       <Panel
         icon="construct-outline"

@@ -1,9 +1,8 @@
-import { groupDigits } from '@prestart/domain';
 import { useState } from 'react';
 
 import useLateReading from '../../hooks/useLateReading';
-import { Button, FormFailure, Sheet, TextField } from '../common';
-import { READING_INPUT } from '../Driver/readingInput';
+import { Button, Sheet } from '../common';
+import EndReading from './EndReading';
 
 function ReadingSheet({ shift, onClose }) {
   const { form, sheet } = useLateReading(shift, onClose);
@@ -13,15 +12,7 @@ function ReadingSheet({ shift, onClose }) {
       subtitle="What the odometer showed when you finished."
       {...sheet}
     >
-      <TextField
-        {...READING_INPUT}
-        form={form}
-        name="end_odometer"
-        label="End odometer"
-        hint={`Start reading: ${groupDigits(shift.start_odometer)}`}
-        onSubmitEditing={form.submit}
-      />
-      <FormFailure form={form} />
+      <EndReading form={form} shift={shift} />
       <Button label="Save reading" busy={form.isSubmitting} onPress={form.submit} />
     </Sheet>
   );
