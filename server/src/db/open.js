@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { Kysely } from 'kysely';
 
-import { migrate } from './migrate.js';
+import { loadMigrations, migrate } from './migrate.js';
 import { asProblem, isDeadlock } from './errors.js';
 import { sharedCommits } from './sharedCommits.js';
 
@@ -40,13 +40,14 @@ function transactionsOn(db) {
  * instance with `isPostgres`, the driver's own `pool` or `sqlite`, and `transact(work)`. `work` gets a transaction
  * with `afterCommit(hook)`, and must query only through it, because SQLite has one connection. It may be run
  * again after a deadlock, so what it does outside the database belongs in that hook.
+ * @param {{databaseUrl?: string, dataDir?: string, log?: object, migrations?: object[]}} options all migrations by default
  */
 export async function openDatabase(options = {}) {
   const { dialect, pool, sqlite } = await connect(options);
   const db = Object.assign(new Kysely({ dialect }), { isPostgres: Boolean(pool), pool, sqlite });
   db.transact = transactionsOn(db);
   try {
-    await migrate(db);
+    await migrate(db, options.migrations ?? (await loadMigrations()));
   } catch (error) {
     await db.destroy();
     throw error;
