@@ -4,22 +4,22 @@ import Fastify, { LogController } from 'fastify';
 import helmet from 'helmet';
 import { sql } from 'kysely';
 
-import { alertRoutes } from './alerts/routes.js';
-import { authRoutes } from './auth/routes.js';
-import { dashboardRoutes } from './dashboard/routes.js';
-import { defectRoutes } from './defects/routes.js';
-import { guardRoutes } from './http/access.js';
+import { guardRoutes } from './auth/guard.js';
+import { logRequests } from './core/logging.js';
+import { problems } from './core/problems.js';
 import { sendError } from './http/errors.js';
 import { validateForms } from './http/forms.js';
 import { describeApi } from './http/openapi.js';
-import { problems } from './http/problems.js';
 import { CONTENT_POLICY, serveWebApp } from './http/webApp.js';
-import { logRequests } from './logging.js';
-import { peopleRoutes } from './people/routes.js';
-import { prestartRoutes } from './prestarts/routes.js';
-import { shiftRoutes } from './shifts/routes.js';
-import { templateRoutes } from './templates/routes.js';
-import { vehicleRoutes } from './vehicles/routes.js';
+import { alertRoutes } from './routes/alerts.js';
+import { authRoutes } from './routes/auth.js';
+import { dashboardRoutes } from './routes/dashboard.js';
+import { defectRoutes } from './routes/defects.js';
+import { peopleRoutes } from './routes/people.js';
+import { prestartRoutes } from './routes/prestarts.js';
+import { shiftRoutes } from './routes/shifts.js';
+import { templateRoutes } from './routes/templates.js';
+import { vehicleRoutes } from './routes/vehicles.js';
 
 const SUBJECTS = [
   authRoutes,

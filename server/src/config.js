@@ -4,8 +4,8 @@ import { fileURLToPath } from 'node:url';
 
 import { isSupportedCountry } from 'libphonenumber-js';
 
+import { SettingError, settingsOf } from './core/settings.js';
 import { readGateway } from './gateways/settings.js';
-import { SettingError, settingsOf } from './ops/settings.js';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];

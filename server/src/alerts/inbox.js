@@ -1,8 +1,8 @@
 import { isAdminRole, LIMITS, toIso } from '#domain';
 import { sql } from 'kysely';
 
+import { problems } from '../core/problems.js';
 import { pageOf, readCursor } from '../http/cursor.js';
-import { problems } from '../http/problems.js';
 
 /** Counting stops here, so the list stays quick for someone who never marks anything read. */
 const MOST_UNREAD = 9999;

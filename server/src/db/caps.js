@@ -1,6 +1,6 @@
 import { groupDigits } from '#domain';
 
-import { problems } from '../http/problems.js';
+import { problems } from '../core/problems.js';
 
 /**
  * How many of each thing a company may have at once. These lists are sent whole, and every alert is written for each

@@ -1,4 +1,4 @@
-import { problems } from '../http/problems.js';
+import { problems } from '../core/problems.js';
 
 /** PostgreSQL names the index that was broken, and SQLite its columns. */
 const RULES = [

@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { Kysely } from 'kysely';
 
-import { loadMigrations, migrate } from './migrate.js';
 import { asProblem, isDeadlock } from './errors.js';
+import { loadMigrations, migrate } from './migrate.js';
 import { sharedCommits } from './sharedCommits.js';
 
 export const databaseFile = (dataDir) => path.join(dataDir, 'prestart.sqlite');

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { prepared } from '../db/prepared.js';
 import { isAdmin, readableRecord } from '../http/access.js';
-import { criticalsOn } from '../vehicles/queries.js';
+import { criticalsOn } from '../records/criticals.js';
 import { defectsOf, findDefect, findRoot, presentDefect } from './queries.js';
 
 const otherCriticals = prepared((db, p) =>

@@ -1,6 +1,6 @@
 import { LIMITS } from '#domain';
 
-import { problems } from '../http/problems.js';
+import { problems } from '../core/problems.js';
 
 const PHOTO_PIXELS = 25_000_000;
 const THUMB_EDGE = 320;

@@ -2,12 +2,12 @@ import { mixed, object, string } from 'yup';
 
 import { LIMITS, toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
 import { ownRecord, readableRecord } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { WRITE_ID } from '../http/jsonSchemas.js';
-import { problems } from '../http/problems.js';
 import { cleanPhoto } from './images.js';
 import { findDefect, presentReport } from './queries.js';
 

@@ -1,9 +1,9 @@
 import { DEFECT_STATUSES } from '#domain';
 
 import { prepared, preparedByShape } from '../db/prepared.js';
-import { presentRecord, selectRecords } from '../db/records.js';
 import { isAdmin } from '../http/access.js';
-import { lister } from '../http/listing.js';
+import { lister } from '../records/listing.js';
+import { presentRecord, selectRecords } from '../records/queries.js';
 
 // Every report is a row. A fault's first report is the root of its repeats: their `repeat_of` names it, its `severity`
 // is the group's highest, and every row of the group carries the same status.

@@ -1,8 +1,8 @@
 import { DEFECT_STATUSES, toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
-import { problems } from '../http/problems.js';
 import { returnsToService } from './detail.js';
 import { defectsOf, findDefect, findRoot } from './queries.js';
 import { forgetOldRepairs } from './repairs.js';

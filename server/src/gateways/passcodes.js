@@ -1,7 +1,7 @@
 import { countryOfPhone, HOUR, MINUTE, SECOND, SPANS } from '#domain';
 import ipaddr from 'ipaddr.js';
 
-import { problem, problems } from '../http/problems.js';
+import { problem, problems } from '../core/problems.js';
 import { numberPasscodes, passcodeAllowances, refund, secondsUntilReset, spend } from './caps.js';
 import { sendText } from './send.js';
 

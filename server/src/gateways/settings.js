@@ -1,4 +1,4 @@
-import { SettingError } from '../ops/settings.js';
+import { SettingError } from '../core/settings.js';
 import { placeholdersIn } from './template.js';
 
 /**

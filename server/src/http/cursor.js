@@ -1,7 +1,7 @@
 import { LIMITS } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { isUuid } from './jsonSchemas.js';
-import { problems } from './problems.js';
 
 const isTime = (text) => /^[12]\d{3}-/.test(text) && new Date(text).toJSON() === text;
 

@@ -1,6 +1,6 @@
+import { Problem, problem, problems } from '../core/problems.js';
 import { isOutage } from '../db/errors.js';
 import { UUID } from './jsonSchemas.js';
-import { Problem, problem, problems } from './problems.js';
 
 const EXPLANATIONS = {
   required: () => 'is required',

@@ -1,7 +1,7 @@
 import { ValidationError, isSchema, string } from 'yup';
 
+import { problems } from '../core/problems.js';
 import { UUID } from './jsonSchemas.js';
-import { problems } from './problems.js';
 
 /** An optional id in a form or a query, where blank means none. */
 export const idField = (name) =>
@@ -11,7 +11,7 @@ export const idField = (name) =>
     .matches(UUID, `${name} must be a UUID.`);
 
 /** A form that makes a record, and can be sent again with the same `client_id` when its answer was lost. */
-export const repeatable = (form) => form.shape({ client_id: idField('client_id') });
+export const withClientId = (form) => form.shape({ client_id: idField('client_id') });
 
 /**
  * The tidied values of one of domain's forms, or a 400 that names every bad field.

@@ -2,9 +2,9 @@ import { setFlagsFromString } from 'node:v8';
 
 import { SECOND } from '#domain';
 
-import { createLog } from '../logging.js';
+import { createLog } from '../core/logging.js';
+import { SettingError } from '../core/settings.js';
 import { createServer } from '../server.js';
-import { SettingError } from './settings.js';
 
 /** Inside the 30 s that container platforms allow before they kill. */
 const STOP_WITHIN = 25 * SECOND;

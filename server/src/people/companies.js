@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { toIso, typeKey } from '#domain';
 
-import { openSession } from '../auth/sessions.js';
 import { bindToken } from '../auth/tokens.js';
+import { problems } from '../core/problems.js';
+import { utcOffsets, zoneNamed } from '../core/zones.js';
 import { inCompany } from '../db/locks.js';
-import { problems } from '../http/problems.js';
-import { createOnce } from '../http/repeats.js';
+import { createOnce } from '../http/idempotency.js';
 import { joinCompany } from './queries.js';
-import { utcOffsets, zoneNamed } from './zones.js';
+import { openSession } from './sessions.js';
 
 export function presentCompany({ id, name, timezone, created_at }, now) {
   return { id, name, timezone, created_at, utc_offsets: utcOffsets({ timezone, created_at }, now) };

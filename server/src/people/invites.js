@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { SPANS, isAdminRole, toIso } from '#domain';
 
 import { bindToken } from '../auth/tokens.js';
+import { problems } from '../core/problems.js';
 import { refuseOverCap } from '../db/caps.js';
 import { inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
-import { problems } from '../http/problems.js';
-import { createOnce } from '../http/repeats.js';
+import { createOnce } from '../http/idempotency.js';
+import { refuseIfCompanyFull } from './capacity.js';
 import { refuseImpossibleNumber } from './numbers.js';
 import { findOwnMember, joinCompany } from './queries.js';
-import { refuseIfCompanyFull } from './room.js';
 
 const findInvite = (db, id) => db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
 

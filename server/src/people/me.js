@@ -1,9 +1,9 @@
 import { toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
 import { inCompany, lockCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
-import { problems } from '../http/problems.js';
 import { presentShift, shiftsUnderWay } from '../shifts/queries.js';
 import { presentCompany } from './companies.js';
 import { pendingInvites } from './invites.js';

@@ -1,12 +1,12 @@
 import { isAdminRole, mayChangeMember, toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
-import { problems } from '../http/problems.js';
 import { closeShiftsOf } from '../shifts/end.js';
+import { refuseIfCompanyFull } from './capacity.js';
 import { revokeInvites } from './invites.js';
 import { findMember, selectMembers } from './queries.js';
-import { refuseIfCompanyFull } from './room.js';
 
 export async function listMembers({ db }, caller) {
   const members = await selectMembers(db, caller.member.id).where('company_id', '=', caller.company.id).execute();

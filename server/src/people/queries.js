@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { toIso } from '#domain';
 
 import { prepared } from '../db/prepared.js';
-import { refuseIfInTooManyCompanies } from './room.js';
+import { refuseIfInTooManyCompanies } from './capacity.js';
 
 const MEMBER_COLUMNS = [
   ...['id', 'company_id', 'auth_uid', 'phone', 'display_name', 'role', 'active', 'notify_fault', 'notify_shift'],

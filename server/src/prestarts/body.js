@@ -2,12 +2,12 @@ import { object } from 'yup';
 
 import { ANSWER_VALUES, DAY, LIMITS, answerProblems, paragraphField, startOdometerSchema } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { checklistFault } from '../defects/bodies.js';
 import { readFault } from '../defects/report.js';
-import { timesReceivedAt } from '../http/evidence.js';
 import { readForm } from '../http/forms.js';
 import { flag, listOf, objectOf, odometer, time, typed, uuid, withFullOffset } from '../http/jsonSchemas.js';
-import { problems } from '../http/problems.js';
+import { timesReceivedAt } from '../records/evidence.js';
 import { shiftRequest } from '../shifts/bodies.js';
 
 const LONGEST_CHECK = 7 * DAY;

@@ -1,20 +1,14 @@
 import { PRESTART_STATUSES } from '#domain';
 
 import { prepared } from '../db/prepared.js';
-import { presentRecord, selectRecords } from '../db/records.js';
 import { defectsOf } from '../defects/queries.js';
-import { lister } from '../http/listing.js';
+import { lister } from '../records/listing.js';
+import { selectPrestarts } from '../records/prestarts.js';
+import { presentRecord } from '../records/queries.js';
 import { shiftsByPrestart } from '../shifts/queries.js';
 
 /** Drafts stay on the phone. */
 const STORED_STATUSES = PRESTART_STATUSES.filter((status) => status !== 'draft');
-
-const selectPrestarts = (db) =>
-  selectRecords(db, 'prestarts')
-    .innerJoin('template_versions as template', (join) =>
-      join.onRef('template.template_id', '=', 'prestarts.template_id').onRef('version', '=', 'template_version'),
-    )
-    .select('template.name as template_name');
 
 export const presentPrestart = (row, shift = null) =>
   presentRecord(row, {
@@ -31,10 +25,6 @@ export const presentPrestart = (row, shift = null) =>
     shift_refused: row.shift_refused,
     shift,
   });
-
-const prestartById = prepared((db, p) => selectPrestarts(db).where('prestarts.id', '=', p.id));
-
-export const findPrestart = async (db, id) => (await prestartById(db, { id }))[0];
 
 /** A stored pre-start with its shift as it is now, and its faults as they were reported. */
 export async function withOutcome(db, row) {

@@ -2,17 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { SHIFT_REFUSALS, isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
 import { insertRows, prepared } from '../db/prepared.js';
 import { markRepairsSeen } from '../defects/repairs.js';
 import { reportFaults } from '../defects/report.js';
-import { lateWorkFlags } from '../http/evidence.js';
-import { problems } from '../http/problems.js';
-import { createOnce } from '../http/repeats.js';
+import { createOnce } from '../http/idempotency.js';
+import { lateWorkFlags } from '../records/evidence.js';
+import { findPrestart } from '../records/prestarts.js';
+import { recordCheck } from '../records/readings.js';
 import { startShift } from '../shifts/start.js';
-import { recordCheck } from '../vehicles/queries.js';
 import { readCheck } from './body.js';
-import { findPrestart, presentPrestart, withOutcome } from './queries.js';
+import { presentPrestart, withOutcome } from './queries.js';
 
 const noteRefusal = prepared((db, p) =>
   db.updateTable('prestarts').set({ shift_refused: p.shift_refused }).where('id', '=', p.id),

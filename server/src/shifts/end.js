@@ -1,11 +1,11 @@
 import { adminEndSchema, endOdometerSchema, isUnderWay, toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
 import { isAdmin, readableRecord } from '../http/access.js';
-import { lateWorkFlags, timesReceivedAt } from '../http/evidence.js';
 import { readForm } from '../http/forms.js';
-import { problems } from '../http/problems.js';
-import { recordEndReading } from '../vehicles/queries.js';
+import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
+import { recordEndReading } from '../records/readings.js';
 import { changeShift, shiftEvent } from './change.js';
 import { findShift, presentShift, shiftsUnderWay } from './queries.js';
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { SHIFT_STATUSES, SPANS, autoCloseTime, toIso } from '#domain';
 
 import { prepared } from '../db/prepared.js';
-import { criticalsOn } from '../vehicles/queries.js';
+import { criticalsOn } from '../records/criticals.js';
 
 // What domain's decideShift needs to know, each read from a short run of an index.
 

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { LIMITS, SHIFT_STATUSES } from '#domain';
 
 import { prepared, preparedByShape } from '../db/prepared.js';
-import { presentRecord, selectRecords } from '../db/records.js';
-import { lister } from '../http/listing.js';
+import { lister } from '../records/listing.js';
+import { presentRecord, selectRecords } from '../records/queries.js';
 
 const selectShifts = (db) =>
   selectRecords(db, 'shifts')

@@ -1,14 +1,14 @@
 import { decideShift, endOdometerSchema, toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
 import { ownRecord } from '../http/access.js';
-import { lateWorkFlags, timesReceivedAt } from '../http/evidence.js';
 import { readForm } from '../http/forms.js';
-import { problems } from '../http/problems.js';
-import { createOnce } from '../http/repeats.js';
-import { findPrestart } from '../prestarts/queries.js';
-import { recordEndReading } from '../vehicles/queries.js';
+import { createOnce } from '../http/idempotency.js';
+import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
+import { findPrestart } from '../records/prestarts.js';
+import { recordEndReading } from '../records/readings.js';
 import { shiftEvent } from './change.js';
 import { readStartFacts } from './facts.js';
 import { findShift, presentShift } from './queries.js';

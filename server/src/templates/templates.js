@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { sectionsOf, toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { refuseOverCap } from '../db/caps.js';
 import { inCompany } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
 import { inOwnCompany } from '../http/access.js';
-import { problems } from '../http/problems.js';
-import { createOnce } from '../http/repeats.js';
+import { createOnce } from '../http/idempotency.js';
 import { findNewestVersion } from './queries.js';
 import { isOvertaken, revisionOf, withRevision } from './revisions.js';
 

@@ -5,7 +5,7 @@ import { searchKey } from '#domain';
 import { refuseOverCap } from '../db/caps.js';
 import { inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
-import { createOnce } from '../http/repeats.js';
+import { createOnce } from '../http/idempotency.js';
 import { describeVehicles } from './queries.js';
 
 const findVehicle = (db, id) => db.selectFrom('vehicles').selectAll().where('id', '=', id).executeTakeFirst();

@@ -2,7 +2,7 @@ import { toIso } from '#domain';
 
 import { readConfig } from '../../src/config.js';
 import { STAND_IN_CODE } from '../../src/demo/standIn.js';
-import { createLog } from '../../src/logging.js';
+import { createLog } from '../../src/core/logging.js';
 import { createServer } from '../../src/server.js';
 import { clientOf } from './client.js';
 import { scratchDatabase } from './database.js';

@@ -1,5 +1,5 @@
 import { readConfig } from '../../src/config.js';
-import { createLog } from '../../src/logging.js';
+import { createLog } from '../../src/core/logging.js';
 import { createServer } from '../../src/server.js';
 
 // The real server for `startProcess`, on a clock that stands still at NOW. `{now, jobs}` sets the clock and, if asked,

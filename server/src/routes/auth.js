@@ -2,11 +2,11 @@ import { object } from 'yup';
 
 import { SECOND, SPANS, passcodeSchema, phoneSchema } from '#domain';
 
+import { sendPasscode } from '../auth/passcodes.js';
 import { idField } from '../http/forms.js';
 import { route } from '../http/route.js';
 import { refuseImpossibleNumber } from '../people/numbers.js';
-import { sendPasscode } from './passcodes.js';
-import { signIn, signOut, switchCompany } from './sessions.js';
+import { signIn, signOut, switchCompany } from '../people/sessions.js';
 
 const switchSchema = object({ member_id: idField('member_id').required() });
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
+import { todayBounds } from '../core/zones.js';
 import { prepared } from '../db/prepared.js';
 import { route } from '../http/route.js';
-import { todayBounds } from '../people/zones.js';
 import { shiftsUnderWay } from '../shifts/queries.js';
 
 /** Each count reads one short run of a list index, however long the history. */

@@ -1,7 +1,7 @@
 import { isAdminRole } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { countOf, PERSONAL_CAPS, refuseOverCap } from '../db/caps.js';
-import { problems } from '../http/problems.js';
 
 /**
  * Refuses if the company has no room for someone to be active in `role`. Needs the company's lock.

@@ -1,10 +1,10 @@
 import { vehicleSchema } from '#domain';
 
-import { repeatable } from '../http/forms.js';
-import { sendOnce } from '../http/repeats.js';
+import { withClientId } from '../http/forms.js';
+import { sendOnce } from '../http/idempotency.js';
 import { route } from '../http/route.js';
-import { describeVehicles } from './queries.js';
-import { addVehicle, changeVehicle } from './vehicles.js';
+import { describeVehicles } from '../vehicles/queries.js';
+import { addVehicle, changeVehicle } from '../vehicles/vehicles.js';
 
 const changeSchema = vehicleSchema.shape({
   registration: vehicleSchema.fields.registration.optional().min(1, 'Registration is required.'),
@@ -17,7 +17,7 @@ export function vehicleRoutes(app, deps) {
 
   app.post(
     '/vehicles',
-    route('admin', 'Add a vehicle', { body: repeatable(vehicleSchema) }),
+    route('admin', 'Add a vehicle', { body: withClientId(vehicleSchema) }),
     async ({ caller, body }, reply) => sendOnce(reply, await addVehicle(deps, caller, body)),
   );
 

@@ -10,14 +10,14 @@ import {
   optionalLine,
 } from '#domain';
 
-import { repeatable } from '../http/forms.js';
-import { sendOnce } from '../http/repeats.js';
+import { zoneNames } from '../core/zones.js';
+import { withClientId } from '../http/forms.js';
+import { sendOnce } from '../http/idempotency.js';
 import { route } from '../http/route.js';
-import { createCompany, deleteCompany } from './companies.js';
-import { acceptInvite, createInvite, listInvites, revokeInvite } from './invites.js';
-import { changeSelf, deleteAccount, describeCaller, forgetDevice } from './me.js';
-import { changeMember, listMembers } from './members.js';
-import { zoneNames } from './zones.js';
+import { createCompany, deleteCompany } from '../people/companies.js';
+import { acceptInvite, createInvite, listInvites, revokeInvite } from '../people/invites.js';
+import { changeSelf, deleteAccount, describeCaller, forgetDevice } from '../people/me.js';
+import { changeMember, listMembers } from '../people/members.js';
 
 /** Well under what an entry of a PostgreSQL index can hold. */
 const PUSH_TOKEN_BYTES = 1024;
@@ -64,7 +64,7 @@ function companyRoutes(app, deps) {
 
   app.post(
     '/companies',
-    route('account', 'Create a company', { body: repeatable(companySchema) }),
+    route('account', 'Create a company', { body: withClientId(companySchema) }),
     async ({ caller, body }, reply) => sendOnce(reply, await createCompany(deps, caller, body)),
   );
 
@@ -92,7 +92,7 @@ function inviteRoutes(app, deps) {
 
   app.post(
     '/invites',
-    route('admin', 'Invite a phone number', { body: repeatable(inviteSchema) }),
+    route('admin', 'Invite a phone number', { body: withClientId(inviteSchema) }),
     async ({ caller, body }, reply) => sendOnce(reply, await createInvite(deps, caller, body)),
   );
 

@@ -1,7 +1,7 @@
 import { believableTime } from '#domain';
 
-import { withFullOffset } from './jsonSchemas.js';
-import { problems } from './problems.js';
+import { problems } from '../core/problems.js';
+import { withFullOffset } from '../http/jsonSchemas.js';
 
 /**
  * The times of one record from a phone. `take` gives the time to store; one that can't be true gives way to when the

@@ -1,10 +1,10 @@
 import { toIso } from '#domain';
 
+import { confirmReceipt, listAlerts, markRead } from '../alerts/inbox.js';
 import { inCompany } from '../db/locks.js';
 import { capNotice, isSpent } from '../gateways/caps.js';
 import { flag, listOf, objectOf, uuid } from '../http/jsonSchemas.js';
 import { route } from '../http/route.js';
-import { confirmReceipt, listAlerts, markRead } from './inbox.js';
 
 const MOST_IDS = 500;
 

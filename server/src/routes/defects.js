@@ -3,16 +3,16 @@ import { object } from 'yup';
 
 import { DEFECT_STATUSES, choiceField, defectStepSchema } from '#domain';
 
-import { shownTo } from '../http/evidence.js';
-import { listFilters } from '../http/listing.js';
-import { sendOnce } from '../http/repeats.js';
+import { shiftFaultBody } from '../defects/bodies.js';
+import { describeDefect } from '../defects/detail.js';
+import { UPLOAD_LIMITS, addPhoto, readPhoto, uploadSchema } from '../defects/photos.js';
+import { listDefects } from '../defects/queries.js';
+import { reportOnShift } from '../defects/report.js';
+import { stepDefect } from '../defects/steps.js';
+import { sendOnce } from '../http/idempotency.js';
+import { listFilters } from '../http/listFilters.js';
 import { route } from '../http/route.js';
-import { shiftFaultBody } from './bodies.js';
-import { describeDefect } from './detail.js';
-import { UPLOAD_LIMITS, addPhoto, readPhoto, uploadSchema } from './photos.js';
-import { listDefects } from './queries.js';
-import { reportOnShift } from './report.js';
-import { stepDefect } from './steps.js';
+import { shownTo } from '../records/evidence.js';
 
 const sendUploaded = (reply, caller, { created, record }) =>
   sendOnce(reply, { created, record: shownTo(caller, record) });

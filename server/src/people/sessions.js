@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { toIso } from '#domain';
 
-import { problems } from '../http/problems.js';
-import { findOwnMember, membershipsOf } from '../people/queries.js';
-import { tryPasscode } from './passcodes.js';
-import { issueToken, makeRoomForToken } from './tokens.js';
+import { tryPasscode } from '../auth/passcodes.js';
+import { issueToken, makeRoomForToken } from '../auth/tokens.js';
+import { problems } from '../core/problems.js';
+import { findOwnMember, membershipsOf } from './queries.js';
 
 /** A new token that acts as the member. With none named, it is the account's newest membership, if it has one. */
 export async function openSession(db, { accountId, memberId, now }) {

@@ -1,4 +1,4 @@
-import { Problem, problems } from './problems.js';
+import { Problem, problems } from '../core/problems.js';
 
 /**
  * Makes a record once, however often its request is sent. Nothing is looked up first: the primary key refuses the

@@ -3,12 +3,12 @@ import { object, string } from 'yup';
 import { LIMITS, templateSchema } from '#domain';
 
 import { isAdmin } from '../http/access.js';
-import { repeatable } from '../http/forms.js';
-import { sendOnce } from '../http/repeats.js';
+import { withClientId } from '../http/forms.js';
+import { sendOnce } from '../http/idempotency.js';
 import { route } from '../http/route.js';
-import { listTemplates } from './queries.js';
-import { withRevision } from './revisions.js';
-import { createTemplate, publishTemplate, retireTemplate, saveDraft } from './templates.js';
+import { listTemplates } from '../templates/queries.js';
+import { withRevision } from '../templates/revisions.js';
+import { createTemplate, publishTemplate, retireTemplate, saveDraft } from '../templates/templates.js';
 
 /** yup would check every entry of an overlong list. One over the limit is enough to have it refused. */
 async function shortenOverlongList({ body }) {
@@ -28,8 +28,10 @@ export function templateRoutes(app, deps) {
     return { items: templates.filter((template) => template.published || isAdmin(caller)).map(withRevision) };
   });
 
-  app.post('/templates', draftRoute('Start a checklist', repeatable(templateSchema)), async ({ caller, body }, reply) =>
-    sendOnce(reply, await createTemplate(deps, caller, body)),
+  app.post(
+    '/templates',
+    draftRoute('Start a checklist', withClientId(templateSchema)),
+    async ({ caller, body }, reply) => sendOnce(reply, await createTemplate(deps, caller, body)),
   );
 
   app.put(

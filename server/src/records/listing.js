@@ -1,38 +1,16 @@
 import { sql } from 'kysely';
-import { object, string } from 'yup';
 
-import { LIMITS, choiceField } from '#domain';
+import { LIMITS } from '#domain';
 
+import { dayBounds } from '../core/zones.js';
 import { preparedByShape } from '../db/prepared.js';
-import { dayBounds } from '../people/zones.js';
-import { isAdmin } from './access.js';
-import { pageOf, readCursor } from './cursor.js';
-import { idField } from './forms.js';
+import { isAdmin } from '../http/access.js';
+import { pageOf, readCursor } from '../http/cursor.js';
 
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const EARLIEST = '1970-01-01T00:00:00.000Z';
 const LATEST = '9999-01-01T00:00:00.000Z';
 const ROWS = sql.lit(LIMITS.pageSize + 1);
-
-const blankAsNone = (value) => value || undefined;
-const isDate = (text) => /^[12]\d{3}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text);
-
-const dateField = (name) =>
-  string()
-    .transform(blankAsNone)
-    .test('date', `${name} must be a date, like 2027-01-31.`, (text) => text === undefined || isDate(text));
-
-export const statusFilter = (name, statuses) => choiceField(name, statuses).transform(blankAsNone);
-
-export const listFilters = (statuses) =>
-  object({
-    status: statusFilter('status', statuses),
-    driver_id: idField('driver_id'),
-    vehicle_id: idField('vehicle_id'),
-    from: dateField('from'),
-    to: dateField('to'),
-    cursor: string().transform(blankAsNone),
-  });
 
 /** The last date and the cursor become one bound, so that a deep page starts where it is rather than scanning to it. */
 function boundsOf({ from, to, cursor }, zone) {

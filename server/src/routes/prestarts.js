@@ -1,14 +1,15 @@
 import { PRESTART_STATUSES } from '#domain';
 
 import { readableRecord } from '../http/access.js';
-import { shownTo } from '../http/evidence.js';
-import { listFilters } from '../http/listing.js';
-import { sendOnce } from '../http/repeats.js';
+import { sendOnce } from '../http/idempotency.js';
+import { listFilters } from '../http/listFilters.js';
 import { route } from '../http/route.js';
+import { prestartBody } from '../prestarts/body.js';
+import { describePrestart, listPrestarts } from '../prestarts/queries.js';
+import { submitPrestart } from '../prestarts/submit.js';
+import { shownTo } from '../records/evidence.js';
+import { findPrestart } from '../records/prestarts.js';
 import { publishedVersions } from '../templates/queries.js';
-import { prestartBody } from './body.js';
-import { describePrestart, findPrestart, listPrestarts } from './queries.js';
-import { submitPrestart } from './submit.js';
 
 const outcomeFor = (caller, { prestart, defects }) => ({
   prestart: shownTo(caller, prestart),

@@ -2,15 +2,15 @@ import { SHIFT_STATUSES } from '#domain';
 
 import { defectsOf } from '../defects/queries.js';
 import { readableRecord } from '../http/access.js';
-import { shownTo } from '../http/evidence.js';
-import { listFilters, statusFilter } from '../http/listing.js';
-import { sendOnce } from '../http/repeats.js';
+import { sendOnce } from '../http/idempotency.js';
+import { listFilters, statusFilter } from '../http/listFilters.js';
 import { route } from '../http/route.js';
-import { endBody, pointsBody, startBody } from './bodies.js';
-import { endShift } from './end.js';
-import { addPoints, readTrack } from './points.js';
-import { findShift, listShifts, presentShift } from './queries.js';
-import { startFromSavedPrestart } from './start.js';
+import { shownTo } from '../records/evidence.js';
+import { endBody, pointsBody, startBody } from '../shifts/bodies.js';
+import { endShift } from '../shifts/end.js';
+import { addPoints, readTrack } from '../shifts/points.js';
+import { findShift, listShifts, presentShift } from '../shifts/queries.js';
+import { startFromSavedPrestart } from '../shifts/start.js';
 
 const shiftFilters = listFilters(SHIFT_STATUSES).shape({ shown_as: statusFilter('shown_as', SHIFT_STATUSES) });
 
