@@ -33,6 +33,14 @@ const zones = [
   })),
 ];
 
+const IMPORT_ORDER = {
+  groups: [
+    ['builtin', 'external'],
+    ['parent', 'sibling', 'index'],
+  ],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+};
+
 const withoutGlobals = (names) => Object.fromEntries(Object.keys(names).map((name) => [name, 'off']));
 
 export default defineConfig([
@@ -71,7 +79,7 @@ export default defineConfig([
   },
   {
     files: ['app/**'],
-    rules: { 'no-console': 'error' },
+    rules: { 'no-console': 'error', 'import/order': ['error', IMPORT_ORDER] },
   },
   {
     files: ['app/*.config.js', 'app/buildSettings.js'],

@@ -8,16 +8,30 @@ import { Provider } from 'react-redux';
 import { AppFrame } from './components/common';
 import CrashBoundary from './components/Crash/CrashBoundary';
 import HaltedScreen from './components/Crash/HaltedScreen';
-import AlertStarter from './components/Starters/AlertStarter';
-import CrashKeysStarter from './components/Starters/CrashKeysStarter';
-import TrackingStarter from './components/Starters/TrackingStarter';
-import useLaunch from './hooks/useLaunch';
-import useRuntime, { RuntimeContext } from './hooks/useRuntime';
-import useSession from './hooks/useSession';
+import useCrashKeys from './hooks/account/useCrashKeys';
+import useAlertReceiver from './hooks/alerts/useAlertReceiver';
+import useLaunch from './hooks/common/useLaunch';
+import useRuntime, { RuntimeContext } from './hooks/common/useRuntime';
+import useSession from './hooks/common/useSession';
+import useShiftTracker from './hooks/location/useShiftTracker';
 import { openScreen } from './navigation/outsideNavigation';
 import RootNavigator from './navigation/RootNavigator';
+import { crashReporter } from './services/crash/crashReporter';
 import { keyValueStore } from './services/device/keyValueStore';
 import { AppearanceProvider } from './settings/appearance';
+
+// These two draw nothing. They are components so that their hooks don't redraw the screens.
+
+function BackgroundWork() {
+  useCrashKeys();
+  useShiftTracker();
+  return null;
+}
+
+function AlertReceiver() {
+  useAlertReceiver(openScreen);
+  return null;
+}
 
 function Shell() {
   const { account, status } = useSession();
@@ -25,9 +39,8 @@ function Shell() {
   return (
     <QueryClientProvider client={queryClient}>
       <AppFrame>
-        <CrashKeysStarter />
-        <TrackingStarter />
-        {status === 'member' && <AlertStarter key={account} openScreen={openScreen} />}
+        <BackgroundWork />
+        {status === 'member' && <AlertReceiver key={account} />}
         <RootNavigator />
       </AppFrame>
     </QueryClientProvider>
@@ -47,7 +60,7 @@ function Launcher() {
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.screenStore}>
-        <CrashBoundary>
+        <CrashBoundary onError={crashReporter.record}>
           <Shell />
         </CrashBoundary>
       </Provider>

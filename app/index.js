@@ -1,6 +1,6 @@
 // Background tasks must be defined as the bundle loads: the system may run them with no screen at all.
 import './services/location/trackingTask';
-import './services/offline/backgroundUpload';
+import './services/outbox/backgroundUpload';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';

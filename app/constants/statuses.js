@@ -62,5 +62,5 @@ export const STATUS_LOOKS = Object.freeze({
 export const statusLook = (kind, value) =>
   STATUS_LOOKS[kind][value] ?? look(String(value).replace(/_/g, ' '), 'neutral', 'ellipse-outline');
 
-/** States as the options of a ChipRow or Segments. */
+/** States as the options of a FilterRow or Segments. */
 export const statusOptions = (kind, values) => values.map((value) => ({ value, label: statusLook(kind, value).label }));

@@ -2,12 +2,12 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
-import useSession from '../hooks/useSession';
-import useTheme from '../hooks/useTheme';
 import { navigationRef, openWaitingScreen } from './outsideNavigation';
 import { screensFor } from './routes';
 import StackHeader from './StackHeader';
 import Tabs from './Tabs';
+import useSession from '../hooks/common/useSession';
+import useTheme from '../hooks/common/useTheme';
 
 const Stack = createNativeStackNavigator();
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Row } from '../components/common';
 import { COLUMN } from '../components/common/column';
 import { SIZE, SPACE } from '../constants/tokens';
-import useTheme from '../hooks/useTheme';
+import useTheme from '../hooks/common/useTheme';
 
 /** A centred title between the round back chip and the screen's `headerRight`. */
 export default function StackHeader({ navigation, options, back }) {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touch } from '../components/common';
 import { COLUMN } from '../components/common/column';
 import { CORNER, SIZE, SPACE } from '../constants/tokens';
-import useTheme from '../hooks/useTheme';
+import useTheme from '../hooks/common/useTheme';
 
 /** The docked tab bar: labelled icons, with a tinted pill behind the one that is open. Others may show a warning mark. */
 export default function TabDock({ tabs, state, descriptors, navigation, insets }) {

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import Insets from '../components/common/Insets';
-import useSession from '../hooks/useSession';
 import { tabsFor } from './routes';
 import TabDock from './TabDock';
+import Insets from '../components/common/Insets';
+import useSession from '../hooks/common/useSession';
 
 const Tab = createBottomTabNavigator();
 

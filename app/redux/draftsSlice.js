@@ -27,73 +27,73 @@ export const SHIFT_FORM = 'shift';
 // A longer gap between taps is a break, not time spent checking.
 const LONGEST_GAP = 5 * MINUTE;
 
-const EMPTY_DESK = Object.freeze({ draft: null, forms: Object.freeze({}), openForm: null });
+const NO_DRAFTS = Object.freeze({ draft: null, forms: Object.freeze({}), openForm: null });
 
 function touch(draft, at) {
   draft.spent_ms += Math.min(Math.max(Date.parse(at) - Date.parse(draft.touched_at), 0), LONGEST_GAP);
   draft.touched_at = at;
 }
 
-function dropForm(desk, key) {
-  delete desk.forms[key];
-  if (desk.openForm === key) desk.openForm = null;
+function dropForm(ownDrafts, key) {
+  delete ownDrafts.forms[key];
+  if (ownDrafts.openForm === key) ownDrafts.openForm = null;
 }
 
-function dropDraft(desk) {
-  desk.draft = null;
-  for (const key of Object.keys(desk.forms)) if (key !== SHIFT_FORM) dropForm(desk, key);
+function dropDraft(ownDrafts) {
+  ownDrafts.draft = null;
+  for (const key of Object.keys(ownDrafts.forms)) if (key !== SHIFT_FORM) dropForm(ownDrafts, key);
 }
 
-/** Makes a reducer over one account's desk: its draft and its half-typed faults. */
-const onDesk =
+/** Makes a reducer over one account's drafts: its check and its half-typed faults. */
+const onDrafts =
   (change) =>
   (state, { payload }) => {
-    state[payload.account] ??= { ...EMPTY_DESK, forms: {} };
+    state[payload.account] ??= { ...NO_DRAFTS, forms: {} };
     change(state[payload.account], payload);
   };
 
 /** A keyboard or screen reader can still reach a checklist while its filing is saved. That changes nothing. */
-const onDraft = (change) => onDesk((desk, payload) => desk.draft && change(desk, payload));
+const onDraft = (change) => onDrafts((ownDrafts, payload) => ownDrafts.draft && change(ownDrafts, payload));
 
 const drafts = createSlice({
   name: 'drafts',
   initialState: {},
   reducers: {
-    draftBegun: onDesk((desk, { draft, forms }) => {
-      dropDraft(desk);
-      desk.draft = draft;
-      Object.assign(desk.forms, forms);
+    draftBegun: onDrafts((ownDrafts, { draft, forms }) => {
+      dropDraft(ownDrafts);
+      ownDrafts.draft = draft;
+      Object.assign(ownDrafts.forms, forms);
     }),
-    draftChanged: onDraft((desk, { changes }) => Object.assign(desk.draft, changes)),
-    draftDiscarded: onDesk(dropDraft),
-    draftAged: onDesk(({ draft }, { at }) => {
+    draftChanged: onDraft((ownDrafts, { changes }) => Object.assign(ownDrafts.draft, changes)),
+    draftDiscarded: onDrafts(dropDraft),
+    draftAged: onDrafts(({ draft }, { at }) => {
       for (const [itemId, answer] of Object.entries(draft.answers)) if (!answer.fault) delete draft.answers[itemId];
       Object.assign(draft, { started_at: at, touched_at: at, spent_ms: 0, section: 0, aged: true });
     }),
-    answered: onDraft((desk, { answer, at }) => {
-      desk.draft.answers[answer.item_id] = answer;
-      dropForm(desk, answer.item_id);
-      touch(desk.draft, at);
+    answered: onDraft((ownDrafts, { answer, at }) => {
+      ownDrafts.draft.answers[answer.item_id] = answer;
+      dropForm(ownDrafts, answer.item_id);
+      touch(ownDrafts.draft, at);
     }),
-    formOpened: onDesk((desk, { key, form }) => {
-      desk.forms[key] ??= form;
-      desk.openForm = key;
+    formOpened: onDrafts((ownDrafts, { key, form }) => {
+      ownDrafts.forms[key] ??= form;
+      ownDrafts.openForm = key;
     }),
-    formEdited: onDesk((desk, { key, changes }) => {
-      if (desk.forms[key]) Object.assign(desk.forms[key], changes);
+    formEdited: onDrafts((ownDrafts, { key, changes }) => {
+      if (ownDrafts.forms[key]) Object.assign(ownDrafts.forms[key], changes);
     }),
-    formSetAside: onDesk((desk) => {
-      desk.openForm = null;
+    formSetAside: onDrafts((ownDrafts) => {
+      ownDrafts.openForm = null;
     }),
-    formDiscarded: onDesk((desk, { key }) => dropForm(desk, key)),
+    formDiscarded: onDrafts((ownDrafts, { key }) => dropForm(ownDrafts, key)),
   },
   extraReducers: (builder) =>
     builder
       .addCase(
         workRecorded,
-        onDesk((desk, { closesDraft, closesForm }) => {
-          if (closesDraft) dropDraft(desk);
-          if (closesForm) dropForm(desk, closesForm);
+        onDrafts((ownDrafts, { closesDraft, closesForm }) => {
+          if (closesDraft) dropDraft(ownDrafts);
+          if (closesForm) dropForm(ownDrafts, closesForm);
         }),
       )
       .addCase(accountErased, (state, { payload }) => {
@@ -114,6 +114,6 @@ export const {
 } = drafts.actions;
 
 /** @returns {{draft: Draft|null, forms: Record<string, FaultForm>, openForm: string|null}} */
-export const selectDesk = (state) => state.drafts[state.session.current] ?? EMPTY_DESK;
+export const selectDrafts = (state) => state.drafts[state.session.current] ?? NO_DRAFTS;
 
 export default drafts.reducer;

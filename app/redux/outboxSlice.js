@@ -14,7 +14,7 @@ import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events'
  * @property {string} created_at
  * @property {boolean} [attempted] from here on its body never changes
  * @property {number} [failures]
- * @property {{message: string, passing: boolean}|null} [problem] set while it needs attention
+ * @property {{message: string, retryable: boolean}|null} [problem] set while it needs attention
  */
 
 const without = (state, ids) => state.filter((item) => !ids.includes(item.id));

@@ -23,17 +23,17 @@ export const selectMyItems = createSelector([(state) => state.outbox, selectAcco
  */
 export const selectLocalRecords = createSelector(
   [
-    (state) => state.journal,
+    (state) => state.localRecords,
     selectMyItems,
     selectAccount,
     (state) => state.live.storageFailed,
     (state) => state.live.starting,
   ],
-  (journal, items, account, storageFailed, starting) => {
+  (localRecords, items, account, storageFailed, starting) => {
     const mine = (table) => Object.values(table).filter((entry) => entry.account === account);
     const about = (subject, ...kinds) => items.filter((item) => item.subject === subject && kinds.includes(item.kind));
 
-    const defects = mine(journal.defects).map((defect) => ({
+    const defects = mine(localRecords.defects).map((defect) => ({
       ...defect,
       photo_paths: defect.kept_photos,
       photos_pending: about(defect.id, 'photo').length,
@@ -42,12 +42,12 @@ export const selectLocalRecords = createSelector(
         storageFailed,
       ),
     }));
-    const shifts = mine(journal.shifts).map((shift) => ({
+    const shifts = mine(localRecords.shifts).map((shift) => ({
       ...shift,
       defects: defects.filter((defect) => defect.shift_id === shift.id && !defect.item_id),
       sync: syncOf(about(shift.id, 'shift_start', 'shift_end'), storageFailed),
     }));
-    const prestarts = mine(journal.prestarts).map((prestart) => ({
+    const prestarts = mine(localRecords.prestarts).map((prestart) => ({
       ...prestart,
       defects: defects.filter((defect) => defect.prestart_id === prestart.id && defect.item_id),
       shift: shifts.find((shift) => shift.prestart_id === prestart.id) ?? null,

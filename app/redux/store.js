@@ -1,17 +1,22 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
-import { persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import { createMigrate, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 
-import { carefulStorage } from './carefulStorage';
 import drafts from './draftsSlice';
-import journal from './journalSlice';
+import { guardedStorage } from './guardedStorage';
 import live, { storageChanged } from './liveSlice';
+import localRecords from './localRecordsSlice';
+import { MIGRATIONS, STORE_VERSION } from './migrations';
 import outbox from './outboxSlice';
 import { createScreenHold } from './screenHold';
 import session from './sessionSlice';
 
-// A change to a stored shape needs a higher version and a `migrate` step. __tests__/fixtures holds a store from each
-// version, and every one of them must open.
-const PERSISTED = { key: 'work', version: 1, blacklist: ['live'], timeout: 0 };
+const PERSISTED = {
+  key: 'work',
+  version: STORE_VERSION,
+  migrate: createMigrate(MIGRATIONS),
+  blacklist: ['live'],
+  timeout: 0,
+};
 
 /**
  * Reads the phone's store, and rejects without touching it if it can't be read.
@@ -19,7 +24,7 @@ const PERSISTED = { key: 'work', version: 1, blacklist: ['live'], timeout: 0 };
  *   resolves once the present state is on disk, with false if the phone would not take it
  */
 export async function openStore(backend, onWriteError) {
-  const storage = carefulStorage(backend, (error) => {
+  const storage = guardedStorage(backend, (error) => {
     if (Boolean(error) === store.getState().live.storageFailed) return;
     store.dispatch(storageChanged({ failed: Boolean(error) }));
     if (error) onWriteError(error);
@@ -32,7 +37,10 @@ export async function openStore(backend, onWriteError) {
   };
   const hold = createScreenHold(save);
   const store = configureStore({
-    reducer: persistReducer({ ...PERSISTED, storage }, combineReducers({ session, drafts, outbox, journal, live })),
+    reducer: persistReducer(
+      { ...PERSISTED, storage },
+      combineReducers({ session, drafts, outbox, localRecords, live }),
+    ),
     middleware: () => [noticeReadError, hold.middleware],
     devTools: false,
   });

@@ -1,14 +1,14 @@
 import { groupDigits } from '@prestart/domain';
 
-import { Button, Fact, Page } from '../components/common';
-import ReportedFaults from '../components/Fault/ReportedFaults';
+import { Button, LabelledValue, Page } from '../components/common';
+import ReportedFaults from '../components/FaultReport/ReportedFaults';
 import LocationBanner from '../components/Map/LocationBanner';
 import OwnTrack from '../components/Shift/OwnTrack';
 import ShiftCard from '../components/Shift/ShiftCard';
 import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftOver from '../components/Shift/ShiftOver';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
-import useMyShift from '../hooks/useMyShift';
+import useMyShift from '../hooks/shifts/useMyShift';
 
 export default function ActiveShift({ navigation, route }) {
   const { shift, defects, isRunning } = useMyShift(route.params.id);
@@ -21,7 +21,7 @@ export default function ActiveShift({ navigation, route }) {
       <LocationBanner />
       <ShiftCard shift={shift}>
         <OwnTrack shift={shift} />
-        <Fact label="Start odometer" value={groupDigits(shift.start_odometer)} />
+        <LabelledValue label="Start odometer" value={groupDigits(shift.start_odometer)} />
       </ShiftCard>
       <ShiftFault shift={shift} />
       <ReportedFaults title="Faults this shift" defects={defects} />

@@ -3,9 +3,9 @@ import { groupDigits } from '@prestart/domain';
 import AlertRow from '../components/Alerts/AlertRow';
 import NotificationNotice from '../components/Alerts/NotificationNotice';
 import { AppText, Button, NothingHere, Page, PagedList, Row } from '../components/common';
-import useAlerts from '../hooks/useAlerts';
-import useCompanyTime from '../hooks/useCompanyTime';
-import useSession from '../hooks/useSession';
+import useAlerts from '../hooks/alerts/useAlerts';
+import useCompanyTime from '../hooks/common/useCompanyTime';
+import useSession from '../hooks/common/useSession';
 import { showFailure } from '../utils/toast';
 
 const WHAT_ARRIVES = {

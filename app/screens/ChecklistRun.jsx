@@ -1,12 +1,12 @@
-import CheckOpening from '../components/Checklist/CheckOpening';
 import ChecklistDock from '../components/Checklist/ChecklistDock';
 import ChecklistProgress from '../components/Checklist/ChecklistProgress';
+import CheckOpening from '../components/Checklist/CheckOpening';
 import ItemFaultSheet from '../components/Checklist/ItemFaultSheet';
 import SectionList from '../components/Checklist/SectionList';
 import SectionTabs from '../components/Checklist/SectionTabs';
 import { Page } from '../components/common';
-import useChecklistGuide from '../hooks/useChecklistGuide';
-import useChecklistRun from '../hooks/useChecklistRun';
+import useChecklistGuide from '../hooks/checklist/useChecklistGuide';
+import useChecklistRun from '../hooks/checklist/useChecklistRun';
 
 export default function ChecklistRun() {
   const { template, sections, section, startedAt, vehicle, repairs, isUnfit } = useChecklistRun();

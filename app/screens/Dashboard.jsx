@@ -7,8 +7,8 @@ import LiveDrivers from '../components/Dashboard/LiveDrivers';
 import ReadinessPanel from '../components/Dashboard/ReadinessPanel';
 import UnansweredFaults from '../components/Dashboard/UnansweredFaults';
 import FirstRunCard from '../components/Setup/FirstRunCard';
-import useDashboard from '../hooks/useDashboard';
-import useSession from '../hooks/useSession';
+import useSession from '../hooks/common/useSession';
+import useDashboard from '../hooks/home/useDashboard';
 
 export default function Dashboard() {
   const { member, company } = useSession();

@@ -1,18 +1,17 @@
 import { AppText, Button, Divider, Loaded, Page, Row, Stack } from '../components/common';
-import DefectLinks from '../components/Defect/DefectLinks';
-import Reports from '../components/Defect/Reports';
-import ResolveSheet from '../components/Defect/ResolveSheet';
-import Standing from '../components/Defect/Standing';
-import Timeline from '../components/Defect/Timeline';
-import OfficeStatus from '../components/Driver/OfficeStatus';
-import FaultPhotos from '../components/Record/FaultPhotos';
-import FlagNotices from '../components/Record/FlagNotices';
-import RecordHead from '../components/Record/RecordHead';
-import { defectMarks } from '../components/Records/recordMarks';
-import useDefectDetail from '../hooks/useDefectDetail';
-import useRuntime from '../hooks/useRuntime';
-import useSession from '../hooks/useSession';
-import useWhen from '../hooks/useWhen';
+import DefectLinks from '../components/DefectDetail/DefectLinks';
+import Reports from '../components/DefectDetail/Reports';
+import ResolveSheet from '../components/DefectDetail/ResolveSheet';
+import Standing from '../components/DefectDetail/Standing';
+import Timeline from '../components/DefectDetail/Timeline';
+import OfficeStatus from '../components/FaultReport/OfficeStatus';
+import FaultPhotos from '../components/RecordDetail/FaultPhotos';
+import FlagNotices from '../components/RecordDetail/FlagNotices';
+import RecordHead from '../components/RecordDetail/RecordHead';
+import { defectMarks } from '../components/RecordLists/recordMarks';
+import { useWhen } from '../hooks/common/useCompanyTime';
+import useSession from '../hooks/common/useSession';
+import useDefectDetail from '../hooks/faults/useDefectDetail';
 import { needsAcknowledging } from '../utils/readiness';
 
 const SHARE = { flexGrow: 1 };
@@ -52,8 +51,7 @@ function Fault({ defect }) {
 
 /** One fault. Admins move it from Open to Acknowledged to Resolved; the driver who reported it follows along. */
 export default function DefectDetail({ route: { params } }) {
-  const { refresh } = useRuntime();
-  const { query, defect, canAct, acknowledge, isStepping, resolving } = useDefectDetail(params.id);
+  const { query, defect, canAct, acknowledge, isStepping, resolving, refresh } = useDefectDetail(params.id);
   const isOpen = Boolean(defect) && needsAcknowledging(defect);
   const actions = (
     <Row wrap>

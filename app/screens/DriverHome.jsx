@@ -1,18 +1,18 @@
 import AlertBell from '../components/Alerts/AlertBell';
 import { Button, HelloPanel, Page } from '../components/common';
-import KnowledgeAge from '../components/Driver/KnowledgeAge';
-import SyncBadge from '../components/Driver/SyncBadge';
 import ClosedShiftCard from '../components/DriverHome/ClosedShiftCard';
 import DraftCard from '../components/DriverHome/DraftCard';
 import ReadyCard from '../components/DriverHome/ReadyCard';
 import RecentRecords from '../components/DriverHome/RecentRecords';
-import ReportedFaults from '../components/Fault/ReportedFaults';
+import ReportedFaults from '../components/FaultReport/ReportedFaults';
 import LocationBanner from '../components/Map/LocationBanner';
+import SyncBadge from '../components/Outbox/SyncBadge';
 import ShiftCard from '../components/Shift/ShiftCard';
 import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
-import useDriverHome from '../hooks/useDriverHome';
-import useSession from '../hooks/useSession';
+import LastUpdated from '../components/VehiclePicker/LastUpdated';
+import useSession from '../hooks/common/useSession';
+import useDriverHome from '../hooks/home/useDriverHome';
 
 export default function DriverHome({ navigation }) {
   const { member, company } = useSession();
@@ -43,7 +43,7 @@ export default function DriverHome({ navigation }) {
       <ReportedFaults named title="Faults you reported" defects={faults} />
       {shift && <LocationBanner />}
       <RecentRecords {...recent} />
-      <KnowledgeAge />
+      <LastUpdated />
     </Page>
   );
 }

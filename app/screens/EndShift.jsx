@@ -1,9 +1,9 @@
 import { Button, Page, Panel } from '../components/common';
-import ReportedFaults from '../components/Fault/ReportedFaults';
+import ReportedFaults from '../components/FaultReport/ReportedFaults';
 import EndReading from '../components/Shift/EndReading';
 import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftOver from '../components/Shift/ShiftOver';
-import useEndShift from '../hooks/useEndShift';
+import useEndShift from '../hooks/shifts/useEndShift';
 
 export default function EndShift({ route }) {
   const { shift, defects, form, isOver } = useEndShift(route.params.id);

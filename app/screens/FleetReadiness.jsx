@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { NothingHere, Page, PagedList, SearchField } from '../components/common';
 import ReadinessRow from '../components/Dashboard/ReadinessRow';
 import { statusLook } from '../constants/statuses';
-import useReadiness from '../hooks/useReadiness';
+import useReadiness from '../hooks/home/useReadiness';
 import { matchingVehicles } from '../utils/search';
 
 const conditionOf = (vehicle) => statusLook('condition', vehicle.condition).label;

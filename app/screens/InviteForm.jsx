@@ -1,6 +1,6 @@
 import { AppText, Button, FormFailure, Notice, Page, Panel, Segments, Stack, TextField } from '../components/common';
 import { statusOptions } from '../constants/statuses';
-import useInviteForm from '../hooks/useInviteForm';
+import useInviteForm from '../hooks/setup/useInviteForm';
 import { ROLE_POWERS } from '../utils/memberChanges';
 
 const ROLES = statusOptions('role', ['driver', 'admin']);

@@ -5,9 +5,8 @@ import CompanyRow from '../components/Company/CompanyRow';
 import CreatePanel from '../components/Company/CreatePanel';
 import InvitePanel from '../components/Company/InvitePanel';
 import AccountPanel from '../components/Settings/AccountPanel';
-import useJoinOrCreate from '../hooks/useJoinOrCreate';
-import useOtherCompanies from '../hooks/useOtherCompanies';
-import useSession from '../hooks/useSession';
+import useJoinOrCreate, { useOtherCompanies } from '../hooks/account/useJoinOrCreate';
+import useSession from '../hooks/common/useSession';
 
 export default function JoinOrCreate() {
   const { phone, status } = useSession();

@@ -1,5 +1,5 @@
 import { ListRow, Page, Panel, Pill } from '../components/common';
-import useSetupState from '../hooks/useSetupState';
+import useSetupState from '../hooks/setup/useSetupState';
 import { counted } from '../utils/counted';
 
 export default function Manage({ navigation }) {

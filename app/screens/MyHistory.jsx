@@ -1,10 +1,10 @@
 import { PRESTART_STATUSES, SHIFT_STATUSES, WORDS } from '@prestart/domain';
 
-import { ChipRow, NothingHere, Page, PagedList } from '../components/common';
-import TimelineRow from '../components/Driver/TimelineRow';
-import PrestartRow from '../components/Records/PrestartRow';
+import { FilterRow, NothingHere, Page, PagedList } from '../components/common';
+import PrestartRow from '../components/RecordLists/PrestartRow';
+import TimelineRow from '../components/RecordLists/TimelineRow';
 import { statusOptions } from '../constants/statuses';
-import useMyHistory from '../hooks/useMyHistory';
+import useMyHistory from '../hooks/records/useMyHistory';
 
 const FILTERS = [
   { value: null, label: 'All' },
@@ -21,7 +21,7 @@ export default function MyHistory() {
     <Page
       title="My history"
       scroll={false}
-      header={<ChipRow label="Status" options={FILTERS} value={status} onChange={setStatus} />}
+      header={<FilterRow label="Status" options={FILTERS} value={status} onChange={setStatus} />}
     >
       <PagedList
         query={query}

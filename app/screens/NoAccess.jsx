@@ -2,7 +2,7 @@ import { WORDS } from '@prestart/domain';
 
 import { AppText, NothingHere, Page, Panel } from '../components/common';
 import AccountPanel from '../components/Settings/AccountPanel';
-import useNoAccess from '../hooks/useNoAccess';
+import useNoAccess from '../hooks/account/useNoAccess';
 
 export default function NoAccess() {
   const { companyName, checkAgain, checking } = useNoAccess();

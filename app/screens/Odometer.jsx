@@ -1,9 +1,9 @@
 import { WORDS } from '@prestart/domain';
 
 import { Button, FormFailure, NothingHere, Notice, Page, Panel, StatusPill } from '../components/common';
-import StartReading from '../components/Driver/StartReading';
-import UnfitNotice from '../components/Driver/UnfitNotice';
-import useOdometer from '../hooks/useOdometer';
+import UnfitNotice from '../components/FaultReport/UnfitNotice';
+import StartReading from '../components/Shift/StartReading';
+import useOdometer from '../hooks/shifts/useOdometer';
 
 function cannotCheck(vehicle) {
   if (!vehicle) return { title: 'This vehicle was archived', message: 'Go back and pick another.' };

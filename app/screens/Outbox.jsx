@@ -2,7 +2,7 @@ import { WORDS } from '@prestart/domain';
 
 import { Button, NothingHere, Page, PagedList } from '../components/common';
 import PendingItem from '../components/Outbox/PendingItem';
-import usePendingItems from '../hooks/usePendingItems';
+import usePendingItems from '../hooks/outbox/usePendingItems';
 
 const groupOf = ({ problem }) => (problem ? WORDS.needsAttention : 'Sends by itself when there is signal');
 

@@ -1,16 +1,16 @@
 import { groupDigits } from '@prestart/domain';
 
-import { Button, Fact, NothingHere, Page, Panel, StatusPill } from '../components/common';
-import CallAdminButton from '../components/Driver/CallAdminButton';
-import KnowledgeAge from '../components/Driver/KnowledgeAge';
-import FaultSummary from '../components/Fault/FaultSummary';
-import ReportedFaults from '../components/Fault/ReportedFaults';
+import { Button, LabelledValue, NothingHere, Page, Panel, StatusPill } from '../components/common';
+import CallAdminButton from '../components/FaultReport/CallAdminButton';
+import FaultSummary from '../components/FaultReport/FaultSummary';
+import ReportedFaults from '../components/FaultReport/ReportedFaults';
 import DeliveryNotice from '../components/Outcome/DeliveryNotice';
 import Verdict from '../components/Outcome/Verdict';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
-import useOutcome from '../hooks/useOutcome';
-import { isUnsent } from '../services/offline/timeline';
+import LastUpdated from '../components/VehiclePicker/LastUpdated';
+import useOutcome from '../hooks/checklist/useOutcome';
 import { duration } from '../utils/durations';
+import { isUnsent } from '../utils/isUnsent';
 import { groundingFault, placeOf } from '../utils/vehicleFaults';
 
 export default function Outcome({ navigation, route }) {
@@ -43,7 +43,7 @@ export default function Outcome({ navigation, route }) {
       }
     >
       <Verdict {...verdict} />
-      {isUnsent(prestart) && !foundUnfit && !prestart.starting && <KnowledgeAge />}
+      {isUnsent(prestart) && !foundUnfit && !prestart.starting && <LastUpdated />}
       {earlierFault && (
         <Panel title="Waiting for repair" icon="hand-left" tone="error">
           <FaultSummary fault={earlierFault} title={placeOf(earlierFault)} />
@@ -58,8 +58,8 @@ export default function Outcome({ navigation, route }) {
         subtitle={prestart.template_name}
         action={<StatusPill kind="prestart" value={prestart.status} />}
       >
-        <Fact label="Odometer" value={groupDigits(prestart.odometer)} />
-        <Fact label="Time taken" value={duration(prestart.duration_ms)} />
+        <LabelledValue label="Odometer" value={groupDigits(prestart.odometer)} />
+        <LabelledValue label="Time taken" value={duration(prestart.duration_ms)} />
       </Panel>
     </Page>
   );

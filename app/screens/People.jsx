@@ -1,6 +1,6 @@
 import { Button, ChoiceSheet, Page, PagedList } from '../components/common';
 import PersonRow from '../components/People/PersonRow';
-import usePeople from '../hooks/usePeople';
+import usePeople from '../hooks/setup/usePeople';
 
 const groupOf = (person) => person.group;
 

@@ -1,15 +1,15 @@
 import { useLayoutEffect } from 'react';
 
 import { Button, Loaded, Page } from '../components/common';
-import Answers from '../components/Record/Answers';
-import FaultsPanel from '../components/Record/FaultsPanel';
-import FlagNotices from '../components/Record/FlagNotices';
-import PrestartPanel from '../components/Record/PrestartPanel';
-import RecordHead from '../components/Record/RecordHead';
-import ShiftPanel from '../components/Record/ShiftPanel';
-import { prestartMarks, shiftMarks } from '../components/Records/recordMarks';
-import useRecordDetail from '../hooks/useRecordDetail';
-import useSession from '../hooks/useSession';
+import Answers from '../components/RecordDetail/Answers';
+import FaultsPanel from '../components/RecordDetail/FaultsPanel';
+import FlagNotices from '../components/RecordDetail/FlagNotices';
+import PrestartPanel from '../components/RecordDetail/PrestartPanel';
+import RecordHead from '../components/RecordDetail/RecordHead';
+import ShiftPanel from '../components/RecordDetail/ShiftPanel';
+import { prestartMarks, shiftMarks } from '../components/RecordLists/recordMarks';
+import useSession from '../hooks/common/useSession';
+import useRecordDetail from '../hooks/records/useRecordDetail';
 
 /** A pre-start with its shift. Whichever of the two was opened leads. */
 export default function RecordDetail({ navigation, route: { params } }) {

@@ -1,9 +1,9 @@
 import AlertBell from '../components/Alerts/AlertBell';
-import { ChipRow, NothingHere, Page, PagedList, Segments, Stack } from '../components/common';
-import RecordFilters from '../components/Records/RecordFilters';
-import { RECORD_LISTS } from '../components/Records/recordLists';
-import useCompanyTime from '../hooks/useCompanyTime';
-import useRecords from '../hooks/useRecords';
+import { FilterRow, NothingHere, Page, PagedList, Segments, Stack } from '../components/common';
+import RecordFilters from '../components/RecordLists/RecordFilters';
+import { RECORD_LISTS } from '../components/RecordLists/recordLists';
+import useCompanyTime from '../hooks/common/useCompanyTime';
+import useRecords from '../hooks/records/useRecords';
 
 const LISTS = Object.entries(RECORD_LISTS).map(([value, { label }]) => ({ value, label }));
 
@@ -32,7 +32,7 @@ export default function Records({ route }) {
         renderRow={renderRow}
         header={
           <Stack gap="sm">
-            <ChipRow
+            <FilterRow
               label="Status"
               options={statuses}
               value={filters.status ?? null}

@@ -1,7 +1,7 @@
 import { AppText, Notice, Page, Panel } from '../components/common';
 import QrCode from '../components/Server/QrCode';
 import ServerChanger from '../components/Server/ServerChanger';
-import useSession from '../hooks/useSession';
+import useSession from '../hooks/common/useSession';
 import { isLoopback } from '../utils/serverAddress';
 
 export default function ServerAddress() {

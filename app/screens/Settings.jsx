@@ -4,7 +4,7 @@ import AccountPanel from '../components/Settings/AccountPanel';
 import AlertToggles from '../components/Settings/AlertToggles';
 import CompanyPanel from '../components/Settings/CompanyPanel';
 import ProfilePanel from '../components/Settings/ProfilePanel';
-import useSession from '../hooks/useSession';
+import useSession from '../hooks/common/useSession';
 import { useAppearance } from '../settings/appearance';
 
 const APPEARANCES = [

@@ -2,8 +2,8 @@ import { Button, NothingHere, Notice, Page, Panel } from '../components/common';
 import CodeStep from '../components/SignIn/CodeStep';
 import Masthead from '../components/SignIn/Masthead';
 import PhoneStep from '../components/SignIn/PhoneStep';
-import useSession from '../hooks/useSession';
-import useSignIn from '../hooks/useSignIn';
+import useSignIn from '../hooks/account/useSignIn';
+import useSession from '../hooks/common/useSession';
 
 function Steps({ server, onServer }) {
   const signIn = useSignIn();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import Editor from '../components/Templates/Editor';
-import { useAllTemplates } from '../hooks/useSetupReads';
+import { useAllTemplates } from '../hooks/setup/useSetupReads';
 import { newestWording } from '../utils/checklistChanges';
 
 /** Opens on the checklist `id` as its list showed it, draft first, or on a new one for `vehicle_type`. */

@@ -1,7 +1,7 @@
 import { AppText, Button, GroupTitle, ListRow, Loaded, NothingHere, Page, Panel, Pill } from '../components/common';
 import UncheckedNotice from '../components/Templates/UncheckedNotice';
-import useStarters from '../hooks/useStarters';
-import useTemplateList from '../hooks/useTemplateList';
+import useStarters from '../hooks/setup/useStarters';
+import useTemplateList from '../hooks/setup/useTemplateList';
 import { counted } from '../utils/counted';
 
 const about = ({ vehicle_type, items }) => `${vehicle_type ?? 'Any vehicle'} · ${counted(items.length, 'item')}`;

@@ -1,7 +1,7 @@
 import { Button, NothingHere, Notice, Page, PagedList, Panel } from '../components/common';
 import ReadinessRow from '../components/Dashboard/ReadinessRow';
-import DefectRow from '../components/Records/DefectRow';
-import useVehicleFaults from '../hooks/useVehicleFaults';
+import DefectRow from '../components/RecordLists/DefectRow';
+import useVehicleFaults from '../hooks/faults/useVehicleFaults';
 
 const unresolved = () => 'Unresolved faults';
 

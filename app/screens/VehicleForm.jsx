@@ -1,6 +1,6 @@
 import { Button, FormFailure, Notice, Page, Panel, TextField } from '../components/common';
 import VehicleTypeField from '../components/Setup/VehicleTypeField';
-import useVehicleForm from '../hooks/useVehicleForm';
+import useVehicleForm from '../hooks/vehicles/useVehicleForm';
 
 export default function VehicleForm({ route }) {
   const vehicle = route.params?.vehicle;

@@ -1,7 +1,7 @@
 import { NothingHere, Page, PagedList, SearchField } from '../components/common';
-import KnowledgeAge from '../components/Driver/KnowledgeAge';
-import VehicleChoice from '../components/Driver/VehicleChoice';
-import useVehiclePicker from '../hooks/useVehiclePicker';
+import LastUpdated from '../components/VehiclePicker/LastUpdated';
+import VehicleChoice from '../components/VehiclePicker/VehicleChoice';
+import useVehiclePicker from '../hooks/vehicles/useVehiclePicker';
 
 const NO_MATCH = { icon: 'search', title: 'No vehicle matches', message: 'Try part of its registration or name.' };
 const NO_VEHICLES = { icon: 'truck', title: 'No vehicles yet', message: 'An admin adds them under Manage.' };
@@ -19,7 +19,7 @@ export default function VehiclePicker({ navigation }) {
           <VehicleChoice vehicle={vehicle} onPress={() => navigation.navigate('Odometer', { vehicleId: vehicle.id })} />
         )}
         empty={<NothingHere {...(isSearching ? NO_MATCH : NO_VEHICLES)} />}
-        footer={<KnowledgeAge />}
+        footer={<LastUpdated />}
       />
     </Page>
   );

@@ -1,5 +1,5 @@
 import { Button, ListRow, NothingHere, Page, PagedList, Pill, SearchField, StatusPill } from '../components/common';
-import useVehicleList from '../hooks/useVehicleList';
+import useVehicleList from '../hooks/vehicles/useVehicleList';
 
 const SEARCH_FROM = 6;
 

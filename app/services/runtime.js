@@ -1,19 +1,19 @@
-import { openStore } from '../redux/store';
 import { selectAccount } from '../redux/sessionSlice';
-import { createChecklist } from './offline/checklist';
-import { createConnection } from './offline/connection';
-import { createFaultForms } from './offline/faultForms';
-import { createOutbox } from './offline/outbox';
-import { createPhotos } from './offline/photos';
-import { createShifts } from './offline/shifts';
-import { createTimers } from './offline/timers';
-import { createUpkeep } from './offline/upkeep';
+import { openStore } from '../redux/store';
+import { createChecklist } from './checklist/checklist';
+import { createFaultForms } from './checklist/faultForms';
+import { createOutbox } from './outbox/outbox';
+import { createPhotos } from './photos/photos';
 import { createClients } from './session/clients';
 import { createClock } from './session/clock';
-import { createDepartures } from './session/departures';
 import { createProfileRefresh } from './session/profile';
 import { createSession } from './session/session';
+import { createSignOutCleanup } from './session/signOutCleanup';
 import { createTokenVault } from './session/tokenVault';
+import { createShifts } from './shifts/shifts';
+import { createConnection } from './sync/connection';
+import { createScheduler } from './sync/scheduler';
+import { createTimers } from './sync/timers';
 
 /**
  * Opens the phone's store and starts everything that works without a screen. Rejects, with nothing changed, if the
@@ -31,18 +31,18 @@ export async function startRuntime(device) {
   parts.timers = createTimers(device);
   parts.tokens = createTokenVault(device.secrets);
   parts.clock = createClock(parts);
-  parts.connection = createConnection({ ...parts, onReachable: () => upkeep.onReachable() });
+  parts.connection = createConnection({ ...parts, onReachable: () => scheduler.onReachable() });
   parts.clients = createClients(parts);
   parts.refreshProfile = createProfileRefresh({ ...parts, enterCompany: (id) => parts.session.enterCompany(id) });
-  parts.seeOffLeavers = createDepartures(parts);
+  parts.finishSignOuts = createSignOutCleanup(parts);
   parts.session = createSession(parts);
   parts.photos = createPhotos(parts);
-  parts.outbox = createOutbox({ ...parts, onIdle: (news) => upkeep.onQueueIdle(news) });
-  parts.shifts = createShifts({ ...parts, reads: () => upkeep.reads() });
+  parts.outbox = createOutbox({ ...parts, onIdle: (news) => scheduler.onQueueIdle(news) });
+  parts.shifts = createShifts({ ...parts, reads: () => scheduler.reads() });
   parts.faults = createFaultForms(parts);
   parts.checklist = createChecklist(parts);
-  const upkeep = createUpkeep(parts);
-  upkeep.start();
+  const scheduler = createScheduler(parts);
+  scheduler.start();
 
   const { session, checklist, faults, shifts, outbox, photos, clock, connection, tokens, clients } = parts;
   return {
@@ -59,11 +59,11 @@ export async function startRuntime(device) {
     outbox,
     photos,
     /** Reloads the profile, the fleet and every read on screen. It never rejects. */
-    refresh: upkeep.refresh,
-    /** Reloads only the reads that pass a test, such as readCache's `among`. */
-    reload: (test) => upkeep.reads().reload(test),
+    refresh: scheduler.refresh,
+    /** Reloads only the reads that pass a test, such as readCache's `ofResources`. */
+    reload: (test) => scheduler.reads().reload(test),
     /** Resolves once all that can be sent now has been. */
-    sendNow: upkeep.sendNow,
+    sendNow: scheduler.sendNow,
     /** The signed-in member's token, for the alert stream, which can't go through axios. */
     token: () => tokens.read(selectAccount(store.getState())),
     /** Bound to the member who is signed in at this moment. */
@@ -73,13 +73,13 @@ export async function startRuntime(device) {
     },
     /** That member's own reads. */
     get queryClient() {
-      return upkeep.reads().client;
+      return scheduler.reads().client;
     },
     stop() {
       stopped = true;
       close();
       parts.timers.stop();
-      upkeep.stop();
+      scheduler.stop();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { Provider } from 'react-redux';
 
 import ConfirmHost from '../components/common/ConfirmHost';
-import { RuntimeContext } from '../hooks/useRuntime';
+import { RuntimeContext } from '../hooks/common/useRuntime';
 import { thisPhone } from '../services/device/thisPhone';
 import { startRuntime } from '../services/runtime';
 

@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-/** A passing message at the top of the screen. With `onPress` it can be tapped, and stays longer. */
+/** A brief message at the top of the screen. With `onPress` it can be tapped, and stays longer. */
 export function showToast({ title, message, tone = 'success', icon, onPress }) {
   Toast.show({
     type: 'notice',

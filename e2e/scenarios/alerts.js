@@ -90,7 +90,7 @@ scenario(
 );
 
 scenario(
-  'after a long absence the gravest ring, the rest make one summary, and only those shown are confirmed',
+  'after a long absence the most urgent ring, the rest make one summary, and only those shown are confirmed',
   async (world) => {
     const fleet = await world.api.fleet();
     const phone = await officePhone(world, fleet.owner);

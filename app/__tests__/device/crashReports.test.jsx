@@ -44,7 +44,7 @@ test('a crash with no providers at all is reported, and the app comes back', asy
   }
 
   render(
-    <CrashBoundary>
+    <CrashBoundary onError={crashReporter.record}>
       <Screen />
     </CrashBoundary>,
   );

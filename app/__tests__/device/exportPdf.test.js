@@ -5,15 +5,15 @@ import { Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import sharp from 'sharp';
 
-import useExportPdf from '../../hooks/useExportPdf';
+import useExportPdf from '../../hooks/records/useExportPdf';
 import { photoFiles } from '../../services/device/photoFiles';
 import { pickPhotos } from '../../services/device/photoPicker';
 import { phoneState } from '../../test-utils/phoneState';
 import { sampleCompany, samplePrestart } from '../../test-utils/samplePrestart';
 import { withRuntime } from '../../test-utils/withRuntime';
 
-jest.mock('../../hooks/useSession', () => jest.fn());
-require('../../hooks/useSession').mockReturnValue({ company: sampleCompany });
+jest.mock('../../hooks/common/useSession', () => jest.fn());
+require('../../hooks/common/useSession').mockReturnValue({ company: sampleCompany });
 
 const app = withRuntime();
 const shared = () => phoneState('shared', () => []);

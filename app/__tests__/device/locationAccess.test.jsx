@@ -6,7 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/common';
 import LocationBanner from '../../components/Map/LocationBanner';
 import TrackingBadge from '../../components/Map/TrackingBadge';
-import useLocationAccess from '../../hooks/useLocationAccess';
+import useLocationAccess from '../../hooks/location/useLocationAccess';
 import { pointStore } from '../../services/location/pointStore';
 import { withRuntime } from '../../test-utils/withRuntime';
 

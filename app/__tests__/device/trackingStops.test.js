@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { MINUTE, SPANS } from '@prestart/domain';
 import { setOnline } from '@react-native-community/netinfo';
 import { build } from 'expo-constants';
 import { gps, reportFixes } from 'expo-location';
+import { randomUUID } from 'node:crypto';
 import { moveAppTo } from 'react-native/Libraries/AppState/AppState';
 
 import { PASSCODE } from '../../../e2e/support/phone';

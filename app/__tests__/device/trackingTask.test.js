@@ -1,12 +1,11 @@
-import { resolve } from 'node:path';
-
-import { setOnline } from '@react-native-community/netinfo';
 import { HOUR, MINUTE, SECOND, SPANS } from '@prestart/domain';
+import { setOnline } from '@react-native-community/netinfo';
 import { gps, reportFixes } from 'expo-location';
 import { keychain } from 'expo-secure-store';
 import { sqliteDisk } from 'expo-sqlite';
 import { runTask } from 'expo-task-manager';
 import { getDistance } from 'geolib';
+import { resolve } from 'node:path';
 import { moveAppTo } from 'react-native/Libraries/AppState/AppState';
 
 import { DEPOT, openWorld } from '../../../e2e/support/world';

@@ -18,7 +18,7 @@ jest.mock('../../components/common/AppText', () => {
 });
 
 // Home stays mounted under the checklist, and would draw "updated 1 min ago" whenever its clock ticked.
-jest.mock('../../hooks/useNow', () => () => require('react').useState(Date.now)[0]);
+jest.mock('../../hooks/common/useNow', () => () => require('react').useState(Date.now)[0]);
 
 const NO_BRAKES = { severity: 'Critical', description: 'No pedal' };
 

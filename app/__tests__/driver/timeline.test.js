@@ -1,4 +1,4 @@
-import { timeline } from '../../services/offline/timeline';
+import { timeline } from '../../services/reads/timeline';
 
 const at = (hour) => `2027-01-06T${String(hour).padStart(2, '0')}:00:00.000Z`;
 const prestart = (hour, fields) => ({ id: `p${hour}`, submitted_at: at(hour), ...fields });

@@ -1,7 +1,7 @@
 import { openAlertMemory } from '../../services/notifications/alertMemory';
 import { createAnnouncer } from '../../services/notifications/announcer';
 import { createLocalGateway } from '../../services/notifications/localGateway';
-import { createTimers } from '../../services/offline/timers';
+import { createTimers } from '../../services/sync/timers';
 
 const fault = (id, severity) => ({ id, kind: 'fault', severity, title: `Fault: ${id}` });
 const started = (id) => ({ id, kind: 'shift_start', title: 'Shift started' });
@@ -41,7 +41,7 @@ test('the toast of a fault is not hidden by the shift that follows it', async ()
   ]);
 });
 
-test('of alerts that come together the gravest is toasted, and a summary of the rest confirms none', async () => {
+test('of alerts that come together the most urgent is toasted, and a summary of the rest confirms none', async () => {
   const { take, toasts, seen } = await announcing();
   [fault('A', 'minor'), started('s'), fault('B', 'critical')].forEach((alert) => take(alert));
   await pass(20_000);

@@ -2,12 +2,12 @@ import { SECOND } from '@prestart/domain';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
 import { createNewsReloads } from '../../services/notifications/newsReloads';
-import { createReadCache } from '../../services/offline/readCache';
+import { createReadCache } from '../../services/reads/readCache';
 
 const NO_STORE = { getItem: async () => null, setItem: async () => {} };
 const STATE = {
   session: { current: 'sam' },
-  journal: { prestarts: {}, defects: {}, shifts: { mine: { id: 'mine', account: 'sam', end_at: null } } },
+  localRecords: { prestarts: {}, defects: {}, shifts: { mine: { id: 'mine', account: 'sam', end_at: null } } },
   outbox: [],
   live: { starting: {} },
 };

@@ -24,7 +24,7 @@ async function findUnfitOffline(world, fleet) {
 
 test('a fault found with no signal reaches the office with the app closed', () =>
   withServer(async (world) => {
-    const { UPLOAD_TASK } = require('../../services/offline/backgroundUpload');
+    const { UPLOAD_TASK } = require('../../services/outbox/backgroundUpload');
     expect(require('expo-background-task').scheduledTasks().get(UPLOAD_TASK)).toEqual({ minimumInterval: 15 });
     const fleet = await world.api.fleet();
     (await findUnfitOffline(world, fleet)).release();
@@ -38,7 +38,7 @@ test('a fault found with no signal reaches the office with the app closed', () =
 
 test("with the app still running, the task uses the app's own queue and leaves it running", () =>
   withServer(async (world) => {
-    const { UPLOAD_TASK } = require('../../services/offline/backgroundUpload');
+    const { UPLOAD_TASK } = require('../../services/outbox/backgroundUpload');
     const fleet = await world.api.fleet();
     const { app, release } = await findUnfitOffline(world, fleet);
     setOnline(true);

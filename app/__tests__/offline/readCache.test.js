@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { eventually } from '../../../e2e/support/eventually';
 import { keyValueStore } from '../../services/device/keyValueStore';
-import { among, createReadCache } from '../../services/offline/readCache';
+import { ofResources, createReadCache } from '../../services/reads/readCache';
 
 test('changes heard during a slow load let it finish, and then cost one more load', async () => {
   const reads = createReadCache(keyValueStore, 'member');
@@ -12,7 +12,7 @@ test('changes heard during a slow load let it finish, and then cost one more loa
   const leave = screen.subscribe(() => {});
   await eventually(() => expect(answers).toHaveLength(1));
 
-  const reloads = [1, 2, 3].map(() => reads.reload(among('defects')));
+  const reloads = [1, 2, 3].map(() => reads.reload(ofResources('defects')));
   answers[0]('minor');
   await eventually(() => expect([answers.length, screen.getCurrentResult().data]).toEqual([2, 'minor']));
   answers[1]('critical');

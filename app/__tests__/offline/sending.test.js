@@ -118,7 +118,7 @@ rigTest(
     expect(writes(phone)).toHaveLength(7);
     expect(phone.state().outbox[0].problem).toEqual({
       message: expect.stringMatching(/server had a problem/),
-      passing: true,
+      retryable: true,
     });
 
     phone.line.fate = () => undefined;

@@ -1,12 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { setOnline } from '@react-native-community/netinfo';
 import Sqlite from 'better-sqlite3';
 import { fileDisk } from 'expo-file-system';
 import { keychain } from 'expo-secure-store';
 import { sqliteDisk } from 'expo-sqlite';
 import { valueDisk } from 'expo-sqlite/kv-store';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { eventually } from '../../../e2e/support/eventually';
 import { pointStore } from '../../services/location/pointStore';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import useLatestAlerts from '../../hooks/useLatestAlerts';
+import { useLatestAlerts } from '../../hooks/alerts/useAlerts';
 import { badgeText } from '../../utils/counted';
 import { IconButton } from '../common';
 

@@ -1,8 +1,5 @@
-import useRemote from '../../hooks/useRemote';
-import useRemoteAction from '../../hooks/useRemoteAction';
-import useSession from '../../hooks/useSession';
-import { getAlertRoutes, sendTestAlert } from '../../services/api/alerts.service';
-import { showFailure } from '../../utils/toast';
+import { useAlertRoutes } from '../../hooks/alerts/useAlerts';
+import useSession from '../../hooks/common/useSession';
 import { Button, ListRow, Loaded, Notice, Panel, Pill } from '../common';
 import NotificationNotice from './NotificationNotice';
 
@@ -34,8 +31,7 @@ function RouteWarnings({ routes }) {
 }
 
 function Routes() {
-  const query = useRemote(['alerts', 'routes'], getAlertRoutes);
-  const test = useRemoteAction(sendTestAlert, { onError: showFailure });
+  const { query, test } = useAlertRoutes();
   return (
     <>
       <Panel rows icon="paper-plane-outline" title="How alerts reach you">

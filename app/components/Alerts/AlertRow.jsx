@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
-import useMarkRead from '../../hooks/useMarkRead';
-import useTheme from '../../hooks/useTheme';
-import useWhen from '../../hooks/useWhen';
+import { useMarkRead } from '../../hooks/alerts/useAlerts';
+import { useWhen } from '../../hooks/common/useCompanyTime';
+import useTheme from '../../hooks/common/useTheme';
 import { alertLook, alertTarget } from '../../utils/alertLook';
 import { AppText, ListRow, Pill } from '../common';
 

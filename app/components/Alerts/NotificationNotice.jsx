@@ -1,15 +1,14 @@
-import useNotificationAccess from '../../hooks/useNotificationAccess';
-import { NOTIFICATION_SETTINGS } from '../../services/notifications/notificationSettings';
+import useNotificationAccess from '../../hooks/alerts/useNotificationAccess';
 import { Button, Notice } from '../common';
 
 const ONLY_ON_SCREEN = 'Alerts show here only while this app is on screen.';
 
 /** Says when this device can't ring, and how to fix that. With `onlyIfAskable`, only when one tap would. */
 export default function NotificationNotice({ onlyIfAskable }) {
-  const { permission, ask } = useNotificationAccess();
+  const { permission, ask, settings } = useNotificationAccess();
   const fix = {
     askable: { button: { label: 'Turn on notifications', onPress: ask } },
-    ...(!onlyIfAskable && NOTIFICATION_SETTINGS),
+    ...(!onlyIfAskable && settings),
   }[permission];
   if (!fix) return null;
   return (

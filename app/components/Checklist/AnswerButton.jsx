@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 import { AppText, Icon, Row, Touch } from '../common';
 
 /** One answer, sized for a glove. The chosen one turns solid, so it reads at arm's length and without colour. */

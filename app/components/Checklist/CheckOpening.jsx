@@ -1,15 +1,15 @@
 import { groupDigits, odometerWarning, startOdometerSchema } from '@prestart/domain';
 import { useState } from 'react';
 
-import useDraft from '../../hooks/useDraft';
-import useForm from '../../hooks/useForm';
-import useRuntime from '../../hooks/useRuntime';
-import { offChecklist } from '../../services/offline/draftView';
+import RepairNote from './RepairNote';
+import useDraft from '../../hooks/checklist/useDraft';
+import useForm from '../../hooks/common/useForm';
+import useRuntime from '../../hooks/common/useRuntime';
+import { offChecklist } from '../../services/checklist/draftView';
 import { placeOf } from '../../utils/vehicleFaults';
 import { Button, Icon, ListRow, Notice, Panel, Sheet } from '../common';
-import StartReading from '../Driver/StartReading';
-import FaultSummary from '../Fault/FaultSummary';
-import RepairNote from './RepairNote';
+import FaultSummary from '../FaultReport/FaultSummary';
+import StartReading from '../Shift/StartReading';
 
 function ReadingForm({ odometer, vehicle, onDone }) {
   const { checklist } = useRuntime();

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useChecklistSubmit from '../../hooks/useChecklistSubmit';
-import useDraft from '../../hooks/useDraft';
-import useRuntime from '../../hooks/useRuntime';
-import useTheme from '../../hooks/useTheme';
-import { stillToAnswer } from '../../services/offline/draftView';
+import useChecklistSubmit from '../../hooks/checklist/useChecklistSubmit';
+import useDraft from '../../hooks/checklist/useDraft';
+import useRuntime from '../../hooks/common/useRuntime';
+import useTheme from '../../hooks/common/useTheme';
+import { stillToAnswer } from '../../services/checklist/draftView';
 import { AppText, Button, Notice, Row, Touch } from '../common';
 import SubmitReview from './SubmitReview';
 

@@ -2,18 +2,18 @@ import { ANSWER_VALUES } from '@prestart/domain';
 import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { statusLook } from '../../constants/statuses';
-import { CORNER, SPACE } from '../../constants/tokens';
-import useChecklistItem from '../../hooks/useChecklistItem';
-import useTheme from '../../hooks/useTheme';
-import { counted } from '../../utils/counted';
-import { AppText, Row, Stack, Touch } from '../common';
-import FaultSummary from '../Fault/FaultSummary';
-import UnsavedFault from '../Fault/UnsavedFault';
 import AnswerButton from './AnswerButton';
 import Inset from './Inset';
 import KnownFault, { isSameAs } from './KnownFault';
 import RepairNote from './RepairNote';
+import { statusLook } from '../../constants/statuses';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useChecklistItem from '../../hooks/checklist/useChecklistItem';
+import useTheme from '../../hooks/common/useTheme';
+import { counted } from '../../utils/counted';
+import { AppText, Row, Stack, Touch } from '../common';
+import FaultSummary from '../FaultReport/FaultSummary';
+import UnsavedFault from '../FaultReport/UnsavedFault';
 
 function SavedFault({ item, fault, onPress }) {
   const { label, tone } = statusLook('severity', fault.severity);

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import useDraft from '../../hooks/useDraft';
-import { progressOf } from '../../services/offline/draftView';
+import useDraft from '../../hooks/checklist/useDraft';
+import { progressOf } from '../../services/checklist/draftView';
 import { AppText, ProgressBar, Row } from '../common';
 
 /** The share of required items that are answered. */

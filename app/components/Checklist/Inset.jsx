@@ -1,5 +1,5 @@
 import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 import { Stack } from '../common';
 
 /** A tinted block inside an item's card. */

@@ -1,9 +1,9 @@
 import { SEVERITY_LABELS } from '@prestart/domain';
 import { shallowEqual } from 'react-redux';
 
-import useDraft from '../../hooks/useDraft';
-import useRuntime from '../../hooks/useRuntime';
-import FaultSheet from '../Fault/FaultSheet';
+import useDraft from '../../hooks/checklist/useDraft';
+import useRuntime from '../../hooks/common/useRuntime';
+import FaultSheet from '../FaultReport/FaultSheet';
 
 /** The sheet of whichever item's fault is open, also after the app was killed with it open. */
 export default function ItemFaultSheet({ items, knownFaults, guide }) {

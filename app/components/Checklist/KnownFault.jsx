@@ -1,8 +1,8 @@
 import { statusLook } from '../../constants/statuses';
 import { Row } from '../common';
-import FaultSummary from '../Fault/FaultSummary';
 import AnswerButton from './AnswerButton';
 import Inset from './Inset';
+import FaultSummary from '../FaultReport/FaultSummary';
 
 /** Whether a fault only says that a known one is still there. */
 export const isSameAs = (fault, known) =>

@@ -1,4 +1,4 @@
-import useCompanyTime from '../../hooks/useCompanyTime';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
 import { AppText, Icon, Row, Stack } from '../common';
 import Inset from './Inset';
 

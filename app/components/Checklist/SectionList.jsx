@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
 import { Stack } from '../common';
-import { COLUMN } from '../common/column';
 import ChecklistItem from './ChecklistItem';
 import RowBatch from './RowBatch';
+import { COLUMN } from '../common/column';
 
 const BATCH = 10;
 const NONE = [];

@@ -2,14 +2,14 @@ import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import useDraft from '../../hooks/useDraft';
-import { stillToAnswer } from '../../services/offline/draftView';
-import { Chip, Row } from '../common';
+import useDraft from '../../hooks/checklist/useDraft';
+import { stillToAnswer } from '../../services/checklist/draftView';
+import { FilterButton, Row } from '../common';
 
 function SectionTab({ section: { name, items }, ...props }) {
   const left = useDraft(({ draft }) => stillToAnswer(draft, items).length);
   return (
-    <Chip
+    <FilterButton
       {...props}
       role="tab"
       aria-selected={props.selected}

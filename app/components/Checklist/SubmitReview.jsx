@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { SPACE } from '../../constants/tokens';
-import useDraft from '../../hooks/useDraft';
+import useDraft from '../../hooks/checklist/useDraft';
 import { counted } from '../../utils/counted';
 import { faultLine } from '../../utils/vehicleFaults';
 import { AppText, Row, Stack, StatusPill } from '../common';

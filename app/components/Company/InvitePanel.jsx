@@ -1,4 +1,4 @@
-import { Button, ChipRow, FormFailure, Panel } from '../common';
+import { Button, FilterRow, FormFailure, Panel } from '../common';
 import OwnNameField from './OwnNameField';
 
 /** One pending invite to accept, with chips to choose among several. */
@@ -6,7 +6,9 @@ export default function InvitePanel({ form, invites, invite, onChoose }) {
   const companies = invites.map(({ id, company_name }) => ({ value: id, label: company_name }));
   return (
     <>
-      {invites.length > 1 && <ChipRow wrap label="Invites" options={companies} value={invite.id} onChange={onChoose} />}
+      {invites.length > 1 && (
+        <FilterRow wrap label="Invites" options={companies} value={invite.id} onChange={onChoose} />
+      )}
       <Panel
         icon="mail-open-outline"
         tone="accent"

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { memo } from 'react';
 
 import { TYPE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 import { FieldFrame } from '../common';
 
 /** Memoised, because the list is some 400 zones long and sits beside fields that are typed in. */

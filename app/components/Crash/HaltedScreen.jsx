@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 import { NothingHere } from '../common';
 
 const REASONS = {

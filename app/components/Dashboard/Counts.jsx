@@ -2,8 +2,8 @@ import { groupDigits } from '@prestart/domain';
 import { StyleSheet } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
-import useToday from '../../hooks/useToday';
+import { useToday } from '../../hooks/common/useCompanyTime';
+import useTheme from '../../hooks/common/useTheme';
 import { AppText, IconChip, Row, Touch } from '../common';
 
 function Count({ label, count, icon, tone, onPress }) {

@@ -1,4 +1,4 @@
-import useLatestAlerts from '../../hooks/useLatestAlerts';
+import { useLatestAlerts } from '../../hooks/alerts/useAlerts';
 import AlertRow from '../Alerts/AlertRow';
 import { Panel } from '../common';
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import MoreRow from './MoreRow';
 import { statusLook } from '../../constants/statuses';
 import { SPACE } from '../../constants/tokens';
-import useCompanyTime from '../../hooks/useCompanyTime';
-import useNow from '../../hooks/useNow';
-import useShowMore from '../../hooks/useShowMore';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
+import useNow from '../../hooks/common/useNow';
+import useShowMore from '../../hooks/common/useShowMore';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
 import { Initials, NothingHere, Panel } from '../common';
 import FleetMap, { positionTone } from '../Map/FleetMap';
-import RecordRow from '../Records/RecordRow';
-import MoreRow from './MoreRow';
+import RecordRow from '../RecordLists/RecordRow';
 
 function whereabouts({ position, location_available }, now) {
   if (position)

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { statusLook } from '../../constants/statuses';
 import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 import { counted } from '../../utils/counted';
 import { AppText, Icon, Loaded, NothingHere, Panel, Row, Stack } from '../common';
 import MoreRow from './MoreRow';

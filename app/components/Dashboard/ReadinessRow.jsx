@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { statusLook } from '../../constants/statuses';
 import { counted } from '../../utils/counted';
-import RecordRow from '../Records/RecordRow';
+import RecordRow from '../RecordLists/RecordRow';
 
 const CHECKED = { label: 'Checked today', icon: 'checkmark' };
 const NOT_CHECKED = { label: 'Not checked today', icon: 'time-outline' };

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import MoreRow from './MoreRow';
 import { statusLook } from '../../constants/statuses';
 import { CORNER, SPACE } from '../../constants/tokens';
-import useNow from '../../hooks/useNow';
-import useShowMore from '../../hooks/useShowMore';
-import useTheme from '../../hooks/useTheme';
+import useNow from '../../hooks/common/useNow';
+import useShowMore from '../../hooks/common/useShowMore';
+import useTheme from '../../hooks/common/useTheme';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
 import { excerpt } from '../../utils/excerpt';
 import { AppText, Icon, Panel, Row } from '../common';
-import { WORSENED } from '../Records/recordMarks';
-import RecordRow from '../Records/RecordRow';
-import MoreRow from './MoreRow';
+import { WORSENED } from '../RecordLists/recordMarks';
+import RecordRow from '../RecordLists/RecordRow';
 
 /** The one solid block of colour in the app. It leads the dashboard until every serious fault is acknowledged. */
 export default function UnansweredFaults({ faults }) {

@@ -1,4 +1,4 @@
-import useCompanyTime from '../../hooks/useCompanyTime';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
 import { Panel } from '../common';
 import LateReading from '../Shift/LateReading';
 

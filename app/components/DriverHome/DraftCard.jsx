@@ -1,12 +1,12 @@
-import useWhen from '../../hooks/useWhen';
-import { halfTypedItem, progressOf } from '../../services/offline/draftView';
+import { useWhen } from '../../hooks/common/useCompanyTime';
+import { halfTypedItem, progressOf } from '../../services/checklist/draftView';
 import { AppText, Button, Notice, Panel, ProgressBar, Row, StatusPill } from '../common';
 
 /** A check that was left unfinished. It has a Resume button of its own when the screen's main action is another. */
-export default function DraftCard({ desk, draft, resume, discard, offersResume }) {
+export default function DraftCard({ ownDrafts, draft, resume, discard, offersResume }) {
   const when = useWhen();
   const { answered, total, percent } = progressOf(draft);
-  const unsaved = halfTypedItem(desk);
+  const unsaved = halfTypedItem(ownDrafts);
   return (
     <Panel
       icon="clipboard-outline"

@@ -1,11 +1,11 @@
 import { SPANS } from '@prestart/domain';
 import { useState } from 'react';
 
-import useCompanyTime from '../../hooks/useCompanyTime';
-import useRuntime from '../../hooks/useRuntime';
-import useVehicle from '../../hooks/useVehicle';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
+import useRuntime from '../../hooks/common/useRuntime';
+import { useVehicle } from '../../hooks/vehicles/useFleet';
 import { Button, Panel, StatusPill } from '../common';
-import UnfitNotice from '../Driver/UnfitNotice';
+import UnfitNotice from '../FaultReport/UnfitNotice';
 
 /** A finished check with no shift yet, which can still start one. */
 export default function ReadyCard({ prestart, onStart }) {

@@ -1,7 +1,7 @@
 import { WORDS } from '@prestart/domain';
 
 import { Loaded, NothingHere, Panel } from '../common';
-import TimelineRow from '../Driver/TimelineRow';
+import TimelineRow from '../RecordLists/TimelineRow';
 
 export default function RecentRecords({ query, entries }) {
   return (

@@ -1,9 +1,9 @@
 import { POINT_RULES, SECOND } from '@prestart/domain';
 
-import useNow from '../../hooks/useNow';
-import { ago } from '../../utils/durations';
 import MapFrame from './MapFrame';
 import Sketch from './Sketch';
+import useNow from '../../hooks/common/useNow';
+import { ago } from '../../utils/durations';
 
 /** After this many missed points, a mark may be far from its vehicle. */
 const STALE_MS = 5 * POINT_RULES.everyMs;

@@ -3,9 +3,9 @@ import { useMemo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 
-import useTheme from '../../hooks/useTheme';
 import { regionOf } from './geometry';
 import MapLabel from './MapLabel';
+import useTheme from '../../hooks/common/useTheme';
 
 /** Android's map crashes the app when it is mounted in a build with no key. */
 export const hasGoogleMap = () => Boolean(Constants.expoConfig?.extra?.googleMaps?.[Platform.OS]);

@@ -1,5 +1,4 @@
-import useLocationAccess from '../../hooks/useLocationAccess';
-import { locationAccess } from '../../services/location/locationAccess';
+import useLocationAccess from '../../hooks/location/useLocationAccess';
 import { showFailure } from '../../utils/toast';
 import { Button, Notice } from '../common';
 
@@ -15,10 +14,9 @@ const TITLES = {
 
 /** Says what is missing from a shift's tracking, with the way to fix it. Nothing when all is well. */
 export default function LocationBanner() {
-  const { level, isAvailable, ask } = useLocationAccess();
+  const { level, isAvailable, ask, advice, openSettings } = useLocationAccess();
   if (!TITLES[level]) return null;
 
-  const { advice, openSettings } = locationAccess;
   const tone = isAvailable ? 'info' : 'warning';
   const message = [!isAvailable && UNSEEN, advice[level]].filter(Boolean).join(' ');
   const action =

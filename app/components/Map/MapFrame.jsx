@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import GoogleMap, { hasGoogleMap } from './GoogleMap';
+import { CORNER } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /**
  * Shows `draw({width, height})` until Google's map, if the build has one, has loaded its tiles underneath. With no key

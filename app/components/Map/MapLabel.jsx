@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 import { AppText } from '../common';
 
 /** A driver's label holds a name and is tapped. A route's holds a time, and should hide little of the line. */

@@ -1,7 +1,7 @@
 import { isAccurate } from '@prestart/domain';
 import { useMemo } from 'react';
 
-import useCompanyTime from '../../hooks/useCompanyTime';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
 import { NothingHere } from '../common';
 import MapFrame from './MapFrame';
 import Sketch from './Sketch';

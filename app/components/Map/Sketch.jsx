@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
 import { SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 import { AppText, Icon, Touch } from '../common';
 import { fitInto, pathThrough, placeLabels, scaleBar, thinned } from './geometry';
 import MapLabel, { labelSize } from './MapLabel';

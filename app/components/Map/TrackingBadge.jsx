@@ -1,4 +1,4 @@
-import useTracking from '../../hooks/useTracking';
+import useTracking from '../../hooks/location/useTracking';
 import { Pill } from '../common';
 
 const LOOKS = {

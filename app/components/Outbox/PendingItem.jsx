@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import useWhen from '../../hooks/useWhen';
+import { useWhen } from '../../hooks/common/useCompanyTime';
 import { counted } from '../../utils/counted';
 import { excerpt } from '../../utils/excerpt';
 import { AppText, Button, ListRow, Row, Stack } from '../common';
@@ -32,7 +32,7 @@ export default function PendingItem({ row, onRetry, onDiscard }) {
               onPress={onRetry}
               style={styles.choice}
             />
-            {!problem.passing && (
+            {!problem.retryable && (
               <Button
                 kind="outline"
                 label="Discard"

@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
-import useSpoken from '../../hooks/useSpoken';
-import useTheme from '../../hooks/useTheme';
+import useSpoken from '../../hooks/common/useSpoken';
+import useTheme from '../../hooks/common/useTheme';
 import { AppText, Icon } from '../common';
 
 /** Go or stop, readable from arm's length. One with no `icon` is still being decided. */

@@ -1,6 +1,6 @@
 import { spacedPhone } from '@prestart/domain';
 
-import useCompanyTime from '../../hooks/useCompanyTime';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
 import { Initials, ListRow, Pill, StatusPill } from '../common';
 
 /** A member or a pending invite. */

@@ -5,15 +5,15 @@ import { toQR } from 'toqr';
 
 import { CORNER, INK } from '../../constants/tokens';
 
-const QUIET_ZONE = 4;
+const MARGIN_MODULES = 4;
 const SIDE = 232;
 
 function drawing(text) {
   const cells = toQR(text);
   const across = Math.sqrt(cells.length);
   const square = (dark, at) =>
-    dark ? `M${(at % across) + QUIET_ZONE} ${Math.floor(at / across) + QUIET_ZONE}h1v1h-1z` : '';
-  return { size: across + 2 * QUIET_ZONE, path: Array.from(cells, square).join('') };
+    dark ? `M${(at % across) + MARGIN_MODULES} ${Math.floor(at / across) + MARGIN_MODULES}h1v1h-1z` : '';
+  return { size: across + 2 * MARGIN_MODULES, path: Array.from(cells, square).join('') };
 }
 
 export default function QrCode({ text, label }) {

@@ -1,4 +1,4 @@
-import useServerChange from '../../hooks/useServerChange';
+import useServerChange from '../../hooks/account/useServerChange';
 import { Button, FormFailure, Panel, TextField } from '../common';
 import QrScanner from './QrScanner';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import useAccountDeletion from '../../hooks/useAccountDeletion';
-import useOutbox from '../../hooks/useOutbox';
-import useSession from '../../hooks/useSession';
-import useSignOut from '../../hooks/useSignOut';
+import DeleteCompanySheet from './DeleteCompanySheet';
+import useAccountDeletion from '../../hooks/account/useAccountDeletion';
+import useSignOut from '../../hooks/account/useSignOut';
+import useSession from '../../hooks/common/useSession';
+import useOutbox from '../../hooks/outbox/useOutbox';
 import { counted } from '../../utils/counted';
 import { ListRow, Panel } from '../common';
-import DeleteCompanySheet from './DeleteCompanySheet';
 
 const DANGER = { tone: 'error', titleColor: 'error', chevron: false };
 

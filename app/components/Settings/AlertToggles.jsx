@@ -1,4 +1,4 @@
-import useAlertToggles from '../../hooks/useAlertToggles';
+import useAlertToggles from '../../hooks/alerts/useAlertToggles';
 import { Panel, SwitchRow } from '../common';
 
 export default function AlertToggles() {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import useOtherCompanies from '../../hooks/useOtherCompanies';
-import useSession from '../../hooks/useSession';
+import { useOtherCompanies } from '../../hooks/account/useJoinOrCreate';
+import useSession from '../../hooks/common/useSession';
 import { counted } from '../../utils/counted';
 import { ListRow, Panel, Pill } from '../common';
 import CompanyRow from '../Company/CompanyRow';

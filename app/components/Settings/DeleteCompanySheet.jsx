@@ -1,24 +1,9 @@
-import { LIMITS, requiredLine } from '@prestart/domain';
-import { object } from 'yup';
-
-import useForm from '../../hooks/useForm';
-import useRuntime from '../../hooks/useRuntime';
-import { showToast } from '../../utils/toast';
+import { useCompanyDeletion } from '../../hooks/account/useAccountDeletion';
 import { Button, FormFailure, Notice, Sheet, TextField } from '../common';
-
-const schema = object({ name: requiredLine('Company name', LIMITS.name) });
 
 /** The owner types the company's name, which the server checks, before everything in it is erased. */
 export default function DeleteCompanySheet({ company, onClose }) {
-  const { session } = useRuntime();
-  const form = useForm({
-    initialValues: { name: '' },
-    schema,
-    async onSubmit({ name }) {
-      await session.deleteCompany(name);
-      showToast({ title: `${company.name} deleted` });
-    },
-  });
+  const form = useCompanyDeletion(company);
   return (
     <Sheet title={`Delete ${company.name}?`} onClose={onClose}>
       <Notice

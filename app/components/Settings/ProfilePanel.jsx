@@ -1,9 +1,9 @@
 import { nameSchema, spacedPhone } from '@prestart/domain';
 import { useState } from 'react';
 
-import useOwnChange from '../../hooks/useOwnChange';
-import useSession from '../../hooks/useSession';
-import useSheetForm from '../../hooks/useSheetForm';
+import useOwnChange from '../../hooks/account/useOwnChange';
+import useSession from '../../hooks/common/useSession';
+import useSheetForm from '../../hooks/common/useSheetForm';
 import { Button, FormFailure, Initials, ListRow, Panel, Sheet, StatusPill } from '../common';
 import OwnNameField from '../Company/OwnNameField';
 

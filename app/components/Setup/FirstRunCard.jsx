@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import useSetupState from '../../hooks/useSetupState';
-import useStarters from '../../hooks/useStarters';
+import useSetupState from '../../hooks/setup/useSetupState';
+import useStarters from '../../hooks/setup/useStarters';
 import { AppText, Button, IconChip, Panel, ProgressBar, Row, Stack } from '../common';
 import StarterSheet from './StarterSheet';
 

@@ -1,7 +1,7 @@
 import { typeKey } from '@prestart/domain';
 
-import useVehicleTypes from '../../hooks/useVehicleTypes';
-import { ChipRow, Stack, TextField } from '../common';
+import { useVehicleTypes } from '../../hooks/vehicles/useVehicleForm';
+import { FilterRow, Stack, TextField } from '../common';
 
 /** A vehicle type, typed freely or picked from those in use. */
 export default function VehicleTypeField({ form, name, ...props }) {
@@ -9,7 +9,7 @@ export default function VehicleTypeField({ form, name, ...props }) {
   return (
     <Stack gap="sm">
       <TextField optional form={form} name={name} autoCapitalize="words" {...props} />
-      <ChipRow
+      <FilterRow
         label="Common types"
         options={types.map((type) => ({ value: type, label: type }))}
         value={types.find((type) => typeKey(type) === typeKey(form.values[name]))}

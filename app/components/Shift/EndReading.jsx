@@ -1,7 +1,7 @@
 import { groupDigits } from '@prestart/domain';
 
 import { FormFailure, TextField } from '../common';
-import { READING_INPUT } from '../Driver/readingInput';
+import { READING_INPUT } from './readingInput';
 
 /** The field for a shift's end odometer, and why its form failed. */
 export default function EndReading({ form, shift, autoFocus }) {

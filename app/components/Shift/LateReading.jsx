@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import useLateReading from '../../hooks/useLateReading';
+import useLateReading from '../../hooks/shifts/useLateReading';
 import { Button, Sheet } from '../common';
 import EndReading from './EndReading';
 

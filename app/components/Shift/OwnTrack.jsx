@@ -1,4 +1,4 @@
-import useTracking from '../../hooks/useTracking';
+import useTracking from '../../hooks/location/useTracking';
 import RouteMap from '../Map/RouteMap';
 
 /** The driver's recent track, live. */

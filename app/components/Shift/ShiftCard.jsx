@@ -1,7 +1,7 @@
 import { SECOND } from '@prestart/domain';
 
-import useCompanyTime from '../../hooks/useCompanyTime';
-import useNow from '../../hooks/useNow';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
+import useNow from '../../hooks/common/useNow';
 import { elapsed } from '../../utils/durations';
 import { AppText, Panel, Pill, Row, Stack } from '../common';
 import TrackingBadge from '../Map/TrackingBadge';

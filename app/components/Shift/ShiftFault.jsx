@@ -1,12 +1,12 @@
 import { WORDS } from '@prestart/domain';
 
-import useConnection from '../../hooks/useConnection';
-import useShiftFault from '../../hooks/useShiftFault';
+import useConnection from '../../hooks/common/useConnection';
+import useShiftFault from '../../hooks/faults/useShiftFault';
 import { SHIFT_FORM } from '../../redux/draftsSlice';
 import { showToast } from '../../utils/toast';
 import { Button } from '../common';
-import FaultSheet from '../Fault/FaultSheet';
-import UnsavedFault from '../Fault/UnsavedFault';
+import FaultSheet from '../FaultReport/FaultSheet';
+import UnsavedFault from '../FaultReport/UnsavedFault';
 
 const ONLINE = { title: 'Fault saved', message: 'Sending it to the office.' };
 const NOT_SAVED = { tone: 'error', title: 'Your fault is not saved', message: 'Keep the app open until it is sent.' };

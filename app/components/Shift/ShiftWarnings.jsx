@@ -1,7 +1,7 @@
-import useVehicle from '../../hooks/useVehicle';
+import { useVehicle } from '../../hooks/vehicles/useFleet';
 import { Notice } from '../common';
-import CallAdminButton from '../Driver/CallAdminButton';
-import UnfitNotice from '../Driver/UnfitNotice';
+import CallAdminButton from '../FaultReport/CallAdminButton';
+import UnfitNotice from '../FaultReport/UnfitNotice';
 
 /** What a driver on shift must not miss: the vehicle is unfit, or their shift clashed with another. */
 export default function ShiftWarnings({ shift }) {

@@ -1,10 +1,10 @@
-import useOutlineEdits from '../../hooks/useOutlineEdits';
-import useTemplateEditor from '../../hooks/useTemplateEditor';
+import useOutlineEdits from '../../hooks/setup/useOutlineEdits';
+import useTemplateEditor from '../../hooks/setup/useTemplateEditor';
 import { AppText, Button, FieldError, Page, PagedList, Panel, Row, TextField } from '../common';
-import VehicleTypeField from '../Setup/VehicleTypeField';
 import ClashSheet from './ClashSheet';
 import OutlineRow from './OutlineRow';
 import OutlineSheets from './OutlineSheets';
+import VehicleTypeField from '../Setup/VehicleTypeField';
 
 const sectionOf = (row) => row.section.id;
 

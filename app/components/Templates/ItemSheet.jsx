@@ -1,9 +1,9 @@
 import { templateItemSchema } from '@prestart/domain';
 import { useState } from 'react';
 
-import useSheetForm from '../../hooks/useSheetForm';
+import useSheetForm from '../../hooks/common/useSheetForm';
 import { showToast } from '../../utils/toast';
-import { AppText, Button, ChipRow, Panel, Sheet, Stack, SwitchRow, TextField } from '../common';
+import { AppText, Button, FilterRow, Panel, Sheet, Stack, SwitchRow, TextField } from '../common';
 
 const schema = templateItemSchema.omit(['key', 'section']);
 const NEW_ITEM = { label: '', hint: '', required: true, allow_na: false };
@@ -44,7 +44,7 @@ export default function ItemSheet({ item, sectionId, sections, onSave, onRemove,
           <AppText variant="label" color="soft">
             Section
           </AppText>
-          <ChipRow
+          <FilterRow
             wrap
             label="Section"
             options={sections.map(({ id, name }) => ({ value: id, label: name }))}

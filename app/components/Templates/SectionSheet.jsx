@@ -1,6 +1,6 @@
 import { templateItemSchema } from '@prestart/domain';
 
-import useSheetForm from '../../hooks/useSheetForm';
+import useSheetForm from '../../hooks/common/useSheetForm';
 import { Button, Sheet, TextField } from '../common';
 
 const schema = templateItemSchema.pick(['section']);

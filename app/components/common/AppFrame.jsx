@@ -3,12 +3,12 @@ import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import useTheme from '../../hooks/useTheme';
 import ConfirmHost from './ConfirmHost';
 import ConnectionBanner from './ConnectionBanner';
 import Insets from './Insets';
 import TapShield from './TapShield';
 import ToastHost from './ToastHost';
+import useTheme from '../../hooks/common/useTheme';
 
 function ClearArea({ children }) {
   const { top, left, right } = useSafeAreaInsets();

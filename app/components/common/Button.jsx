@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touch from './Touch';
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 function lookOf({ colors, tones }, kind, tone, disabled) {
   if (kind === 'plain') return { fill: 'transparent', edge: 'transparent', ink: disabled ? 'muted' : tone };

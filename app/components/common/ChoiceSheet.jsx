@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { SPACE } from '../../constants/tokens';
-import { matching } from '../../utils/search';
 import AppText from './AppText';
 import Icon from './Icon';
 import ListRow from './ListRow';
 import SearchField from './SearchField';
 import Sheet from './Sheet';
+import { SPACE } from '../../constants/tokens';
+import { matching } from '../../utils/search';
 
 const SEARCH_FROM = 9;
 const MOST_SHOWN = 50;

@@ -1,14 +1,14 @@
 import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CORNER, SPACE } from '../../constants/tokens';
-import { ConfirmContext } from '../../hooks/useConfirm';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Button from './Button';
 import Overlay, { OverlayHost } from './Overlay';
 import Scrim from './Scrim';
 import Stack from './Stack';
+import { CORNER, SPACE } from '../../constants/tokens';
+import { ConfirmContext } from '../../hooks/common/useConfirm';
+import useTheme from '../../hooks/common/useTheme';
 
 function Question({ title, message, confirmLabel, cancelLabel = 'Cancel', destructive, onAnswer }) {
   const { colors, lift } = useTheme();

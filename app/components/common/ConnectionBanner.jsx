@@ -1,11 +1,11 @@
 import { WORDS } from '@prestart/domain';
 import { View } from 'react-native';
 
-import { SPACE } from '../../constants/tokens';
-import useConnection from '../../hooks/useConnection';
 import { COLUMN } from './column';
 import Notice from './Notice';
 import Pill from './Pill';
+import { SPACE } from '../../constants/tokens';
+import useConnection from '../../hooks/common/useConnection';
 
 /** Says when there is no connection, or the phone can't save. It takes its own room, so it never covers a control. */
 export default function ConnectionBanner() {

@@ -3,11 +3,11 @@ import { format, parseISO } from 'date-fns';
 import { useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
 import IconButton from './IconButton';
 import Touch from './Touch';
+import useTheme from '../../hooks/common/useTheme';
 
 const toDate = (day) => (day ? parseISO(day) : undefined);
 

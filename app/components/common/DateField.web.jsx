@@ -1,6 +1,6 @@
-import { TYPE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import FieldFrame from './FieldFrame';
+import { TYPE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /** A calendar day as YYYY-MM-DD, or null, in the browser's own date input. */
 export default function DateField({ label, value, onChange, min, max, error }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 
 export default function Divider({ inset = 0 }) {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
-import useSpoken from '../../hooks/useSpoken';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
+import useSpoken from '../../hooks/common/useSpoken';
 
 /** What is wrong with the control above it, or nothing. */
 export default function FieldError({ message }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import Row from './Row';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /** The label, box and error or hint that every kind of field shares. `onPage` is for one outside a card. */
 export default function FieldFrame({ label, optional, hint, error, focused, onPage, style, children }) {

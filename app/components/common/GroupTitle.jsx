@@ -1,5 +1,5 @@
-import { SPACE } from '../../constants/tokens';
 import AppText from './AppText';
+import { SPACE } from '../../constants/tokens';
 
 /** The small heading above a card or a day of rows. */
 export default function GroupTitle({ children }) {

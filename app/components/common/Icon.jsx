@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 
 const TRUCK =
   'M4.4 17H2.5a1 1 0 0 1-1-1V6a1 1 0 0 1 1-1h11a1 1 0 0 1 1 1v11H8.6M14.5 8.5h4.2l3.8 4.3V16a1 1 0 0 1-1 1h-1.4M14.5 17h1.4' +

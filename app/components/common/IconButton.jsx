@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
-import { badgeText } from '../../utils/counted';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touch from './Touch';
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
+import { badgeText } from '../../utils/counted';
 
 /** A round chip with an icon, named by `label`. `count` adds a red badge, and `plain` drops the chip. */
 export default function IconButton({ icon, label, count = 0, color, plain, disabled, style, ...props }) {

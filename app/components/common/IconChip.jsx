@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import useTheme from '../../hooks/useTheme';
 import Icon from './Icon';
+import useTheme from '../../hooks/common/useTheme';
 
 /** An icon on a tinted rounded square, which leads a card or a row. */
 export default function IconChip({ icon, tone, size = 36 }) {

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { CORNER } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { CORNER } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /** A person's first and last initials on a disc, or a figure for a name with no letters. */
 export default function Initials({ name, size = 44, tone = 'accent' }) {

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconChip from './IconChip';
 import Row from './Row';
 import Touch from './Touch';
+import { SPACE } from '../../constants/tokens';
 
 /**
  * A row in a `Panel rows`: an icon chip (or `leading`), title, subtitle, children such as pills underneath, and

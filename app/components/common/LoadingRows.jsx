@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import Panel from './Panel';
 import Row from './Row';
 import Stack from './Stack';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 const WIDTHS = ['62%', '48%', '70%'];
 

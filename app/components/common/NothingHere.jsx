@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import IconChip from './IconChip';
+import { SPACE } from '../../constants/tokens';
 
 /** An empty state: what is missing, and what to do next. `action` is a Button's props. */
 export default function NothingHere({ icon, tone = 'accent', title, message, action }) {

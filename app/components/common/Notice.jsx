@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, SPACE } from '../../constants/tokens';
-import useSpoken from '../../hooks/useSpoken';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useSpoken from '../../hooks/common/useSpoken';
+import useTheme from '../../hooks/common/useTheme';
 
 const ICONS = { success: 'checkmark-circle', warning: 'warning', error: 'alert-circle' };
 

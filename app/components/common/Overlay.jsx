@@ -2,7 +2,7 @@ import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-
 import { createContext, use, useCallback, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import useDismissKey from '../../hooks/useDismissKey';
+import useDismissKey from '../../hooks/common/useDismissKey';
 
 const PlaceContext = createContext(null);
 

@@ -1,12 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import { COLUMN } from './column';
 import Row from './Row';
 import useRefreshControl from './useRefreshControl';
+import { SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /**
  * A screen's frame. Children scroll between a fixed `header` and a docked `footer`. A tab's screen gives a large

@@ -2,14 +2,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import Button from './Button';
 import { COLUMN } from './column';
 import FailedRead from './FailedRead';
 import GroupTitle from './GroupTitle';
 import Loaded from './Loaded';
 import useRefreshControl from './useRefreshControl';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 const NONE = [];
 const byId = (item) => item.id;

@@ -1,12 +1,12 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Divider from './Divider';
 import IconChip from './IconChip';
 import Row from './Row';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /**
  * The white card. A `title` gives it a header with an icon chip and an `action`. Children are padded and spaced,

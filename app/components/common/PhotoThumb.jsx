@@ -2,12 +2,12 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER } from '../../constants/tokens';
-import usePhotoSource from '../../hooks/usePhotoSource';
-import useTheme from '../../hooks/useTheme';
 import Icon from './Icon';
 import PhotoViewer from './PhotoViewer';
 import Touch from './Touch';
+import { CORNER } from '../../constants/tokens';
+import usePhotoSource from '../../hooks/common/usePhotoSource';
+import useTheme from '../../hooks/common/useTheme';
 
 /** A small photo that opens full screen. `photo` is a server path or the name of one kept on the phone. */
 export default function PhotoThumb({ photo, label, size = 72, onRemove }) {

@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { INK, SPACE } from '../../constants/tokens';
-import usePhotoSource from '../../hooks/usePhotoSource';
 import Button from './Button';
 import IconButton from './IconButton';
 import { ScreenOverlay } from './Overlay';
 import Row from './Row';
+import { INK, SPACE } from '../../constants/tokens';
+import usePhotoSource from '../../hooks/common/usePhotoSource';
 
 const MOST_ZOOM = 5;
 const STEP_ZOOM = 2.5;

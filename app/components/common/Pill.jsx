@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
+import { CORNER, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 export default function Pill({ label, tone = 'neutral', icon, style }) {
   const { tint, border } = useTheme().tones[tone];

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { CORNER } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 
 export default function ProgressBar({ percent, label, tone = 'accent', height = 8 }) {
   const { colors, tones } = useTheme();

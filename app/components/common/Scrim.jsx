@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 
 /** The dimmed app behind an overlay. Screen readers and keyboards use the overlay's own buttons. */
 export default function Scrim({ onPress }) {

@@ -1,9 +1,9 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 
-import { SPACE } from '../../constants/tokens';
 import IconButton from './IconButton';
 import TextBox from './TextBox';
+import { SPACE } from '../../constants/tokens';
 
 const PAUSE_MS = 150;
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import Touch from './Touch';
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
-/** Two or three choices that share the width. Takes what ChipRow takes. */
+/** Two or three choices that share the width. Takes what FilterRow takes. */
 export default function Segments({ label, options, value, onChange }) {
   const { colors, tones, dark } = useTheme();
   const raised = { backgroundColor: dark ? tones.accent.tint : colors.card, borderColor: tones.accent.border };

@@ -3,13 +3,13 @@ import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { ScreenOverlay } from './Overlay';
 import Row from './Row';
 import Scrim from './Scrim';
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /** Tells a text field that it is in a sheet, which needs an input of its own to rise with the keyboard. */
 export const InSheetContext = createContext(false);

@@ -1,5 +1,5 @@
-import { statusLook } from '../../constants/statuses';
 import Pill from './Pill';
+import { statusLook } from '../../constants/statuses';
 
 /** A state in its own word, tone and icon. `kind` and `value` are keys of STATUS_LOOKS. */
 export default function StatusPill({ kind, value, ...props }) {

@@ -1,7 +1,7 @@
 import { Switch, View } from 'react-native';
 
 import { INK } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 
 /** The platform's switch, for show only: the row around it takes the touch. */
 export default function SwitchMark({ value }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { CORNER } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 
 /** A browser has no switch of its own, and react-native-web's would nest a second control inside the row. */
 export default function SwitchMark({ value }) {

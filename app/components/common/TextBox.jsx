@@ -1,12 +1,12 @@
 import { use, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { SPACE, TYPE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import FieldFrame from './FieldFrame';
 import Icon from './Icon';
 import { InSheetContext } from './Sheet';
 import SheetInput from './SheetInput';
+import { SPACE, TYPE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /** A labelled text input that holds no value of its own. `large` is for a code or a reading. */
 export default function TextBox({ label, optional, hint, error, icon, trailing, large, onPage, style, ...input }) {

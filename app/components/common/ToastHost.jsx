@@ -2,10 +2,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { SIZE, SPACE } from '../../constants/tokens';
-import useTheme from '../../hooks/useTheme';
 import Notice from './Notice';
 import Touch from './Touch';
+import { SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
 
 /** Narrow enough to leave the back chip free. One that can't be tapped lets taps through. */
 function ToastCard({ onPress, hide, ...notice }) {

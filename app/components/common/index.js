@@ -1,12 +1,12 @@
 export { default as AppFrame } from './AppFrame';
 export { default as AppText } from './AppText';
 export { default as Button } from './Button';
-export { default as Chip } from './Chip';
-export { default as ChipRow } from './ChipRow';
+export { default as FilterButton } from './FilterButton';
+export { default as FilterRow } from './FilterRow';
 export { default as ChoiceSheet } from './ChoiceSheet';
 export { default as DateField } from './DateField';
 export { default as Divider } from './Divider';
-export { default as Fact } from './Fact';
+export { default as LabelledValue } from './LabelledValue';
 export { default as FailedRead } from './FailedRead';
 export { default as FieldError } from './FieldError';
 export { default as FieldFrame } from './FieldFrame';

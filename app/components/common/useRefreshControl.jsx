@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import useTheme from '../../hooks/useTheme';
+import useTheme from '../../hooks/common/useTheme';
 
 /** Pull to refresh, which spins only for a pull and not for a reload in the background. */
 export default function useRefreshControl(onRefresh) {

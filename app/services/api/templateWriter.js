@@ -1,5 +1,5 @@
-import { newestWording } from '../../utils/checklistChanges';
 import { createTemplate, listTemplates, publishTemplate, saveTemplateDraft } from './templates.service';
+import { newestWording } from '../../utils/checklistChanges';
 
 /**
  * The writes of one sitting in the checklist editor. Each names the revision that it is based on, so the server refuses

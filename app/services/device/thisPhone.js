@@ -1,11 +1,11 @@
-import { crashReporter } from '../crash/crashReporter';
-import { pointStore } from '../location/pointStore';
 import { defaultServer } from './defaultServer';
 import { newId } from './ids';
 import { keyValueStore } from './keyValueStore';
 import { onForegroundChange, onNetworkChange } from './network';
 import { photoFiles } from './photoFiles';
 import { secrets } from './secrets';
+import { crashReporter } from '../crash/crashReporter';
+import { pointStore } from '../location/pointStore';
 
 /** Everything that the runtime needs from the device it runs on. */
 export const thisPhone = () => ({

@@ -1,10 +1,10 @@
 import { shouldKeepPoint, SPANS, toIso } from '@prestart/domain';
 
-import { crashReporter } from '../crash/crashReporter';
-import { newId } from '../device/ids';
 import { fixSource } from './fixSource';
 import { pointStore } from './pointStore';
 import { trackingOrder } from './trackingOrder';
+import { crashReporter } from '../crash/crashReporter';
+import { newId } from '../device/ids';
 
 let turn = Promise.resolve();
 let watch = null;

@@ -1,7 +1,7 @@
 import { defineTask } from 'expo-task-manager';
 
 import { crashReporter } from '../crash/crashReporter';
-import { uploadWithoutApp } from '../offline/pointUpload';
+import { uploadWithoutApp } from '../outbox/pointUpload';
 import { holdRuntime } from '../sharedRuntime';
 import { TRACKING_TASK } from './fixSource';
 import { pointStore } from './pointStore';

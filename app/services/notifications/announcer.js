@@ -1,12 +1,12 @@
 import { SECOND } from '@prestart/domain';
 
-import { oneAtATime } from '../../utils/oneAtATime';
-import { gravestFirst, isSerious, summaryOf } from './gravity';
+import { mostUrgentFirst, isSerious, summaryOf } from './priority';
 import { createToastLine } from './toastLine';
+import { oneAtATime } from '../../utils/oneAtATime';
 
 /** Long enough for the rest of a backlog to arrive. */
 const GATHER_FOR = 400;
-/** Of alerts that are told together, more than this become the gravest few and a summary. */
+/** Of alerts that are told together, more than this become the most urgent few and a summary. */
 const MOST_AT_ONCE = 6;
 const GRAVEST_FEW = 3;
 /** After this many rings in so long, only serious faults ring until it has passed. */
@@ -46,7 +46,7 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
 
   /** @returns {Promise<boolean>} whether the tray took any */
   async function ringAll(alerts) {
-    const few = alerts.length > MOST_AT_ONCE ? gravestFirst(alerts).slice(0, GRAVEST_FEW) : alerts;
+    const few = alerts.length > MOST_AT_ONCE ? mostUrgentFirst(alerts).slice(0, GRAVEST_FEW) : alerts;
     const rest = alerts.filter((alert) => !few.includes(alert));
     let shown = false;
     for (const alert of rest.length > 0 ? [...few, summaryOf(rest)] : few) shown = (await ring(alert)) || shown;

@@ -1,9 +1,10 @@
 import { alertChannel, SECOND } from '@prestart/domain';
 import debounce from 'lodash.debounce';
 
+import { RECORDS, RESOURCE } from '../../constants/resources';
 import { selectActiveShift } from '../../redux/selectors';
 import { oneAtATime } from '../../utils/oneAtATime';
-import { among, RECORDS } from '../offline/readCache';
+import { ofResources } from '../reads/readCache';
 
 const PROMPTLY = SECOND;
 const SELDOM = 10 * SECOND;
@@ -24,14 +25,14 @@ export function createNewsReloads({ reload, session, store }, isInFront) {
       ms,
       { leading: true, maxWait: ms },
     );
-  const isList = among('alerts', ...RECORDS);
+  const isList = ofResources(RESOURCE.alerts, ...RECORDS);
   const jobs = {
-    bell: paced(PROMPTLY, short(among('alerts'))),
-    records: paced(PROMPTLY, short(among(...RECORDS))),
-    fitness: paced(PROMPTLY, among('vehicles')),
-    setup: paced(PROMPTLY, among('templates', 'members', 'invites')),
+    bell: paced(PROMPTLY, short(ofResources(RESOURCE.alerts))),
+    records: paced(PROMPTLY, short(ofResources(...RECORDS))),
+    fitness: paced(PROMPTLY, ofResources(RESOURCE.vehicles)),
+    setup: paced(PROMPTLY, ofResources(RESOURCE.templates, RESOURCE.members, RESOURCE.invites)),
     longLists: paced(SELDOM, (query) => isList(query) && isLong(query)),
-    usage: paced(SELDOM, among('vehicles', 'points')),
+    usage: paced(SELDOM, ofResources(RESOURCE.vehicles, RESOURCE.points)),
   };
   const run = (...names) => names.forEach((name) => jobs[name]());
 

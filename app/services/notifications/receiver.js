@@ -1,21 +1,22 @@
 import { isDelayed } from '@prestart/domain';
 import { AppState } from 'react-native';
 
-import { selectAccount, selectMe } from '../../redux/sessionSlice';
-import { ago } from '../../utils/durations';
-import { oneAtATime } from '../../utils/oneAtATime';
-import { confirmAlert } from '../api/alerts.service';
-import { changeMe } from '../api/account.service';
-import { crashReporter } from '../crash/crashReporter';
-import { keyValueStore } from '../device/keyValueStore';
-import { onForegroundChange } from '../device/network';
-import { pointStore } from '../location/pointStore';
-import { among } from '../offline/readCache';
-import { createTimers } from '../offline/timers';
 import { openAlertMemory } from './alertMemory';
 import { openAlertStream } from './alertStream';
 import { createAnnouncer } from './announcer';
 import { createNewsReloads } from './newsReloads';
+import { RESOURCE } from '../../constants/resources';
+import { selectAccount, selectMe } from '../../redux/sessionSlice';
+import { ago } from '../../utils/durations';
+import { oneAtATime } from '../../utils/oneAtATime';
+import { changeMe } from '../api/account.service';
+import { confirmAlert } from '../api/alerts.service';
+import { crashReporter } from '../crash/crashReporter';
+import { keyValueStore } from '../device/keyValueStore';
+import { onForegroundChange } from '../device/network';
+import { pointStore } from '../location/pointStore';
+import { ofResources } from '../reads/readCache';
+import { createTimers } from '../sync/timers';
 
 const isInFront = () => AppState.currentState !== 'background';
 
@@ -48,7 +49,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
       const { token, platform } = await gateway.register();
       if (stopped) return;
       // Registering may have asked for the permission, which screens show.
-      runtime.reload(among('notificationPermission'));
+      runtime.reload(ofResources(RESOURCE.notificationPermission));
       await changeMe(api, { push_token: token, push_platform: platform });
       registered = true;
     });

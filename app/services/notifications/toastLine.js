@@ -1,6 +1,6 @@
 import { SECOND } from '@prestart/domain';
 
-import { gravestFirst, gravityOf, summaryOf } from './gravity';
+import { mostUrgentFirst, priorityOf, summaryOf } from './priority';
 
 const TOAST_LASTS = 6 * SECOND;
 
@@ -27,10 +27,10 @@ export function createToastLine({ timers, isInFront, showToast }) {
 
   return {
     add(alerts) {
-      const [gravest, ...others] = gravestFirst(alerts);
-      const takesOver = !onScreen || gravityOf(gravest) >= gravityOf(onScreen);
+      const [first, ...others] = mostUrgentFirst(alerts);
+      const takesOver = !onScreen || priorityOf(first) >= priorityOf(onScreen);
       waiting.push(...(takesOver ? others : alerts));
-      if (takesOver) show(gravest);
+      if (takesOver) show(first);
     },
   };
 }

@@ -1,9 +1,9 @@
 import { ANSWER_LABELS, groupDigits, sectionsOf, SHIFT_REFUSALS, WORDS } from '@prestart/domain';
 
 // With their extensions, so that the benchmark can load this file in Node.
+import { markup } from './markup.js';
 import { statusLook } from '../../constants/statuses.js';
 import { companyTime } from '../../utils/companyTime.js';
-import { markup } from './markup.js';
 
 function tag(kind, value) {
   const { label, tone } = statusLook(kind, value);

@@ -1,6 +1,6 @@
 import { isUnderWay } from '@prestart/domain';
 
-import { shiftHeard } from '../../redux/journalSlice';
+import { shiftReceived } from '../../redux/localRecordsSlice';
 import { NEWCOMER, profileLoaded, selectAccount } from '../../redux/sessionSlice';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { getMe } from '../api/account.service';
@@ -12,8 +12,8 @@ export function createProfileRefresh({ store, clock, clients, enterCompany }) {
     const account = selectAccount(store.getState());
     if (!account) return;
     const api = clients.forAccount(account);
-    const hear = (shift) => store.dispatch(shiftHeard({ account, shift, at: clock.nowIso() }));
-    const believedRunning = Object.values(store.getState().journal.shifts).filter(
+    const hear = (shift) => store.dispatch(shiftReceived({ account, shift, at: clock.nowIso() }));
+    const believedRunning = Object.values(store.getState().localRecords.shifts).filter(
       (shift) => shift.account === account && shift.sent_at && isUnderWay(shift),
     );
 

@@ -1,6 +1,6 @@
+import { cleanup, fireEvent, render, userEvent } from '@testing-library/react-native';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { cleanup, fireEvent, render, userEvent } from '@testing-library/react-native';
 import { moveAppTo } from 'react-native/Libraries/AppState/AppState';
 
 import '../../index';

@@ -2,8 +2,8 @@ import { resolve } from 'node:path';
 
 import { Platform } from 'react-native';
 
-import { openWorld } from '../../../e2e/support/world';
 import { openNativeDevice } from './device';
+import { openWorld } from '../../../e2e/support/world';
 
 /**
  * The app runs on real timers and real HTTP, as it does on a phone, so its updates come outside act(). Testing Library

@@ -1,14 +1,14 @@
 import { templateFor } from '@prestart/domain';
 
-import { selectDesk, SHIFT_FORM } from '../../redux/draftsSlice';
+import { selectDrafts, SHIFT_FORM } from '../../redux/draftsSlice';
 import { selectActiveShift, selectLocalRecords } from '../../redux/selectors';
 import { selectAccount } from '../../redux/sessionSlice';
-import { templatesQuery, VEHICLES_KEY } from '../../services/offline/fleetQueries';
-import { fleetView } from '../../services/offline/fleetView';
+import { templatesQuery, VEHICLES_KEY } from '../../services/reads/fleetQueries';
+import { fleetView } from '../../services/reads/fleetView';
 
 // What a driver does on a bare phone, through the same calls that the screens make.
 
-export const deskOf = (phone) => selectDesk(phone.state());
+export const deskOf = (phone) => selectDrafts(phone.state());
 export const shiftOf = (phone) => selectActiveShift(phone.state());
 export const recordsOf = (phone) => selectLocalRecords(phone.state());
 export const recordOf = (phone, id) => recordsOf(phone).prestarts.find((prestart) => prestart.id === id);
@@ -16,7 +16,7 @@ export const recordOf = (phone, id) => recordsOf(phone).prestarts.find((prestart
 /** The vehicles as the picker would show them, or undefined if the phone has never loaded them. */
 export function vehiclesOn(phone) {
   const snapshot = phone.app.queryClient.getQueryData(VEHICLES_KEY);
-  return snapshot && fleetView(snapshot, phone.state().journal, selectAccount(phone.state()));
+  return snapshot && fleetView(snapshot, phone.state().localRecords, selectAccount(phone.state()));
 }
 
 export const templatesOn = (phone) => phone.app.queryClient.getQueryData(templatesQuery({}).queryKey);

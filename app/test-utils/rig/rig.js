@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { createBarePhone } from './barePhone';
+import { openWire } from './wire';
 import { PHOTO } from '../../../e2e/support/api';
 import { PASSCODE } from '../../../e2e/support/phone';
 import { openWorld } from '../../../e2e/support/world';
 import { watchTimers } from '../driver/timers';
-import { createBarePhone } from './barePhone';
-import { openWire } from './wire';
 
 const root = resolve(__dirname, '../../..');
 

@@ -1,9 +1,9 @@
 import { isUnderWay, MINUTE, SEVERITIES, SPANS } from '@prestart/domain';
 import fc from 'fast-check';
 
+import { answerAll, beginCheck, deskOf, recordsOf, saveFault, shiftOf, templatesOn, vehiclesOn } from './driving';
 import { SHIFT_FORM } from '../../redux/draftsSlice';
 import { selectAccount } from '../../redux/sessionSlice';
-import { answerAll, beginCheck, deskOf, recordsOf, saveFault, shiftOf, templatesOn, vehiclesOn } from './driving';
 
 const MISHAPS = ['drop', 'lose', 'lose', 'late', 500, 503];
 

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/tokens';
+import { useWhen } from '../../hooks/common/useCompanyTime';
+import useTheme from '../../hooks/common/useTheme';
+import { timelineLines } from '../../utils/timelineLines';
+import { AppText, IconChip, Panel, Row } from '../common';
+
+/** Who reported a fault, who was told, how it reached them, and who dealt with it. */
+export default function Timeline({ steps }) {
+  const { colors } = useTheme();
+  const when = useWhen();
+  const lines = timelineLines(steps);
+  return (
+    <Panel icon="time-outline" tone="accent" title="Timeline">
+      <View role="list">
+        {lines.map(({ title, who, at, icon, tone }, index) => {
+          const last = index === lines.length - 1;
+          return (
+            <Row key={index} role="listitem" gap="md" align="stretch">
+              <View style={styles.rail}>
+                <IconChip icon={icon} tone={tone} size={28} />
+                {!last && <View style={[styles.thread, { backgroundColor: colors.border }]} />}
+              </View>
+              <View style={[styles.words, !last && styles.spaced]}>
+                <AppText variant="strong">{title}</AppText>
+                <AppText variant="small" color="soft">
+                  {who}
+                </AppText>
+                <AppText variant="small" color="muted">
+                  {when(at)}
+                </AppText>
+              </View>
+            </Row>
+          );
+        })}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { width: 36, alignItems: 'center' },
+  thread: { flex: 1, width: 2 },
+  words: { flex: 1, minWidth: 0 },
+  spaced: { paddingBottom: SPACE.lg },
+});

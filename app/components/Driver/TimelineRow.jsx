@@ -1,8 +1,0 @@
-import PrestartRow from '../Records/PrestartRow';
-import ShiftRow from '../Records/ShiftRow';
-
-/** One entry of `useMyRecords`. */
-export default function TimelineRow({ entry: { kind, record }, timeOnly }) {
-  if (kind === 'shift') return <ShiftRow hideDriver shift={record} timeOnly={timeOnly} />;
-  return <PrestartRow hideDriver prestart={record} timeOnly={timeOnly} />;
-}

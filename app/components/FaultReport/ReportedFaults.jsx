@@ -1,0 +1,37 @@
+import { severityRank } from '@prestart/domain';
+
+import FaultSummary from './FaultSummary';
+import { SPACE } from '../../constants/tokens';
+import { isUnsent } from '../../utils/isUnsent';
+import { placeOf } from '../../utils/vehicleFaults';
+import { AppText, Panel, Stack } from '../common';
+import OfficeStatus from './OfficeStatus';
+
+const isOpen = (defect) => defect.status !== 'resolved';
+
+const mostPressingFirst = (a, b) =>
+  isUnsent(b) - isUnsent(a) || isOpen(b) - isOpen(a) || severityRank(b.severity) - severityRank(a.severity);
+
+/** The driver's own faults, each with whether the office has it. `named` is for a screen about no one vehicle. */
+export default function ReportedFaults({ title, defects, named, callable }) {
+  if (defects.length === 0) return null;
+  return (
+    <Panel rows title={title} icon="construct-outline">
+      {[...defects].sort(mostPressingFirst).map((defect) => (
+        <Stack key={defect.id} style={{ padding: SPACE.lg }}>
+          <FaultSummary
+            fault={defect}
+            lines={4}
+            title={named ? `${defect.registration} · ${placeOf(defect)}` : placeOf(defect)}
+          />
+          {named && defect.severity === 'critical' && isOpen(defect) && (
+            <AppText variant="strong" color="error">
+              Nobody may drive {defect.registration} until this is resolved.
+            </AppText>
+          )}
+          <OfficeStatus defect={defect} callable={callable} />
+        </Stack>
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,70 @@
+import { SEVERITIES } from '@prestart/domain';
+import { StyleSheet } from 'react-native';
+
+import { statusLook } from '../../constants/statuses';
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useTheme from '../../hooks/common/useTheme';
+import { AppText, FieldError, Icon, Stack, Touch } from '../common';
+
+const MEANINGS = {
+  minor: 'Safe to drive. It can wait.',
+  major: 'Drivable, but fix it soon.',
+  critical: 'Not safe. Nobody may drive it.',
+};
+
+/** The three severities, each explained in a line. None is chosen for the driver. */
+export default function SeverityChoice({ value, error, onChange }) {
+  const { colors, tones } = useTheme();
+  return (
+    <Stack gap="sm" role="radiogroup" aria-label="Severity">
+      <AppText variant="label" color="soft">
+        How serious is it?
+      </AppText>
+      {SEVERITIES.map((severity) => {
+        const { label, tone, icon } = statusLook('severity', severity);
+        const chosen = severity === value;
+        const look = chosen
+          ? { backgroundColor: tones[tone].tint, borderColor: tones[tone].text }
+          : { backgroundColor: colors.page, borderColor: tones.neutral.border };
+        return (
+          <Touch
+            key={severity}
+            role="radio"
+            aria-label={label}
+            aria-checked={chosen}
+            accessibilityHint={MEANINGS[severity]}
+            haptic={severity === 'critical' ? 'warning' : 'firm'}
+            onPress={() => onChange(severity)}
+            style={[styles.choice, look]}
+          >
+            <Icon name={icon} size={24} color={tone} />
+            <Stack grow style={styles.words}>
+              <AppText variant="heading" color={chosen ? tone : 'text'}>
+                {label}
+              </AppText>
+              <AppText variant="small" color="soft">
+                {MEANINGS[severity]}
+              </AppText>
+            </Stack>
+            <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} size={22} color={chosen ? tone : 'outline'} />
+          </Touch>
+        );
+      })}
+      <FieldError message={error} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    minHeight: SIZE.glove,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: CORNER.lg,
+    borderWidth: 1.5,
+  },
+  words: { gap: 0 },
+});

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { shiftMarks } from './recordMarks';
+import RecordRow from './RecordRow';
+import { useWhen } from '../../hooks/common/useCompanyTime';
+import useSession from '../../hooks/common/useSession';
+import { elapsed } from '../../utils/durations';
+
+/** A shift from the API or this phone, which opens its record. Takes `hideDriver` and `timeOnly` as PrestartRow does. */
+export default function ShiftRow({ shift, hideDriver, timeOnly }) {
+  const navigation = useNavigation();
+  const when = useWhen(timeOnly);
+  const marks = shiftMarks(shift, useSession().isAdmin);
+  return (
+    <RecordRow
+      noun="Shift"
+      icon="speedometer-outline"
+      tone={marks[0].tone}
+      title={hideDriver ? `Shift · ${shift.registration}` : shift.registration}
+      details={[
+        !hideDriver && shift.driver_name,
+        when(shift.start_at),
+        shift.end_at && elapsed(shift.start_at, shift.end_at),
+      ]}
+      marks={marks}
+      onPress={() => navigation.navigate('RecordDetail', { shiftId: shift.id })}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { showFailure, showToast } from '../../utils/toast';
+import useRuntime from '../common/useRuntime';
+import useSession from '../common/useSession';
+
+/** For a deactivated member: asks the server whether that still holds. */
+export default function useNoAccess() {
+  const { session } = useRuntime();
+  const { company } = useSession();
+  const check = useMutation({
+    mutationFn: () => session.refresh(),
+    onError: (error) =>
+      error.status === 403 ? showToast({ tone: 'neutral', title: 'Still no access' }) : showFailure(error),
+  });
+  return { companyName: company.name, checkAgain: check.mutate, checking: check.isPending };
+}

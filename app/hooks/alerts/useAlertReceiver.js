@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+
+import { useMarkRead } from './useAlerts';
+import { pushGateway } from '../../services/notifications/pushGateway';
+import { startAlertReceiver } from '../../services/notifications/receiver';
+import { alertLook, alertTarget } from '../../utils/alertLook';
+import { excerpt } from '../../utils/excerpt';
+import { hideToast, showToast } from '../../utils/toast';
+import useRuntime from '../common/useRuntime';
+
+/** Receives the signed-in member's alerts for as long as it is mounted. `openScreen(name, params)` navigates. */
+export default function useAlertReceiver(openScreen) {
+  const runtime = useRuntime();
+  const { mutate: markRead } = useMarkRead();
+
+  useEffect(() => {
+    function open(alert) {
+      const target = alertTarget(alert);
+      openScreen(...(target ?? ['Alerts']));
+      if (target) markRead({ ids: [alert.id] });
+    }
+
+    const stop = startAlertReceiver({
+      runtime,
+      gateway: pushGateway,
+      onOpen: open,
+      showToast: (alert) =>
+        showToast({
+          ...alertLook(alert),
+          title: alert.title,
+          message: [excerpt(alert.body, 140), alert.happened].filter(Boolean).join('\n'),
+          onPress: () => open(alert),
+        }),
+    });
+    return () => {
+      stop();
+      hideToast();
+    };
+  }, [runtime, openScreen, markRead]);
+}

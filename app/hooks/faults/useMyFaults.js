@@ -1,0 +1,13 @@
+import { RESOURCE } from '../../constants/resources';
+import { listDefects } from '../../services/api/defects.service';
+import { mergeDefects } from '../../services/reads/timeline';
+import useRemote from '../common/useRemote';
+import useSession from '../common/useSession';
+import { useLocalRecords } from '../records/useKnownRecord';
+
+/** The member's latest fault reports, newest first, with what the office has done about each. */
+export default function useMyFaults() {
+  const params = { driver_id: useSession().member.id };
+  const { data } = useRemote([RESOURCE.defects, 'mine', params], (api) => listDefects(api, params));
+  return mergeDefects(data?.items ?? [], useLocalRecords().defects);
+}

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import useReadiness from './useReadiness';
+import { RESOURCE } from '../../constants/resources';
+import { getDashboard } from '../../services/api/dashboard.service';
+import useRemote, { useLiveInterval } from '../common/useRemote';
+import useRuntime from '../common/useRuntime';
+
+export default function useDashboard() {
+  const navigation = useNavigation();
+  const readiness = useReadiness();
+  const tabBarBadge = readiness.unanswered.length;
+  useEffect(() => navigation.setOptions({ tabBarBadge }), [navigation, tabBarBadge]);
+  return {
+    today: useRemote([RESOURCE.dashboard], getDashboard, { refetchInterval: useLiveInterval() }),
+    readiness,
+    refresh: useRuntime().refresh,
+    openRecords: (filters) => navigation.navigate('Records', filters),
+  };
+}

@@ -1,0 +1,32 @@
+import { STARTER_CHECKLISTS, templateFor } from '@prestart/domain';
+
+import { useAllTemplates } from './useSetupReads';
+import useSetupState from './useSetupState';
+
+/** Each checklist once, as its newest wording with what drivers get of it. */
+function summaries(templates) {
+  const newest = new Map();
+  for (const template of templates)
+    if (!template.published || !newest.has(template.id)) newest.set(template.id, template);
+
+  return [...newest.values()]
+    .map((template) => {
+      const live = templates.find(({ id, published }) => published && id === template.id);
+      const replaced = Boolean(live) && templateFor(templates, live.vehicle_type).id !== live.id;
+      return { ...template, liveVersion: live?.version, replaced };
+    })
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
+/** The company's checklists, the starters that it has yet to adopt, and the vehicles that no checklist covers. */
+export default function useTemplateList() {
+  const query = useAllTemplates();
+  const templates = query.data ?? [];
+  const adopted = (starter) => templates.some(({ name, published }) => published && name === starter.name);
+  return {
+    query,
+    checklists: summaries(templates),
+    starters: STARTER_CHECKLISTS.filter((starter) => !adopted(starter)),
+    unchecked: useSetupState()?.unchecked ?? [],
+  };
+}

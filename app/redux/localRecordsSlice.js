@@ -1,0 +1,98 @@
+import { DAY, isUnderWay } from '@prestart/domain';
+import { createSlice } from '@reduxjs/toolkit';
+
+import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events';
+
+// The phone's own copy of what its drivers did, in the API's shapes, so that screens can show a record before the
+// server has it. Each entry also has `account`, and once the server has it `sent_at` and `sent_seq`. `seq` counts
+// the server's answers: a read that began at a given count already includes every entry sent up to it. A pre-start's
+// `unfit_seq` is the count at which the server last refused it a shift because the vehicle was unfit. A defect is
+// `relayed` when it is unsent, but the office has heard of it from a repeat that is as serious.
+
+const TABLES = ['prestarts', 'shifts', 'defects'];
+const KEPT_AFTER_SENDING = 3 * DAY;
+// A shift whose end is discarded is forgotten too, so that the server's word on it counts again.
+const TABLE_MADE_BY = { prestart: 'prestarts', shift_start: 'shifts', shift_end: 'shifts', fault: 'defects' };
+
+function put(table, record, extra) {
+  if (record) table[record.id] = { ...table[record.id], ...record, ...extra };
+}
+
+/** The server's word on a shift, except where this phone knows of an end that the server had not heard of. */
+function mergeShift(state, shift, extra) {
+  const mine = state.shifts[shift.id];
+  const endsLater = mine?.end_at && (!shift.end_at || (mine.end_odometer != null && shift.end_odometer == null));
+  if (!endsLater) put(state.shifts, shift, extra);
+  else put(state.shifts, shift, { status: mine.status, end_at: mine.end_at, end_odometer: mine.end_odometer });
+}
+
+function storeRefusal(state, prestartId, reason) {
+  put(
+    state.prestarts,
+    { id: prestartId, shift_refused: reason },
+    reason === 'vehicle_unfit' && { unfit_seq: state.seq },
+  );
+}
+
+function mergeDefect(state, defect, sent) {
+  const first = state.defects[state.defects[defect.id]?.repeat_of];
+  if (first && !first.sent_at && first.severity === defect.severity) first.relayed = true;
+  put(state.defects, { ...defect, relayed: false }, sent);
+}
+
+function removeWhere(state, test) {
+  for (const name of TABLES) {
+    for (const entry of Object.values(state[name])) if (test(entry, name)) delete state[name][entry.id];
+  }
+}
+
+const localRecords = createSlice({
+  name: 'localRecords',
+  initialState: { seq: 0, prestarts: {}, shifts: {}, defects: {} },
+  reducers: {
+    shiftReceived(state, { payload: { account, shift, at } }) {
+      mergeShift(state, shift, { account, sent_at: at, sent_seq: state.seq });
+    },
+    refusalReceived(state, { payload: { prestartId, reason } }) {
+      state.seq += 1;
+      storeRefusal(state, prestartId, reason);
+    },
+    startRefused(state, { payload: { prestartId, reason } }) {
+      state.prestarts[prestartId].shift_refused = reason;
+    },
+    localRecordsPruned(state, { payload: { now, busyIds } }) {
+      removeWhere(
+        state,
+        (entry, name) =>
+          now - Date.parse(entry.sent_at) > KEPT_AFTER_SENDING &&
+          !busyIds.includes(entry.id) &&
+          !(name === 'shifts' && isUnderWay(entry)),
+      );
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(workRecorded, (state, { payload: { account, prestart, shift, defects = [] } }) => {
+        const unsent = { account, sent_at: null, sent_seq: null };
+        put(state.prestarts, prestart && { ...unsent, ...prestart });
+        put(state.shifts, shift, unsent);
+        for (const defect of defects) put(state.defects, defect, unsent);
+      })
+      .addCase(itemSent, (state, { payload: { item, at, prestart, shift, defects = [] } }) => {
+        state.seq += 1;
+        const sent = { account: item.account, sent_at: at, sent_seq: state.seq };
+        put(state.prestarts, prestart, sent);
+        if (prestart?.shift_refused) storeRefusal(state, prestart.id, prestart.shift_refused);
+        if (shift) mergeShift(state, shift, sent);
+        for (const defect of defects) mergeDefect(state, defect, sent);
+      })
+      .addCase(itemsDiscarded, (state, { payload: { items } }) => {
+        const made = (name, id) => items.some((item) => TABLE_MADE_BY[item.kind] === name && item.subject === id);
+        removeWhere(state, (entry, name) => made(name, entry.id) || made('prestarts', entry.prestart_id));
+      })
+      .addCase(accountErased, (state, { payload }) => removeWhere(state, (entry) => entry.account === payload.account)),
+});
+
+export const { localRecordsPruned, refusalReceived, shiftReceived, startRefused } = localRecords.actions;
+
+export default localRecords.reducer;

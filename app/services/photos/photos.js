@@ -1,0 +1,64 @@
+import { fromByteArray } from 'base64-js';
+
+import { selectAccount } from '../../redux/sessionSlice';
+import { getPhotoBytes } from '../api/defects.service';
+
+const NOT_SAVED = "Photo not saved: this phone's storage is full or failing. Free some space and try again.";
+
+const isOnServer = (photo) => photo.startsWith('/');
+const sized = (path, thumb) => (thumb ? `${path}?size=thumb` : path);
+
+function namesInUse({ drafts, localRecords, outbox }) {
+  const forms = Object.values(drafts).flatMap((ownDrafts) => [
+    ...Object.values(ownDrafts.forms),
+    ...Object.values(ownDrafts.draft?.answers ?? {}).map((answer) => answer.fault),
+  ]);
+  return new Set([
+    ...forms.flatMap((form) => form?.photos ?? []),
+    ...Object.values(localRecords.defects).flatMap((defect) => defect.kept_photos ?? []),
+    ...outbox.map((item) => item.body.name),
+  ]);
+}
+
+/** Photos wherever they are. Each is named by its path on the server, or by the name it is kept under here. */
+export function createPhotos({ store, save, clients, tokens, photoFiles }) {
+  const account = () => selectAccount(store.getState());
+  let keeping = 0;
+
+  return {
+    /** Copies a picked photo to safety. `adopt` must put its name in the store at once, or a sweep will take it. */
+    async keep(uri, adopt) {
+      keeping += 1;
+      try {
+        adopt(await photoFiles.keep(uri));
+      } catch (cause) {
+        throw new Error(NOT_SAVED, { cause });
+      } finally {
+        keeping -= 1;
+      }
+    },
+
+    /** A source for expo-image. */
+    async source(photo, { thumb } = {}) {
+      if (!isOnServer(photo)) return { uri: await photoFiles.uri(photo) };
+      const uri = clients.forAccount(account()).getUri({ url: sized(photo, thumb) });
+      return { uri, headers: { Authorization: `Bearer ${await tokens.read(account())}` } };
+    },
+
+    async dataUri(photo, { thumb } = {}) {
+      const bytes = isOnServer(photo)
+        ? new Uint8Array(await getPhotoBytes(clients.forAccount(account()), sized(photo, thumb)))
+        : await photoFiles.bytes(photo);
+      return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
+    },
+
+    /** Deletes the files that no draft or record names any more, in memory or on disk. */
+    async sweep() {
+      const names = await photoFiles.names();
+      if (keeping > 0) return;
+      const used = namesInUse(store.getState());
+      const unused = names.filter((name) => !used.has(name));
+      if (unused.length > 0 && (await save())) await Promise.all(unused.map(photoFiles.remove));
+    },
+  };
+}

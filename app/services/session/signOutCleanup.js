@@ -1,0 +1,43 @@
+import { accountClosed, deviceRemoved } from '../../redux/sessionSlice';
+import { removeDevice, revokeToken } from '../api/account.service';
+
+/**
+ * Finishes sign-outs: alerts to this phone stop at once, and the token is revoked when the last
+ * of their work has been sent. A step that fails is tried again on the next call.
+ */
+export function createSignOutCleanup({ store, clients, tokens, connection, pointStore }) {
+  const accountOf = (account) => store.getState().session.accounts[account];
+
+  async function hasWork(account) {
+    const tracks = await pointStore.pending();
+    return [...store.getState().outbox, ...tracks].some((entry) => entry.account === account);
+  }
+
+  async function finishSignOut(account) {
+    const token = await tokens.read(account);
+    const busy = await hasWork(account);
+    const { state, server, deviceRemoved: quiet } = accountOf(account);
+    if (state === 'leaving' && connection.isReachable(server)) {
+      // Bound to this token: the member may sign in again meanwhile, and the new one must not be touched.
+      const api = clients.forToken(server, token);
+      const ignoreRefusal = (failure) => (failure.refused || failure.status === 401 ? null : Promise.reject(failure));
+      if (!busy) await revokeToken(api).catch(ignoreRefusal);
+      else if (!quiet) await removeDevice(api).catch(ignoreRefusal);
+      if (busy && !quiet) store.dispatch(deviceRemoved({ account }));
+    } else if (state !== 'expired') {
+      return;
+    }
+    if (busy || !tokens.holds(account, token) || accountOf(account)?.state !== state) return;
+    store.dispatch(accountClosed({ account }));
+    await tokens.erase(account);
+  }
+
+  return async function finishSignOuts() {
+    const { accounts, current } = store.getState().session;
+    await Promise.allSettled(
+      Object.keys(accounts)
+        .filter((account) => account !== current)
+        .map(finishSignOut),
+    );
+  };
+}
