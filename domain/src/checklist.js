@@ -3,18 +3,21 @@ import { typeKey } from './text.js';
 
 /**
  * @typedef {{id: string, key: string, section: string, label: string, required: boolean, allow_na: boolean}} Item
- * @typedef {{item_id: string, value: 'pass'|'fail'|'na', fault?: {severity: string}}} Answer
+ * @typedef {{item_id: string, value: 'pass'|'fail'|'na', faults?: {severity: string}[], fault?: object}} Answer
  */
 
 export const ANSWER_VALUES = Object.freeze(['pass', 'fail', 'na']);
 export const PRESTART_STATUSES = Object.freeze(['draft', 'passed', 'failed', 'unfit']);
 
-/** A Fail counts only once its fault is saved. */
-export const isAnswered = (answer) => answer != null && (answer.value !== 'fail' || answer.fault != null);
+/** An answer's faults. `fault` is the same as a list of one. */
+export const faultsOf = (answer) => [answer?.fault ?? [], answer?.faults ?? []].flat();
+
+/** A Fail counts only once a fault is saved on it. */
+export const isAnswered = (answer) => answer != null && (answer.value !== 'fail' || faultsOf(answer).length > 0);
 
 /** @param {Answer[]} answers */
 export function prestartStatus(answers) {
-  if (answers.some((answer) => answer.fault?.severity === 'critical')) return 'unfit';
+  if (answers.flatMap(faultsOf).some((fault) => fault.severity === 'critical')) return 'unfit';
   return answers.some((answer) => answer.value === 'fail') ? 'failed' : 'passed';
 }
 
@@ -46,10 +49,11 @@ function answerProblem(answer, item, seen) {
   if (!item) return ['item_id', 'This item is not on that version of the checklist.'];
   if (seen.has(item.id)) return ['item_id', `"${item.label}" is answered twice.`];
   if (answer.value === 'na' && !item.allow_na) return ['value', `N/A is not allowed for "${item.label}".`];
-  if (answer.value === 'fail' && !answer.fault) {
+  const hasFault = faultsOf(answer).length > 0;
+  if (answer.value === 'fail' && !hasFault) {
     return ['fault', `A Fail on "${item.label}" needs a fault with a description and severity.`];
   }
-  if (answer.value !== 'fail' && answer.fault) return ['fault', `"${item.label}" has a fault but is not failed.`];
+  if (answer.value !== 'fail' && hasFault) return ['fault', `"${item.label}" has a fault but is not failed.`];
   return null;
 }
 

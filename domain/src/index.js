@@ -1,5 +1,6 @@
 export * from './alerts.js';
 export * from './checklist.js';
+export * from './faultFacts.js';
 export * from './faults.js';
 export * from './fields.js';
 export * from './limits.js';

@@ -16,6 +16,7 @@ export const LIMITS = Object.freeze({
   templateItems: 500,
   odometer: 9_999_999,
   odometerJump: 2000,
+  faultsPerAnswer: 100,
   photosPerFault: 4,
   photoEdge: 1600,
   photoBytes: 10 * 1024 * 1024,

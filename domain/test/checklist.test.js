@@ -90,6 +90,21 @@ test('each wrong answer is named by its path', () => {
   ]);
 });
 
+test('an answer may hold several faults, and the worst decides', () => {
+  const failed = (...severities) => ({
+    item_id: 'a',
+    value: 'fail',
+    faults: severities.map((severity) => ({ severity })),
+  });
+  assert.equal(prestartStatus([failed('minor', 'major')]), 'failed');
+  assert.equal(prestartStatus([failed('minor', 'critical')]), 'unfit');
+  assert.equal(prestartStatus([{ ...failed('minor'), fault: { severity: 'critical' } }]), 'unfit');
+  assert.deepEqual(answerProblems([item('a')], [failed('minor', 'major')]), {});
+  for (const wrong of [failed(), { ...failed('minor'), value: 'pass' }]) {
+    assert.deepEqual(Object.keys(answerProblems([item('a')], [wrong])), ['answers[0].fault']);
+  }
+});
+
 test('a section gathers its items where the first one stands', () => {
   const sections = sectionsOf([item('a'), item('b', { section: 'Outside' }), item('c')]);
   assert.deepEqual(
