@@ -4,6 +4,7 @@ import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
 import { inCompany, lockCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
+import { keepFormerNames } from '../records/names.js';
 import { presentShift, shiftsUnderWay } from '../shifts/queries.js';
 import { presentCompany } from './companies.js';
 import { pendingInvites } from './invites.js';
@@ -73,6 +74,7 @@ async function registerDevice(tx, caller, { push_token, push_platform = null, no
 export const changeSelf = ({ db, clock }, caller, { push_token, push_platform, ...change }) =>
   inCompany(db, caller.company.id, async (tx) => {
     const { id } = caller.member;
+    await keepFormerNames(tx, 'members', id, change, toIso(clock.now()));
     if (Object.keys(change).length > 0) await tx.updateTable('members').set(change).where('id', '=', id).execute();
     if (push_token !== undefined) await registerDevice(tx, caller, { push_token, push_platform, now: clock.now() });
     return findOwnMember(tx, id);

@@ -4,7 +4,7 @@ import { prepared } from '../db/prepared.js';
 import { defectsOf } from '../defects/queries.js';
 import { lister } from '../records/listing.js';
 import { selectPrestarts } from '../records/prestarts.js';
-import { presentRecord } from '../records/queries.js';
+import { companyNameOn, presentRecord } from '../records/queries.js';
 import { shiftsByPrestart } from '../shifts/queries.js';
 
 /** Drafts stay on the phone. */
@@ -37,6 +37,7 @@ const itemsWithAnswers = prepared((db, p) =>
     .selectFrom('template_items as items')
     .leftJoin('answers', (join) => join.onRef('item_id', '=', 'items.id').on('prestart_id', '=', p.id))
     .select(['answers.id', 'prestart_id', 'items.id as item_id', 'section', 'label', 'required', 'value', 'note'])
+    .select('position')
     .where('template_id', '=', p.template_id)
     .where('version', '=', p.template_version)
     .orderBy('position'),
@@ -47,11 +48,12 @@ export async function describePrestart(db, row) {
   const items = await itemsWithAnswers(db, row);
   return {
     ...prestart,
+    company_name: await companyNameOn(db, 'prestarts', row.id),
     declared: row.declared,
     answers: items.filter((item) => item.value),
     unanswered: items
       .filter((item) => !item.value)
-      .map(({ item_id, section, label, required }) => ({ item_id, section, label, required })),
+      .map(({ item_id, position, section, label, required }) => ({ item_id, position, section, label, required })),
     defects,
     repairs_seen: row.repairs_seen,
   };

@@ -19,9 +19,9 @@ const readCounts = prepared((db, p) =>
 const presentDriver = (shift) => ({
   shift_id: shift.id,
   driver_id: shift.driver_id,
-  driver_name: shift.driver_name,
+  driver_name: shift.current_driver_name,
   vehicle_id: shift.vehicle_id,
-  registration: shift.registration,
+  registration: shift.current_registration,
   start_at: shift.start_at,
   location_available: shift.location_available,
   flags: shift.flags,

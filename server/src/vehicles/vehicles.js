@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { searchKey } from '#domain';
+import { searchKey, toIso } from '#domain';
 
 import { refuseOverCap } from '../db/caps.js';
 import { inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
+import { keepFormerNames } from '../records/names.js';
 import { describeVehicles } from './queries.js';
 
 const findVehicle = (db, id) => db.selectFrom('vehicles').selectAll().where('id', '=', id).executeTakeFirst();
@@ -39,6 +40,7 @@ export const changeVehicle = (deps, caller, id, change) =>
   saveVehicle(deps, caller, id, async (tx) => {
     const vehicle = inOwnCompany(caller, await findVehicle(tx, id), 'Vehicle');
     const registration_key = keyOf(change.registration ?? vehicle.registration);
+    await keepFormerNames(tx, 'vehicles', id, change, toIso(deps.clock.now()));
     await tx
       .updateTable('vehicles')
       .set({ ...change, registration_key })
