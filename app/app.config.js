@@ -1,4 +1,13 @@
-const { allowsHttp, appId, buildNumber, firebaseFiles, hasFirebase, mapKeys, serverUrl } = require('./buildSettings');
+const {
+  allowsHttp,
+  appId,
+  buildNumber,
+  firebaseFiles,
+  hasFirebase,
+  linkHost,
+  mapKeys,
+  serverUrl,
+} = require('./buildSettings');
 const { version } = require('./package.json');
 
 const ACCENT = '#0A5A5E';
@@ -23,6 +32,7 @@ module.exports = {
   name: 'Pre-Start',
   slug: 'driver-prestart',
   version,
+  scheme: 'prestart',
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -30,6 +40,7 @@ module.exports = {
   ios: {
     bundleIdentifier: appId,
     buildNumber,
+    associatedDomains: linkHost && [`applinks:${linkHost}`],
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
     config: { usesNonExemptEncryption: false },
@@ -40,6 +51,14 @@ module.exports = {
     versionCode: Number(buildNumber),
     googleServicesFile: firebaseFiles.android,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ICON_GROUND },
+    intentFilters: linkHost && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: linkHost, pathPrefix: '/app/' }],
+      },
+    ],
     // Queued records and routes belong to this phone, not to whichever phone restores its backup.
     allowBackup: false,
     // The task manager schedules persisted jobs, which Android refuses without this.

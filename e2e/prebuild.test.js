@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 
 const ROOT = join(import.meta.dirname, '..');
 const CONFIG = ['package.json', 'app.config.js', 'buildSettings.js', 'react-native.config.js', 'assets'];
-const BUILD_SETTING = /^(GOOGLE_|SERVER_URL$|ALLOW_HTTP$|APP_ID$|BUILD_NUMBER$)/;
+const BUILD_SETTING = /^(GOOGLE_|SERVER_URL$|ALLOW_HTTP$|APP_ID$|APP_LINKS$|BUILD_NUMBER$)/;
 
 /** Generates the native projects in a scratch copy of the app's configuration, with only these settings and files. */
 function prebuilt(settings = {}, files = {}) {
@@ -31,6 +31,7 @@ function prebuilt(settings = {}, files = {}) {
     project.manifest = await read('android/app/src/main/AndroidManifest.xml');
     project.gradle = await read('android/app/build.gradle');
     project.plist = await read('ios/PreStart/Info.plist');
+    project.entitlements = await read('ios/PreStart/PreStart.entitlements');
     project.extra = JSON.parse(await run('expo', 'config', '--type', 'public', '--json')).extra;
     const linking = await run('expo-modules-autolinking', 'react-native-config', '--platform', 'android', '--json');
     project.linked = Object.keys(JSON.parse(linking).dependencies);
@@ -75,6 +76,13 @@ describe('a phone build with no keys', () => {
     assert.doesNotMatch(project.manifest, /geo\.API_KEY/);
   });
 
+  it('opens prestart:// links, and claims no web address', () => {
+    assert.match(project.manifest, /android:scheme="prestart"/);
+    assert.match(project.plist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>prestart</);
+    assert.doesNotMatch(project.manifest, /autoVerify/);
+    assert.doesNotMatch(project.entitlements, /applinks/);
+  });
+
   it('refuses plain HTTP on Android', () => {
     assert.match(project.manifest, /usesCleartextTraffic="false"/);
   });
@@ -100,5 +108,14 @@ describe('a phone build with keys, Firebase files and a server on the local netw
     const both = { android: true, ios: true };
     assert.match(project.manifest, /usesCleartextTraffic="true"/);
     assert.deepEqual(project.extra, { serverUrl: 'http://fleet.local:4000', googleMaps: both, crashReports: both });
+  });
+});
+
+describe('a phone build that opens its server’s links', () => {
+  const project = prebuilt({ SERVER_URL: 'https://fleet.example.com', APP_LINKS: '1' });
+
+  it('claims the web app’s addresses on both platforms', () => {
+    assert.match(project.manifest, /android:host="fleet\.example\.com" android:pathPrefix="\/app\/"/);
+    assert.match(project.entitlements, /applinks:fleet\.example\.com/);
   });
 });

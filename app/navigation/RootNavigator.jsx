@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
+import { createLinks } from './links';
 import { navigationRef, openWaitingScreen } from './outsideNavigation';
 import { screensFor } from './routes';
 import StackHeader from './StackHeader';
@@ -26,13 +27,23 @@ function useNavigationTheme() {
 export default function RootNavigator() {
   const { status, member, isAdmin } = useSession();
   const theme = useNavigationTheme();
+  const memberId = member?.id;
+  const [linksFor] = useState(createLinks);
+  const { key, linking, onReady } = useMemo(
+    () => ({ key: `${status} ${memberId} ${isAdmin}`, ...linksFor(status, isAdmin) }),
+    [linksFor, status, memberId, isAdmin],
+  );
   return (
     <NavigationContainer
-      key={`${status} ${member?.id} ${isAdmin}`}
+      key={key}
       ref={navigationRef}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
-      onReady={openWaitingScreen}
+      linking={linking}
+      onReady={() => {
+        onReady();
+        openWaitingScreen();
+      }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {status === 'member' && <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />}

@@ -11,18 +11,18 @@ import VehiclePicker from '../screens/VehiclePicker';
 /** @type {import('./routes').StackScreen[]} */
 export const driverScreens = [
   { name: 'VehiclePicker', component: VehiclePicker, title: 'Pick a vehicle' },
-  { name: 'Odometer', component: Odometer, title: 'Start reading' },
+  { name: 'Odometer', component: Odometer, path: 'reading/:vehicleId', title: 'Start reading' },
   // A wet glove on the screen's edge must not leave the check.
   { name: 'ChecklistRun', component: ChecklistRun, title: 'Pre-start', options: { gestureEnabled: false } },
-  { name: 'Outcome', component: Outcome },
-  { name: 'ActiveShift', component: ActiveShift, title: 'Your shift' },
-  { name: 'EndShift', component: EndShift, title: 'End reading' },
+  { name: 'Outcome', component: Outcome, path: 'outcome/:id' },
+  { name: 'ActiveShift', component: ActiveShift, path: 'shift/:id', title: 'Your shift' },
+  { name: 'EndShift', component: EndShift, path: 'shift/:id/end', title: 'End reading' },
   { name: 'Outbox', component: Outbox, title: 'Pending items' },
 ];
 
 /** @type {import('./routes').Tab[]} */
 export const driverTabs = [
-  { name: 'DriverHome', component: DriverHome, label: 'Home', icon: 'home', order: 10, only: 'driver' },
+  { name: 'DriverHome', component: DriverHome, path: 'home', label: 'Home', icon: 'home', order: 10, only: 'driver' },
   { name: 'MyHistory', component: MyHistory, label: 'History', icon: 'time', order: 20, only: 'driver' },
-  { name: 'DriverHome', component: DriverHome, label: 'Drive', icon: 'truck', order: 30, only: 'admin' },
+  { name: 'DriverHome', component: DriverHome, path: 'home', label: 'Drive', icon: 'truck', order: 30, only: 'admin' },
 ];

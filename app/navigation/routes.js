@@ -7,6 +7,8 @@ import { setupScreens, setupTabs } from './setupRoutes';
  * @property {string} name
  * @property {Function} component
  * @property {string} [title] for the header; a screen with none has no header
+ * @property {string} [path] its address under /app, where that isn't its name in kebab case. Other params go in the query
+ * @property {object} [parse] by param, what makes a value from an address safe to use
  * @property {boolean} [adminOnly]
  * @property {string[]} [statuses] the session statuses that have it, `member` unless given; the first listed for a
  *   status other than `member` is where that status starts
@@ -16,6 +18,8 @@ import { setupScreens, setupTabs } from './setupRoutes';
  * @typedef {object} Tab
  * @property {string} name
  * @property {Function} component
+ * @property {string} [path]
+ * @property {object} [parse]
  * @property {string} label
  * @property {string} icon an Ionicon that has an `-outline` twin
  * @property {number} order from the left
