@@ -10,11 +10,11 @@ scenario('a second tab takes over with the draft, and the first can take it back
 
   const second = await phone.page().context().newPage();
   await second.goto(phone.page().url());
-  await second.getByText('1 of 4 answered').waitFor();
+  await second.getByText('25%').waitFor();
   await phone.page().bringToFront();
   await phone.see('Open in another tab');
 
   await phone.tap('Use it here');
-  await phone.see('1 of 4 answered');
+  await phone.see('25%');
   await second.getByText('Open in another tab').waitFor();
 });
