@@ -2,7 +2,7 @@
  * Storage for redux-persist that closes the ways in which it loses data. On its own it overwrites what is stored
  * after a failed read, lets writes overtake each other, and forgets a write that failed.
  * @param {{getItem: Function, setItem: Function}} backend
- * @param {(error: Error|null) => void} onOutcome hears how each write went
+ * @param {(error: Error|null) => void} onOutcome is told how each write went
  */
 export function guardedStorage(backend, onOutcome) {
   let writable = false;

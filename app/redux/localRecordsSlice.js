@@ -2,6 +2,7 @@ import { DAY, isUnderWay } from '@prestart/domain';
 import { createSlice } from '@reduxjs/toolkit';
 
 import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events';
+import { isAheadOf, mergeShift } from '../utils/mergeRecords';
 
 // The phone's own copy of what its drivers did, in the API's shapes, so that screens can show a record before the
 // server has it. Each entry also has `account`, and once the server has it `sent_at` and `sent_seq`. `seq` counts
@@ -18,12 +19,10 @@ function put(table, record, extra) {
   if (record) table[record.id] = { ...table[record.id], ...record, ...extra };
 }
 
-/** The server's word on a shift, except where this phone knows of an end that the server had not heard of. */
-function mergeShift(state, shift, extra) {
-  const mine = state.shifts[shift.id];
-  const endsLater = mine?.end_at && (!shift.end_at || (mine.end_odometer != null && shift.end_odometer == null));
-  if (!endsLater) put(state.shifts, shift, extra);
-  else put(state.shifts, shift, { status: mine.status, end_at: mine.end_at, end_odometer: mine.end_odometer });
+/** A shift counts as sent only once the server has all of its facts. */
+function storeShift(state, shift, sent) {
+  const local = state.shifts[shift.id];
+  put(state.shifts, mergeShift(shift, local), !(local && isAheadOf(shift, local)) && sent);
 }
 
 function storeRefusal(state, prestartId, reason) {
@@ -34,7 +33,7 @@ function storeRefusal(state, prestartId, reason) {
   );
 }
 
-function mergeDefect(state, defect, sent) {
+function storeDefect(state, defect, sent) {
   const first = state.defects[state.defects[defect.id]?.repeat_of];
   if (first && !first.sent_at && first.severity === defect.severity) first.relayed = true;
   put(state.defects, { ...defect, relayed: false }, sent);
@@ -51,7 +50,7 @@ const localRecords = createSlice({
   initialState: { seq: 0, prestarts: {}, shifts: {}, defects: {} },
   reducers: {
     shiftReceived(state, { payload: { account, shift, at } }) {
-      mergeShift(state, shift, { account, sent_at: at, sent_seq: state.seq });
+      storeShift(state, shift, { account, sent_at: at, sent_seq: state.seq });
     },
     refusalReceived(state, { payload: { prestartId, reason } }) {
       state.seq += 1;
@@ -83,8 +82,8 @@ const localRecords = createSlice({
         const sent = { account: item.account, sent_at: at, sent_seq: state.seq };
         put(state.prestarts, prestart, sent);
         if (prestart?.shift_refused) storeRefusal(state, prestart.id, prestart.shift_refused);
-        if (shift) mergeShift(state, shift, sent);
-        for (const defect of defects) mergeDefect(state, defect, sent);
+        if (shift) storeShift(state, shift, sent);
+        for (const defect of defects) storeDefect(state, defect, sent);
       })
       .addCase(itemsDiscarded, (state, { payload: { items } }) => {
         const made = (name, id) => items.some((item) => TABLE_MADE_BY[item.kind] === name && item.subject === id);

@@ -4,6 +4,7 @@ import { createChecklist } from './checklist/checklist';
 import { createFaultForms } from './checklist/faultForms';
 import { createOutbox } from './outbox/outbox';
 import { createPhotos } from './photos/photos';
+import { createMemberReads } from './reads/memberReads';
 import { createClients } from './session/clients';
 import { createClock } from './session/clock';
 import { createProfileRefresh } from './session/profile';
@@ -12,6 +13,7 @@ import { createSignOutCleanup } from './session/signOutCleanup';
 import { createTokenVault } from './session/tokenVault';
 import { createShifts } from './shifts/shifts';
 import { createConnection } from './sync/connection';
+import { createDailyPrune } from './sync/pruning';
 import { createScheduler } from './sync/scheduler';
 import { createTimers } from './sync/timers';
 
@@ -21,30 +23,77 @@ import { createTimers } from './sync/timers';
  * @param {ReturnType<import('./device/thisPhone').thisPhone>} device
  */
 export async function startRuntime(device) {
-  const { store, screenStore, save, close } = await openStore(device.keyValueStore, device.report);
-  let stopped = false;
+  const { keyValueStore, secrets, photoFiles, pointStore, newId, defaultServer, deviceNow, report } = device;
+  const { store, screenStore, save, close } = await openStore(keyValueStore, report);
+  const timers = createTimers(device);
+  const { isStopped } = timers;
 
-  // Each part is built from those above it. The arrows reach parts further down, and are only called later.
-  const parts = { ...device, store, save, isStopped: () => stopped };
+  // Each service is built from those above it. The arrows reach services further down, and are only called later.
   // A saved Critical fault is filed before its driver loses the screen, so that it can't sit in a hidden draft.
-  parts.beforeLeaving = () => parts.checklist.reportNow();
-  parts.timers = createTimers(device);
-  parts.tokens = createTokenVault(device.secrets);
-  parts.clock = createClock(parts);
-  parts.connection = createConnection({ ...parts, onReachable: () => scheduler.onReachable() });
-  parts.clients = createClients(parts);
-  parts.refreshProfile = createProfileRefresh({ ...parts, enterCompany: (id) => parts.session.enterCompany(id) });
-  parts.finishSignOuts = createSignOutCleanup(parts);
-  parts.session = createSession(parts);
-  parts.photos = createPhotos(parts);
-  parts.outbox = createOutbox({ ...parts, onIdle: (news) => scheduler.onQueueIdle(news) });
-  parts.shifts = createShifts({ ...parts, reads: () => scheduler.reads() });
-  parts.faults = createFaultForms(parts);
-  parts.checklist = createChecklist(parts);
-  const scheduler = createScheduler(parts);
+  const beforeLeaving = () => checklist.reportNow();
+  const enterCompany = (memberId) => session.enterCompany(memberId);
+  const onMemberChange = () => scheduler.onMemberChange();
+  const onReachable = () => scheduler.onReachable();
+  const onIdle = (outcome) => scheduler.onQueueIdle(outcome);
+
+  const tokens = createTokenVault(secrets);
+  const clock = createClock({ store, deviceNow });
+  const { reads, closeReads } = createMemberReads({ store, keyValueStore, report, onMemberChange });
+  const connection = createConnection({ store, clock, timers, defaultServer, onReachable });
+  const clients = createClients({ store, clock, connection, tokens, beforeLeaving });
+  const refreshProfile = createProfileRefresh({ store, clock, clients, enterCompany });
+  const finishSignOuts = createSignOutCleanup({ store, clients, tokens, connection, pointStore });
+  const session = createSession({
+    store,
+    save,
+    clients,
+    tokens,
+    pointStore,
+    defaultServer,
+    refreshProfile,
+    beforeLeaving,
+  });
+  const photos = createPhotos({ store, save, clients, tokens, photoFiles });
+  const outbox = createOutbox({
+    store,
+    save,
+    clock,
+    clients,
+    connection,
+    timers,
+    photoFiles,
+    pointStore,
+    refreshProfile,
+    report,
+    onIdle,
+    isStopped,
+  });
+  const shifts = createShifts({ store, save, clock, outbox, reads, newId });
+  const faults = createFaultForms({ store, save, clock, outbox, photos, newId });
+  const checklist = createChecklist({ store, save, clock, outbox, shifts, faults, newId });
+  const pruneDaily = createDailyPrune({ store, clock, timers, photos, reads, report });
+  const scheduler = createScheduler({
+    store,
+    save,
+    clock,
+    timers,
+    clients,
+    connection,
+    reads,
+    outbox,
+    shifts,
+    checklist,
+    faults,
+    refreshProfile,
+    finishSignOuts,
+    pruneDaily,
+    pointStore,
+    onNetworkChange: device.onNetworkChange,
+    onForegroundChange: device.onForegroundChange,
+    isStopped,
+  });
   scheduler.start();
 
-  const { session, checklist, faults, shifts, outbox, photos, clock, connection, tokens, clients } = parts;
   return {
     store,
     /** What screens draw from. It shows a record only once that is saved. */
@@ -61,7 +110,7 @@ export async function startRuntime(device) {
     /** Reloads the profile, the fleet and every read on screen. It never rejects. */
     refresh: scheduler.refresh,
     /** Reloads only the reads that pass a test, such as readCache's `ofResources`. */
-    reload: (test) => scheduler.reads().reload(test),
+    reload: (test) => reads().reload(test),
     /** Resolves once all that can be sent now has been. */
     sendNow: scheduler.sendNow,
     /** The signed-in member's token, for the alert stream, which can't go through axios. */
@@ -73,13 +122,13 @@ export async function startRuntime(device) {
     },
     /** That member's own reads. */
     get queryClient() {
-      return scheduler.reads().client;
+      return reads().client;
     },
     stop() {
-      stopped = true;
       close();
-      parts.timers.stop();
+      timers.stop();
       scheduler.stop();
+      closeReads();
     },
   };
 }

@@ -1,4 +1,5 @@
 export * from './alerts.js';
+export * from './async.js';
 export * from './checklist.js';
 export * from './faultFacts.js';
 export * from './faults.js';

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@prestart/domain';
 
 import { selectMyItems } from '../../redux/selectors';
-import { beginCheck, deskOf, doCheck, recordsOf, vehiclesOn } from '../../test-utils/rig/driving';
+import { beginCheck, draftsOf, doCheck, recordsOf, vehiclesOn } from '../../test-utils/rig/driving';
 import { rigTest } from '../../test-utils/rig/rig';
 
 const BRAKES = { Brakes: { severity: 'critical', description: 'Pedal goes to the floor', photos: 1 } };
@@ -21,7 +21,7 @@ rigTest(
     await rig.signIn(phone, ana);
 
     expect(recordsOf(phone)).toEqual({ prestarts: [], shifts: [], defects: [] });
-    expect([deskOf(phone).draft, selectMyItems(phone.state())]).toEqual([null, []]);
+    expect([draftsOf(phone).draft, selectMyItems(phone.state())]).toEqual([null, []]);
     expect([...phone.disk.values.keys()].filter((key) => key.includes(fleet.driver.member.id))).toEqual([]);
     expect(vehiclesOn(phone)[0].condition).toBe('unfit');
     expect(await doCheck(phone)).toMatchObject({ sync: 'sent', shift: null, shift_refused: 'vehicle_unfit' });
@@ -35,7 +35,7 @@ rigTest(
 
     await phone.app.session.signOut();
     await rig.signIn(phone, fleet.driver);
-    expect(deskOf(phone).draft).not.toBeNull();
+    expect(draftsOf(phone).draft).not.toBeNull();
   },
 );
 

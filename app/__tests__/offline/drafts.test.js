@@ -4,7 +4,7 @@ import { photoFiles } from '../../services/device/photoFiles';
 import {
   answerAll,
   beginCheck,
-  deskOf,
+  draftsOf,
   doCheck,
   itemOf,
   recordsOf,
@@ -27,7 +27,7 @@ rigTest('an answer or a change of section that comes after Submit changes nothin
   await (
     await filing
   ).settled;
-  expect(deskOf(phone).draft).toBeNull();
+  expect(draftsOf(phone).draft).toBeNull();
   expect(recordsOf(phone).prestarts.map(({ status }) => status)).toEqual(['passed']);
 });
 
@@ -41,7 +41,7 @@ rigTest('answers, fault text and photos survive a kill while the camera is open'
   await phone.relaunch();
   await rig.pass(MINUTE);
 
-  const { draft, forms, openForm } = deskOf(phone);
+  const { draft, forms, openForm } = draftsOf(phone);
   expect([draft.answers[brakes].value, openForm, forms[lights].description]).toEqual(['pass', lights, 'Left lamp cra']);
   expect(await photoFiles.names()).toEqual(forms[lights].photos);
 });
@@ -69,7 +69,7 @@ rigTest('a draft over 12 hours old keeps its faults and asks for its passes agai
   await answerAll(phone, { Tyres: { severity: 'minor' } });
   await rig.pass(12 * HOUR + SECOND);
   expect(await submit(phone)).toBeNull();
-  expect(Object.keys(deskOf(phone).draft.answers)).toEqual([itemOf(phone, 'Tyres').id]);
+  expect(Object.keys(draftsOf(phone).draft.answers)).toEqual([itemOf(phone, 'Tyres').id]);
 });
 
 const LEAVING = {
@@ -102,7 +102,7 @@ rigTest('taking a photo does not file it, and filing it keeps a half-typed fault
   await phone.relaunch();
   await rig.quiet();
   expect(await list('/prestarts')).toHaveLength(1);
-  expect(deskOf(phone)).toMatchObject({
+  expect(draftsOf(phone)).toMatchObject({
     draft: { answers: {} },
     forms: { [lights]: { description: 'Left lamp cra' } },
   });
@@ -113,7 +113,7 @@ rigTest('a fifth photo is refused and the four stay', async ({ phone }) => {
   const { id } = itemOf(phone, 'Tyres');
   await typeFault(phone, id, { photos: 4 });
   await expect(typeFault(phone, id, { photos: 1 })).rejects.toThrow('Photos: a fault holds at most 4.');
-  expect(deskOf(phone).forms[id].photos).toHaveLength(4);
+  expect(draftsOf(phone).forms[id].photos).toHaveLength(4);
 });
 
 rigTest('a full phone says "not saved", and saves by itself once there is room', async ({ rig, phone }) => {

@@ -10,7 +10,7 @@ import { join } from 'node:path';
 import { eventually } from '../../../e2e/support/eventually';
 import { pointStore } from '../../services/location/pointStore';
 import { holdRuntime } from '../../services/sharedRuntime';
-import { deskOf, recordsOf, templatesOn, vehiclesOn } from '../../test-utils/rig/driving';
+import { draftsOf, recordsOf, templatesOn, vehiclesOn } from '../../test-utils/rig/driving';
 
 // Each fixture is a phone as one released store version left it, out of signal: a finished shift with two faults, a
 // photo and three points still to send, and a draft with a half-typed fault. They are never edited.
@@ -48,8 +48,8 @@ test.each(phones)('%s opens whole', async (name) => {
     expect(shifts).toMatchObject([{ status: 'ended', end_odometer: 1200, defects: [{ description: 'Wiper smears' }] }]);
     expect(await pointStore.oldest(shifts[0].id, 10)).toHaveLength(3);
 
-    const [form] = Object.values(deskOf(phone).forms);
-    expect([deskOf(phone).draft.odometer, form.description]).toEqual([1200, 'Left lamp cra']);
+    const [form] = Object.values(draftsOf(phone).forms);
+    expect([draftsOf(phone).draft.odometer, form.description]).toEqual([1200, 'Left lamp cra']);
     for (const photo of [...form.photos, ...prestarts[0].defects[0].photo_paths]) {
       expect(await app.photos.dataUri(photo)).toMatch(/^data:image\/jpeg;base64,\/9j\//);
     }

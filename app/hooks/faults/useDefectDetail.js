@@ -3,13 +3,12 @@ import { defectStepSchema } from '@prestart/domain';
 import { RESOURCE } from '../../constants/resources';
 import { getDefect, stepDefect } from '../../services/api/defects.service';
 import { showFailure, showToast } from '../../utils/toast';
-import { withLocalState } from '../../utils/withLocalState';
 import { useLatestAlerts, useMarkRead } from '../alerts/useAlerts';
 import useRemoteAction from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
 import { useNoteSheet } from '../common/useSheetForm';
-import useKnownRecord, { useLocalRecords } from '../records/useKnownRecord';
+import useKnownRecord from '../records/useKnownRecord';
 
 /** To the office a fault and its repeats are one job, so an alert about a repeat opens the first report. */
 async function getWholeFault(api, id) {
@@ -19,10 +18,8 @@ async function getWholeFault(api, id) {
 
 export default function useDefectDetail(id) {
   const { isAdmin } = useSession();
-  const { defects } = useLocalRecords();
-  const local = defects.find((defect) => defect.id === id);
-  const query = useKnownRecord(RESOURCE.defects, id, isAdmin ? getWholeFault : getDefect, local);
-  const defect = query.data && withLocalState(query.data, defects);
+  const query = useKnownRecord(RESOURCE.defects, id, isAdmin ? getWholeFault : getDefect);
+  const defect = query.data;
 
   const alerts = useLatestAlerts().data?.items ?? [];
   const markRead = useMarkRead();

@@ -1,6 +1,6 @@
 import { RESOURCE } from '../../constants/resources';
 import { listDefects } from '../../services/api/defects.service';
-import { mergeDefects } from '../../services/reads/timeline';
+import { mergeDefect, mergeLists } from '../../utils/mergeRecords';
 import useRemote from '../common/useRemote';
 import useSession from '../common/useSession';
 import { useLocalRecords } from '../records/useKnownRecord';
@@ -9,5 +9,7 @@ import { useLocalRecords } from '../records/useKnownRecord';
 export default function useMyFaults() {
   const params = { driver_id: useSession().member.id };
   const { data } = useRemote([RESOURCE.defects, 'mine', params], (api) => listDefects(api, params));
-  return mergeDefects(data?.items ?? [], useLocalRecords().defects);
+  return mergeLists(mergeDefect, data?.items, useLocalRecords().defects).sort(
+    (a, b) => Date.parse(b.created_at) - Date.parse(a.created_at),
+  );
 }

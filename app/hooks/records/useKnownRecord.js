@@ -1,20 +1,27 @@
 import { useSelector } from 'react-redux';
+
+import { RESOURCE } from '../../constants/resources';
 import { selectLocalRecords } from '../../redux/selectors';
+import { mergeDefect, mergePrestart, mergeShift } from '../../utils/mergeRecords';
 import useRemote from '../common/useRemote';
 
+const MERGE = { [RESOURCE.prestarts]: mergePrestart, [RESOURCE.shifts]: mergeShift, [RESOURCE.defects]: mergeDefect };
+
 /**
- * One record as a read: the server's word, unless this phone holds news of it that is not sent yet. The phone's copy
- * also stands in until the server answers, and while it can't.
- * @param {object} [local] its entry in useLocalRecords, if it has one
+ * One pre-start, shift or defect as a read: the server's copy merged with this phone's. The phone's stands alone
+ * while it is unsent, until the server answers, and while it can't.
  */
-export default function useKnownRecord(resource, id, load, local) {
-  const unsent = Boolean(local) && !local.sent_at;
+export default function useKnownRecord(resource, id, load) {
+  const records = useLocalRecords()[resource];
+  const localCopy = (recordId) => records.find((record) => record.id === recordId);
+  const unsent = localCopy(id)?.sent_at === null;
   const query = useRemote([resource, 'one', id], (api) => load(api, id), {
     enabled: Boolean(id) && !unsent,
     // It is often opened because of news that is a moment younger than the last read.
     refetchOnMount: 'always',
   });
-  return { ...query, data: unsent ? local : (query.data ?? local) };
+  const remote = unsent ? undefined : query.data;
+  return { ...query, data: MERGE[resource](remote, localCopy(remote?.id ?? id)) };
 }
 
 /** `{prestarts, shifts, defects}` that this member made on this phone: all unsent ones, and those sent lately. */

@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
-/** A random UUID. Browsers have `randomUUID` only on HTTPS, so it is built from random bytes. */
-export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });
+/** A UUID that starts with the time, so that the server's indexes take new rows at their ends. */
+export const newId = () => v7({ random: getRandomValues(new Uint8Array(16)) });

@@ -1,4 +1,4 @@
-import { oneAtATime } from '../../utils/oneAtATime';
+import { oneAtATime } from '@prestart/domain';
 
 const MOST_REMEMBERED = 200;
 

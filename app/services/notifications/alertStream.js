@@ -1,11 +1,10 @@
-import { SECOND } from '@prestart/domain';
+import { backoffMs, SECOND } from '@prestart/domain';
 import { createParser } from 'eventsource-parser';
 import { fetch } from 'expo/fetch';
 
 /** The server sends a heartbeat every 15 s, so this much silence is a connection that died unnoticed. */
 const LONGEST_SILENCE = 40 * SECOND;
-const FIRST_PAUSE = SECOND;
-const LONGEST_PAUSE = 20 * SECOND;
+const BACKOFF = { first: SECOND, longest: 20 * SECOND, jitter: 0.5 };
 
 /**
  * Keeps the server's event stream open, resuming each time from the last event that it passed on.
@@ -65,10 +64,8 @@ export function openAlertStream({ server, getToken, position, onEvent, onDrop, t
     if (current !== connection) return;
 
     timers.cancel('silence');
-    // The jitter keeps a depot's phones from all returning in the same instant after a restart.
-    const pause = Math.min(FIRST_PAUSE * 2 ** failures, LONGEST_PAUSE) * (0.5 + Math.random() / 2);
+    timers.after('retry', backoffMs(failures, BACKOFF), connect);
     failures += 1;
-    timers.after('retry', pause, connect);
     onDrop(status);
   }
 

@@ -1,8 +1,7 @@
-import { SECOND } from '@prestart/domain';
+import { oneAtATime, SECOND } from '@prestart/domain';
 
 import { mostUrgentFirst, isSerious, summaryOf } from './priority';
 import { createToastLine } from './toastLine';
-import { oneAtATime } from '../../utils/oneAtATime';
 
 /** Long enough for the rest of a backlog to arrive. */
 const GATHER_FOR = 400;

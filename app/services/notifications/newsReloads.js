@@ -1,9 +1,8 @@
-import { alertChannel, SECOND } from '@prestart/domain';
+import { alertChannel, oneAtATime, SECOND } from '@prestart/domain';
 import debounce from 'lodash.debounce';
 
 import { RECORDS, RESOURCE } from '../../constants/resources';
 import { selectActiveShift } from '../../redux/selectors';
-import { oneAtATime } from '../../utils/oneAtATime';
 import { ofResources } from '../reads/readCache';
 
 const PROMPTLY = SECOND;

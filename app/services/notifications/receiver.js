@@ -1,4 +1,4 @@
-import { isDelayed } from '@prestart/domain';
+import { isDelayed, oneAtATime } from '@prestart/domain';
 import { AppState } from 'react-native';
 
 import { openAlertMemory } from './alertMemory';
@@ -8,7 +8,6 @@ import { createNewsReloads } from './newsReloads';
 import { RESOURCE } from '../../constants/resources';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
 import { ago } from '../../utils/durations';
-import { oneAtATime } from '../../utils/oneAtATime';
 import { changeMe } from '../api/account.service';
 import { confirmAlert } from '../api/alerts.service';
 import { crashReporter } from '../crash/crashReporter';

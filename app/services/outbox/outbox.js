@@ -1,28 +1,39 @@
-import { isUnderWay, SECOND, SHIFT_REFUSALS } from '@prestart/domain';
+import { isUnderWay, oneAtATime, SECOND, SHIFT_REFUSALS } from '@prestart/domain';
 
 import { sendPoints } from './pointUpload';
 import { FEW_POINTS, nextBulk, nextEvent, withDependants } from './queueOrder';
-import { afterFailure, FRESH_START, ONE_MORE_TRY } from './retryRules';
+import { afterFailure, NO_FAILURES, ONE_MORE_TRY } from './retryRules';
 import { SENDERS } from './senders';
 import { itemsDiscarded, itemSent } from '../../redux/events';
 import { trackRetryStateChanged, tracksCounted } from '../../redux/liveSlice';
 import { refusalReceived } from '../../redux/localRecordsSlice';
 import { attemptBegun, itemWithdrawn, retryStateChanged } from '../../redux/outboxSlice';
-import { oneAtATime } from '../../utils/oneAtATime';
 import { ApiFailure } from '../api/failure';
 
 // At highway speed a point comes every few seconds. Sending a few at a time spares the battery.
-const POINTS_REST = 15 * SECOND;
+const POINTS_PAUSE = 15 * SECOND;
 
-const PHONE_TROUBLE = { code: 'phone_error', message: "This phone couldn't read what it had saved." };
+const PHONE_ERROR = { code: 'phone_error', message: "This phone couldn't read what it had saved." };
 
 /** The one queue that sends everything a driver does, each item as the member who made it. */
-export function createOutbox(parts) {
-  const { store, save, clock, clients, connection, timers, photoFiles, pointStore, report, onIdle, isStopped } = parts;
+export function createOutbox({
+  store,
+  save,
+  clock,
+  clients,
+  connection,
+  timers,
+  photoFiles,
+  pointStore,
+  refreshProfile,
+  report,
+  onIdle,
+  isStopped,
+}) {
   const state = () => store.getState();
   const entries = () => [...state().outbox, ...state().live.tracks];
   const serverOf = (entry) => state().session.accounts[entry.account]?.server;
-  const restOf = (entry) => `rest:${entry.id}`;
+  const waitTimerOf = (entry) => `wait:${entry.id}`;
   /** Shifts whose newest point has gone since their last new one. */
   const upToDate = new Set();
 
@@ -38,7 +49,7 @@ export function createOutbox(parts) {
         !entry.problem && Boolean(account) && account.state !== 'expired' && connection.isReachable(account.server)
       );
     },
-    isDue: (entry) => !timers.isPending(restOf(entry)),
+    isDue: (entry) => !timers.isPending(waitTimerOf(entry)),
     wantsNewest: ({ subject }) => isRunning(subject) && !upToDate.has(subject),
   };
 
@@ -58,9 +69,9 @@ export function createOutbox(parts) {
       },
     );
     // In a pocket, this may be the only word of an admin's end. If the reload fails, the next batch says it again.
-    if (isOver && isRunning(subject)) parts.refreshProfile().catch(() => {});
-    if (track.failures) setRetryState(track, FRESH_START);
-    if (track.count <= FEW_POINTS) timers.after(restOf(track), POINTS_REST, drainBulk);
+    if (isOver && isRunning(subject)) refreshProfile().catch(() => {});
+    if (track.failures) setRetryState(track, NO_FAILURES);
+    if (track.count <= FEW_POINTS) timers.after(waitTimerOf(track), POINTS_PAUSE, drainBulk);
     await countTracks();
   }
 
@@ -81,8 +92,8 @@ export function createOutbox(parts) {
     if (failure.status === 401) return;
     // Time with no network costs no retries.
     if (failure.offline && !(await connection.probe(serverOf(entry)))) return;
-    const { restMs, ...retryState } = afterFailure(entry, failure);
-    if (restMs) timers.after(restOf(entry), restMs, drain);
+    const { waitMs, ...retryState } = afterFailure(entry, failure);
+    if (waitMs) timers.after(waitTimerOf(entry), waitMs, drain);
     setRetryState(entry, retryState);
     // If the whole server is down, this notices its return, which earns the entry another try.
     if (retryState.problem?.retryable) await connection.probe(serverOf(entry));
@@ -93,8 +104,7 @@ export function createOutbox(parts) {
       await (entry.kind === 'points' ? sendTrack(entry) : sendItem(entry));
     } catch (error) {
       if (!(error instanceof ApiFailure)) report(error);
-      if (serverOf(entry))
-        await noteFailure(entry, error instanceof ApiFailure ? error : new ApiFailure(PHONE_TROUBLE));
+      if (serverOf(entry)) await noteFailure(entry, error instanceof ApiFailure ? error : new ApiFailure(PHONE_ERROR));
     }
   }
 
@@ -119,7 +129,7 @@ export function createOutbox(parts) {
 
   function reset(test, retryState) {
     for (const entry of entries().filter(test)) {
-      timers.cancel(restOf(entry));
+      timers.cancel(waitTimerOf(entry));
       setRetryState(entry, retryState);
     }
     return drain();
@@ -135,13 +145,13 @@ export function createOutbox(parts) {
     },
 
     /** At launch and when a server is back: entries that failed for a retryable reason get one more try. */
-    revive: () => reset((entry) => entry.problem?.retryable, ONE_MORE_TRY),
+    retryFailed: () => reset((entry) => entry.problem?.retryable, ONE_MORE_TRY),
 
     /** The driver's "Retry", for one entry or all of theirs. */
     async retry(id) {
       const { current, accounts } = state().session;
       await connection.probe(accounts[current].server);
-      await reset((entry) => entry.account === current && (!id || entry.id === id), FRESH_START);
+      await reset((entry) => entry.account === current && (!id || entry.id === id), NO_FAILURES);
     },
 
     /** Gives up on a refused item and whatever needs it. Only ever on the driver's word. */
@@ -160,7 +170,7 @@ export function createOutbox(parts) {
     firstOutcome(id, ms) {
       return new Promise((resolve) => {
         const finish = () => {
-          timers.cancel(`wait:${id}`);
+          timers.cancel(`outcome:${id}`);
           unsubscribe();
           resolve();
         };
@@ -171,7 +181,7 @@ export function createOutbox(parts) {
           if (!item || [item, ...needs].some(isHeldUp)) finish();
         };
         const unsubscribe = store.subscribe(look);
-        timers.after(`wait:${id}`, ms, finish);
+        timers.after(`outcome:${id}`, ms, finish);
         look();
         drain();
       });

@@ -1,21 +1,21 @@
-import { HOUR, LIMITS, SECOND } from '@prestart/domain';
+import { backoffMs, HOUR, LIMITS, SECOND } from '@prestart/domain';
 
-const FIRST_REST = 2 * SECOND;
+const BACKOFF = { first: 2.5 * SECOND, jitter: 0.4 };
 
 /**
  * What a failed attempt does to a queue entry.
- * @returns {{failures: number, problem: object|null, restMs?: number}} a `problem` means "Needs attention"
+ * @returns {{failures: number, problem: object|null, waitMs?: number}} a `problem` means "Needs attention"
  */
 export function afterFailure({ failures: earlier = 0 }, failure) {
   const failures = earlier + 1;
   if (failure.refused || failures > LIMITS.uploadRetries) {
     return { failures, problem: { message: failure.message, retryable: !failure.refused } };
   }
-  const backoff = FIRST_REST * 2 ** earlier * (0.75 + Math.random() / 2);
-  return { failures, problem: null, restMs: Math.min(Math.max(backoff, (failure.retryAfterS ?? 0) * SECOND), HOUR) };
+  const waitMs = Math.max(backoffMs(earlier, BACKOFF), (failure.retryAfterS ?? 0) * SECOND);
+  return { failures, problem: null, waitMs: Math.min(waitMs, HOUR) };
 }
 
-export const FRESH_START = Object.freeze({ failures: 0, problem: null });
+export const NO_FAILURES = Object.freeze({ failures: 0, problem: null });
 
 /** One try, after which it needs attention again. */
 export const ONE_MORE_TRY = Object.freeze({ failures: LIMITS.uploadRetries, problem: null });

@@ -1,12 +1,4 @@
-import { isUnderWay, severityRank, vehicleCondition } from '@prestart/domain';
-
-function withFault(faults, defect) {
-  const { id, item_key, item_label, severity, description, status, created_at } = defect;
-  const known = faults.find((fault) => fault.id === id || fault.id === defect.repeat_of);
-  if (!known) return [...faults, { id, item_key, item_label, severity, description, status, created_at }];
-  if (severityRank(severity) <= severityRank(known.severity)) return faults;
-  return faults.map((fault) => (fault === known ? { ...fault, severity, description } : fault));
-}
+import { faultsWithReports, isUnderWay, vehicleCondition } from '@prestart/domain';
 
 function readingsOf(prestarts, shifts) {
   return [
@@ -20,6 +12,23 @@ const refusedSince = (seq, localRecords) =>
   Object.values(localRecords.prestarts)
     .filter((prestart) => prestart.unfit_seq > seq)
     .map((prestart) => prestart.vehicle_id);
+
+/** One of the server's vehicles with the records laid over it that it doesn't reflect yet. */
+function mergeVehicle(vehicle, { defects, prestarts, shifts }, wasRefused) {
+  const reports = [...defects].sort((a, b) => Date.parse(a.created_at) - Date.parse(b.created_at));
+  const faults = faultsWithReports(vehicle, reports);
+  // A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news.
+  const latest = shifts.filter(({ end_at }) => !(Date.parse(end_at) < Date.parse(vehicle.last_checked_at)));
+  const seen = prestarts.flatMap((prestart) => (prestart.repairs_seen ?? []).map((repair) => repair.id));
+  return {
+    ...vehicle,
+    faults,
+    condition: wasRefused ? 'unfit' : vehicleCondition(faults.map((fault) => fault.severity)),
+    repairs: vehicle.repairs.filter((repair) => !seen.includes(repair.id)),
+    last_odometer: readingsOf(prestarts, latest).at(-1)?.[1] ?? vehicle.last_odometer,
+    in_use: latest.length > 0 ? latest.some(isUnderWay) : vehicle.in_use,
+  };
+}
 
 /**
  * The server's vehicles with what this phone knows and the server's list doesn't yet. Of other members' work on
@@ -41,18 +50,8 @@ export function fleetView(snapshot, localRecords, account) {
   return snapshot.items.map((vehicle) => {
     if (!touched.has(vehicle.id)) return vehicle;
     const its = (entries) => entries.filter((entry) => entry.vehicle_id === vehicle.id);
-    const faults = its(defects).reduce(withFault, vehicle.faults);
-    // A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news.
-    const latest = its(shifts).filter(({ end_at }) => !(Date.parse(end_at) < Date.parse(vehicle.last_checked_at)));
-    const seen = its(prestarts).flatMap((prestart) => (prestart.repairs_seen ?? []).map((repair) => repair.id));
-    return {
-      ...vehicle,
-      faults,
-      condition: refused.includes(vehicle.id) ? 'unfit' : vehicleCondition(faults.map((fault) => fault.severity)),
-      repairs: vehicle.repairs.filter((repair) => !seen.includes(repair.id)),
-      last_odometer: readingsOf(its(prestarts), latest).at(-1)?.[1] ?? vehicle.last_odometer,
-      in_use: latest.length > 0 ? latest.some(isUnderWay) : vehicle.in_use,
-    };
+    const records = { defects: its(defects), prestarts: its(prestarts), shifts: its(shifts) };
+    return mergeVehicle(vehicle, records, refused.includes(vehicle.id));
   });
 }
 

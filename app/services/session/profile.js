@@ -1,8 +1,7 @@
-import { isUnderWay } from '@prestart/domain';
+import { isUnderWay, oneAtATime } from '@prestart/domain';
 
 import { shiftReceived } from '../../redux/localRecordsSlice';
 import { NEWCOMER, profileLoaded, selectAccount } from '../../redux/sessionSlice';
-import { oneAtATime } from '../../utils/oneAtATime';
 import { getMe } from '../api/account.service';
 import { getShift } from '../api/shifts.service';
 
@@ -12,7 +11,7 @@ export function createProfileRefresh({ store, clock, clients, enterCompany }) {
     const account = selectAccount(store.getState());
     if (!account) return;
     const api = clients.forAccount(account);
-    const hear = (shift) => store.dispatch(shiftReceived({ account, shift, at: clock.nowIso() }));
+    const storeShift = (shift) => store.dispatch(shiftReceived({ account, shift, at: clock.nowIso() }));
     const believedRunning = Object.values(store.getState().localRecords.shifts).filter(
       (shift) => shift.account === account && shift.sent_at && isUnderWay(shift),
     );
@@ -21,7 +20,7 @@ export function createProfileRefresh({ store, clock, clients, enterCompany }) {
     // The newcomer made or joined a company, and the answer was lost.
     if (account === NEWCOMER && me.member) return enterCompany(me.member.id);
     store.dispatch(profileLoaded({ account, me }));
-    if (me.shift) hear(me.shift);
-    for (const { id } of believedRunning) if (id !== me.shift?.id) hear(await getShift(api, id));
+    if (me.shift) storeShift(me.shift);
+    for (const { id } of believedRunning) if (id !== me.shift?.id) storeShift(await getShift(api, id));
   });
 }

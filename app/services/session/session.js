@@ -19,8 +19,16 @@ const SERVER_CHANGED = 'The server address changed while you were signing in. Si
 const WORK_PENDING = 'Some records on this phone have not reached the office yet. Let them send first.';
 
 /** Signing in and out, and moving between companies and servers. */
-export function createSession(parts) {
-  const { store, save, clients, tokens, pointStore, defaultServer, refreshProfile, beforeLeaving } = parts;
+export function createSession({
+  store,
+  save,
+  clients,
+  tokens,
+  pointStore,
+  defaultServer,
+  refreshProfile,
+  beforeLeaving,
+}) {
   const state = () => store.getState();
   const server = () => state().session.server ?? defaultServer;
   const api = () => clients.forAccount(selectAccount(state()));

@@ -1,3 +1,5 @@
+import { oneAtATime } from '@prestart/domain';
+
 import { accountClosed, deviceRemoved } from '../../redux/sessionSlice';
 import { removeDevice, revokeToken } from '../api/account.service';
 
@@ -32,12 +34,12 @@ export function createSignOutCleanup({ store, clients, tokens, connection, point
     await tokens.erase(account);
   }
 
-  return async function finishSignOuts() {
+  return oneAtATime(async () => {
     const { accounts, current } = store.getState().session;
     await Promise.allSettled(
       Object.keys(accounts)
         .filter((account) => account !== current)
         .map(finishSignOut),
     );
-  };
+  });
 }

@@ -1,74 +1,69 @@
-import { isAdminRole, MINUTE, SECOND } from '@prestart/domain';
+import { isAdminRole, MINUTE, oneAtATime, SECOND } from '@prestart/domain';
 
 import { RECORDS, RESOURCE } from '../../constants/resources';
-import { localRecordsPruned } from '../../redux/localRecordsSlice';
 import { selectActiveShift } from '../../redux/selectors';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
-import { oneAtATime } from '../../utils/oneAtATime';
 import { templatesQuery, VEHICLES_KEY, vehiclesQuery } from '../reads/fleetQueries';
 import { fleetView } from '../reads/fleetView';
-import { ofResources, createReadCache } from '../reads/readCache';
+import { ofResources } from '../reads/readCache';
 
 const REFRESH_EVERY = 5 * MINUTE;
 const ASK_ABOUT_REPAIRS_EVERY = 30 * SECOND;
-const TIDY_AFTER = 30 * SECOND;
 const SAVE_AGAIN_AFTER = 5 * SECOND;
 
 /** Decides when the queue drains and the reads refresh: at launch, sign-in, foreground, and when signal returns. */
-export function createScheduler(parts) {
-  const { store, save, clock, timers, clients, connection, outbox, shifts, checklist, faults, report } = parts;
+export function createScheduler({
+  store,
+  save,
+  clock,
+  timers,
+  clients,
+  connection,
+  reads,
+  outbox,
+  shifts,
+  checklist,
+  faults,
+  refreshProfile,
+  finishSignOuts,
+  pruneDaily,
+  pointStore,
+  onNetworkChange,
+  onForegroundChange,
+  isStopped,
+}) {
   const state = () => store.getState();
-  const finishSignOuts = oneAtATime(parts.finishSignOuts);
-  let account = selectAccount(state());
-  let reads = createReadCache(parts.keyValueStore, account);
+  const account = () => selectAccount(state());
   let inFront = true;
   let subscriptions = [];
 
-  async function tidy() {
-    const { outbox: items, drafts } = state();
-    const forms = Object.values(drafts).flatMap((ownDrafts) => Object.values(ownDrafts.forms));
-    const busyIds = [
-      ...items.flatMap((item) => [item.subject, item.body.prestart_id]),
-      ...forms.map((form) => form.shift_id),
-    ];
-    store.dispatch(localRecordsPruned({ now: clock.now(), busyIds }));
-    await Promise.all([parts.photos.sweep(), reads.prune()]).catch(report);
-  }
-
-  let tidiedAt = null;
-  function tidyDaily() {
-    const today = clock.nowIso().slice(0, 10);
-    if (tidiedAt !== today) timers.after('tidy', TIDY_AFTER, tidy);
-    tidiedAt = today;
-  }
-
   async function refreshFleet() {
-    const source = { api: clients.forAccount(account), store, clock };
-    const load = (query) => reads.client.fetchQuery(query(source));
+    const source = { api: clients.forAccount(account()), store, clock };
+    const load = (query) => reads().client.fetchQuery(query(source));
     await Promise.all([load(vehiclesQuery), load(templatesQuery)]);
   }
 
   const refresh = oneAtATime(async () => {
-    if (!account || parts.isStopped()) return;
+    if (!account() || isStopped()) return;
     timers.after('refresh', REFRESH_EVERY, () => inFront && refresh());
     const results = await Promise.allSettled([
-      parts.refreshProfile(),
-      reads.reload(() => true),
+      refreshProfile(),
+      reads().reload(() => true),
       selectMe(state()).member && refreshFleet(),
     ]);
-    if (results.every((result) => result.status === 'fulfilled')) tidyDaily();
+    if (results.every((result) => result.status === 'fulfilled')) pruneDaily();
   });
 
-  const reloadOwnWork = oneAtATime(() => reads.reload(ofResources(RESOURCE.vehicles, ...RECORDS)));
+  const reloadOwnWork = oneAtATime(() => reads().reload(ofResources(RESOURCE.vehicles, ...RECORDS)));
 
   /** Only admins and a fault's reporters are told of its repair, and another driver may be waiting by the vehicle. */
   function askAboutRepairs() {
     timers.after('repairs', ASK_ABOUT_REPAIRS_EVERY, askAboutRepairs);
     const member = selectMe(state())?.member;
     if (!inFront || !member || isAdminRole(member.role) || selectActiveShift(state())) return;
-    const snapshot = reads.client.getQueryData(VEHICLES_KEY);
-    const vehicles = snapshot ? fleetView(snapshot, state().localRecords, account) : [];
-    if (vehicles.some(({ condition }) => condition === 'unfit')) reads.reload(ofResources(RESOURCE.vehicles));
+    const snapshot = reads().client.getQueryData(VEHICLES_KEY);
+    const vehicles = snapshot ? fleetView(snapshot, state().localRecords, account()) : [];
+    if (vehicles.some(({ condition }) => condition === 'unfit')) reads().reload(ofResources(RESOURCE.vehicles));
   }
 
   function catchUp() {
@@ -77,22 +72,16 @@ export function createScheduler(parts) {
     refresh();
   }
 
-  function followStore() {
-    if (state().live.storageFailed && !timers.isPending('save')) timers.after('save', SAVE_AGAIN_AFTER, saveAgain);
-    if (selectAccount(state()) === account) return;
-    reads.erase().catch(report);
-    account = selectAccount(state());
-    reads = createReadCache(parts.keyValueStore, account);
-    timers.after('account', 0, welcome);
+  function retryFailedSave() {
+    if (!state().live.storageFailed || timers.isPending('save')) return;
+    timers.after('save', SAVE_AGAIN_AFTER, () => save().then(retryFailedSave));
   }
 
-  const saveAgain = () => save().then(followStore);
-
   /** A Critical fault can be left in a draft by a dead battery or a sign-out, and must not wait for a tap. */
-  function welcome() {
+  function resumeWork() {
     checklist.reportNow();
     shifts.resumeStarts();
-    outbox.revive();
+    outbox.retryFailed();
     catchUp();
   }
 
@@ -108,7 +97,6 @@ export function createScheduler(parts) {
   }
 
   return {
-    reads: () => reads,
     refresh,
 
     async sendNow() {
@@ -118,8 +106,10 @@ export function createScheduler(parts) {
       await save();
     },
 
+    onMemberChange: () => timers.after('member', 0, resumeWork),
+
     onReachable() {
-      outbox.revive();
+      outbox.retryFailed();
       refresh();
     },
 
@@ -130,22 +120,21 @@ export function createScheduler(parts) {
 
     start() {
       subscriptions = [
-        store.subscribe(followStore),
-        parts.onNetworkChange(connection.probeAll),
-        parts.onForegroundChange(onForeground),
-        parts.pointStore.subscribe(() => {
+        store.subscribe(retryFailedSave),
+        onNetworkChange(connection.probeAll),
+        onForegroundChange(onForeground),
+        pointStore.subscribe(() => {
           timers.fireOverdue();
           outbox.noticePoints();
         }),
       ];
-      welcome();
+      resumeWork();
       askAboutRepairs();
       outbox.noticePoints();
     },
 
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      reads.close();
     },
   };
 }

@@ -16,6 +16,7 @@ export function createTimers({ setTimeout, clearTimeout, deviceNow = Date.now })
 
   return {
     cancel,
+    isStopped: () => stopped,
     isPending: (name) => pending.has(name),
     after(name, ms, action) {
       if (stopped) return;

@@ -5,7 +5,7 @@ import { photoFiles } from '../../services/device/photoFiles';
 import { pointStore } from '../../services/location/pointStore';
 import { startRuntime } from '../../services/runtime';
 
-function shelf(disk, values) {
+function storageOn(disk, values) {
   return {
     getItem: async (key) => (disk.unreadable ? Promise.reject(new Error('disk I/O error')) : (values.get(key) ?? null)),
     setItem: async (key, value) => (disk.full ? Promise.reject(new Error('disk is full')) : values.set(key, value)),
@@ -15,7 +15,7 @@ function shelf(disk, values) {
 }
 
 /** Once its app is killed, nothing that a process asked for happens or answers. */
-const mortal = (isAlive, calls) =>
+const whileAlive = (isAlive, calls) =>
   Object.fromEntries(
     Object.entries(calls).map(([name, call]) => [
       name,
@@ -29,18 +29,18 @@ const mortal = (isAlive, calls) =>
  */
 export function createBarePhone({ line, time, photoBytes }) {
   const disk = { values: new Map(), secrets: new Map(), photos: new Set(), shifts: new Set(), keychain: {} };
-  let hear = {};
+  let listeners = {};
   const listen = (topic) => (listener) => {
-    hear[topic] = listener;
+    listeners[topic] = listener;
     return () => {};
   };
 
   function device() {
     const { run } = line;
-    const alive = (calls) => mortal(() => line.run === run, calls);
+    const alive = (calls) => whileAlive(() => line.run === run, calls);
     return {
-      keyValueStore: alive(shelf(disk, disk.values)),
-      secrets: alive(shelf(disk.keychain, disk.secrets)),
+      keyValueStore: alive(storageOn(disk, disk.values)),
+      secrets: alive(storageOn(disk.keychain, disk.secrets)),
       photoFiles: alive({
         ...photoFiles,
         keep: (uri) => photoFiles.keep(uri).then((name) => disk.photos.add(name) && name),
@@ -78,7 +78,7 @@ export function createBarePhone({ line, time, photoBytes }) {
     },
     kill() {
       line.run += 1;
-      hear = {};
+      listeners = {};
       phone.app?.stop();
       phone.app = null;
     },
@@ -88,9 +88,9 @@ export function createBarePhone({ line, time, photoBytes }) {
     },
     setSignal(on) {
       line.fate = () => (on ? undefined : 'drop');
-      hear.network?.();
+      listeners.network?.();
     },
-    setForeground: (front) => hear.foreground(front),
+    setForeground: (front) => listeners.foreground(front),
 
     /** What the camera gives: the uri of a JPEG in the cache. */
     takePhoto() {
@@ -113,7 +113,7 @@ export function createBarePhone({ line, time, photoBytes }) {
       }));
       disk.shifts.add(shift.id);
       await pointStore.add(points);
-      hear.points?.();
+      listeners.points?.();
       return points;
     },
   };

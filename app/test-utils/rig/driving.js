@@ -8,7 +8,7 @@ import { fleetView } from '../../services/reads/fleetView';
 
 // What a driver does on a bare phone, through the same calls that the screens make.
 
-export const deskOf = (phone) => selectDrafts(phone.state());
+export const draftsOf = (phone) => selectDrafts(phone.state());
 export const shiftOf = (phone) => selectActiveShift(phone.state());
 export const recordsOf = (phone) => selectLocalRecords(phone.state());
 export const recordOf = (phone, id) => recordsOf(phone).prestarts.find((prestart) => prestart.id === id);
@@ -26,7 +26,7 @@ export function beginCheck(phone, { vehicleId, odometer = 1000 } = {}) {
   return phone.app.checklist.begin({ vehicle, template: templateFor(templatesOn(phone), vehicle.type), odometer });
 }
 
-export const itemOf = (phone, label) => deskOf(phone).draft.template.items.find((item) => item.label === label);
+export const itemOf = (phone, label) => draftsOf(phone).draft.template.items.find((item) => item.label === label);
 
 export async function typeFault(phone, key, { photos = 0, ...fields }) {
   const { faults } = phone.app;
@@ -43,9 +43,9 @@ export async function saveFault(phone, key, fault) {
 
 /** Passes every unanswered item but those in `faults`: `{Mirrors: {severity, description, photos}}`. */
 export async function answerAll(phone, faults = {}) {
-  for (const item of deskOf(phone).draft.template.items) {
+  for (const item of draftsOf(phone).draft.template.items) {
     if (faults[item.label]) await saveFault(phone, item.id, faults[item.label]);
-    else if (!deskOf(phone).draft.answers[item.id]) phone.app.checklist.answer(item.id, 'pass');
+    else if (!draftsOf(phone).draft.answers[item.id]) phone.app.checklist.answer(item.id, 'pass');
   }
 }
 

@@ -1,7 +1,7 @@
 import { isUnderWay, MINUTE, SEVERITIES, SPANS } from '@prestart/domain';
 import fc from 'fast-check';
 
-import { answerAll, beginCheck, deskOf, recordsOf, saveFault, shiftOf, templatesOn, vehiclesOn } from './driving';
+import { answerAll, beginCheck, draftsOf, recordsOf, saveFault, shiftOf, templatesOn, vehiclesOn } from './driving';
 import { SHIFT_FORM } from '../../redux/draftsSlice';
 import { selectAccount } from '../../redux/sessionSlice';
 
@@ -62,7 +62,8 @@ export async function simulate(rig, { seed, actions, tamper }) {
 
   async function check(phone) {
     if (!vehiclesOn(phone) || !templatesOn(phone)) return;
-    if (!deskOf(phone).draft) await beginCheck(phone, { vehicleId: pick(vehiclesOn(phone)).id, odometer: below(9000) });
+    if (!draftsOf(phone).draft)
+      await beginCheck(phone, { vehicleId: pick(vehiclesOn(phone)).id, odometer: below(9000) });
     await answerAll(phone, chance(0.35) ? { [pick(['Brakes', 'Mirrors'])]: someFault() } : {});
     if (chance(0.1)) return;
     const filed = await phone.app.checklist.submit({ locationAvailable: true });

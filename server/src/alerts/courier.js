@@ -1,14 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { DAY, MINUTE, SECOND, toIso } from '#domain';
+import { backoffMs, DAY, MINUTE, SECOND, toIso } from '#domain';
 
 import { alertsToDeliver, claimDue, recordAttempts } from './deliveries.js';
 
 const AT_ONCE = 64;
 /** A busy courier's passes are this far apart, so that its commits are few and leave the disk to submits. */
 const GATHER_MS = 40;
-const FIRST_WAIT = 2 * SECOND;
-const LONGEST_WAIT = 5 * MINUTE;
+const BACKOFF = { first: 2 * SECOND, longest: 5 * MINUTE };
 const GIVE_UP_AFTER = DAY;
 /** A refusal won't mend itself, and a wrong success test means that each try sends a real text. */
 const TRIES_WHEN_REFUSED = 5;
@@ -17,8 +16,7 @@ const CLAIM_MARGIN = 5 * SECOND;
 /** When to try again, or null to give up. */
 function retryTime({ attempts }, outcome, raisedAt, now) {
   if (!outcome.passing && attempts >= TRIES_WHEN_REFUSED) return null;
-  const backoff = Math.min(FIRST_WAIT * 2 ** (attempts - 1), LONGEST_WAIT) * (0.75 + Math.random() / 4);
-  const at = now + Math.max(backoff, outcome.retryAfterMs);
+  const at = now + Math.max(backoffMs(attempts - 1, BACKOFF), outcome.retryAfterMs);
   return at - Date.parse(raisedAt) <= GIVE_UP_AFTER ? toIso(at) : null;
 }
 

@@ -1,17 +1,4 @@
-/**
- * Runs `work` one pass at a time. A call during a pass is answered by one more pass after it, shared by all who
- * called meanwhile, so each caller's promise covers a pass that began after the call.
- */
-function onePassAtATime(work) {
-  let running = Promise.resolve();
-  let waiting = null;
-  return () =>
-    (waiting ??= running.then(() => {
-      waiting = null;
-      running = work();
-      return running;
-    }));
-}
+import { oneAtATime } from '#domain';
 
 /**
  * Periodic work. A job reads what is due from the database and claims it there, so it catches up after downtime
@@ -24,7 +11,7 @@ export function createJobs({ log }) {
   return {
     /** @returns {() => Promise<void>} runs the job ahead of its time */
     add(name, everyMs, work) {
-      const run = onePassAtATime(async () => {
+      const run = oneAtATime(async () => {
         try {
           if (!stopped) await work();
         } catch (err) {

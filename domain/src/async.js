@@ -19,3 +19,11 @@ export function oneAtATime(job) {
     return (queued ??= running.then(again, again));
   };
 }
+
+/**
+ * How long to wait before trying again: doubling from `first` up to `longest`, less a random part of up to `jitter`,
+ * so that callers who failed together don't all return together.
+ * @param {number} earlierFailures those before the one that has just happened
+ */
+export const backoffMs = (earlierFailures, { first, longest = Infinity, jitter = 0.25 }) =>
+  Math.min(first * 2 ** earlierFailures, longest) * (1 - Math.random() * jitter);
