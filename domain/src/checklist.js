@@ -1,9 +1,10 @@
+import { judgeReading, kindOf, rangeWords, readingWords } from './items.js';
 import { SPANS } from './limits.js';
 import { typeKey } from './text.js';
 
 /**
- * @typedef {{id: string, key: string, section: string, label: string, required: boolean, allow_na: boolean}} Item
- * @typedef {{item_id: string, value: 'pass'|'fail'|'na', faults?: {severity: string}[], fault?: object}} Answer
+ * @typedef {object} Item an `id`, and the fields of templateItemSchema
+ * @typedef {{item_id: string, value: 'pass'|'fail'|'na', reading?: number, photo_count?: number, faults?: object[]}} Answer
  */
 
 export const ANSWER_VALUES = Object.freeze(['pass', 'fail', 'na']);
@@ -45,6 +46,26 @@ export function sectionsOf(items) {
   return [...sections.values()];
 }
 
+/**
+ * Which of `reading` and `photo` an item asks for and its answer lacks. N/A owes neither, and a photo of one of its
+ * faults counts. A check that owes any is stored all the same, and flagged `incomplete`.
+ */
+export function owedBy(item, answer) {
+  if (!answer || answer.value === 'na') return [];
+  const hasPhoto = [answer, ...faultsOf(answer)].some((part) => part.photo_count > 0);
+  return [
+    kindOf(item)?.takesReading && answer.reading == null && 'reading',
+    item.photo_required && !hasPhoto && 'photo',
+  ].filter(Boolean);
+}
+
+function readingProblem({ value, reading }, item) {
+  if (reading == null) return null;
+  if (!kindOf(item).takesReading) return ['reading', `"${item.label}" takes no reading.`];
+  if (value === 'fail' || judgeReading(item, reading) === 'pass') return null;
+  return ['reading', `"${item.label}" must be ${rangeWords(item)}, so ${readingWords(item, reading)} is a Fail.`];
+}
+
 function answerProblem(answer, item, seen) {
   if (!item) return ['item_id', 'This item is not on that version of the checklist.'];
   if (seen.has(item.id)) return ['item_id', `"${item.label}" is answered twice.`];
@@ -54,7 +75,7 @@ function answerProblem(answer, item, seen) {
     return ['fault', `A Fail on "${item.label}" needs a fault with a description and severity.`];
   }
   if (answer.value !== 'fail' && hasFault) return ['fault', `"${item.label}" has a fault but is not failed.`];
-  return null;
+  return readingProblem(answer, item);
 }
 
 /**
@@ -86,3 +107,19 @@ export function templateFor(templates, vehicleType) {
   const forType = (key) => newestFirst.find((template) => typeKey(template.vehicle_type) === key);
   return forType(typeKey(vehicleType)) ?? forType('') ?? null;
 }
+
+export {
+  ITEM_DEFAULTS,
+  ITEM_FIELDS,
+  ITEM_KINDS,
+  failedReadingWords,
+  hasUnknownKind,
+  itemFields,
+  judgeReading,
+  kindOf,
+  raisedSeverity,
+  rangeWords,
+  readingWords,
+  severitiesFor,
+} from './items.js';
+export * from './numbers.js';

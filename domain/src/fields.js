@@ -1,6 +1,7 @@
 import { boolean, number, string } from 'yup';
 
 import { LIMITS } from './limits.js';
+import { asTyped, numbersMeant } from './numbers.js';
 import { groupDigits, readOdometer } from './odometer.js';
 import { toE164 } from './phone.js';
 import { plainDigits, tidyLine, tidyText } from './text.js';
@@ -52,6 +53,30 @@ export const codeField = () =>
     .transform(ifText((text) => plainDigits(text).replace(/[\s-]/g, '')))
     .required('Code must be 6 digits.')
     .matches(/^\d{6}$/, 'Code must be 6 digits.');
+
+/** A number that may have a fraction, typed with either decimal mark and perhaps its form's `unit`. Blank means none. */
+export function decimalField(label) {
+  const range = `${label} must be between -${groupDigits(LIMITS.reading)} and ${groupDigits(LIMITS.reading)}.`;
+  return number()
+    .nullable()
+    .when('unit', ([unit], field) => {
+      const meant = (typed) =>
+        typeof typed === 'string' ? numbersMeant(typed, typeof unit === 'string' ? unit : null) : [];
+      return field
+        .transform((_, typed) => {
+          if (typeof typed === 'number' || typed === null) return typed;
+          if (typeof typed === 'string' && typed.trim() === '') return null;
+          return meant(typed).length === 1 ? meant(typed)[0] : NaN;
+        })
+        .typeError(({ originalValue: typed }) =>
+          meant(typed).length > 1
+            ? `${label} could be ${meant(typed).map(asTyped).join(' or ')}. Type the one that you mean.`
+            : `${label} must be a number, like 1.5.`,
+        );
+    })
+    .min(-LIMITS.reading, range)
+    .max(LIMITS.reading, range);
+}
 
 export function odometerField(label) {
   const whole = `${label} must be a whole number, with no decimal point.`;

@@ -11,6 +11,8 @@ export const LIMITS = Object.freeze({
   section: 100,
   label: 200,
   hint: 300,
+  unit: 20,
+  reading: 9_999_999,
   description: 2000,
   note: 2000,
   templateItems: 500,
