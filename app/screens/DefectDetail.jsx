@@ -8,11 +8,11 @@ import OfficeStatus from '../components/FaultReport/OfficeStatus';
 import FaultPhotos from '../components/RecordDetail/FaultPhotos';
 import FlagNotices from '../components/RecordDetail/FlagNotices';
 import RecordHead from '../components/RecordDetail/RecordHead';
-import { defectMarks } from '../components/RecordLists/recordMarks';
 import { useWhen } from '../hooks/common/useCompanyTime';
 import useSession from '../hooks/common/useSession';
 import useDefectDetail from '../hooks/faults/useDefectDetail';
 import { needsAcknowledging } from '../utils/readiness';
+import { defectMarks } from '../utils/recordMarks';
 
 const SHARE = { flexGrow: 1 };
 

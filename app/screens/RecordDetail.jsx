@@ -7,9 +7,9 @@ import FlagNotices from '../components/RecordDetail/FlagNotices';
 import PrestartPanel from '../components/RecordDetail/PrestartPanel';
 import RecordHead from '../components/RecordDetail/RecordHead';
 import ShiftPanel from '../components/RecordDetail/ShiftPanel';
-import { prestartMarks, shiftMarks } from '../components/RecordLists/recordMarks';
 import useSession from '../hooks/common/useSession';
 import useRecordDetail from '../hooks/records/useRecordDetail';
+import { prestartMarks, shiftMarks } from '../utils/recordMarks';
 
 /** A pre-start with its shift. Whichever of the two was opened leads. */
 export default function RecordDetail({ navigation, route: { params } }) {

@@ -10,8 +10,8 @@ import useTheme from '../../hooks/common/useTheme';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
 import { excerpt } from '../../utils/excerpt';
+import { WORSENED } from '../../utils/recordMarks';
 import { AppText, Icon, Panel, Row } from '../common';
-import { WORSENED } from '../RecordLists/recordMarks';
 import RecordRow from '../RecordLists/RecordRow';
 
 /** The one solid block of colour in the app. It leads the dashboard until every serious fault is acknowledged. */

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens';
 import useSession from '../../hooks/common/useSession';
 import { counted } from '../../utils/counted';
+import { defectMarks } from '../../utils/recordMarks';
 import { AppText, Panel, Stack } from '../common';
 import FaultPhotos from './FaultPhotos';
 import OfficeStatus from '../FaultReport/OfficeStatus';
-import { defectMarks } from '../RecordLists/recordMarks';
 import RecordRow from '../RecordLists/RecordRow';
 
 function Fault({ fault }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { defectMarks } from './recordMarks';
 import RecordRow from './RecordRow';
 import { useWhen } from '../../hooks/common/useCompanyTime';
 import useSession from '../../hooks/common/useSession';
 import { excerpt } from '../../utils/excerpt';
+import { defectMarks } from '../../utils/recordMarks';
 
 /** A fault from the API or this phone, which opens its detail. Takes `hideDriver` and `timeOnly` as PrestartRow does. */
 export default function DefectRow({ defect, hideDriver, timeOnly }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { prestartMarks } from './recordMarks';
 import RecordRow from './RecordRow';
 import { useWhen } from '../../hooks/common/useCompanyTime';
 import useSession from '../../hooks/common/useSession';
 import { counted } from '../../utils/counted';
+import { prestartMarks } from '../../utils/recordMarks';
 
 const asRecord = (draft) => ({
   status: 'draft',

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { shiftMarks } from './recordMarks';
 import RecordRow from './RecordRow';
 import { useWhen } from '../../hooks/common/useCompanyTime';
 import useSession from '../../hooks/common/useSession';
 import { elapsed } from '../../utils/durations';
+import { shiftMarks } from '../../utils/recordMarks';
 
 /** A shift from the API or this phone, which opens its record. Takes `hideDriver` and `timeOnly` as PrestartRow does. */
 export default function ShiftRow({ shift, hideDriver, timeOnly }) {

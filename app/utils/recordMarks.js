@@ -1,7 +1,7 @@
 import { shownStatus } from '@prestart/domain';
 
-import { statusLook } from '../../constants/statuses';
-import { counted } from '../../utils/counted';
+import { counted } from './counted';
+import { statusLook } from '../constants/statuses';
 
 // The pills that a record wears, each as `{label, tone, icon}`: its status, then whatever else needs a second look.
 
