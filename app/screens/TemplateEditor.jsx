@@ -1,19 +1,22 @@
 import { useState } from 'react';
 
+import Opened from '../components/Setup/Opened';
 import Editor from '../components/Templates/Editor';
 import { useAllTemplates } from '../hooks/setup/useSetupReads';
 import { newestWording } from '../utils/checklistChanges';
 
-/** Opens on the checklist `id` as its list showed it, draft first, or on a new one for `vehicle_type`. */
+const MISSING = { title: 'Checklist not found', message: 'It may have been retired. Go back to see those in use.' };
+
+/** Opens on the checklist `id`, draft first, or on a new one for `vehicle_type`. */
 export default function TemplateEditor({ route }) {
   const { id, vehicle_type } = route.params ?? {};
-  const versions = (useAllTemplates().data ?? []).filter((template) => template.id === id);
-  // Held from the start, so that a reload in the background never replaces what is being edited.
-  const [template, setTemplate] = useState(newestWording(versions) ?? { vehicle_type, items: [] });
-  const [restarts, setRestarts] = useState(0);
-  function restart(theirs) {
-    setTemplate(theirs);
-    setRestarts(restarts + 1);
-  }
-  return <Editor key={restarts} template={template} onRestart={restart} />;
+  const query = useAllTemplates();
+  const template = id ? newestWording((query.data ?? []).filter((one) => one.id === id)) : { vehicle_type, items: [] };
+  const [restart, setRestart] = useState({ count: 0 });
+  const restartOn = (theirs) => setRestart({ count: restart.count + 1, theirs });
+  return (
+    <Opened query={query} record={template} missing={MISSING}>
+      {(opened) => <Editor key={restart.count} template={restart.theirs ?? opened} onRestart={restartOn} />}
+    </Opened>
+  );
 }

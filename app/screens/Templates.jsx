@@ -1,6 +1,6 @@
 import { AppText, Button, GroupTitle, ListRow, Loaded, NothingHere, Page, Panel, Pill } from '../components/common';
 import UncheckedNotice from '../components/Templates/UncheckedNotice';
-import useStarters from '../hooks/setup/useStarters';
+import useStarterChecklists from '../hooks/setup/useStarterChecklists';
 import useTemplateList from '../hooks/setup/useTemplateList';
 import { counted } from '../utils/counted';
 
@@ -8,7 +8,7 @@ const about = ({ vehicle_type, items }) => `${vehicle_type ?? 'Any vehicle'} · 
 
 export default function Templates({ navigation }) {
   const { query, checklists, starters, unchecked } = useTemplateList();
-  const { adopt, adopting } = useStarters();
+  const { adopt, adopting } = useStarterChecklists();
   const edit = (id) => navigation.navigate('TemplateEditor', { id });
 
   const content = () => (

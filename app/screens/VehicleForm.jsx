@@ -1,9 +1,12 @@
 import { Button, FormFailure, Notice, Page, Panel, TextField } from '../components/common';
+import Opened from '../components/Setup/Opened';
 import VehicleTypeField from '../components/Setup/VehicleTypeField';
+import { useAllVehicles } from '../hooks/setup/useSetupReads';
 import useVehicleForm from '../hooks/vehicles/useVehicleForm';
 
-export default function VehicleForm({ route }) {
-  const vehicle = route.params?.vehicle;
+const MISSING = { title: 'Vehicle not found', message: 'Go back and pick one from the list.' };
+
+function Form({ vehicle }) {
   const { form, checklist, setArchived, archiving } = useVehicleForm(vehicle);
   return (
     <Page
@@ -47,5 +50,18 @@ export default function VehicleForm({ route }) {
         />
       )}
     </Page>
+  );
+}
+
+/** Edits the vehicle `id`, or adds one. */
+export default function VehicleForm({ route }) {
+  const id = route.params?.id;
+  const query = useAllVehicles();
+  const vehicle = query.data?.find((one) => one.id === id);
+  if (!id) return <Form />;
+  return (
+    <Opened query={query} record={vehicle} missing={MISSING}>
+      {(opened) => <Form vehicle={vehicle ?? opened} />}
+    </Opened>
   );
 }

@@ -15,7 +15,7 @@ export default function Vehicles({ navigation }) {
       subtitle={[vehicle.name, vehicle.type].filter(Boolean).join(' · ')}
       trailing={!vehicle.archived && <StatusPill kind="condition" value={vehicle.condition} />}
       chevron={false}
-      onPress={() => navigation.navigate('VehicleForm', { vehicle })}
+      onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })}
     >
       {!vehicle.archived && lacksChecklist(vehicle) && (
         <Pill tone="warning" icon="clipboard-outline" label="No checklist" />

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { templateFor } from '#domain';
 import { scenario } from '#scenario';
 
 import { managing } from '../support/manage.js';
@@ -28,6 +29,7 @@ scenario('a checklist is written, reordered and published', async (world) => {
   await phone.tap('Allow N/A');
   await phone.tap('Done');
   await phone.tap('Move Roof rack up');
+  await phone.notSee(/needs at least one required item/);
 
   await phone.tap('Add section');
   await phone.fill('Section name', 'walk-around');
@@ -80,6 +82,34 @@ scenario('edits stay a draft until they are published as a new version, and item
     ['Service brakes', 'Tyres', 'Mirrors'],
   );
   assert.equal(items[0].key, template.items[0].key);
+});
+
+scenario('a second checklist asks before it replaces the first, which can be put back as it was', async (world) => {
+  const { owner, driver, template } = await world.api.fleet();
+  const inUse = async () => templateFor(await stored(driver), 'Truck');
+  await owner.post('/templates', { name: 'Weekly check', items: [{ section: 'Cab', label: 'Horn' }] });
+  await owner.put(`/templates/${template.id}`, { name: 'Daily check', items: [] });
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('Daily check');
+  await phone.tap('Discard draft');
+  await phone.tap('Discard');
+  await phone.see('Draft discarded');
+
+  await phone.tap('Weekly check');
+  await phone.tap('Publish');
+  await phone.see('Replace Daily check?');
+  await phone.tap('Cancel');
+  assert.equal((await inUse()).name, 'Daily check');
+  await phone.tap('Publish');
+  await phone.tap('Replace');
+  await phone.see('Replaced by a newer one');
+
+  await phone.tap('Daily check');
+  await phone.see(/^Drivers get Weekly check instead/);
+  await phone.tap('Publish');
+  await phone.tap('Replace');
+  await phone.see('Version 2');
+  assert.deepEqual(order(await inUse()), order(template));
 });
 
 scenario('unsaved edits survive a failed save, and are dropped only after a question', async (world) => {

@@ -85,3 +85,28 @@ scenario("an admin's own lost answers are no clash, even after more edits, and m
   const { items } = await owner.get('/templates');
   assert.deepEqual(items.map(labelsOf), [['Service brakes', 'Lamps', 'Tyres', 'Mirrors']]);
 });
+
+scenario("two admins' edits to different fields of a vehicle both hold", async (world) => {
+  const { owner, vehicle } = await world.api.fleet();
+  const phone = await managing(world, owner, 'Vehicles');
+  await phone.tap('ABC123');
+  await phone.fill('Name', 'Big Red');
+  await owner.patch(`/vehicles/${vehicle.id}`, { registration: 'XYZ789', type: 'Tipper', archived: true });
+  await phone.see('Restore vehicle');
+  await phone.tap('Save vehicle');
+  await phone.see('XYZ789 saved');
+  const [{ registration, name, type, archived }] = (await owner.get('/vehicles')).items;
+  assert.deepEqual([registration, name, type, archived], ['XYZ789', 'Big Red', 'Tipper', true]);
+});
+
+scenario("another admin's draft and retirement reach an open list and editor", async (world) => {
+  const { owner, template } = await world.api.fleet();
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.see('Daily check');
+  await owner.post('/templates', { name: 'Weekly check', items: [] });
+  await phone.see('Weekly check');
+  await phone.tap('Daily check');
+  await phone.see('Version 1 is published');
+  await owner.delete(`/templates/${template.id}`);
+  await phone.see(/^This checklist has been retired/);
+});

@@ -115,3 +115,16 @@ test('a draft takes no pre-start; a replaced or retired version still does, with
     ['Mirrors', 'Tyres', 'Brakes', 'Trailer lines'],
   );
 });
+
+test("a published checklist's draft is discarded, unless it holds words that the admin has not seen", async (t) => {
+  const { owner, template } = await startFleet(t);
+  const path = `/templates/${template.id}`;
+  const discard = ({ id, revision }) => owner.try.delete(`/templates/${id}/draft?base_revision=${revision}`);
+  const seen = await owner.put(path, { name: 'First try', items: ITEMS });
+  const newest = await owner.put(path, { name: 'Second try', items: ITEMS });
+  assertRefused(await discard(seen), 409, 'checklist_changed');
+
+  assert.deepEqual([(await discard(newest)).body, (await discard(newest)).body], [template, template]);
+  assert.deepEqual((await owner.get('/templates')).items, [template]);
+  assertRefused(await discard(await owner.post('/templates', { name: 'New', items: ITEMS })), 409, 'never_published');
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import useSetupState from '../../hooks/setup/useSetupState';
-import useStarters from '../../hooks/setup/useStarters';
+import useStarterChecklists from '../../hooks/setup/useStarterChecklists';
 import { AppText, Button, IconChip, Panel, ProgressBar, Row, Stack } from '../common';
 import StarterSheet from './StarterSheet';
 
@@ -27,7 +27,7 @@ function Step({ icon, title, detail, done, current }) {
 export default function FirstRunCard() {
   const navigation = useNavigation();
   const setup = useSetupState();
-  const { adopt, adopting } = useStarters();
+  const { adopt, adopting } = useStarterChecklists();
   const [choosing, setChoosing] = useState(false);
   if (!setup) return null;
 

@@ -23,7 +23,7 @@ export default function StarterSheet({ vehicle, onAdopt, onClose }) {
   function choose(name) {
     const starter = STARTER_CHECKLISTS.find((one) => one.name === name);
     if (starter) onAdopt({ ...starter, vehicle_type });
-    else navigation.navigate('TemplateEditor', { vehicle_type });
+    else navigation.navigate('TemplateEditor', { ...(vehicle_type && { vehicle_type }) });
   }
 
   return (

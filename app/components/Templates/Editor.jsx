@@ -8,8 +8,16 @@ import VehicleTypeField from '../Setup/VehicleTypeField';
 
 const sectionOf = (row) => row.section.id;
 
-function standing(template, unsaved) {
+function problemOf({ form, retired }) {
+  if (retired) return 'This checklist has been retired, so it can no longer be changed.';
+  return (
+    form.failure ?? (form.errorOf('name') || form.errorOf('vehicle_type') ? 'Check the details at the top.' : null)
+  );
+}
+
+function statusLine(template, { unsaved, replacedBy }) {
   if (unsaved) return 'Unsaved changes';
+  if (replacedBy) return `Drivers get ${replacedBy.name} instead. Publish this to go back to it.`;
   return template.published ? `Version ${template.version} is published` : 'Drivers see this once it is published';
 }
 
@@ -18,11 +26,11 @@ function standing(template, unsaved) {
  * `onRestart(template)` asks for a fresh editor on someone else's wording.
  */
 export default function Editor({ template, onRestart }) {
-  const { form, outline, setOutline, unsaved, canPublish, sending, saveDraft, publish, retire, clash } =
-    useTemplateEditor(template);
+  const editor = useTemplateEditor(template);
+  const { form, outline, setOutline, unsaved, retired, canPublish, sending, clash } = editor;
+  const { saveDraft, publish, discardDraft, retire } = editor;
   const { rows, open, actions } = useOutlineEdits(outline, setOutline);
-  const problem =
-    form.failure ?? (form.errorOf('name') || form.errorOf('vehicle_type') ? 'Check the details at the top.' : null);
+  const problem = problemOf(editor);
 
   const footer = (
     <>
@@ -30,21 +38,21 @@ export default function Editor({ template, onRestart }) {
         <FieldError message={problem} />
       ) : (
         <AppText center variant="small" color="muted">
-          {standing(template, unsaved)}
+          {statusLine(template, editor)}
         </AppText>
       )}
       <Row align="stretch">
         <Button
           kind="outline"
           label="Save draft"
-          disabled={!unsaved}
+          disabled={!unsaved || retired}
           busy={sending === 'draft'}
           onPress={saveDraft}
           style={{ flex: 1 }}
         />
         <Button
           label="Publish"
-          disabled={!canPublish}
+          disabled={!canPublish || retired}
           busy={sending === 'publish'}
           onPress={publish}
           style={{ flex: 1 }}
@@ -69,7 +77,10 @@ export default function Editor({ template, onRestart }) {
         footer={
           <>
             <Button kind="outline" icon="add" label="Add section" onPress={() => actions.nameSection()} />
-            {template.id && <Button small kind="plain" tone="error" label="Retire checklist" onPress={retire} />}
+            {discardDraft && <Button small kind="plain" tone="error" label="Discard draft" onPress={discardDraft} />}
+            {template.id && !retired && (
+              <Button small kind="plain" tone="error" label="Retire checklist" onPress={retire} />
+            )}
           </>
         }
       />

@@ -1,6 +1,9 @@
 import { templateSchema } from '@prestart/domain';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
+import useReplaceQuestion from './useReplaceQuestion';
+import { useAllTemplates } from './useSetupReads';
+import { publicationOf } from './useTemplateList';
 import { RESOURCE } from '../../constants/resources';
 import { retireTemplate } from '../../services/api/templates.service';
 import { createTemplateWriter } from '../../services/api/templateWriter';
@@ -23,6 +26,9 @@ const firstOutline = (template) =>
 export default function useTemplateEditor(template) {
   const client_id = useClientId();
   const confirm = useConfirm();
+  const mayPublish = useReplaceQuestion();
+  const templates = useAllTemplates().data ?? [];
+  const { live, replacedBy } = publicationOf(templates, template.id);
   const [writer] = useState(() => createTemplateWriter(template, client_id));
   const [outline, setOutline] = useState(() => firstOutline(template));
   const items = useMemo(() => itemsOf(outline), [outline]);
@@ -51,14 +57,19 @@ export default function useTemplateEditor(template) {
     initialValues: { name: template.name ?? '', vehicle_type: template.vehicle_type ?? '' },
     schema: headingSchema,
     async onSubmit(heading) {
+      if (intent === 'publish' && !(await mayPublish({ ...heading, id: template.id ?? client_id }))) return;
       const published = await saving.mutateAsync(heading);
       finish(published ? `Version ${published.version} published` : 'Draft saved');
     },
   });
 
+  // A failure is about the wording that was sent.
+  const { setStatus, values } = form;
+  useEffect(() => setStatus(undefined), [setStatus, values, wording]);
+
   const unsaved = form.dirty || wording !== savedWording;
   const leave = useLeaveGuard(unsaved);
-  const retiring = useRemoteAction((api) => retireTemplate(api, template.id), RELOADS);
+  const removal = useRemoteAction((api, remove) => remove(api), { ...RELOADS, onError: showFailure });
 
   function finish(title) {
     showToast({ title });
@@ -77,7 +88,18 @@ export default function useTemplateEditor(template) {
       confirmLabel: 'Retire',
       destructive: true,
     });
-    if (agreed) retiring.mutate(undefined, { onSuccess: () => finish('Checklist retired'), onError: showFailure });
+    if (!agreed) return;
+    removal.mutate((api) => retireTemplate(api, template.id), { onSuccess: () => finish('Checklist retired') });
+  }
+
+  async function discardDraft() {
+    const agreed = await confirm({
+      title: 'Discard this draft?',
+      message: `The checklist goes back to version ${live.version}, as it was published.`,
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (agreed) removal.mutate(writer.discard, { onSuccess: () => finish('Draft discarded') });
   }
 
   return {
@@ -85,11 +107,14 @@ export default function useTemplateEditor(template) {
     outline,
     setOutline,
     unsaved,
-    canPublish: unsaved || isDraft,
+    replacedBy,
+    retired: Boolean(template.id) && !templates.some(({ id }) => id === template.id),
+    canPublish: unsaved || isDraft || Boolean(replacedBy),
     sending: form.isSubmitting ? intent : null,
     saveDraft: () => send('draft'),
     publish: () => send('publish'),
     retire,
+    discardDraft: isDraft && live ? discardDraft : null,
     /** Set when someone else saved first, until the admin chooses what to do. */
     clash: clash && {
       ...clash,

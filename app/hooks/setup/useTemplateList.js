@@ -3,6 +3,13 @@ import { STARTER_CHECKLISTS, templateFor } from '@prestart/domain';
 import { useAllTemplates } from './useSetupReads';
 import useSetupState from './useSetupState';
 
+/** What drivers get of a checklist: its `live` version, if it has one, and the checklist that it is `replacedBy`. */
+export function publicationOf(templates, id) {
+  const live = templates.find((template) => template.published && template.id === id);
+  const inUse = live && templateFor(templates, live.vehicle_type);
+  return { live, replacedBy: inUse && inUse.id !== id ? inUse : undefined };
+}
+
 /** Each checklist once, as its newest wording with what drivers get of it. */
 function summaries(templates) {
   const newest = new Map();
@@ -11,9 +18,8 @@ function summaries(templates) {
 
   return [...newest.values()]
     .map((template) => {
-      const live = templates.find(({ id, published }) => published && id === template.id);
-      const replaced = Boolean(live) && templateFor(templates, live.vehicle_type).id !== live.id;
-      return { ...template, liveVersion: live?.version, replaced };
+      const { live, replacedBy } = publicationOf(templates, template.id);
+      return { ...template, liveVersion: live?.version, replaced: Boolean(replacedBy) };
     })
     .sort((a, b) => a.name.localeCompare(b.name));
 }

@@ -1,6 +1,6 @@
 import { templateFor, vehicleSchema, STARTER_CHECKLISTS, typeKey } from '@prestart/domain';
 
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { RESOURCE } from '../../constants/resources';
 import { changeVehicle, createVehicle } from '../../services/api/vehicles.service';
 import { showFailure, showToast } from '../../utils/toast';
@@ -19,17 +19,29 @@ async function addVehicle(api, client_id, values) {
   return current ? stored : changeVehicle(api, stored.id, values);
 }
 
-/** Adds a vehicle, or edits, archives and restores the one given. */
+/** Adds a vehicle, or edits, archives and restores the one given, which may be reloaded meanwhile. */
 export default function useVehicleForm(vehicle) {
   const clientId = useClientId();
   const confirm = useConfirm();
   const templates = useAllTemplates().data;
-  const write = (api, values) => (vehicle ? changeVehicle(api, vehicle.id, values) : addVehicle(api, clientId, values));
+  const [initialValues] = useState({
+    registration: vehicle?.registration ?? '',
+    name: vehicle?.name ?? '',
+    type: vehicle?.type ?? '',
+  });
+  // Only edited fields are sent, so that another admin's edits to the rest hold. One that was sent once always is,
+  // since a save with no answer may have landed.
+  const [edited] = useState(() => new Set());
+  function write(api, values) {
+    if (!vehicle) return addVehicle(api, clientId, values);
+    for (const field of Object.keys(values)) if (values[field] !== initialValues[field]) edited.add(field);
+    return changeVehicle(api, vehicle.id, Object.fromEntries([...edited].map((field) => [field, values[field]])));
+  }
   const saving = useRemoteAction(write, RELOADS);
   const archiving = useRemoteAction(write, RELOADS);
 
   const form = useForm({
-    initialValues: { registration: vehicle?.registration ?? '', name: vehicle?.name ?? '', type: vehicle?.type ?? '' },
+    initialValues,
     schema: vehicleSchema,
     async onSubmit(values) {
       const { registration } = await saving.mutateAsync(values);
@@ -52,7 +64,7 @@ export default function useVehicleForm(vehicle) {
     };
     if (archived && !(await confirm(question))) return;
     const done = () => finish(`${vehicle.registration} ${archived ? 'archived' : 'restored'}`);
-    archiving.mutate({ ...(form.dirty && form.values), archived }, { onSuccess: done, onError: showFailure });
+    archiving.mutate({ ...form.values, archived }, { onSuccess: done, onError: showFailure });
   }
 
   return {

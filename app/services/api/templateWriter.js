@@ -1,4 +1,10 @@
-import { createTemplate, listTemplates, publishTemplate, saveTemplateDraft } from './templates.service';
+import {
+  createTemplate,
+  discardTemplateDraft,
+  listTemplates,
+  publishTemplate,
+  saveTemplateDraft,
+} from './templates.service';
 import { newestWording } from '../../utils/checklistChanges';
 
 /**
@@ -33,6 +39,8 @@ export function createTemplateWriter(base, client_id) {
     },
 
     publish: (api) => publishTemplate(api, base.id, { base_revision: base.revision }),
+
+    discard: (api) => discardTemplateDraft(api, base.id, { base_revision: base.revision }),
 
     /** `{base, theirs}`: what this sitting knew, and what stands there now. Null if it has been retired. */
     async findClash(api) {

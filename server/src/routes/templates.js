@@ -8,7 +8,7 @@ import { sendOnce } from '../http/idempotency.js';
 import { route } from '../http/route.js';
 import { listTemplates } from '../templates/queries.js';
 import { withRevision } from '../templates/revisions.js';
-import { createTemplate, publishTemplate, retireTemplate, saveDraft } from '../templates/templates.js';
+import { createTemplate, discardDraft, publishTemplate, retireTemplate, saveDraft } from '../templates/templates.js';
 
 /** yup would check every entry of an overlong list. One over the limit is enough to have it refused. */
 async function shortenOverlongList({ body }) {
@@ -44,6 +44,12 @@ export function templateRoutes(app, deps) {
     '/templates/:id/publish',
     route('admin', 'Publish the draft as a new version', { body: object(basedOn) }),
     ({ caller, params, body }) => publishTemplate(deps, caller, params.id, body).then(withRevision),
+  );
+
+  app.delete(
+    '/templates/:id/draft',
+    route('admin', 'Discard the draft of a published checklist', { query: object(basedOn) }),
+    ({ caller, params, query }) => discardDraft(deps, caller, params.id, query).then(withRevision),
   );
 
   app.delete('/templates/:id', route('admin', 'Retire a checklist'), async ({ caller, params }) => {

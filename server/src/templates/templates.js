@@ -49,55 +49,71 @@ async function writeDraft(tx, id, before, values) {
   return findNewestVersion(tx, id);
 }
 
-export function createTemplate({ db }, caller, values) {
+/** Runs a write to the company's checklists, and has open screens reload them. */
+const changeTemplates = ({ db, alerts }, caller, work) =>
+  inCompany(db, caller.company.id, (tx) => {
+    tx.afterCommit(() => alerts.changed(caller.company.id));
+    return work(tx);
+  });
+
+export function createTemplate(deps, caller, values) {
   const id = values.client_id ?? randomUUID();
   const company_id = caller.company.id;
   return createOnce({
     create: () =>
-      inCompany(db, company_id, async (tx) => {
+      changeTemplates(deps, caller, async (tx) => {
         await tx.insertInto('templates').values({ id, company_id, retired: false }).execute();
         const inUse = tx.selectFrom('templates').where('company_id', '=', company_id).where('retired', '=', false);
         await refuseOverCap('checklists', inUse);
         return withRevision(await writeDraft(tx, id, undefined, values));
       }),
-    find: () => findNewestVersion(db, id),
+    find: () => findNewestVersion(deps.db, id),
     isOwn: (stored) => stored.company_id === company_id,
     present: withRevision,
   });
 }
 
 /** Runs `work(tx, newest version)` on one of the company's templates that is still in use. */
-const withTemplate = (db, caller, id, work) =>
-  inCompany(db, caller.company.id, async (tx) => {
+const withTemplate = (deps, caller, id, work) =>
+  changeTemplates(deps, caller, async (tx) => {
     const inUse = tx.selectFrom('templates').selectAll().where('id', '=', id).where('retired', '=', false);
     inOwnCompany(caller, await inUse.executeTakeFirst(), 'Checklist');
     return work(tx, await findNewestVersion(tx, id));
   });
 
-export const saveDraft = ({ db }, caller, id, { base_revision, ...values }) =>
-  withTemplate(db, caller, id, async (tx, newest) => {
+export const saveDraft = (deps, caller, id, { base_revision, ...values }) =>
+  withTemplate(deps, caller, id, async (tx, newest) => {
     if (!isOvertaken(base_revision, newest)) return writeDraft(tx, id, newest, values);
     // A save that is sent again after a lost answer finds its own words there.
     if (revisionOf(asStored(values, newest)) === revisionOf(newest)) return newest;
     throw problems.checklistChanged();
   });
 
-export const publishTemplate = ({ db, clock, alerts }, caller, id, { base_revision }) =>
-  withTemplate(db, caller, id, async (tx, newest) => {
+/** Goes back to the published version, and answers with it. */
+export const discardDraft = (deps, caller, id, { base_revision }) =>
+  withTemplate(deps, caller, id, async (tx, newest) => {
+    if (newest.published) return newest;
+    if (isOvertaken(base_revision, newest)) throw problems.checklistChanged();
+    if (newest.version === 1) throw problems.neverPublished();
+    await ofVersion(tx.deleteFrom('template_versions'), newest).execute();
+    return findNewestVersion(tx, id);
+  });
+
+export const publishTemplate = (deps, caller, id, { base_revision }) =>
+  withTemplate(deps, caller, id, async (tx, newest) => {
     if (isOvertaken(base_revision, newest)) throw problems.checklistChanged();
     if (newest.published) return newest;
     if (!newest.items.some((item) => item.required)) {
       throw problems.invalid({ items: 'A checklist needs at least one required item before it can be published.' });
     }
-    const published_at = toIso(clock.now());
+    const published_at = toIso(deps.clock.now());
     await ofVersion(tx.updateTable('template_versions').set({ published_at }), newest).execute();
-    tx.afterCommit(() => alerts.changed(caller.company.id));
     return { ...newest, published: true, published_at };
   });
 
 /** Drivers are no longer offered it. Its versions stay, for old records and for checks that are still on a phone. */
-export const retireTemplate = ({ db }, caller, id) =>
-  inCompany(db, caller.company.id, async (tx) => {
+export const retireTemplate = (deps, caller, id) =>
+  changeTemplates(deps, caller, async (tx) => {
     const retire = tx.updateTable('templates').set({ retired: true }).where('id', '=', id).returning('company_id');
     inOwnCompany(caller, await retire.executeTakeFirst(), 'Checklist');
   });

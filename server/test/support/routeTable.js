@@ -76,6 +76,7 @@ export const ROUTES = {
   'POST /templates': [ADMINS_CREATE, () => ({ body: draft })],
   'PUT /templates/:id': [ITS_ADMINS, (s) => ({ id: s.template.id, body: draft })],
   'POST /templates/:id/publish': [ITS_ADMINS, (s) => ({ id: s.template.id })],
+  'DELETE /templates/:id/draft': [ITS_ADMINS, (s) => ({ id: s.template.id })],
   'DELETE /templates/:id': [ITS_ADMINS, (s) => ({ id: s.template.id })],
   'GET /prestarts': [MEMBERS],
   'GET /prestarts/:id': [ITS_READERS, (s) => ({ id: s.prestart.id })],
