@@ -15,6 +15,13 @@ const APP_LAYERS = [
   ['constants', 'utils', 'settings'],
 ].map((layer) => layer.map((name) => `./app/${name}`));
 
+/** The server's folders from the bottom up. Each may import only from itself and from those before it. */
+const SERVER_ORDER = [
+  ...['core', 'db', 'http', 'jobs', 'gateways', 'auth', 'alerts', 'records'],
+  ...['templates', 'shifts', 'defects', 'prestarts', 'vehicles', 'people'],
+  ...['routes', 'config.js', 'app.js', 'server.js', 'ops', 'demo', 'cli.js'],
+];
+
 const APP_TESTS = ['./app/__tests__', './app/test-utils'];
 
 const zones = [
@@ -26,6 +33,12 @@ const zones = [
     from: [...APP_TESTS, './server/test', './e2e', './bench', './scripts'],
     message: 'Product code never imports tests or tools.',
   },
+  ...SERVER_ORDER.map((name, at) => ({
+    target: `./server/src/${name}`,
+    from: './server/src',
+    except: SERVER_ORDER.slice(0, at + 1).map((allowed) => `./${allowed}`),
+    message: `A server folder imports only those before it: ${SERVER_ORDER.join(', ')}.`,
+  })),
   ...APP_LAYERS.slice(1).map((layer, above) => ({
     target: layer,
     from: APP_LAYERS.slice(0, above + 1).flat(),

@@ -2,13 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { SECOND, severityRank, toIso } from '#domain';
 
-import { insertRows, prepared } from '../db/prepared.js';
+import { insertRows, isAnyOf, prepared } from '../db/prepared.js';
 
 /** How long an admin's devices have to confirm a fault before it is texted. */
 const TEXT_AFTER = 10 * SECOND;
 
 const devicesOf = prepared((db, p) =>
-  db.selectFrom('tokens').select('id').where('member_id', '=', p.memberId).where('push_token', 'is not', null),
+  db
+    .selectFrom('tokens')
+    .select(['id', 'member_id'])
+    .where(isAnyOf(db, 'member_id', p.memberIds))
+    .where('push_token', 'is not', null),
 );
 
 const delivery = (route, alerts, dueAt, tokenId = null) => ({
@@ -20,9 +24,14 @@ const delivery = (route, alerts, dueAt, tokenId = null) => ({
   due_at: toIso(dueAt),
 });
 
-async function pushes(tx, memberId, entries, now) {
-  const devices = await devicesOf(tx, { memberId });
-  return devices.flatMap(({ id }) => entries.map(({ alert }) => delivery('push', [alert], now, id)));
+const recipientsOf = (entries) => [...new Set(entries.map(({ alert }) => alert.member_id))];
+
+async function pushPlanner(tx, allEntries, now) {
+  const devices = await devicesOf(tx, { memberIds: recipientsOf(allEntries) });
+  return (memberId, entries) =>
+    devices
+      .filter((device) => device.member_id === memberId)
+      .flatMap(({ id }) => entries.map(({ alert }) => delivery('push', [alert], now, id)));
 }
 
 const isTexted = ({ kind, quiet }) => ['fault', 'fault_reminder', 'test'].includes(kind) && !quiet;
@@ -38,15 +47,18 @@ function texts(entries, now) {
 
 /**
  * Stores what the gateways must be sent for some new alerts, in their transaction: a push for each alert and
- * device, and at most one text for each admin.
+ * device, and for each cause at most one text for each admin.
+ * @param {object[][]} written from writeAlerts
  * @returns {Promise<string[]>} the routes that have one due at once
  */
 export async function planDeliveries(tx, config, written, now) {
   const rows = [];
-  for (const memberId of new Set(written.map(({ alert }) => alert.member_id))) {
-    const entries = written.filter(({ alert }) => alert.member_id === memberId);
-    if (config.push) rows.push(...(await pushes(tx, memberId, entries, now)));
-    if (config.sms) rows.push(...texts(entries, now));
+  const pushesFor = config.push ? await pushPlanner(tx, written.flat(), now) : () => [];
+  for (const ofCause of written) {
+    for (const memberId of recipientsOf(ofCause)) {
+      const entries = ofCause.filter(({ alert }) => alert.member_id === memberId);
+      rows.push(...pushesFor(memberId, entries), ...(config.sms ? texts(entries, now) : []));
+    }
   }
   await insertRows(tx, 'alert_deliveries', rows);
   return rows.filter((row) => row.due_at === toIso(now)).map((row) => row.route);

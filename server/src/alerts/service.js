@@ -1,28 +1,30 @@
 import { HOUR, SECOND } from '#domain';
 
 import { forgetOldCounts } from '../gateways/caps.js';
-import { createCourier } from './courier.js';
+import { createDeliveryWorker } from './deliveryWorker.js';
 import { createHub } from './hub.js';
 import { createPeers, NO_PEERS } from './peers.js';
+import { createPendingAlerts, takePending } from './pending.js';
 import { planDeliveries } from './planDeliveries.js';
-import { writeAlerts } from './raise.js';
 import { sendReminders, startReminders, stopReminders } from './reminders.js';
 import { pushSender, textSender } from './senders.js';
 import { alertTimeline } from './timeline.js';
+import { withWords, writeAlerts } from './write.js';
 
 /** What the rest of the server asks of alerts. docs/alerts.md follows one from its cause to a phone. */
 export function createAlerts(deps) {
   const { db, clock, config, log, jobs } = deps;
   const hub = createHub(deps);
+  const pending = createPendingAlerts(deps, write);
 
   jobs.add('reminders', 5 * SECOND, () => sendReminders(deps, raise));
   jobs.add('stream heartbeats', 15 * SECOND, hub.heartbeat);
   jobs.add('daily counts', HOUR, () => forgetOldCounts(deps));
   const reviewStreams = jobs.add('stream review', 5 * SECOND, hub.reviewAll);
 
-  const couriers = [pushSender(deps), textSender(deps, raise)]
+  const workers = [pushSender(deps), textSender(deps, raise)]
     .filter((sender) => sender.gateway)
-    .map((sender) => createCourier(deps, sender));
+    .map((sender) => createDeliveryWorker(deps, sender));
 
   function onNotes(notes) {
     for (const { close } of notes) if (close) hub.close(close);
@@ -35,21 +37,37 @@ export function createAlerts(deps) {
     peers.tell({ changed: companyId });
   }
 
+  /** Numbers and stores the alerts of some causes, with their deliveries. Nothing leaves the server until the commit. */
+  async function write(tx, causes) {
+    if (causes.length === 0) return;
+    const now = clock.now();
+    const written = await writeAlerts(tx, causes, now);
+    const dueNow = workers.length > 0 ? await planDeliveries(tx, config, written, now) : [];
+    tx.afterCommit(() => {
+      causes.forEach(({ company_id }, index) =>
+        announce(
+          company_id,
+          written[index].map((entry) => entry.alert),
+        ),
+      );
+      for (const worker of workers) if (dueNow.includes(worker.route)) worker.wake();
+    });
+  }
+
   /**
-   * Stores the alerts, deliveries and reminders for some events in the transaction of their cause, which must hold
-   * the company's lock. Nothing leaves the server until it commits. The faults of one call share a text.
+   * Stores some events in the transaction of their cause, from `inCompany` or `inVehicles`, so that a crash loses
+   * neither without the other. The faults of one call share a text.
    * @param {import('./kinds.js').AlertEvent[]} events
    */
   async function raise(tx, companyId, events) {
-    const now = clock.now();
-    const written = await writeAlerts(tx, companyId, events, now);
-    await startReminders(tx, companyId, events, now);
-    const dueNow = couriers.length > 0 ? await planDeliveries(tx, config, written, now) : [];
-    const alerts = written.map((entry) => entry.alert);
-    tx.afterCommit(() => {
-      announce(companyId, alerts);
-      for (const courier of couriers) if (dueNow.includes(courier.route)) courier.wake();
-    });
+    if (events.length === 0) return void tx.afterCommit(() => announce(companyId, []));
+    const cause = { company_id: companyId, events: events.map(withWords) };
+    // Those still pending happened first, so they are numbered first.
+    const writeNow = async () => write(tx, [...(await takePending(tx, [companyId])), cause]);
+    await Promise.all([
+      startReminders(tx, companyId, events, clock.now()),
+      tx.sharesCompany ? pending.add(tx, cause) : writeNow(),
+    ]);
   }
 
   return {
@@ -68,7 +86,7 @@ export function createAlerts(deps) {
     },
 
     /** Resolves once no delivery is due or under way. */
-    settle: () => Promise.all(couriers.map((courier) => courier.settle())),
+    settle: () => Promise.all(workers.map((worker) => worker.settle())),
 
     start: peers.start,
 
@@ -76,7 +94,7 @@ export function createAlerts(deps) {
     async stop() {
       hub.stop();
       await jobs.stop();
-      await Promise.all(couriers.map((courier) => courier.finish()));
+      await Promise.all(workers.map((worker) => worker.finish()));
       await peers.stop();
     },
   };

@@ -1,19 +1,46 @@
-import { prepared } from './prepared.js';
+import { hash } from 'node:crypto';
 
-/** It selects no column, so it is not waited for. The next statement runs, and reads, only once the lock is held. */
-const lockRow = prepared((db, p) => db.selectFrom('companies').where('id', '=', p.id).forNoKeyUpdate());
+// SQLite has one writer at a time and needs none of these. On PostgreSQL they are advisory locks, held until the
+// transaction ends. Every transaction takes its locks first and in one order, so they can't deadlock: the company,
+// then a driver, then vehicles by id.
 
-/**
- * Makes a company's writes take turns until the transaction ends, as SQLite's already do. With one lock, taken first,
- * they can't deadlock, and each member's alerts are numbered in commit order.
- */
+/** A lock's number, which is safe to write into SQL. Two names that share one would only wait for each other. */
+const keyOf = (name) => parseInt(hash('md5', name).slice(0, 13), 16);
+
+const exclusive = (name) => `pg_advisory_xact_lock(${keyOf(name)})`;
+const shared = (name) => `pg_advisory_xact_lock_shared(${keyOf(name)})`;
+
+const numberingOf = (companyId) => `alerts of ${companyId}`;
+
+const select = async (tx, expression) => (await tx.runPrepared({ sql: `select ${expression} as value` }))[0].value;
+
+/** Takes a company's lock inside a transaction that spans several. Take them in the order of their ids. */
 export async function lockCompany(tx, id) {
-  if (tx.isPostgres) await lockRow(tx, { id });
+  if (tx.isPostgres) await select(tx, exclusive(id));
 }
 
-/** Runs `work(tx)` in a transaction that holds the company's lock. */
-export const inCompany = (db, companyId, work) =>
-  db.transact(async (tx) => {
-    await lockCompany(tx, companyId);
-    return work(tx);
-  });
+/** Runs `work(tx)` in a transaction while nothing else in the company is written. The usual way to write. */
+export const inCompany = (db, companyId, work) => db.transact(work, { locks: `select ${exclusive(companyId)}` });
+
+/**
+ * Runs `work(tx)` beside other drivers' work on other vehicles, but never beside `inCompany`. It is for the morning's
+ * submits. `work` may read anything that only `inCompany` changes, and write only this driver's and these vehicles'
+ * records. `tx.sharesCompany` tells alerts that they can't be numbered yet.
+ */
+export function inVehicles(db, { companyId, driverId, vehicleIds }, work) {
+  const locks = [shared(companyId), ...[driverId, ...vehicleIds.toSorted()].map(exclusive)];
+  return db.transact(work, { locks: `select ${locks}`, sharesCompany: db.isPostgres });
+}
+
+/** Runs `work(tx)` while nobody else can number the company's alerts. Submits carry on beside it. */
+export const inAlertNumbering = (db, companyId, work) =>
+  db.transact(work, { locks: `select ${shared(companyId)}, ${exclusive(numberingOf(companyId))}` });
+
+/** The same locks for several companies, without waiting. @returns {Promise<string[]>} those whose locks were free */
+export async function tryAlertNumbering(tx, companyIds) {
+  const attempts = companyIds.map(
+    (id) => `pg_try_advisory_xact_lock_shared(${keyOf(id)}) and pg_try_advisory_xact_lock(${keyOf(numberingOf(id))})`,
+  );
+  const taken = await select(tx, `array[${attempts}]`);
+  return companyIds.filter((_, index) => taken[index]);
+}

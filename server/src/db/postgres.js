@@ -1,70 +1,67 @@
-import { PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-
-import { preparedStatement } from './prepared.js';
 
 const { INT8, TIMESTAMPTZ } = pg.types.builtins;
 const READERS = { [INT8]: Number, [TIMESTAMPTZ]: (text) => new Date(text).toISOString() };
 
-const NO_ROWS = Promise.resolve({ rows: [] });
-
-/** The last answer, or the first failure, once every statement has been answered. */
-async function lastOf(answers) {
-  const outcomes = await Promise.allSettled(answers);
-  const failure = outcomes.find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
-  return outcomes.at(-1).value;
-}
+/** Kysely on anything with a pool's `connect`. A statement from `prepared` has a name, so it is planned only once. */
+const kyselyOn = (pool) =>
+  Object.assign(new Kysely({ dialect: new PostgresDialect({ pool }) }), {
+    isPostgres: true,
+    runPrepared: async ({ name, sql }, values) => (await pool.query({ name, text: sql, values })).rows,
+  });
 
 /**
- * Round trips are most of a write's cost, and the company's lock is held through them. So `begin`, and a transaction's
- * prepared locks and writes that return nothing, are not waited for: they leave with the next statement that is, at
- * the latest `commit`, which fails with their error. Prepared statements are named, to be planned only once.
+ * One transaction's use of a client. Each statement's promise settles with that statement's own result. Statements
+ * that are started together, as in `Promise.all`, leave in one packet and run in that order, in one round trip.
  */
-class PipelinedClient extends pg.Client {
-  #sentAhead = [];
-  /** `none`, `begun`, or `open` once a statement has waited on `begin`, so that no write can outrun a failed one. */
-  #transaction = 'none';
-
-  constructor(options) {
-    super({ ...options, pipeline: true });
-  }
-
-  query(text, values, callback) {
-    if (callback || typeof text !== 'string') return super.query(text, values, callback);
-    const statement = preparedStatement(text);
-    const send = () => super.query(statement ? { name: statement.name, text } : text, values);
-    if (text === 'begin') this.#transaction = 'begun';
-    const mayGoAhead = this.#transaction === 'open' || (this.#transaction === 'begun' && text.startsWith('select'));
-    if (text === 'begin' || (mayGoAhead && statement?.returnsNothing)) return this.#sendAhead(send);
-    if (this.#transaction === 'begun') this.#transaction = 'open';
-    if (text === 'commit' || text === 'rollback') this.#transaction = 'none';
-    const earlier = this.#sentAhead.splice(0);
-    if (earlier.length === 0 || text === 'rollback') return send();
-    return lastOf([...earlier, send()]);
-  }
-
-  #sendAhead(send) {
-    const { stream } = this.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    const answer = send();
-    // A failure is heard by the next statement that waits.
-    answer.catch(() => {});
-    this.#sentAhead.push(answer);
-    return NO_ROWS;
-  }
+function sessionOn(client) {
+  const { stream } = client.connection;
+  let ended = false;
+  const session = {
+    async query(...statement) {
+      // It would otherwise run outside the transaction, or in someone else's.
+      if (ended) throw new Error('The transaction has ended.');
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      return client.query(...statement);
+    },
+    finish(verb) {
+      ended = true;
+      return client.query(verb);
+    },
+    connect: () => ({ query: session.query, release() {} }),
+  };
+  return session;
 }
+
+const transactionsOn = (pool) => async (work, locks) => {
+  const client = await pool.connect();
+  const session = sessionOn(client);
+  let connectionFault;
+  try {
+    await session.query(locks ? `begin; ${locks}` : 'begin');
+    const result = await work(kyselyOn(session));
+    const { command } = await session.finish('commit');
+    if (command !== 'COMMIT') throw new Error('The transaction was rolled back, since a statement in it had failed.');
+    return result;
+  } catch (error) {
+    await session.finish('rollback').catch((fault) => (connectionFault = fault));
+    throw error;
+  } finally {
+    client.release(connectionFault);
+  }
+};
 
 export function connectPostgres(connectionString, log) {
   const pool = new pg.Pool({
     connectionString,
-    Client: PipelinedClient,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     types: { getTypeParser: (oid, format) => READERS[oid] ?? pg.types.getTypeParser(oid, format) },
   });
   // A connection that drops fails its own query; left unheard, its error event would also end the process.
   const reportLoss = (err) => log?.warn({ err }, 'database connection lost');
   pool.on('error', () => {}).on('connect', (client) => client.on('error', reportLoss));
-  return { dialect: new PostgresDialect({ pool }), pool };
+  return { db: Object.assign(kyselyOn(pool), { pool }), runTransaction: transactionsOn(pool) };
 }

@@ -1,11 +1,8 @@
+import { hash } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 const ROWS_A_STATEMENT = 50;
-
-const statements = new Map();
-
-/** For SQL that `prepared` made: `{name, returnsNothing}`, by which PostgreSQL's client sends it. */
-export const preparedStatement = (text) => statements.get(text);
 
 class Slot {
   constructor(name) {
@@ -15,27 +12,42 @@ class Slot {
 
 const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
 
+/** A statement's name on PostgreSQL, the same for the same SQL. */
+const nameOf = (text) => hash('md5', text);
+
 function compile(query) {
   const compiled = query.compile();
-  const returnsNothing = /^(insert|update|delete|select from) /.test(compiled.sql) && !compiled.query.returning;
-  if (!statements.has(compiled.sql)) statements.set(compiled.sql, { name: `s${statements.size}`, returnsNothing });
-  return compiled;
+  return { ...compiled, name: nameOf(compiled.sql) };
+}
+
+function valueOf(slot, values, statement) {
+  if (Array.isArray(values) || slot.name in values) return values[slot.name] ?? null;
+  throw new TypeError(`No value was given for "${slot.name}" in: ${statement.sql}`);
 }
 
 /**
- * A query that is built and compiled once for each kind of database, since building costs more than running.
+ * A query that is built and compiled once for each kind of database, since building costs more than running. It is for
+ * the paths that the benchmarks measure; use plain Kysely elsewhere. A parameter that is not given throws.
  * @param {(db: import('kysely').Kysely, p: object) => object} build uses `p.name` wherever a value will go
  * @returns {(db: import('kysely').Kysely, values?: object) => Promise<object[]>}
  */
 export function prepared(build) {
   const byDatabase = new Map();
-  return async (db, values) => {
+  return async (db, values = {}) => {
     if (!byDatabase.has(db.isPostgres)) byDatabase.set(db.isPostgres, compile(build(db, SLOTS)));
-    const compiled = byDatabase.get(db.isPostgres);
-    const parameters = compiled.parameters.map((each) => (each instanceof Slot ? (values[each.name] ?? null) : each));
-    return (await db.executeQuery({ ...compiled, parameters })).rows;
+    const statement = byDatabase.get(db.isPostgres);
+    const parameters = statement.parameters.map((each) =>
+      each instanceof Slot ? valueOf(each, values, statement) : each,
+    );
+    return db.runPrepared(statement, parameters);
   };
 }
+
+/** `column in (…)` for a prepared query, whose one value is an array of any length. */
+export const isAnyOf = (db, column, list) =>
+  db.isPostgres
+    ? sql`${sql.ref(column)} = any(${list})`
+    : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
 
 /** One `prepared` query for each shape that a caller names. Shapes must be few, as they are kept for good. */
 export function preparedByShape() {
@@ -49,7 +61,7 @@ export function preparedByShape() {
 const insertOfShape = preparedByShape();
 
 const isJson = (value) => typeof value === 'object' && value !== null && !Buffer.isBuffer(value);
-const storable = (value) => (isJson(value) ? JSON.stringify(value) : value);
+const storable = (value) => (isJson(value) ? JSON.stringify(value) : (value ?? null));
 
 /**
  * Inserts rows that all have the same columns. Arrays and objects are stored as JSON.
@@ -58,7 +70,7 @@ const storable = (value) => (isJson(value) ? JSON.stringify(value) : value);
  */
 export async function insertRows(db, table, rows, { skipDuplicates } = {}) {
   const columns = Object.keys(rows[0] ?? {});
-  const inserted = [];
+  const inserting = [];
   for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_A_STATEMENT);
     const insert = insertOfShape(`${table} ${columns} ${batch.length} ${skipDuplicates}`, (builder, p) => {
@@ -68,7 +80,7 @@ export async function insertRows(db, table, rows, { skipDuplicates } = {}) {
     });
     const values = [];
     for (const row of batch) for (const name of columns) values.push(storable(row[name]));
-    inserted.push(...(await insert(db, values)));
+    inserting.push(insert(db, values));
   }
-  return inserted;
+  return (await Promise.all(inserting)).flat();
 }

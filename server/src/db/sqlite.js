@@ -1,12 +1,17 @@
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
+
+import { sharedCommits } from './sharedCommits.js';
 
 const CACHED_STATEMENTS = 400;
 /** A submit changes about 80 pages. At four times SQLite's default, more are copied once for several commits. */
 const CHECKPOINT_PAGES = 4000;
 const READERS = { boolean: Boolean, json: JSON.parse };
 
-const bindable = (value) => (typeof value === 'boolean' ? Number(value) : value);
+function bindable(value) {
+  if (typeof value === 'boolean') return Number(value);
+  return Array.isArray(value) ? JSON.stringify(value) : value;
+}
 
 /** A statement that takes and gives booleans and JSON as PostgreSQL's driver does, going by declared column types. */
 function typedStatement(statement) {
@@ -66,7 +71,24 @@ export function connectSqlite(file) {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   sqlite.pragma('foreign_keys = ON');
-  const config = { database: withStatementCache(sqlite) };
+  const statements = withStatementCache(sqlite);
+  const config = { database: statements };
   const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config, sqlite) });
-  return { dialect, sqlite };
+  const db = Object.assign(new Kysely({ dialect }), {
+    isPostgres: false,
+    sqlite,
+    // Through Kysely, which waits for the connection, so that nothing is read from a transaction under way.
+    runPrepared: async (statement, parameters) => (await db.executeQuery({ ...statement, parameters })).rows,
+  });
+
+  /** A transaction has the connection, so its statements run at once, in the order that they are started. */
+  function runPrepared({ sql }, parameters) {
+    if (!sqlite.inTransaction) throw new Error('The transaction has ended.');
+    const statement = statements.prepare(sql);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  }
+  const share = sharedCommits(db);
+  return { db, runTransaction: (work) => share((tx) => work(Object.assign(tx, { isPostgres: false, runPrepared }))) };
 }

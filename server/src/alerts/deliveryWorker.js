@@ -5,7 +5,7 @@ import { backoffMs, DAY, MINUTE, SECOND, toIso } from '#domain';
 import { alertsToDeliver, claimDue, recordAttempts } from './deliveries.js';
 
 const AT_ONCE = 64;
-/** A busy courier's passes are this far apart, so that its commits are few and leave the disk to submits. */
+/** A busy worker's passes are this far apart, so that its commits are few and leave the disk to submits. */
 const GATHER_MS = 40;
 const BACKOFF = { first: 2 * SECOND, longest: 5 * MINUTE };
 const GIVE_UP_AFTER = DAY;
@@ -25,7 +25,7 @@ function retryTime({ attempts }, outcome, raisedAt, now) {
  * no other server takes it meanwhile, and if this one dies it simply falls due again. Delivery is thus at least once.
  * @param sender see senders.js
  */
-export function createCourier({ db, clock, log, jobs }, sender) {
+export function createDeliveryWorker({ db, clock, log, jobs }, sender) {
   const underWay = new Set();
   /** @type {import('./deliveries.js').Attempt[]} */
   const unrecorded = [];

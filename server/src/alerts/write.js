@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+import { v7 } from 'uuid';
+
+import { toIso } from '#domain';
+
+import { insertRows, isAnyOf, prepared } from '../db/prepared.js';
+import { KINDS, reachesAdmin } from './kinds.js';
+
+/**
+ * The events of one cause, such as a submit, each with its `words` for admins and for its one member.
+ * @typedef {{company_id: string, events: (import('./kinds.js').AlertEvent & {words: object})[]}} Cause
+ */
+
+/** Events are worded inside their cause's transaction, so a malformed one fails there and holds up no later alert. */
+export function withWords(event) {
+  const { admins, member } = KINDS[event.kind];
+  return { ...event, words: { admins: admins?.(event), member: member?.(event) } };
+}
+
+const selectRecipients = (db) =>
+  db
+    .selectFrom('members')
+    .select(['id', 'company_id', 'alert_seq', 'notify_fault', 'notify_shift'])
+    .where(sql`active`);
+
+const adminsOf = prepared((db, p) =>
+  selectRecipients(db)
+    .where(isAnyOf(db, 'company_id', p.companyIds))
+    .where(sql`role in ('owner', 'admin')`),
+);
+
+const membersById = prepared((db, p) => selectRecipients(db).where(isAnyOf(db, 'id', p.ids)));
+
+const saveLatestNumbers = prepared((db, p) =>
+  db
+    .updateTable('members')
+    .set('alert_seq', sql`(select max(seq) from alerts where member_id = members.id)`)
+    .where(isAnyOf(db, 'id', p.ids)),
+);
+
+/** Gives a function that lists who hears of an event, and as what. An admin who is also its driver hears it once. */
+async function findRecipients(tx, causes) {
+  const ids = causes.flatMap(({ events }) => events.filter(({ words }) => words.member).map((each) => each.driver_id));
+  const [admins, named] = await Promise.all([
+    adminsOf(tx, { companyIds: causes.map((cause) => cause.company_id) }),
+    ids.length > 0 ? membersById(tx, { ids }) : [],
+  ]);
+  // One object for each person, since their `alert_seq` is counted up on it.
+  const byId = new Map([...named, ...admins].map((member) => [member.id, member]));
+  return (companyId, event) => {
+    const told = admins.filter((admin) => admin.company_id === companyId && reachesAdmin(admin, event));
+    const driver = event.words.member && byId.get(event.driver_id);
+    const recipients = told.map((member) => ({ member, audience: 'admins' }));
+    return driver && !told.includes(driver) ? [...recipients, { member: driver, audience: 'member' }] : recipients;
+  };
+}
+
+function alertRow(event, { member, audience }, createdAt) {
+  const words = event.words[audience];
+  const forAdmins = audience === 'admins';
+  return {
+    // Version 7 starts with the time, so a commit's alerts share one page of the index.
+    id: v7(),
+    member_id: member.id,
+    seq: (member.alert_seq += 1),
+    admins_only: forAdmins,
+    kind: words.kind ?? event.kind,
+    title: words.title,
+    body: words.body,
+    severity: event.severity ?? null,
+    vehicle_id: event.vehicle_id ?? null,
+    prestart_id: event.prestart_id ?? null,
+    shift_id: event.shift_id ?? null,
+    defect_id: event.defect_id ?? null,
+    root_defect_id: (forAdmins && event.root_id) || null,
+    occurred_at: event.occurred_at,
+    created_at: createdAt,
+  };
+}
+
+/**
+ * Writes one alert for each person whom each event concerns. It needs each company's lock, or its numbering lock.
+ * A member's `alert_seq` is the number of their latest alert, and moves in the transaction that writes the alert, so
+ * the numbers have no gaps and become visible in order.
+ * @param {Cause[]} causes
+ * @returns {Promise<{event: object, alert: object}[][]>} what was written for each cause
+ */
+export async function writeAlerts(tx, causes, now) {
+  const recipientsOf = await findRecipients(tx, causes);
+  const createdAt = toIso(now);
+  const written = causes.map(({ company_id, events }) =>
+    events.flatMap((event) =>
+      recipientsOf(company_id, event).map((recipient) => ({ event, alert: alertRow(event, recipient, createdAt) })),
+    ),
+  );
+  const alerts = written.flat().map((entry) => entry.alert);
+  const ids = [...new Set(alerts.map((alert) => alert.member_id))];
+  if (alerts.length > 0) await Promise.all([insertRows(tx, 'alerts', alerts), saveLatestNumbers(tx, { ids })]);
+  return written;
+}
