@@ -1,4 +1,4 @@
-import { DAY, isUnderWay } from '@prestart/domain';
+import { DAY, isUnderWay, withShiftFacts } from '@prestart/domain';
 import { createSlice } from '@reduxjs/toolkit';
 
 import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events';
@@ -12,8 +12,7 @@ import { isAheadOf, mergeShift } from '../utils/mergeRecords';
 
 const TABLES = ['prestarts', 'shifts', 'defects'];
 const KEPT_AFTER_SENDING = 3 * DAY;
-// A shift whose end is discarded is forgotten too, so that the server's word on it counts again.
-const TABLE_MADE_BY = { prestart: 'prestarts', shift_start: 'shifts', shift_end: 'shifts', fault: 'defects' };
+const TABLE_MADE_BY = { prestart: 'prestarts', shift_start: 'shifts', fault: 'defects' };
 
 function put(table, record, extra) {
   if (record) table[record.id] = { ...table[record.id], ...record, ...extra };
@@ -22,7 +21,17 @@ function put(table, record, extra) {
 /** A shift counts as sent only once the server has all of its facts. */
 function storeShift(state, shift, sent) {
   const local = state.shifts[shift.id];
-  put(state.shifts, mergeShift(shift, local), !(local && isAheadOf(shift, local)) && sent);
+  // A deactivated member is told only that their upload was stored.
+  if (!shift.facts) return put(state.shifts, local && shift, sent);
+  return put(state.shifts, mergeShift(shift, local), !(local && isAheadOf(shift, local)) && sent);
+}
+
+/** Takes back the fact that a queue item made, if it made one. The server's word on the shift then counts again. */
+function forgetFact(state, { subject, body }) {
+  const shift = state.shifts[subject];
+  if (!shift?.facts.some(({ id }) => id === body.client_id)) return;
+  const facts = shift.facts.filter(({ id }) => id !== body.client_id);
+  state.shifts[subject] = withShiftFacts({ ...shift, facts, status: isUnderWay(shift) ? shift.status : 'active' });
 }
 
 function storeRefusal(state, prestartId, reason) {
@@ -82,10 +91,13 @@ const localRecords = createSlice({
         const sent = { account: item.account, sent_at: at, sent_seq: state.seq };
         put(state.prestarts, prestart, sent);
         if (prestart?.shift_refused) storeRefusal(state, prestart.id, prestart.shift_refused);
+        // The server may have had the same fact under another id.
+        if (shift?.facts) forgetFact(state, item);
         if (shift) storeShift(state, shift, sent);
         for (const defect of defects) storeDefect(state, defect, sent);
       })
       .addCase(itemsDiscarded, (state, { payload: { items } }) => {
+        for (const item of items) forgetFact(state, item);
         const made = (name, id) => items.some((item) => TABLE_MADE_BY[item.kind] === name && item.subject === id);
         removeWhere(state, (entry, name) => made(name, entry.id) || made('prestarts', entry.prestart_id));
       })

@@ -1,3 +1,5 @@
+import { addShiftFacts } from './shiftFactsMigration';
+
 /** Version 2 renames `journal` to `localRecords`, and a queue item's `problem.passing` to `retryable`. */
 function renameFields({ journal, outbox, ...state }) {
   const renamed = ({ passing, ...problem }) => ({ ...problem, retryable: passing });
@@ -9,6 +11,6 @@ function renameFields({ journal, outbox, ...state }) {
 }
 
 /** By version, what turns the store of the version before into it. __tests__/fixtures holds a store from each. */
-export const MIGRATIONS = { 2: renameFields };
+export const MIGRATIONS = { 2: (state) => [renameFields, addShiftFacts].reduce((next, step) => step(next), state) };
 
 export const STORE_VERSION = Math.max(...Object.keys(MIGRATIONS).map(Number));

@@ -6,7 +6,7 @@ import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events'
  * @typedef {object} OutboxItem one write that waits to be sent; the slice holds them in the order they happened
  * @property {string} id
  * @property {string} account
- * @property {'prestart'|'shift_start'|'shift_end'|'fault'|'photo'} kind
+ * @property {'prestart'|'shift_start'|'shift_end'|'shift_correction'|'fault'|'photo'} kind
  * @property {string} subject the id of the pre-start, shift or defect that it makes or adds to
  * @property {string[]} needs ids of the items that must be stored first
  * @property {object} body
@@ -33,8 +33,9 @@ const outbox = createSlice({
     attemptBegun: onItem((item) => {
       item.attempted = true;
     }),
+    /** Safe after an attempt too: if that one arrived, the server keeps it and ignores this body. */
     bodyRevised: onItem((item, { body }) => {
-      if (!item.attempted) item.body = body;
+      item.body = body;
     }),
     retryStateChanged: onItem((item, { failures, problem }) => {
       Object.assign(item, { failures, problem });

@@ -45,7 +45,10 @@ export const selectLocalRecords = createSelector(
     const shifts = mine(localRecords.shifts).map((shift) => ({
       ...shift,
       defects: defects.filter((defect) => defect.shift_id === shift.id && !defect.item_id),
-      sync: syncOf(about(shift.id, 'shift_start', 'shift_end'), storageFailed),
+      sync: syncOf(
+        items.filter((item) => item.subject === shift.id),
+        storageFailed,
+      ),
     }));
     const prestarts = mine(localRecords.prestarts).map((prestart) => ({
       ...prestart,

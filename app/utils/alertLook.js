@@ -8,6 +8,8 @@ const BY_KIND = {
   auto_close: statusLook('shift', 'auto_closed'),
   shift_closed: statusLook('shift', 'auto_closed'),
   shift_conflict: statusLook('flag', 'conflict'),
+  shift_conflict_cleared: look('success', 'git-compare'),
+  shift_archived_vehicle: statusLook('flag', 'archived_vehicle'),
   shift_unfit_vehicle: statusLook('flag', 'unfit_vehicle'),
   vehicle_unfit: statusLook('severity', 'critical'),
   fault_acknowledged: statusLook('defect', 'acknowledged'),

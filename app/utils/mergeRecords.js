@@ -1,3 +1,5 @@
+import { withShiftFacts } from '@prestart/domain';
+
 // One record from the server's copy and this phone's, of which either may be missing. The server's word stands, with
 // the facts that only the phone holds laid over it. Fields that only the phone has, such as `sync`, are kept.
 
@@ -19,11 +21,10 @@ const mergedDefects = (remote, local) =>
   local.defects && { defects: mergeLists(mergeDefect, remote.defects, local.defects) };
 
 /** Whether the phone's copy of a shift holds facts that this copy of the server's lacks. */
-export const isAheadOf = (remote, local) =>
-  ['end_at', 'end_odometer'].some((field) => local[field] != null && remote[field] == null);
+export const isAheadOf = (remote, local) => local.facts.some((fact) => !remote.facts.some(({ id }) => id === fact.id));
 
 export const mergeShift = merging((remote, local) => ({
-  ...(isAheadOf(remote, local) && { status: local.status, end_at: local.end_at, end_odometer: local.end_odometer }),
+  ...(isAheadOf(remote, local) && withShiftFacts(remote, local.facts)),
   ...mergedDefects(remote, local),
 }));
 

@@ -17,10 +17,13 @@ const metresBetween = (a, b) =>
 
 const msBetween = (a, b) => Date.parse(b.recorded_at) - Date.parse(a.recorded_at);
 
-/** Whether a fix is accurate enough to move a marker or a route. An iPhone gives an invalid one a negative accuracy. */
+/**
+ * Whether a fix is good enough to move a marker or a route. With no fix, an iPhone gives a negative accuracy, and
+ * other receivers give latitude 0, longitude 0.
+ */
 export function isAccurate(point) {
   const metres = point.accuracy_m ?? 0;
-  return metres >= 0 && metres <= POINT_RULES.worstAccuracyMetres;
+  return metres >= 0 && metres <= POINT_RULES.worstAccuracyMetres && (point.lat !== 0 || point.lng !== 0);
 }
 
 /**

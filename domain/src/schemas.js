@@ -81,6 +81,24 @@ export const endOdometerSchema = (startOdometer) =>
 
 export const adminEndSchema = object({ reason: requiredParagraph('Reason', LIMITS.note) });
 
+/** Mends one or both of a shift's readings. `shift` has them as they stand. */
+export const correctionSchema = (shift) =>
+  object({
+    start_odometer: odometerField('Start reading').optional(),
+    end_odometer: odometerField('End reading').optional(),
+    reason: requiredParagraph('Reason', LIMITS.note),
+  }).test('readings', ({ start_odometer, end_odometer }, { createError }) => {
+    const refuse = (path, message) => createError({ path, message });
+    const [start, end] = [start_odometer ?? shift.start_odometer, end_odometer ?? shift.end_odometer];
+    if ((start_odometer ?? end_odometer) == null) return refuse('start_odometer', 'Give the right reading.');
+    if (end == null) return true;
+    if (shift.end_at == null) return refuse('end_odometer', 'This shift has not ended, so it has no end reading.');
+    if (!(end < start)) return true;
+    return end_odometer == null
+      ? refuse('start_odometer', `Start reading must be at most the end reading, ${groupDigits(end)}.`)
+      : refuse('end_odometer', `End reading must be at least the start reading, ${groupDigits(start)}.`);
+  });
+
 export const faultSchema = object({
   description: requiredParagraph('Description', LIMITS.description),
   severity: choiceField('Severity', SEVERITIES).required('Severity is required.'),

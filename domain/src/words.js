@@ -15,6 +15,8 @@ export const WORDS = Object.freeze({
 /** Why a shift did not start, by the code that the API gives. */
 export const SHIFT_REFUSALS = Object.freeze({
   vehicle_unfit: WORDS.vehicleUnfit,
+  vehicle_archived: 'This vehicle has been archived. Choose another, or contact admin.',
+  vehicle_towed: 'This is a trailer, so it has no shift of its own. Choose a vehicle to tow it.',
   driver_on_shift: 'You are already on a shift. End it before you start another.',
   vehicle_in_use: WORDS.vehicleInUse,
   prestart_used: 'This pre-start has already started a shift. Do a new pre-start.',
@@ -30,22 +32,3 @@ export const faultAlertWords = ({ registration, severity, description }) => ({
   title: `Fault: ${registration}`,
   body: `${SEVERITY_LABELS[severity]}: ${description}`,
 });
-
-const SHIFT_ALERTS = {
-  shift_start: ['Shift started', (driver, vehicle) => `${driver} started shift on ${vehicle}`],
-  shift_end: ['Shift ended', (driver, vehicle) => `${driver} ended shift on ${vehicle}`],
-  auto_close: ['Shift auto-closed', (driver, vehicle) => `${driver}'s shift on ${vehicle} was closed after 16 hours`],
-  shift_conflict: [
-    'Shifts clash',
-    (driver, vehicle) => `${driver} started on ${vehicle} with no signal, during another shift`,
-  ],
-  shift_unfit_vehicle: [
-    'Unfit vehicle driven',
-    (driver, vehicle) => `${driver} started on ${vehicle} with no signal, while it was unfit`,
-  ],
-};
-
-export function shiftAlertWords(kind, { driver_name, registration }) {
-  const [title, body] = SHIFT_ALERTS[kind];
-  return { title, body: body(driver_name, registration) };
-}

@@ -5,7 +5,7 @@ import { isAccurate, shouldKeepPoint, toIso } from '../src/index.js';
 
 const at = (seconds, metresNorth, accuracy_m = 5) => ({
   lat: metresNorth / 111_320,
-  lng: 0,
+  lng: 151,
   accuracy_m,
   recorded_at: toIso(seconds * 1000),
 });

@@ -121,8 +121,8 @@ test('an offline start that clashes, on an unfit vehicle, warns both sides, and 
   await report({ Brakes: 'critical' });
   await submit(sam, { shift: { started_offline: true } });
   assert.deepEqual((await wordsOf(owner)).slice(3), [
-    ['shift_conflict', 'Shifts clash', 'Sam Lee started on ABC123 with no signal, during another shift'],
-    ['shift_unfit_vehicle', 'Unfit vehicle driven', 'Sam Lee started on ABC123 with no signal, while it was unfit'],
+    ['shift_conflict', 'Shifts clash', "Sam Lee's shift on ABC123 overlaps Kim Wu's shift on ABC123"],
+    ['shift_unfit_vehicle', 'Unfit vehicle driven', 'Sam Lee set off with ABC123 while it was unfit'],
   ]);
   assert.deepEqual(await alertKinds(sam), ['shift_conflict', 'shift_unfit_vehicle']);
 

@@ -40,14 +40,22 @@ test('points are stored once and read oldest first, and the newest is the positi
 
 test('a wild fix, or one from before the shift or the future, moves neither marker nor route', async (t) => {
   const { at, send, track, driver } = await onTheRoad(t);
-  const { status } = await send([at(-1), at(5, { accuracy_m: null }), at(6, { accuracy_m: 2500 }), at(70)]);
+  const { status } = await send([
+    at(-1),
+    at(5, { accuracy_m: null }),
+    at(6, { accuracy_m: 2500 }),
+    at(70),
+    at(7, { lat: 0, lng: 0 }),
+  ]);
   assert.deepEqual([status, await track(), (await driver()).position.lat], [200, [5], 5]);
 });
 
 test('no point is kept from after the end, even one that arrived before the end did', async (t) => {
-  const { sam, shift, at, send, track, endShift } = await onTheRoad(t);
+  const { server, sam, shift, at, send, track, endShift } = await onTheRoad(t);
   await send([at(10), at(50)]);
   await endShift(sam, shift, { end_at: at(30).recorded_at });
+  const position = await server.db.selectFrom('shifts').select(['last_lat', 'last_point_at']).execute();
+  assert.deepEqual(position, [{ last_lat: 10, last_point_at: at(10).recorded_at }]);
   await send([at(20), at(40)]);
   assert.deepEqual(await track(), [10, 20]);
 });

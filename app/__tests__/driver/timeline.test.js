@@ -1,8 +1,11 @@
+import { withShiftFacts } from '@prestart/domain';
+
 import { timeline } from '../../services/reads/timeline';
 
 const at = (hour) => `2027-01-06T${String(hour).padStart(2, '0')}:00:00.000Z`;
 const prestart = (hour, fields) => ({ id: `p${hour}`, submitted_at: at(hour), ...fields });
-const shift = (hour, fields) => ({ id: `s${hour}`, start_at: at(hour), status: 'active', end_at: null, ...fields });
+const shift = (hour, fields) => withShiftFacts({ id: `s${hour}`, start_at: at(hour), flags: [], facts: [], ...fields });
+const ENDED = { facts: [{ id: 'end', kind: 'driver_end', at: at(8), end_odometer: 1200 }] };
 
 const pages = (items, hasMore = false) => ({ items, hasMore });
 const NOTHING = { prestarts: [], shifts: [] };
@@ -21,8 +24,8 @@ test('it stops where a list has more to load, but never hides an unsent record',
 });
 
 test.each([
-  ['the phone', shift(5), shift(5, { status: 'ended', end_at: at(8), sync: 'sent' })],
-  ['the server', shift(5, { status: 'ended', end_at: at(8) }), shift(5, { sync: 'sent' })],
+  ['the phone', shift(5), shift(5, { ...ENDED, sync: 'sent' })],
+  ['the server', shift(5, ENDED), shift(5, { sync: 'sent' })],
 ])('a shift is ended when only %s has heard of it', (_, theirs, mine) => {
   const [{ record }] = timeline({ prestarts: pages([]), shifts: pages([theirs]) }, { ...NOTHING, shifts: [mine] });
   expect(record.status).toBe('ended');

@@ -12,6 +12,7 @@ const KINDS = {
   prestart: { noun: 'Pre-start', icon: 'clipboard-outline' },
   shift_start: { noun: 'Shift start', icon: 'play-outline' },
   shift_end: { noun: 'Shift end', icon: 'flag-outline' },
+  shift_correction: { noun: 'Corrected reading', icon: 'create-outline' },
   fault: { noun: 'Fault', icon: 'construct-outline' },
   photo: { noun: 'Photo', icon: 'image-outline' },
   points: { noun: 'Route', icon: 'navigate-outline' },

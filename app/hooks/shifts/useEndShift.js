@@ -51,7 +51,7 @@ export default function useEndShift(id) {
       fault.discard();
       setLeaving(true);
       // The office may have ended it while the question was open, and the reading still counts.
-      const ended = (await shifts.end(end_odometer)) ?? (await shifts.addReading(shift, end_odometer));
+      const ended = await shifts.end(end_odometer, shift);
       navigation.popToTop();
       if (!ended) return showToast({ tone: 'info', title: 'This shift had already ended' });
       return showToast(ended.saved ? { title: 'Shift ended' } : NOT_SAVED);

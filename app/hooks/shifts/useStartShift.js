@@ -1,11 +1,11 @@
-import { decideShift, toIso } from '@prestart/domain';
+import { startRefusal, toIso } from '@prestart/domain';
 
 import useActiveShift from './useActiveShift';
 import useNow from '../common/useNow';
 import useRuntime from '../common/useRuntime';
 import useLocationAccess from '../location/useLocationAccess';
 
-const FINAL_REFUSALS = ['prestart_used', 'prestart_expired', 'prestart_superseded'];
+const FINAL_REFUSALS = ['vehicle_towed', 'prestart_used', 'prestart_expired', 'prestart_superseded'];
 
 /** Starting a shift from a pre-start that was saved without one. `canStart` leaves the last word to the server. */
 export default function useStartShift() {
@@ -17,7 +17,7 @@ export default function useStartShift() {
     canStart: (prestart) =>
       !FINAL_REFUSALS.includes(prestart.shift_refused) &&
       prestart.sync !== 'attention' &&
-      !decideShift(null, { type: 'start', at, prestart, driverBusy: !!shift, prestartUsed: !!prestart.shift }).refused,
+      !startRefusal({ at, prestart, driverBusy: !!shift, prestartUsed: !!prestart.shift }),
     start: (prestart) => shifts.start(prestart, { locationAvailable: isAvailable }),
   };
 }

@@ -1,9 +1,9 @@
-import { faultsWithReports, isUnderWay, vehicleCondition } from '@prestart/domain';
+import { faultsWithReports, isUnderWay, latestReading, vehicleCondition } from '@prestart/domain';
 
 function readingsOf(prestarts, shifts) {
   return [
     ...prestarts.map(({ submitted_at, odometer }) => [submitted_at, odometer]),
-    ...shifts.filter((shift) => shift.end_odometer != null).map(({ end_at, end_odometer }) => [end_at, end_odometer]),
+    ...shifts.map(latestReading).map(({ at, odometer }) => [at, odometer]),
   ].sort(([a], [b]) => Date.parse(a) - Date.parse(b));
 }
 
@@ -67,3 +67,7 @@ export function isKnownUnfit(snapshot, localRecords, vehicleId) {
   const [vehicle] = fleetView({ seq: snapshot?.seq ?? 0, items: [listed] }, localRecords, null);
   return vehicle.condition === 'unfit';
 }
+
+/** Whether the vehicle has been archived since it was picked. A driver's list leaves archived ones out. */
+export const isKnownArchived = (snapshot, vehicleId) =>
+  Boolean(snapshot) && !snapshot.items.some(({ id, archived }) => id === vehicleId && !archived);

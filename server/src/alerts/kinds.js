@@ -1,4 +1,6 @@
-import { faultAlertWords, shiftAlertWords } from '#domain';
+import { faultAlertWords } from '#domain';
+
+import { SHIFT_KINDS } from './shiftKinds.js';
 
 /**
  * Something that happened, as the operation that caused it tells it. Which fields count depends on `kind`.
@@ -21,16 +23,6 @@ import { faultAlertWords, shiftAlertWords } from '#domain';
  * @property {string} [reason]
  */
 
-const aboutShift = (event) => shiftAlertWords(event.kind, event);
-
-const shiftClosed = ({ registration, by_name, reason }) => ({
-  kind: 'shift_closed',
-  title: 'Your shift was closed',
-  body: by_name
-    ? `${by_name} ended your shift on ${registration}${reason ? `: ${reason}` : ''}`
-    : `Your shift on ${registration} was closed after 16 hours`,
-});
-
 /**
  * For each kind: `admins` words it for owners and admins who have any of `toggles` on (all of them, if it names no
  * toggles), and `member` words it for the event's `driver_id`.
@@ -44,25 +36,7 @@ export const KINDS = {
       return { title: `${title} (not acknowledged)`, body };
     },
   },
-  shift_start: { toggles: ['notify_shift'], admins: aboutShift },
-  shift_end: { toggles: ['notify_shift'], admins: aboutShift },
-  auto_close: { toggles: ['notify_shift'], admins: aboutShift, member: shiftClosed },
-  shift_conflict: {
-    toggles: ['notify_shift'],
-    admins: aboutShift,
-    member: ({ registration }) => ({
-      title: 'Shifts clash',
-      body: `Your shift on ${registration} overlaps another. It is recorded; contact admin.`,
-    }),
-  },
-  shift_unfit_vehicle: {
-    toggles: ['notify_shift', 'notify_fault'],
-    admins: aboutShift,
-    member: ({ registration }) => ({
-      title: `Vehicle unfit: ${registration}`,
-      body: 'It had a Critical fault when your shift started. Stop when it is safe and contact admin.',
-    }),
-  },
+  ...SHIFT_KINDS,
   text_cap: {
     admins: () => ({
       title: 'Text limit reached',
@@ -87,7 +61,6 @@ export const KINDS = {
       body: `${by_name} resolved "${description}": ${note}`,
     }),
   },
-  shift_closed: { member: shiftClosed },
   test: { member: () => ({ title: 'Test alert', body: 'Fault and shift alerts will reach you this way.' }) },
 };
 

@@ -39,6 +39,7 @@ export const problems = {
     problem(409, 'last_owner', `${company} needs an owner. Make someone else an owner first, or delete the company.`),
   checklistChanged: () => problem(409, 'checklist_changed', 'Someone else changed this checklist after you opened it.'),
   neverPublished: () => problem(409, 'never_published', 'This checklist has no published version. Retire it instead.'),
+  shiftEnded: () => problem(409, 'shift_ended', 'You have ended this shift. Ask an admin to correct its readings.'),
   shiftRefused: (reason) => problem(409, reason, SHIFT_REFUSALS[reason]),
   alreadyResolved: (name) => problem(409, 'already_resolved', `${name} has already resolved this fault.`),
   backwardStep: (status) => problem(409, 'backward_step', `This fault is already ${status} and can't go back.`),

@@ -6,8 +6,9 @@ import { ownRecord } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { createOnce } from '../http/idempotency.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
-import { shiftEvent } from '../shifts/change.js';
+import { shiftEvent } from '../shifts/events.js';
 import { findShift, shiftsUnderWay } from '../shifts/queries.js';
+import { reflagShiftsOn } from '../shifts/review.js';
 import { findDefect, findRoot, presentReport } from './queries.js';
 
 const NEW_FAULT = {
@@ -128,7 +129,10 @@ export async function reportFaults(tx, source, faults) {
     events.push(faultEvent(defect, !isNews));
   }
   await insertRows(tx, 'defects', rows);
-  return { defects, events: [...events, ...(await warnDrivers(tx, source, defects))] };
+  events.push(...(await warnDrivers(tx, source, defects)));
+  const [since] = rows.flatMap((row) => (row.severity === 'critical' ? row.created_at : [])).sort();
+  if (since) events.push(...(await reflagShiftsOn(tx, source.vehicle_id, since)));
+  return { defects, events };
 }
 
 /** A fault found on the road. It is taken after the shift has ended too, since it may have waited for signal. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { SHIFT_REFUSALS, isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
+import { isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
@@ -11,7 +11,7 @@ import { createOnce } from '../http/idempotency.js';
 import { lateWorkFlags } from '../records/evidence.js';
 import { findPrestart } from '../records/prestarts.js';
 import { recordCheck } from '../records/readings.js';
-import { startShift } from '../shifts/start.js';
+import { startWithCheck } from '../shifts/start.js';
 import { readCheck } from './body.js';
 import { presentPrestart, withOutcome } from './queries.js';
 
@@ -75,7 +75,6 @@ async function storeEvidence(tx, caller, { body, template, check, now }) {
   faults.sort((a, b) => a.item.position - b.item.position);
   return {
     prestart: Object.assign(row, names, { template_name: template.name, deactivated_at }),
-    vehicleUnfit: Boolean(facts.unfit) || status === 'unfit',
     ...(await reportFaults(tx, source, faults)),
   };
 }
@@ -87,30 +86,13 @@ async function submit({ db, clock, alerts, findVersion }, caller, body) {
   if (!template) throw problems.notFound('That version of the checklist');
   const check = readCheck(body, template, now);
 
-  const attempt = ({ presumeFree }) =>
-    inCompany(db, caller.company.id, async (tx) => {
-      const { prestart, defects, events, vehicleUnfit } = await storeEvidence(tx, caller, {
-        body,
-        template,
-        check,
-        now,
-      });
-      const request = body.shift && { ...body.shift, start_at: body.submitted_at, path: 'shift.' };
-      const start = request
-        ? await startShift(tx, prestart, request, { now, presumed: presumeFree && { vehicleUnfit } })
-        : { refused: vehicleUnfit && 'vehicle_unfit', events: [] };
-      if (start.refused) await noteRefusal(tx, Object.assign(prestart, { shift_refused: start.refused }));
-      await alerts.raise(tx, caller.company.id, [...events, ...start.events]);
-      return { prestart: presentPrestart(prestart, start.shift), defects };
-    });
-
-  // The driver and the vehicle are nearly always free. Presuming so saves a round trip under the company's lock.
-  try {
-    return await attempt({ presumeFree: true });
-  } catch (error) {
-    if (!(error.code in SHIFT_REFUSALS)) throw error;
-    return attempt({ presumeFree: false });
-  }
+  return inCompany(db, caller.company.id, async (tx) => {
+    const { prestart, defects, events } = await storeEvidence(tx, caller, { body, template, check, now });
+    const start = await startWithCheck(tx, prestart, body, now);
+    if (start.refused) await noteRefusal(tx, Object.assign(prestart, { shift_refused: start.refused }));
+    await alerts.raise(tx, caller.company.id, [...events, ...start.events]);
+    return { prestart: presentPrestart(prestart, start.shift), defects };
+  });
 }
 
 /** @param {object} deps with `findVersion` from publishedVersions */

@@ -1,15 +1,16 @@
 import { SHIFT_STATUSES } from '#domain';
 
 import { defectsOf } from '../defects/queries.js';
-import { readableRecord } from '../http/access.js';
+import { isAdmin, readableRecord } from '../http/access.js';
 import { sendOnce } from '../http/idempotency.js';
 import { listFilters, statusFilter } from '../http/listFilters.js';
 import { route } from '../http/route.js';
 import { shownTo } from '../records/evidence.js';
-import { endBody, pointsBody, startBody } from '../shifts/bodies.js';
+import { correctionBody, endBody, pointsBody, startBody } from '../shifts/bodies.js';
+import { correctShift } from '../shifts/corrections.js';
 import { endShift } from '../shifts/end.js';
 import { addPoints, readTrack } from '../shifts/points.js';
-import { findShift, listShifts, presentShift } from '../shifts/queries.js';
+import { describeClashes, findShift, listShifts, presentShift } from '../shifts/queries.js';
 import { startFromSavedPrestart } from '../shifts/start.js';
 
 const shiftFilters = listFilters(SHIFT_STATUSES).shape({ shown_as: statusFilter('shown_as', SHIFT_STATUSES) });
@@ -24,7 +25,11 @@ export function shiftRoutes(app, deps) {
 
   app.get('/shifts/:id', route('member', 'A shift, with the faults reported during it'), async (request) => {
     const shift = await readShift(request);
-    return { ...presentShift(shift), defects: await defectsOf(db, 'shift_id', shift.id) };
+    return {
+      ...presentShift(shift),
+      clashes: isAdmin(request.caller) ? await describeClashes(db, shift) : [],
+      defects: await defectsOf(db, 'shift_id', shift.id),
+    };
   });
 
   app.post(
@@ -40,6 +45,15 @@ export function shiftRoutes(app, deps) {
     '/shifts/:id/end',
     route('member', 'End a shift', { body: endBody, deactivated: 'uploads' }),
     async ({ caller, params, body }) => shownTo(caller, await endShift(deps, caller, params.id, body)),
+  );
+
+  app.post(
+    '/shifts/:id/corrections',
+    route('member', "Correct a shift's readings", { body: correctionBody, deactivated: 'uploads' }),
+    async ({ caller, params, body }, reply) => {
+      const { created, record } = await correctShift(deps, caller, params.id, body);
+      return sendOnce(reply, { created, record: shownTo(caller, record) });
+    },
   );
 
   app.get('/shifts/:id/points', route('member', "A shift's track, oldest first"), async (request) => ({

@@ -1,8 +1,8 @@
-import { SPANS, toIso } from '#domain';
+import { SPANS, autoCloseTime, isUnderWay, toIso } from '#domain';
 
 import { inCompany } from '../db/locks.js';
-import { changeShift } from './change.js';
 import { findShift } from './queries.js';
+import { addFacts } from './review.js';
 
 /** Closes every shift that has run 16 hours. Each is read again under its company's lock, so it closes only once. */
 export async function autoCloseShifts({ db, clock, alerts }) {
@@ -15,7 +15,10 @@ export async function autoCloseShifts({ db, clock, alerts }) {
     .execute();
   for (const { id, company_id } of overdue) {
     await inCompany(db, company_id, async (tx) => {
-      const events = await changeShift(tx, await findShift(tx, id), { type: 'auto_close', now });
+      const shift = await findShift(tx, id);
+      if (!shift || !isUnderWay(shift)) return;
+      const close = { id: 'auto_close', kind: 'auto_close', at: autoCloseTime(shift.start_at), received_at: now };
+      const { events } = await addFacts(tx, shift, [close]);
       await alerts.raise(tx, company_id, events);
     });
   }

@@ -20,6 +20,11 @@ export const endBody = objectOf(
   { client_id: writeId, end_at: time, end_odometer: odometer, reason: typed('Why an admin ends it, with no odometer') },
 );
 
+export const correctionBody = objectOf(
+  { client_id: writeId, reason: typed('Why the reading was wrong') },
+  { start_odometer: odometer, end_odometer: odometer, corrected_at: time },
+);
+
 const point = objectOf(
   { client_id: writeId, lat: between(-90, 90), lng: between(-180, 180), recorded_at: time },
   { accuracy_m: { type: 'number' } },

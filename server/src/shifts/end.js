@@ -1,62 +1,68 @@
-import { adminEndSchema, endOdometerSchema, isUnderWay, toIso } from '#domain';
+import { randomUUID } from 'node:crypto';
+
+import { adminEndSchema, endOdometerSchema, isUnderWay, withShiftFacts } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { inCompany } from '../db/locks.js';
-import { isAdmin, readableRecord } from '../http/access.js';
+import { isAdmin } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
-import { recordEndReading } from '../records/readings.js';
-import { changeShift, shiftEvent } from './change.js';
-import { findShift, presentShift, shiftsUnderWay } from './queries.js';
+import { changeShift } from './change.js';
+import { doubts, madeBy } from './facts.js';
+import { findShift, shiftsUnderWay } from './queries.js';
+import { addFacts } from './review.js';
 
-async function endByDriver(tx, shift, body, now) {
-  if (shift.end_odometer !== null) return [];
-  const { end_odometer: odometer } = readForm(endOdometerSchema(shift.start_odometer), body);
+/**
+ * The least that an end dated `at` may read. A phone with no signal can't know that the start reading was corrected
+ * afterwards. An end that comes after the driver's first is only shown beside it, so it may read anything.
+ */
+function lowestReading(shift, at) {
+  if (shift.facts.some((fact) => fact.kind === 'driver_end' && fact.at <= at)) return 0;
+  const asItStood = withShiftFacts({ ...shift, facts: shift.facts.filter((fact) => fact.at <= at) });
+  return Math.min(asItStood.start_odometer, shift.start_odometer);
+}
+
+function driverEnd(shift, member, body, now) {
   const times = timesReceivedAt(now);
   const at = times.take('end_at', body.end_at ?? now);
-  const flags = new Set([...shift.flags, ...times.flags, ...lateWorkFlags(shift.deactivated_at, at)]);
-
-  // A reading for a shift that was closed for its driver comes dated at that close. When it was really read is
-  // unknown, so it gives way to any that the vehicle has had since the shift began.
-  await recordEndReading(tx, shift, odometer, at === shift.end_at ? shift.start_at : at);
-  return changeShift(tx, shift, { type: 'driver_end', at, odometer, now }, () => ({
-    flags: JSON.stringify([...flags]),
-    ...(times.reported && { reported_times: JSON.stringify({ ...shift.reported_times, ...times.reported }) }),
-  }));
+  const late = lateWorkFlags(shift.deactivated_at, at);
+  const { end_odometer } = readForm(endOdometerSchema(lowestReading(shift, at)), body);
+  // An end that has no client_id, or was stored by 1.0.0 without it, is known again by what it says.
+  const isSame = (end) => end.end_odometer === end_odometer && (end.at === at || !body.end_at || times.reported);
+  if (shift.facts.some((fact) => fact.kind === 'driver_end' && isSame(fact))) return null;
+  const id = body.client_id ?? randomUUID();
+  return { id, kind: 'driver_end', at, end_odometer, ...madeBy(member, now), ...doubts(times, late) };
 }
 
-async function endByAdmin(tx, shift, { by, reason, now }) {
-  const events = await changeShift(tx, shift, { type: 'admin_end', at: now, now }, (change) =>
-    change.status === 'ended' ? { end_reason: reason, ended_by: by.id } : {},
-  );
-  if (events[0]?.kind === 'shift_end' && by.id !== shift.driver_id) {
-    events.push({ ...shiftEvent('shift_closed', { ...shift, end_at: now }), by_name: by.display_name, reason });
-  }
-  return events;
-}
+const adminEnd = ({ by, reason, now }, id) => ({ id, kind: 'admin_end', at: now, reason, ...madeBy(by, now) });
 
-/** Ends whatever a member is driving. Needs the company's lock, and gives the events for alerts.raise. */
-export async function closeShiftsOf(tx, member, ending) {
-  const events = [];
-  for (const { id } of await shiftsUnderWay(tx, member.company_id, { driverId: member.id })) {
-    // Read afresh, because ending one may have made the next active.
-    events.push(...(await endByAdmin(tx, await findShift(tx, id), ending)));
-  }
-  return events;
+/** One that comes too late to count is kept for its reason. */
+function endWithReason(shift, by, body, now) {
+  if (!by.active) throw problems.deactivated();
+  if (!isUnderWay(shift) && body.reason == null) return null;
+  const { reason } = readForm(adminEndSchema, body);
+  if (shift.facts.some((end) => end.kind === 'admin_end' && end.by_id === by.id && end.reason === reason)) return null;
+  return adminEnd({ by, reason, now }, body.client_id ?? randomUUID());
 }
 
 /** A driver ends their own shift with a reading. An admin ends anyone's, their own included, with a reason. */
-export const endShift = ({ db, clock, alerts }, caller, id, body) =>
-  inCompany(db, caller.company.id, async (tx) => {
-    const now = toIso(clock.now());
-    const shift = readableRecord(caller, await findShift(tx, id), 'Shift');
-    const givesReason = isAdmin(caller) && body.reason != null && body.end_odometer == null;
+export async function endShift(deps, caller, id, body) {
+  const givesReason = isAdmin(caller) && body.reason != null && body.end_odometer == null;
+  const { record } = await changeShift(deps, caller, { id, clientId: body.client_id }, (shift, now) => {
     const asDriver = shift.driver_id === caller.member.id && !givesReason;
-    if (!asDriver && !caller.member.active) throw problems.deactivated();
-    if (!asDriver && !isUnderWay(shift)) return presentShift(shift);
-    const events = asDriver
-      ? await endByDriver(tx, shift, body, now)
-      : await endByAdmin(tx, shift, { ...readForm(adminEndSchema, body), by: caller.member, now });
-    await alerts.raise(tx, shift.company_id, events);
-    return presentShift(await findShift(tx, id));
+    return (asDriver ? driverEnd : endWithReason)(shift, caller.member, body, now);
   });
+  return record;
+}
+
+/**
+ * Ends whatever a member is driving. Needs the company's lock, and gives the events for alerts.raise.
+ * @param {{by: object, reason: string, now: string}} ending
+ */
+export async function closeShiftsOf(tx, member, ending) {
+  const events = [];
+  for (const { id } of await shiftsUnderWay(tx, member.company_id, { driverId: member.id })) {
+    // Read afresh, because ending one may have changed the next.
+    events.push(...(await addFacts(tx, await findShift(tx, id), [adminEnd(ending, randomUUID())])).events);
+  }
+  return events;
+}

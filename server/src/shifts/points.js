@@ -1,4 +1,6 @@
-import { SPANS, autoCloseTime, isAccurate, isUnderWay, toIso } from '#domain';
+import { sql } from 'kysely';
+
+import { SPANS, isAccurate, isUnderWay, latestEnd, toIso } from '#domain';
 
 import { insertRows, prepared } from '../db/prepared.js';
 import { ownRecord } from '../http/access.js';
@@ -37,10 +39,18 @@ const trackOf = prepared((db, p) =>
 
 export const readTrack = (db, id) => trackOf(db, { id });
 
+/** For the driver's privacy, no position is kept from after the shift's end. */
+export async function dropLaterPoints(tx, { id, end_at }) {
+  await tx.deleteFrom('location_points').where('shift_id', '=', id).where('recorded_at', '>', end_at).execute();
+  await sql`update shifts set (last_lat, last_lng, last_point_at) = (
+    select lat, lng, recorded_at from location_points where shift_id = ${id} order by recorded_at desc limit 1
+  ) where id = ${id} and last_point_at > end_at`.execute(tx);
+}
+
 /** The rows for the points that are accurate and inside the shift's hours, by client_id. */
 function rowsWithin(shift, id, points, now) {
   const first = Date.parse(shift.start_at);
-  const last = Math.min(Date.parse(shift.end_at ?? autoCloseTime(shift.start_at)), now + SPANS.clockAhead);
+  const last = Math.min(Date.parse(latestEnd(shift)), now + SPANS.clockAhead);
   const rows = new Map();
   for (const point of points) {
     const { client_id, lat, lng, accuracy_m = null } = point;
@@ -53,12 +63,14 @@ function rowsWithin(shift, id, points, now) {
   return rows;
 }
 
-async function storePoints(tx, caller, { id, points, now }, insert) {
+async function storePoints(tx, caller, { id, points, now, alerts }, insert) {
   const shift = ownRecord(caller, (await lockShift(tx, { id }))[0], 'Shift');
   const added = await insert(tx, rowsWithin(shift, id, points, now));
   const outcome = { stored: added.length, shift_over: !isUnderWay(shift) };
   if (added.length === 0) return outcome;
 
+  // An open record says that there is no route until it hears of one, and a finished one no longer asks.
+  if (outcome.shift_over || shift.point_count === 0) tx.afterCommit(() => alerts.changed(shift.company_id));
   const newest = added.reduce((best, row) => (row.recorded_at < best.recorded_at ? best : row));
   const position = { last_lat: newest.lat, last_lng: newest.lng, last_point_at: newest.recorded_at };
   const hasNewer = shift.last_point_at > newest.recorded_at;
@@ -82,8 +94,9 @@ async function insertNew(tx, rows) {
  * first tried as such, which needs no answer from the database until the commit.
  * @returns {Promise<{stored: number, shift_over: boolean}>} `shift_over` tells a phone in a pocket to stop tracking
  */
-export async function addPoints({ db, clock }, caller, id, points) {
-  const attempt = (insert) => db.transact((tx) => storePoints(tx, caller, { id, points, now: clock.now() }, insert));
+export async function addPoints({ db, clock, alerts }, caller, id, points) {
+  const attempt = (insert) =>
+    db.transact((tx) => storePoints(tx, caller, { id, points, now: clock.now(), alerts }, insert));
   try {
     return await attempt(insertAll);
   } catch (error) {

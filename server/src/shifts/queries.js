@@ -1,16 +1,15 @@
 import { sql } from 'kysely';
 
-import { LIMITS, SHIFT_STATUSES } from '#domain';
+import { SHIFT_STATUSES } from '#domain';
 
-import { prepared, preparedByShape } from '../db/prepared.js';
+import { isAnyOf, prepared, preparedByShape } from '../db/prepared.js';
 import { lister } from '../records/listing.js';
 import { presentRecord, selectRecords } from '../records/queries.js';
+import { withFacts } from './facts.js';
 
-const selectShifts = (db) =>
-  selectRecords(db, 'shifts')
-    .leftJoin('members as ender', 'ender.id', 'shifts.ended_by')
-    .select('ender.display_name as ended_by_name');
+export const selectShifts = (db) => selectRecords(db, 'shifts');
 
+/** @param {object} row from withFacts */
 export const presentShift = (row) =>
   presentRecord(row, {
     prestart_id: row.prestart_id,
@@ -21,28 +20,46 @@ export const presentShift = (row) =>
     end_odometer: row.end_odometer,
     location_available: row.location_available,
     started_offline: row.started_offline,
-    end_reason: row.end_reason ?? null,
-    ended_by_name: row.ended_by_name ?? null,
+    end_reason: row.end_reason,
+    ended_by_name: row.ended_by_name,
+    given_start_odometer: row.given_start_odometer,
+    corrections: row.corrections,
+    clashes_with: row.clashes_with,
+    unfit_vehicle_ids: row.unfit_vehicle_ids,
+    trailers: row.trailers,
+    facts: row.facts,
   });
 
 const shiftById = prepared((db, p) => selectShifts(db).where('shifts.id', '=', p.id));
 
-export const findShift = async (db, id) => (await shiftById(db, { id }))[0];
+export const findShift = async (db, id) => (await withFacts(db, await shiftById(db, { id })))[0];
+
+/** Who had what, and when, on each shift that one clashes with. */
+export async function describeClashes(db, { clashes_with }) {
+  if (clashes_with.length === 0) return [];
+  const rows = await selectShifts(db).where('shifts.id', 'in', clashes_with).orderBy('start_at').execute();
+  return rows.map(({ id, driver_name, registration, start_at, end_at }) => ({
+    id,
+    driver_name,
+    registration,
+    start_at,
+    end_at,
+  }));
+}
 
 /** The casts keep the planner on the few shifts under way, and off a driver's or a vehicle's whole history. */
 const NARROWINGS = {
   driverId: (p) => sql`cast(driver_id as text) = ${p.driverId}`,
   vehicleId: (p) => sql`cast(vehicle_id as text) = ${p.vehicleId}`,
-  waiting: () => sql`status <> 'active'`,
 };
 
 const underWayOfShape = preparedByShape();
 
 /**
  * Shifts with no end yet, oldest first: the active ones, and those waiting behind a clash.
- * @param {{driverId: string}|{vehicleId: string}|{waiting: true}} [only]
+ * @param {{driverId: string}|{vehicleId: string}} [only]
  */
-export function shiftsUnderWay(db, companyId, only = {}) {
+export async function shiftsUnderWay(db, companyId, only = {}) {
   const [narrowing] = Object.keys(only);
   const query = underWayOfShape(narrowing, (builder, p) =>
     selectShifts(builder)
@@ -51,20 +68,18 @@ export function shiftsUnderWay(db, companyId, only = {}) {
       .$if(narrowing !== undefined, (shifts) => shifts.where(NARROWINGS[narrowing](p)))
       .orderBy('start_at'),
   );
-  return query(db, { companyId, ...only });
+  return withFacts(db, await query(db, { companyId, ...only }));
 }
-
-const PAGE_SLOTS = Array.from({ length: LIMITS.pageSize }, (_, index) => index);
 
 const shiftsOfPrestarts = prepared((db, p) =>
   selectShifts(db)
-    .where('prestart_id', 'in', sql`(${sql.join(PAGE_SLOTS.map((slot) => p[slot]))})`)
+    .where(isAnyOf(db, 'prestart_id', p.ids))
     .orderBy('start_at', 'desc'),
 );
 
-/** The first shift of each of up to a page of pre-starts, by pre-start id. */
+/** The first shift of each of some pre-starts, by pre-start id. */
 export async function shiftsByPrestart(db, prestartIds) {
-  const rows = await shiftsOfPrestarts(db, prestartIds);
+  const rows = await withFacts(db, await shiftsOfPrestarts(db, { ids: prestartIds }));
   return new Map(rows.map((row) => [row.prestart_id, presentShift(row)]));
 }
 
@@ -84,5 +99,5 @@ const readPage = lister({ table: 'shifts', date: 'start_at', select: selectShift
 export async function listShifts(db, caller, filters) {
   const status = SHOWN_AS[filters.shown_as] ?? filters.status;
   const page = await readPage(db, caller, filters, { statuses: status ? [status] : SHIFT_STATUSES });
-  return { ...page, items: page.items.map(presentShift) };
+  return { ...page, items: (await withFacts(db, page.items)).map(presentShift) };
 }

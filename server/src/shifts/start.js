@@ -1,86 +1,115 @@
-import { decideShift, endOdometerSchema, toIso } from '#domain';
+import { endOdometerSchema, startRefusal, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
-import { insertRows } from '../db/prepared.js';
 import { ownRecord } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { createOnce } from '../http/idempotency.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
 import { findPrestart } from '../records/prestarts.js';
-import { recordEndReading } from '../records/readings.js';
-import { shiftEvent } from './change.js';
-import { readStartFacts } from './facts.js';
+import { doubts } from './facts.js';
 import { findShift, presentShift } from './queries.js';
+import { addFacts, addShift } from './review.js';
+import { readStartChecks } from './startChecks.js';
 
-/** The start as an event for decideShift. A deactivated driver's shift ends at their deactivation, if not before. */
-function startEventOf(prestart, request, times, now) {
-  const at = times.take('start_at', request.start_at);
-  const start = { type: 'start', at, now, prestart, startedOffline: request.started_offline ?? false };
-  if (request.end) {
-    const { end_odometer } = readForm(endOdometerSchema(prestart.odometer), request.end, `${request.path}end.`);
-    start.end = { at: times.take('end_at', request.end.end_at), odometer: end_odometer };
+/** The ends that come with a start. A deactivated driver's shift ends at their deactivation, if not before. */
+function endsWith(prestart, { end, path }, now) {
+  const ends = [];
+  if (end) {
+    const { end_odometer } = readForm(endOdometerSchema(prestart.odometer), end, `${path}end.`);
+    const times = timesReceivedAt(now);
+    const driver = { by_id: prestart.driver_id, by_name: prestart.driver_name, received_at: now };
+    const at = times.take('end_at', end.end_at);
+    ends.push({ id: end.client_id ?? 'driver_end', kind: 'driver_end', at, end_odometer, ...driver, ...doubts(times) });
   }
-  const { deactivated_at } = prestart;
-  if (deactivated_at && !(start.end?.at <= deactivated_at)) start.end = { at: deactivated_at, odometer: null };
-  return start;
+  const { deactivated_at: at } = prestart;
+  if (!at || ends[0]?.at <= at) return ends;
+  return [
+    ...ends,
+    { id: 'admin_end', kind: 'admin_end', at, received_at: now, reason: 'The driver no longer had access.' },
+  ];
 }
 
 /**
  * Starts a shift from a stored pre-start, or says why not. Needs the company's lock.
- *
- * Given `presumed` facts, it reads none, unless the shift has already happened. If the driver or the vehicle is not
- * free after all, a unique index then fails the transaction, with that refusal.
  * @param {object} prestart with the names of its driver and vehicle, and the driver's `deactivated_at`
- * @param {object} request the API's shift fields, and the `path` to them in the body
+ * @param {object} request the API's shift fields, the `path` to them in the body, and `isWithCheck` if they came in one
  * @returns {Promise<{shift?: object, refused?: string, events: object[]}>}
  */
-export async function startShift(tx, prestart, request, { now, presumed }) {
-  const hasHappened = request.started_offline || request.end;
+async function startShift(tx, prestart, request, now) {
+  const hasHappened = Boolean(request.started_offline || request.end);
   if (prestart.deactivated_at && !hasHappened) return { events: [] };
   const times = timesReceivedAt(now);
-  const start = startEventOf(prestart, request, times, now);
-  const flags = [...times.flags, ...lateWorkFlags(prestart.deactivated_at, start.at)];
+  const at = times.take('start_at', request.start_at);
+  const facts = endsWith(prestart, request, now);
+  const late = lateWorkFlags(prestart.deactivated_at, at);
 
-  const facts = presumed && !hasHappened ? presumed : await readStartFacts(tx, start);
-  const { refused, change, alerts } = decideShift(null, { ...start, ...facts });
+  const checks = await readStartChecks(tx, prestart, at);
+  const vehicleDrivenSince = checks.vehicleDrivenSince && !request.isWithCheck;
+  const refused = startRefusal({ ...checks, vehicleDrivenSince, hasHappened, at, prestart });
   if (refused) return { refused, events: [] };
-  const row = {
+
+  const { company_id, driver_id, driver_name, vehicle_id, registration, vehicle_name } = prestart;
+  const start = {
+    ...{ company_id, driver_id, driver_name, vehicle_id, registration, vehicle_name },
     id: request.client_id.toLowerCase(),
-    company_id: prestart.company_id,
-    driver_id: prestart.driver_id,
-    vehicle_id: prestart.vehicle_id,
     prestart_id: prestart.id,
+    start_at: at,
+    received_at: now,
     start_odometer: prestart.odometer,
     location_available: request.location_available ?? false,
-    started_offline: start.startedOffline,
-    received_at: now,
+    started_offline: request.started_offline ?? false,
+    flags: [...times.flags, ...late, ...(checks.archivedThen ? ['archived_vehicle'] : [])],
     reported_times: times.reported,
-    ...change,
-    flags: [...change.flags, ...flags],
+    facts,
+    current_registration: prestart.current_registration,
+    current_driver_name: prestart.current_driver_name,
   };
-  await insertRows(tx, 'shifts', [row]);
-  if (row.end_odometer !== null) await recordEndReading(tx, row, row.end_odometer, start.end.at);
-  const { driver_name, registration, vehicle_name } = prestart;
-  const shift = presentShift(Object.assign(row, { driver_name, registration, vehicle_name }));
-  return { shift, events: alerts.map((kind) => shiftEvent(kind, shift)) };
+  const { shift, events } = await addShift(tx, start, { isAlone: !hasHappened && !checks.meetsOthers });
+  return { shift: presentShift(shift), events };
 }
 
+/** The shift that a submitted check asks for. One that asks for none only learns whether its vehicle is unfit. */
+export async function startWithCheck(tx, prestart, body, now) {
+  if (body.shift) {
+    return startShift(
+      tx,
+      prestart,
+      { ...body.shift, start_at: body.submitted_at, path: 'shift.', isWithCheck: true },
+      now,
+    );
+  }
+  const { vehicleUnfit } = await readStartChecks(tx, prestart, prestart.submitted_at);
+  return { refused: (vehicleUnfit || prestart.status === 'unfit') && 'vehicle_unfit', events: [] };
+}
+
+/** A request for a shift can arrive after the phone has given up on it and started that same shift itself. */
+const notePhoneStart = ({ db, alerts }, { id, company_id }, now) =>
+  inCompany(db, company_id, async (tx) => {
+    const stored = await findShift(tx, id);
+    const fact = { id: 'phone_start', kind: 'phone_start', at: stored.start_at, received_at: now };
+    const { shift, events } = await addFacts(tx, stored, [fact]);
+    await alerts.raise(tx, company_id, events);
+    return shift;
+  });
+
 /** A start asked for later, or one that the phone made when it got no answer. */
-export function startFromSavedPrestart({ db, clock, alerts }, caller, body) {
+export function startFromSavedPrestart(deps, caller, body) {
+  const { db, clock, alerts } = deps;
   const now = toIso(clock.now());
   return createOnce({
     create: () =>
       inCompany(db, caller.company.id, async (tx) => {
         const prestart = ownRecord(caller, await findPrestart(tx, body.prestart_id.toLowerCase()), 'Pre-start');
         const request = { ...body, start_at: body.start_at ?? now, path: '' };
-        const { shift, refused, events } = await startShift(tx, prestart, request, { now });
+        const { shift, refused, events } = await startShift(tx, prestart, request, now);
         if (!shift) throw prestart.deactivated_at ? problems.deactivated() : problems.shiftRefused(refused);
         await alerts.raise(tx, caller.company.id, events);
         return shift;
       }),
     find: () => findShift(db, body.client_id.toLowerCase()),
     isOwn: (stored) => stored.driver_id === caller.member.id,
-    present: presentShift,
+    present: async (stored) =>
+      presentShift(body.started_offline && !stored.started_offline ? await notePhoneStart(deps, stored, now) : stored),
   });
 }

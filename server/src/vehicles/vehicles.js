@@ -36,14 +36,21 @@ export function addVehicle(deps, caller, { client_id, registration, name = '', t
   });
 }
 
+/** A shift that arrives late is judged by whether its vehicle was archived when it began. */
+function archiveDates(vehicle, { archived = vehicle.archived }, now) {
+  if (archived === vehicle.archived) return {};
+  return archived ? { archived_at: now } : { restored_at: now };
+}
+
 export const changeVehicle = (deps, caller, id, change) =>
   saveVehicle(deps, caller, id, async (tx) => {
     const vehicle = inOwnCompany(caller, await findVehicle(tx, id), 'Vehicle');
     const registration_key = keyOf(change.registration ?? vehicle.registration);
-    await keepFormerNames(tx, 'vehicles', id, change, toIso(deps.clock.now()));
+    const now = toIso(deps.clock.now());
+    await keepFormerNames(tx, 'vehicles', id, change, now);
     await tx
       .updateTable('vehicles')
-      .set({ ...change, registration_key })
+      .set({ ...change, ...archiveDates(vehicle, change, now), registration_key })
       .where('id', '=', id)
       .execute();
   });

@@ -1,0 +1,87 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { deriveShifts, latestReading, unitsOf, withShiftFacts } from '#domain';
+
+import { insertRows, prepared } from '../db/prepared.js';
+import { unfitSpans as readUnfitSpans } from '../records/criticals.js';
+import { recordReading } from '../records/readings.js';
+import { eventsOfChange } from './events.js';
+import { storeNewFacts } from './facts.js';
+import { shiftsLinkedTo, shiftsSetOffSince } from './nearby.js';
+import { dropLaterPoints } from './points.js';
+
+// Every write to a shift comes through here: its facts are appended, and domain's deriveShifts says what the stored
+// state of it, and of the shifts around it, now is. All of it needs the company's lock.
+
+const START = [
+  ...['id', 'company_id', 'driver_id', 'vehicle_id', 'prestart_id'],
+  ...['start_at', 'received_at', 'given_start_odometer', 'location_available'],
+];
+const STATE = ['status', 'end_at', 'start_odometer', 'end_odometer', 'started_offline'];
+const JSON_STATE = ['flags', 'reported_times', 'clashes_with', 'unfit_vehicle_ids'];
+const DERIVED = [...STATE, ...JSON_STATE];
+
+const pick = (source, columns) => Object.fromEntries(columns.map((column) => [column, source[column]]));
+
+const setState = prepared((db, p) => db.updateTable('shifts').set(pick(p, DERIVED)).where('id', '=', p.id));
+
+async function storeState(tx, before, after) {
+  if (!before) return insertRows(tx, 'shifts', [pick(after, [...START, ...DERIVED])]);
+  if (isDeepStrictEqual(pick(before, DERIVED), pick(after, DERIVED))) return;
+  const asJson = JSON_STATE.map((column) => [column, after[column] && JSON.stringify(after[column])]);
+  await setState(tx, { ...pick(after, ['id', ...STATE]), ...Object.fromEntries(asJson) });
+  if (after.end_at !== before.end_at) await dropLaterPoints(tx, after);
+}
+
+/** The start reading came with the pre-start, so only an end reading or a correction is news to the vehicle. */
+async function storeReading(tx, before, after) {
+  const { odometer, at } = latestReading(after);
+  const known = before ? latestReading(before).odometer : after.given_start_odometer;
+  if (odometer !== known) await recordReading(tx, { id: after.vehicle_id, odometer, at });
+}
+
+async function readSurroundings(tx, before, changed) {
+  const others = await shiftsLinkedTo(tx, before ? [changed, before] : [changed]);
+  const vehicleIds = new Set([changed, ...others].flatMap(unitsOf).map((unit) => unit.vehicle_id));
+  return { others, unfitSpans: await readUnfitSpans(tx, [...vehicleIds]) };
+}
+
+/** The changed shift is stored first, since it may be giving up its place as the active one. */
+async function store(tx, before, changed, { others, unfitSpans }) {
+  const derived = deriveShifts([changed, ...others], unfitSpans);
+  const [shift, ...othersNow] = derived;
+  await storeState(tx, before, shift);
+  await storeNewFacts(tx, before, shift);
+  await storeReading(tx, before, shift);
+  for (const [index, other] of othersNow.entries()) await storeState(tx, others[index], other);
+  const shiftsById = new Map(derived.map((each) => [each.id, each]));
+  return { shift, events: eventsOfChange(before, shift, { shiftsById, unfitSpans }) };
+}
+
+/**
+ * Stores a new shift.
+ * @param {{isAlone: boolean}} known the caller has seen that it meets no other shift and no Critical fault
+ * @returns {Promise<{shift: object, events: object[]}>}
+ */
+export async function addShift(tx, start, { isAlone }) {
+  const shift = withShiftFacts({ ...start, status: 'ended' });
+  return store(tx, null, shift, isAlone ? { others: [], unfitSpans: [] } : await readSurroundings(tx, null, shift));
+}
+
+/** @returns {Promise<{shift: object, events: object[]}>} */
+export async function addFacts(tx, before, facts) {
+  const shift = withShiftFacts(before, facts);
+  return store(tx, before, shift, await readSurroundings(tx, before, shift));
+}
+
+/**
+ * Flags the shifts that turn out to have set off unfit, now that a Critical dated `since` has arrived.
+ * @returns {Promise<object[]>} events for alerts.raise
+ */
+export async function reflagShiftsOn(tx, vehicleId, since) {
+  const events = [];
+  for (const shift of await shiftsSetOffSince(tx, vehicleId, since)) {
+    events.push(...(await addFacts(tx, shift, [])).events);
+  }
+  return events;
+}

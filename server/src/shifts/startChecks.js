@@ -1,0 +1,50 @@
+import { sql } from 'kysely';
+
+import { autoCloseTime } from '#domain';
+
+import { prepared } from '../db/prepared.js';
+import { criticalsOn } from '../records/criticals.js';
+import { ANY_STATUS, earliestStart, ranDuring } from './nearby.js';
+
+const shiftsWith = (column, p) => sql`select 1 from shifts where ${sql.ref(column)} = ${p[column]}`;
+
+/** On an active shift, or on one that waits behind a clash. */
+const isBusy = (column, p) => sql`(exists (${shiftsWith(column, p)} and status = 'active')
+  or exists (${shiftsWith(column, p)} and status = 'ended' and start_at > ${p.earliest} and end_at is null))`;
+
+const CHECKS = {
+  vehicleUnfit: (p) => sql`exists (${criticalsOn(p.vehicle_id)} and resolved_at is null)`,
+  vehicleArchived: () => sql`archived`,
+  driverBusy: (p) => isBusy('driver_id', p),
+  vehicleBusy: (p) => isBusy('vehicle_id', p),
+  prestartUsed: (p) => sql`exists (${shiftsWith('prestart_id', p)})`,
+  vehicleDrivenSince: (p) =>
+    sql`exists (${shiftsWith('vehicle_id', p)} and ${ANY_STATUS} and start_at > ${p.checkedAt})`,
+  // Only the latest archiving is remembered, and 1.0.0 did not date its own.
+  archivedThen: (p) => sql`case when archived then coalesce(archived_at <= ${p.from}, true)
+    else archived_at <= ${p.from} and restored_at > ${p.from} end`,
+  // It is dated before now, and another shift ran or a Critical was repaired in between.
+  meetsOthers: (p) => sql`(exists (${ranDuring('driver_id', p)}) or exists (${ranDuring('vehicle_id', p)})
+    or exists (${criticalsOn(p.vehicle_id)} and resolved_at > ${p.from}))`,
+};
+
+const readChecks = prepared((db, p) =>
+  db
+    .selectFrom('vehicles')
+    .select(Object.entries(CHECKS).map(([name, check]) => check(p).as(name)))
+    .where('id', '=', p.vehicle_id),
+);
+
+/** What domain's startRefusal needs to know about a pre-start's vehicle setting off at a time, in one statement. */
+export async function readStartChecks(tx, prestart, at) {
+  const [checks] = await readChecks(tx, {
+    driver_id: prestart.driver_id,
+    vehicle_id: prestart.vehicle_id,
+    prestart_id: prestart.id,
+    checkedAt: prestart.submitted_at,
+    from: at,
+    earliest: earliestStart(at),
+    until: autoCloseTime(at),
+  });
+  return Object.fromEntries(Object.entries(checks).map(([name, value]) => [name, Boolean(value)]));
+}
