@@ -33,9 +33,8 @@ const outbox = createSlice({
     attemptBegun: onItem((item) => {
       item.attempted = true;
     }),
-    /** Safe after an attempt too: if that one arrived, the server keeps it and ignores this body. */
     bodyRevised: onItem((item, { body }) => {
-      item.body = body;
+      if (!item.attempted) item.body = body;
     }),
     retryStateChanged: onItem((item, { failures, problem }) => {
       Object.assign(item, { failures, problem });
