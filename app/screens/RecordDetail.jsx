@@ -1,46 +1,36 @@
 import { useLayoutEffect } from 'react';
 
 import { Button, Loaded, Page } from '../components/common';
-import Answers from '../components/RecordDetail/Answers';
-import FaultsPanel from '../components/RecordDetail/FaultsPanel';
-import FlagNotices from '../components/RecordDetail/FlagNotices';
-import PrestartPanel from '../components/RecordDetail/PrestartPanel';
+import RecordBlocks from '../components/RecordDetail/RecordBlocks';
 import RecordHead from '../components/RecordDetail/RecordHead';
-import ShiftPanel from '../components/RecordDetail/ShiftPanel';
-import useSession from '../hooks/common/useSession';
+import ShiftExtras from '../components/RecordDetail/ShiftExtras';
 import useRecordDetail from '../hooks/records/useRecordDetail';
-import { prestartMarks, shiftMarks } from '../utils/recordMarks';
 
 /** A pre-start with its shift. Whichever of the two was opened leads. */
-export default function RecordDetail({ navigation, route: { params } }) {
-  const { isAdmin } = useSession();
-  const { query, prestartQuery, prestart, shift, faults, refresh, exportPdf, isExporting } = useRecordDetail(params);
+export default function RecordDetail({ navigation, route: { params = {} } }) {
+  const { query, prestartQuery, shift, ownReports, isAdmin, refresh, pdf } = useRecordDetail(params);
   const ofShift = Boolean(params.shiftId);
   useLayoutEffect(() => navigation.setOptions({ title: ofShift ? 'Shift' : 'Pre-start' }), [navigation, ofShift]);
 
   return (
-    <Page
-      onRefresh={refresh}
-      footer={prestart && <Button icon="share-outline" label="Export PDF" busy={isExporting} onPress={exportPdf} />}
-    >
+    <Page onRefresh={refresh} footer={pdf && <Button icon="share-outline" label="Export PDF" {...pdf} />}>
       <Loaded query={query}>
-        {(record) => (
+        {(model) => (
           <>
             <RecordHead
-              record={record}
-              at={ofShift ? record.start_at : record.submitted_at}
-              caption={record.driver_name}
+              record={model.head}
+              at={model.head.at}
+              caption={model.head.driver_name}
               icon={ofShift ? 'speedometer-outline' : 'clipboard-outline'}
-              marks={(ofShift ? shiftMarks : prestartMarks)(record, isAdmin)}
+              marks={model.head.marks}
             />
-            <FlagNotices flags={[prestart, shift].flatMap((part) => part?.flags ?? [])} />
-            {ofShift && <ShiftPanel shift={shift} />}
-            <FaultsPanel faults={faults} />
-            <Loaded query={prestartQuery}>
-              {() => <PrestartPanel prestart={prestart} marks={ofShift && prestartMarks(prestart, isAdmin)} />}
-            </Loaded>
-            {!ofShift && shift && <ShiftPanel shift={shift} marks={shiftMarks(shift, isAdmin)} />}
-            {prestart && <Answers prestart={prestart} />}
+            <RecordBlocks
+              model={model}
+              extras={shift ? { [shift.id]: <ShiftExtras shift={shift} /> } : {}}
+              ownReports={ownReports}
+              isAdmin={isAdmin}
+            />
+            <Loaded query={prestartQuery}>{() => null}</Loaded>
           </>
         )}
       </Loaded>

@@ -1,5 +1,8 @@
+import { recordModel } from '../utils/recordModel/record';
+
 const SECTIONS = ['Cab', 'Brakes and air', 'Lights', 'Tyres and wheels', 'Body and load'];
 const CHECKS = ['Mirrors clean and secure', 'No air leaks with the brake held', 'Indicators work', 'Wheel nuts tight'];
+const ID = '7d0c1f0e-52f4-4a53-9a55-3f1c2b8e6a10';
 
 export const sampleCompany = {
   name: 'Test Haulage',
@@ -11,6 +14,7 @@ export const sampleCompany = {
 export function samplePrestart({ items = 20, faults = 1, photosPerFault = 4 } = {}) {
   const answers = Array.from({ length: items }, (_, index) => ({
     item_id: `item-${index}`,
+    position: index,
     section: SECTIONS[Math.floor((index * SECTIONS.length) / items)],
     label: `${CHECKS[index % CHECKS.length]} (${index + 1})`,
     value: index < faults ? 'fail' : index % 7 === 6 ? 'na' : 'pass',
@@ -20,6 +24,8 @@ export function samplePrestart({ items = 20, faults = 1, photosPerFault = 4 } = 
     id: `defect-${index}`,
     item_id,
     item_label: label,
+    prestart_id: ID,
+    driver_name: 'Sam Lee',
     description: 'Left mirror cracked across the lower half',
     severity: index % 2 ? 'minor' : 'major',
     status: 'open',
@@ -28,7 +34,7 @@ export function samplePrestart({ items = 20, faults = 1, photosPerFault = 4 } = 
     photo_paths: Array.from({ length: photosPerFault }, (__, photo) => `/defects/defect-${index}/photos/${photo}`),
   }));
   return {
-    id: '7d0c1f0e-52f4-4a53-9a55-3f1c2b8e6a10',
+    id: ID,
     status: faults > 0 ? 'failed' : 'passed',
     flags: [],
     driver_name: 'Sam Lee',
@@ -43,7 +49,14 @@ export function samplePrestart({ items = 20, faults = 1, photosPerFault = 4 } = 
     declared: true,
     shift_refused: null,
     shift: {
+      id: 'shift',
       status: 'ended',
+      flags: [],
+      facts: [],
+      trailers: [],
+      defects: [],
+      received_at: '2026-03-03T20:01:01.000Z',
+      start_odometer: 184220,
       start_at: '2026-03-03T20:01:00.000Z',
       end_at: '2026-03-04T05:30:00.000Z',
       end_odometer: 184631,
@@ -54,3 +67,10 @@ export function samplePrestart({ items = 20, faults = 1, photosPerFault = 4 } = 
     repairs_seen: [],
   };
 }
+
+/** The model of a pre-start and its shift, as an admin reads it the next day. */
+export const modelOf = (prestart, { company = sampleCompany, ...more } = {}) =>
+  recordModel(
+    { prestart, shift: prestart.shift, ...more },
+    { company, isAdmin: true, now: Date.parse('2026-03-05T00:00:00Z') },
+  );

@@ -39,5 +39,5 @@ scenario('a pre-start that is still queued prints too', async (world) => {
   await phone.see(/office not told/);
   await phone.relaunch();
   await exportLatest(world, phone);
-  assert.match((await phone.sharedFiles())[0].html, /before the office had received the record/);
+  assert.match((await phone.sharedFiles())[0].html, /the office has not received all of this record/);
 });

@@ -145,7 +145,7 @@ scenario('a check made on another phone starts a shift with no signal, and its r
   await phone.tap(/^Pre-start · ABC123/);
   await phone.see('Not on this phone yet');
   await phone.see('Failed');
-  await phone.see('Shift and route');
+  await phone.see('Start odometer');
   assert.equal(await phone.count('Export PDF'), 0);
   await phone.goOnline();
   await phone.tap('Export PDF');

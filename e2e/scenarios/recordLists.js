@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { DAY, localDate } from '@prestart/domain';
+import { DAY, localDate, spacedPhone } from '@prestart/domain';
 
 import { scenario } from '#scenario';
 
@@ -65,6 +65,20 @@ scenario('lists are narrowed by status, driver, vehicle and dates, and all but s
   await phone.tap('Show these dates');
   await phone.see('Left mirror cracked');
   await seeRows(phone, 'Defect', 1);
+});
+
+scenario('two drivers of one name are told apart by their numbers', async (world) => {
+  const fleet = await world.api.fleet();
+  const namesake = await world.api.member(fleet.owner, { name: 'Sam Lee' });
+  await world.api.prestart(fleet, { shift: false });
+  await world.api.prestart({ ...fleet, driver: namesake }, { shift: false });
+
+  const phone = await officePhone(world, fleet.owner);
+  await openList(phone, 'Pre-starts');
+  await phone.tap('Driver');
+  await phone.tap(spacedPhone(namesake.phone));
+  await phone.see(`Driver: Sam Lee · ${spacedPhone(namesake.phone)}`);
+  await seeRows(phone, 'Pre-start', 1);
 });
 
 scenario('a long list comes 30 at a time', async (world) => {

@@ -9,18 +9,15 @@ import useExportPdf from '../../hooks/records/useExportPdf';
 import { photoFiles } from '../../services/device/photoFiles';
 import { pickPhotos } from '../../services/device/photoPicker';
 import { phoneState } from '../../test-utils/phoneState';
-import { sampleCompany, samplePrestart } from '../../test-utils/samplePrestart';
+import { modelOf, samplePrestart } from '../../test-utils/samplePrestart';
 import { withRuntime } from '../../test-utils/withRuntime';
-
-jest.mock('../../hooks/common/useSession', () => jest.fn());
-require('../../hooks/common/useSession').mockReturnValue({ company: sampleCompany });
 
 const app = withRuntime();
 const shared = () => phoneState('shared', () => []);
 
 async function exportPdf(prestart) {
   const { result } = renderHook(useExportPdf, app);
-  await act(() => result.current.exportPdf(prestart));
+  await act(() => result.current.exportPdf(modelOf(prestart)));
   expect(result.current.isExporting).toBe(false);
 }
 

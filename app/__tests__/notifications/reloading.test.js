@@ -25,7 +25,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   [inFront, loads, reads] = [true, {}, createReadCache(NO_STORE, 'sam')];
   const counting = (name) => async () => (loads[name] = (loads[name] ?? 0) + 1);
-  for (const name of ['alerts', 'dashboard', 'vehicles', 'templates', 'timezones']) {
+  for (const name of ['alerts', 'dashboard', 'vehicles', 'templates', 'timezones', 'points']) {
     new QueryObserver(reads.client, { queryKey: [name], queryFn: counting(name) }).subscribe(() => {});
   }
   const pages = { queryKey: ['shifts'], queryFn: counting('pages'), initialPageParam: 0, getNextPageParam: () => 1 };
@@ -59,7 +59,11 @@ test('through a change of shifts the counts keep up, while the fleet and long li
       await jest.advanceTimersByTimeAsync(SECOND + 1);
     }
   });
-  expect(counts).toEqual({ alerts: 9, dashboard: 9, vehicles: 2, pages: 4 });
+  expect(counts).toEqual({ alerts: 9, dashboard: 9, vehicles: 2, pages: 4, points: 2 });
+});
+
+test('a route that arrives with no alert reaches an open record', async () => {
+  expect((await loadsAfter(news.changed)).points).toBe(1);
 });
 
 test("behind other apps only the bell, a vehicle's fitness and one's own shift are kept up", async () => {

@@ -1,8 +1,9 @@
+import { spacedPhone } from '@prestart/domain';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 
-import { useToday } from '../../hooks/common/useCompanyTime';
+import useCompanyTime, { useToday } from '../../hooks/common/useCompanyTime';
 import { useAllMembers, useAllVehicles } from '../../hooks/setup/useSetupReads';
 import { FilterButton, ChoiceSheet, Row } from '../common';
 import DateRangeSheet from './DateRangeSheet';
@@ -28,12 +29,18 @@ function FilterChip({ name, chosen, onPress }) {
   );
 }
 
+/** The chosen option's label, with its subtitle if another option has the same label. */
+function chosenLabel(options, value) {
+  const chosen = options.find((option) => option.value === value);
+  const isShared = options.some((option) => option !== chosen && option.label === chosen?.label);
+  return isShared && chosen.subtitle ? `${chosen.label} · ${chosen.subtitle}` : chosen?.label;
+}
+
 function ChoiceFilter({ name, any, options, value = null, onChange }) {
   const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value)?.label;
   return (
     <>
-      <FilterChip name={name} chosen={chosen} onPress={() => setOpen(true)} />
+      <FilterChip name={name} chosen={chosenLabel(options, value)} onPress={() => setOpen(true)} />
       <ChoiceSheet
         open={open}
         title={`Filter by ${name.toLowerCase()}`}
@@ -50,6 +57,7 @@ function ChoiceFilter({ name, any, options, value = null, onChange }) {
 export default function RecordFilters({ filters, onChange }) {
   const [choosingDates, setChoosingDates] = useState(false);
   const today = useToday();
+  const { dateTime } = useCompanyTime();
   const members = useAllMembers().data ?? [];
   const vehicles = useAllVehicles().data ?? [];
   return (
@@ -57,10 +65,12 @@ export default function RecordFilters({ filters, onChange }) {
       <ChoiceFilter
         name="Driver"
         any="All drivers"
-        options={members.map(({ id, display_name, active }) => ({
+        options={members.map(({ id, display_name, phone, deactivated_at }) => ({
           value: id,
           label: display_name,
-          subtitle: active ? undefined : 'Deactivated',
+          subtitle: [phone && spacedPhone(phone), deactivated_at && `Deactivated ${dateTime(deactivated_at)}`]
+            .filter(Boolean)
+            .join(' · '),
         }))}
         value={filters.driver_id}
         onChange={(driver_id) => onChange({ driver_id })}

@@ -31,7 +31,8 @@ export function createNewsReloads({ reload, session, store }, isInFront) {
     fitness: paced(PROMPTLY, ofResources(RESOURCE.vehicles)),
     setup: paced(PROMPTLY, ofResources(RESOURCE.templates, RESOURCE.members, RESOURCE.invites)),
     longLists: paced(SELDOM, (query) => isList(query) && isLong(query)),
-    usage: paced(SELDOM, ofResources(RESOURCE.vehicles, RESOURCE.points)),
+    usage: paced(SELDOM, ofResources(RESOURCE.vehicles)),
+    routes: paced(SELDOM, ofResources(RESOURCE.points)),
   };
   const run = (...names) => names.forEach((name) => jobs[name]());
 
@@ -40,14 +41,14 @@ export function createNewsReloads({ reload, session, store }, isInFront) {
       const aboutShift = alertChannel(alert) === 'shifts';
       run('bell');
       if (!aboutShift) run('fitness');
-      if (isInFront()) run('records', 'longLists', ...(aboutShift ? ['usage'] : []));
+      if (isInFront()) run('records', 'longLists', ...(aboutShift ? ['usage', 'routes'] : []));
       // The office may have ended it, and tracking must then stop.
       if (aboutShift && alert.shift_id === selectActiveShift(store.getState())?.id) session.refresh().catch(() => {});
     },
 
     /** Something changed that raised no alert for this admin. */
     changed() {
-      if (isInFront()) run('records', 'fitness', 'setup', 'longLists');
+      if (isInFront()) run('records', 'fitness', 'setup', 'longLists', 'routes');
     },
 
     stop: () => Object.values(jobs).forEach((job) => job.cancel()),

@@ -4,12 +4,13 @@ import { toJpeg } from '../device/jpeg';
 const EDGE = 320;
 
 /**
- * A small data URI for each photo of some defects, by its path or kept name, since iOS prints no other kind of image.
+ * A small data URI for each of some photos, by its path or kept name, since iOS prints no other kind of image.
  * One that can't be had is null, and the report says so in its place.
+ * @param {string[]} all
  * @param {object} photos the runtime's
  * @returns {Promise<Map<string, string|null>>}
  */
-export async function thumbnailsOf(defects, photos) {
+export async function thumbnailsOf(all, photos) {
   const found = new Map();
   const collect = async (photo, load) => found.set(photo, await load(photo).catch(() => null));
   const download = (path) => photos.dataUri(path, { thumb: true });
@@ -18,7 +19,6 @@ export async function thumbnailsOf(defects, photos) {
     return `data:image/jpeg;base64,${base64}`;
   }
 
-  const all = defects.flatMap((defect) => defect.photo_paths);
   const downloads = all.filter((photo) => photo.startsWith('/')).map((path) => collect(path, download));
   // One at a time, to keep memory down.
   for (const name of all.filter((photo) => !photo.startsWith('/'))) await collect(name, shrink);

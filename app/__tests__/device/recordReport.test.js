@@ -1,11 +1,11 @@
-import { prestartReport } from '../../services/pdf/prestartReport';
-import { sampleCompany, samplePrestart } from '../../test-utils/samplePrestart';
+import { recordReport } from '../../services/pdf/recordReport';
+import { modelOf, sampleCompany, samplePrestart } from '../../test-utils/samplePrestart';
 
 const PIXEL = 'data:image/jpeg;base64,AAAA';
 
 function report(prestart, company = sampleCompany) {
   const photos = new Map(prestart.defects.flatMap((defect) => defect.photo_paths).map((path) => [path, PIXEL]));
-  return prestartReport(prestart, { company, photos });
+  return recordReport(modelOf(prestart, { company }), photos);
 }
 
 const textOf = ({ html }) => html.replace(/<\/?bdi>/g, '').replace(/(<[^>]*>|\s)+/g, ' ');
@@ -25,7 +25,7 @@ test('holds who, what and when, with the zone, the readings and each fault’s s
     'Vehicle ABC123, Kenworth T410',
     'Heavy truck, version 3',
     'Submitted 4 Mar 2026, 06:01',
-    'Shift ended 4 Mar 2026, 15:30',
+    'Finished 4 Mar 2026, 15:30',
     'Times are in Australia/Brisbane (UTC+10:00)',
     'Odometer 184,220',
     'End odometer 184,631',
@@ -40,7 +40,7 @@ test('holds who, what and when, with the zone, the readings and each fault’s s
 test('a shift that ends after the clocks change says so', () => {
   const utc_offsets = [...sampleCompany.utc_offsets, { from: '2026-03-04T00:00:00.000Z', minutes: 660 }];
   const text = textOf(report(samplePrestart(), { ...sampleCompany, timezone: 'Australia/Sydney', utc_offsets }));
-  expect(text).toContain('Shift ended 4 Mar 2026, 16:30 Australia/Sydney (UTC+11:00)');
+  expect(text).toContain('Finished 4 Mar 2026, 16:30 Australia/Sydney (UTC+11:00)');
 });
 
 test('holds every one of 200 answers and 40 photos', () => {
@@ -82,14 +82,35 @@ test('an unfit check that was cut short shows what was not checked', () => {
   const text = textOf(report({ ...samplePrestart(), status: 'unfit', shift: null, declared: false, unanswered }));
   expect(text).toContain('unfit to drive');
   expect(text).toContain('Horn sounds Not checked');
-  expect(text).toContain('Shift None started');
+  expect(text).toContain('No shift started');
   expect(text).not.toContain('I declare');
+});
+
+test('an item that was not checked keeps its place in the checklist', () => {
+  const prestart = samplePrestart({ items: 20, faults: 0 });
+  const labels = prestart.answers.map(({ label }) => label);
+  prestart.unanswered = prestart.answers.splice(0, 6).map((answer) => ({ ...answer, value: undefined }));
+  const text = textOf(report(prestart));
+  expect(labels.toSorted((a, b) => text.indexOf(a) - text.indexOf(b))).toEqual(labels);
+});
+
+test('a fault reported during the shift is there, and it never says that there were none unless it knows', () => {
+  const prestart = samplePrestart({ faults: 0 });
+  expect(textOf(report(prestart))).toContain('No faults reported');
+
+  const [fault] = samplePrestart().defects;
+  prestart.shift.defects = [{ ...fault, item_label: null, prestart_id: null, shift_id: 'shift', severity: 'critical' }];
+  expect(textOf(report(prestart))).toContain('1 fault Reported on shift Critical Open Left mirror cracked');
+
+  delete prestart.shift.defects;
+  expect(textOf(report(prestart))).toContain('it may have faults that are not shown');
+  expect(textOf(report(prestart))).not.toContain('No faults');
 });
 
 test('says when the office does not have the record or a photo yet', () => {
   const prestart = { ...samplePrestart(), received_at: null };
   prestart.defects[0].photo_paths.pop();
   const text = textOf(report(prestart));
-  expect(text).toContain('before the office had received the record');
+  expect(text).toContain('As at 5 Mar 2026, 10:00, the office has not received all of this record');
   expect(text.match(/Photo not uploaded yet/g)).toHaveLength(1);
 });

@@ -1,0 +1,59 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { render, screen } from '@testing-library/react-native';
+
+import RecordBlocks from '../components/RecordDetail/RecordBlocks';
+import { recordReport } from '../services/pdf/recordReport';
+import { eventfulRecord } from '../test-utils/eventfulRecord';
+import { withRuntime } from '../test-utils/withRuntime';
+
+const app = withRuntime();
+
+const NOT_WORDS = ['id', 'type', 'tone', 'icon', 'shiftId', 'photos', 'reference'];
+
+function wordsIn(part) {
+  if (typeof part === 'string') return [part];
+  return Object.entries(part ?? {}).flatMap(([key, value]) => (NOT_WORDS.includes(key) ? [] : wordsIn(value)));
+}
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
+
+function drawBoth(model) {
+  render(
+    <NavigationContainer>
+      <RecordBlocks isAdmin model={model} ownReports={[]} />
+    </NavigationContainer>,
+    app,
+  );
+  const { html } = recordReport(model, new Map());
+  return [textOf(screen.UNSAFE_root), html.replace(/<[^>]*>/g, '').replaceAll('&#39;', "'")];
+}
+
+test('every word of a record’s model is on its screen and in its PDF', () => {
+  const model = eventfulRecord();
+  const words = wordsIn([model.blocks, model.footnotes]);
+  expect(new Set(model.blocks.map(({ type }) => type))).toEqual(
+    new Set(['notice', 'summary', 'faults', 'answers', 'statement']),
+  );
+  for (const text of drawBoth(model)) expect(words.filter((word) => !text.includes(word))).toEqual([]);
+});
+
+test('the model holds all that happened', () => {
+  expect(wordsIn(eventfulRecord().blocks)).toEqual(
+    expect.arrayContaining([
+      'ABC123 is now XYZ789.',
+      '3 faults',
+      'Second crack, on the right',
+      'Brake pedal went to the floor',
+      'Resolved 4 Mar 2026, 14:00 by Pat Owner: No repair needed',
+      'Shifts clash',
+      'Ended by Pat Owner',
+      'Left it running',
+      '1.2 mm',
+      'Must be 1.5 mm or more',
+      'No reading was given',
+      'No photo was taken',
+      'Wiped them down',
+      'Repairs the driver signed for',
+    ]),
+  );
+});

@@ -1,0 +1,52 @@
+import { modelOf, samplePrestart } from './samplePrestart';
+
+const at = (time) => new Date(`2026-03-04T${time}:00+10:00`).toISOString();
+
+function eventfulCheck() {
+  const prestart = samplePrestart({ items: 12, faults: 1, photosPerFault: 2 });
+  const [tread, lights, air, load] = prestart.answers;
+  const [fault] = prestart.defects;
+  Object.assign(tread, { kind: 'number', unit: 'mm', min: 1.5, reading: 1.2 });
+  Object.assign(lights, { note: 'Wiped them down', photo_count: 2, photo_paths: ['/prestarts/1/answers/2/photos/3'] });
+  Object.assign(air, { kind: 'number', unit: 'kPa', min: 650, max: 850 });
+  Object.assign(load, { photo_required: true });
+  const resolved = { status: 'resolved', resolved_at: at('14:00'), resolved_by_name: 'Pat Owner' };
+  prestart.defects.push({
+    ...fault,
+    ...resolved,
+    id: 'second',
+    description: 'Second crack, on the right',
+    outcome: 'no_repair_needed',
+    resolution_note: 'Only dirt',
+  });
+  return {
+    ...prestart,
+    flags: ['incomplete'],
+    current_registration: 'XYZ789',
+    repairs_signed: true,
+    repairs_seen: [
+      { id: 'horn', item_label: 'Horn', description: 'Silent', outcome: 'repaired', resolution_note: 'New relay' },
+    ],
+  };
+}
+
+/** The model of a record with one of everything that a record can hold. */
+export function eventfulRecord() {
+  const prestart = eventfulCheck();
+  const onTheRoad = { item_id: null, item_label: null, prestart_id: null, shift_id: 'shift', created_at: at('11:00') };
+  Object.assign(prestart.shift, {
+    flags: ['conflict'],
+    ended_by_name: 'Pat Owner',
+    end_reason: 'Left it running',
+    defects: [
+      {
+        ...prestart.defects[0],
+        ...onTheRoad,
+        id: 'brakes',
+        severity: 'critical',
+        description: 'Brake pedal went to the floor',
+      },
+    ],
+  });
+  return modelOf(prestart);
+}
