@@ -1,3 +1,5 @@
+import { withShiftFacts } from '@prestart/domain';
+
 import { modelOf, samplePrestart } from './samplePrestart';
 
 const at = (time) => new Date(`2026-03-04T${time}:00+10:00`).toISOString();
@@ -36,8 +38,7 @@ export function eventfulRecord() {
   const onTheRoad = { item_id: null, item_label: null, prestart_id: null, shift_id: 'shift', created_at: at('11:00') };
   Object.assign(prestart.shift, {
     flags: ['conflict'],
-    ended_by_name: 'Pat Owner',
-    end_reason: 'Left it running',
+    clashes: [{ id: 'other', driver_name: 'Kim Wu', registration: 'ABC123', start_at: at('15:00'), end_at: null }],
     defects: [
       {
         ...prestart.defects[0],
@@ -48,5 +49,11 @@ export function eventfulRecord() {
       },
     ],
   });
-  return modelOf(prestart);
+  const byPat = { by_id: 'pat', by_name: 'Pat Owner' };
+  const shift = withShiftFacts(prestart.shift, [
+    { id: 'a', kind: 'admin_end', at: at('15:30'), ...byPat, reason: 'Left it running' },
+    { id: 'b', kind: 'driver_end', at: at('16:10'), by_name: 'Sam Lee', end_odometer: 1846310 },
+    { id: 'c', kind: 'correction', at: at('17:00'), ...byPat, end_odometer: 184631, reason: 'One digit too many' },
+  ]);
+  return modelOf({ ...prestart, shift });
 }

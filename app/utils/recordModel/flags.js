@@ -10,11 +10,11 @@ const MEANINGS = {
   incomplete: 'This check lacks a reading or a photo that its checklist asks for.',
 };
 
-/** Explains the flags whose pill can't say it all. */
-export const flagNotices = (flags) =>
+/** Explains the flags whose pill can't say it all. `details` holds more of a notice, by its flag. */
+export const flagNotices = (flags, details = {}) =>
   Object.keys(MEANINGS)
     .filter((flag) => flags.includes(flag))
     .map((flag) => {
       const { tone, icon } = statusLook('flag', flag);
-      return notice(flag, tone, { icon, message: MEANINGS[flag] });
+      return notice(flag, tone, { icon, message: MEANINGS[flag], ...details[flag] });
     });

@@ -4,7 +4,7 @@ import { checkDetail, checkSummary } from './check';
 import { wordingContext } from './context';
 import { faultsBlock } from './faults';
 import { flagNotices } from './flags';
-import { shiftSummary } from './shift';
+import { shiftFlagDetails, shiftSummary } from './shift';
 
 function fileName(registration, date) {
   const safe = registration.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
@@ -66,7 +66,10 @@ export function recordModel({ prestart, shift, lead = 'prestart', isLoading }, r
     blocks: present([
       !isWhole && !isLoading && NOT_WHOLE,
       parts.some((part) => !part.received_at) && unsentNotice(context),
-      ...flagNotices(parts.flatMap((part) => part.flags ?? [])),
+      ...flagNotices(
+        parts.flatMap((part) => part.flags ?? []),
+        shift ? shiftFlagDetails(shift, context) : {},
+      ),
       renameNotice(first),
       // The head wears the pills of whichever leads.
       ...(lead === 'shift'

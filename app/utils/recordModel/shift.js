@@ -1,4 +1,4 @@
-import { groupDigits } from '@prestart/domain';
+import { groupDigits, shiftNotes } from '@prestart/domain';
 
 import { elapsed } from '../durations';
 import { shiftMarks } from '../recordMarks';
@@ -22,10 +22,10 @@ export function shiftSummary(shift, { when, isAdmin, now }) {
       end_odometer != null && ['Distance', groupDigits(end_odometer - start_odometer)],
     ]),
     notices: present([
-      shift.ended_by_name &&
+      (shift.ended_by_name || shift.end_reason) &&
         notice('ended', 'neutral', {
           icon: 'stop-circle',
-          title: `Ended by ${shift.ended_by_name}`,
+          title: shift.ended_by_name ? `Ended by ${shift.ended_by_name}` : 'Ended for the driver',
           message: shift.end_reason,
         }),
       shift.status === 'auto_closed' &&
@@ -33,6 +33,26 @@ export function shiftSummary(shift, { when, isAdmin, now }) {
           icon: 'timer',
           message: 'Nobody ended this shift in time, so it was closed after 16 hours.',
         }),
+      ...shiftNotes(shift).map(({ id, at, text }) => notice(id, 'neutral', { title: when(at), message: text })),
     ]),
+  };
+}
+
+const hours = ({ start_at, end_at }, when) =>
+  end_at ? `${when(start_at)} to ${when(end_at)}` : `since ${when(start_at)}`;
+
+/** What a shift's flags are about, to add to their notices. */
+export function shiftFlagDetails(shift, { when }) {
+  const { clashes = [], unfit_vehicle_ids = [], trailers } = shift;
+  const unfit = [shift, ...trailers].filter(({ vehicle_id }) => unfit_vehicle_ids.includes(vehicle_id));
+  const names = [...new Set(unfit.map((unit) => unit.registration))];
+  return {
+    conflict: {
+      links: clashes.map((other) => ({
+        shiftId: other.id,
+        label: `${other.driver_name} on ${other.registration}, ${hours(other, when)}`,
+      })),
+    },
+    unfit_vehicle: names.length > 0 && { title: `Unfit when it set off: ${names.join(', ')}` },
   };
 }
