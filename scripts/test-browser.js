@@ -1,8 +1,10 @@
-// Runs the scenarios and the browser's own tests in Chromium. Usage: node scripts/test-browser.js [FILE...]
-import { runNodeTests, testsIn } from './lib/nodeTests.js';
+// Runs every test of the named files in Chromium, or else the browser suite. Usage: node scripts/test-browser.js [FILE...]
+import { runNodeTests } from './lib/nodeTests.js';
+import { runStages } from './lib/runStages.js';
+import { stagesBySuite } from './lib/stages.js';
 import { ensureWebBuild } from './lib/webBuild.js';
 
-const chosen = process.argv.slice(2);
-const files = chosen.length > 0 ? chosen : [...testsIn('e2e/scenarios', '.js'), ...testsIn('e2e/browser')];
+const files = process.argv.slice(2);
 
-runNodeTests(files, { env: { WEB_DIR: process.env.WEB_DIR ?? ensureWebBuild() } });
+if (files.length > 0) runNodeTests(files, { WEB_DIR: process.env.WEB_DIR ?? ensureWebBuild() });
+else if (!(await runStages(stagesBySuite({}).browser))) process.exitCode = 1;

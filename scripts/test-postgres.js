@@ -10,9 +10,7 @@ const env = scratch && { TEST_DATABASE_URL: scratch.url, TEST_DATABASE_RESTART: 
 // Ctrl-C ends the tests, and this process stays to stop the database.
 process.on('SIGINT', () => {});
 try {
-  if (chosen.length === 0) runNodeTests(testsIn('server/test'), { env });
-  // Cluster tests restart the database, so nothing runs beside them.
-  runNodeTests(chosen.length > 0 ? chosen : testsIn('server/test/cluster'), { env, workers: 1 });
+  runNodeTests(chosen.length > 0 ? chosen : [...testsIn('server/test'), ...testsIn('server/test/cluster')], env);
 } finally {
   scratch?.stop();
 }

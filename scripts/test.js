@@ -1,12 +1,15 @@
-// Runs every test that needs only npm: the domain, the server on SQLite, and the app on the iOS and Android presets.
-import { createRequire } from 'node:module';
-import { join } from 'node:path';
+// Runs suites side by side, by default those that need only npm. Usage: node scripts/test.js [--matrix] [--all | SUITE...]
+import { parseArgs } from 'node:util';
 
-import { runNodeTests, runSuite, testsIn, WORKERS } from './lib/nodeTests.js';
-import { ROOT } from './lib/run.js';
+import { runStages } from './lib/runStages.js';
+import { stagesBySuite } from './lib/stages.js';
 
-const app = join(ROOT, 'app');
-const jest = createRequire(join(app, 'package.json')).resolve('jest/bin/jest');
+const options = { all: { type: 'boolean' }, matrix: { type: 'boolean' } };
+const { values, positionals } = parseArgs({ options, allowPositionals: true });
+const suites = stagesBySuite(values);
+const unknown = positionals.find((name) => !(name in suites));
+if (unknown) throw new Error(`There is no suite "${unknown}". The suites are ${Object.keys(suites).join(', ')}.`);
 
-runNodeTests([...testsIn('domain/test'), ...testsIn('server/test')], { env: { TEST_DATABASE_URL: undefined } });
-runSuite([jest, `--maxWorkers=${WORKERS}`], { cwd: app, env: { NODE_ENV: 'test' } });
+const named = positionals.length > 0 ? positionals : ['server', 'app'];
+const stages = new Set((values.all ? Object.keys(suites) : named).flatMap((name) => suites[name]));
+process.exitCode = (await runStages([...stages])) ? 0 : 1;

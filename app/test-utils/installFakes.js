@@ -9,3 +9,7 @@ for (const file of readdirSync(folder)) {
 
 // A phone's FormData takes {uri, name, type} parts, which Node's would turn into text.
 global.FormData = require('react-native/Libraries/Network/FormData').default;
+
+// React calls both for every element. The preset's clock is a mock that records each call, and Jest asks for 100 frames.
+performance.now = () => Date.now();
+Error.stackTraceLimit = 10;

@@ -7,7 +7,7 @@ import { officePhone } from '../support/office.js';
 
 const statusesOf = async (owner, list) => (await owner.get(list)).items.map(({ status }) => status);
 
-scenario('check 4: progress bar', async (world) => {
+scenario.everywhere('check 4: progress bar', async (world) => {
   const { driver } = await world.api.fleet();
   const phone = await driverPhone(world, driver);
   await beginCheck(phone);
@@ -18,7 +18,7 @@ scenario('check 4: progress bar', async (world) => {
   assert.equal(await phone.isDisabled('Submit'), true);
 });
 
-scenario('check 5: passed pre-start', async (world) => {
+scenario.everywhere('check 5: passed pre-start', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const office = await officePhone(world, owner);
   await office.see('Active shifts: 0');
@@ -36,7 +36,7 @@ scenario('check 5: passed pre-start', async (world) => {
   await office.see('Active shifts: 1');
 });
 
-scenario('check 6: major fault', async (world) => {
+scenario.everywhere('check 6: major fault', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const office = await officePhone(world, owner);
   const phone = await driverPhone(world, driver);
@@ -63,7 +63,7 @@ scenario('check 6: major fault', async (world) => {
   await office.see('Open');
 });
 
-scenario('check 7: critical fault', async (world) => {
+scenario.everywhere('check 7: critical fault', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const phone = await driverPhone(world, driver);
   await beginCheck(phone);

@@ -20,7 +20,7 @@ async function recordsOfTwoFaults(world, list) {
   return phone;
 }
 
-scenario('check 11: status filters', async (world) => {
+scenario.everywhere('check 11: status filters', async (world) => {
   const phone = await recordsOfTwoFaults(world, 'Defects');
   await phone.see(/^Defect · /, { times: 2 });
   await phone.tap('Open');
@@ -28,7 +28,7 @@ scenario('check 11: status filters', async (world) => {
   await phone.see(/^Defect · Left mirror cracked/);
 });
 
-scenario('check 12: PDF export', async (world) => {
+scenario.everywhere('check 12: PDF export', async (world) => {
   const phone = await recordsOfTwoFaults(world, 'Pre-starts');
   await phone.tap(/^Pre-start · ABC123/);
   await phone.tap('Export PDF');

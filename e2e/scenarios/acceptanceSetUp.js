@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { scenario } from '#scenario';
 
-scenario('check 1: first sign-in', async (world) => {
+scenario.everywhere('check 1: first sign-in', async (world) => {
   const phone = await world.phone();
   await phone.fill('Phone number', '+61 412 345 678');
   await phone.tap('Send code');
@@ -14,7 +14,7 @@ scenario('check 1: first sign-in', async (world) => {
   await phone.see('Create a company');
 });
 
-scenario('check 2: create company', async (world) => {
+scenario.everywhere('check 2: create company', async (world) => {
   const number = world.api.newNumber();
   const phone = await world.phone();
   await phone.signIn(number);
@@ -35,7 +35,7 @@ scenario('check 2: create company', async (world) => {
   );
 });
 
-scenario('check 3: invite a driver', async (world) => {
+scenario.everywhere('check 3: invite a driver', async (world) => {
   const owner = await world.api.company();
   await world.api.vehicle(owner);
   await world.api.template(owner);

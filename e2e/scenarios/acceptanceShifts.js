@@ -7,7 +7,7 @@ import { scenario } from '#scenario';
 import { cleanCheck, driverPhone } from '../support/driving.js';
 import { DEPOT } from '../support/world.js';
 
-scenario('check 8: live location', async (world) => {
+scenario.everywhere('check 8: live location', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const phone = await driverPhone(world, driver);
   await cleanCheck(phone);
@@ -24,7 +24,7 @@ scenario('check 8: live location', async (world) => {
   await office.see(/^Seen (just now|1 min ago)$/);
 });
 
-scenario('check 9: end shift odometer', async (world) => {
+scenario.everywhere('check 9: end shift odometer', async (world) => {
   const fleet = await world.api.fleet();
   const { shift } = await world.api.prestart(fleet, { odometer: 1000 });
   const stored = async () => {
@@ -47,7 +47,7 @@ scenario('check 9: end shift odometer', async (world) => {
   await world.eventually(async () => assert.deepEqual(await stored(), ['ended', 1200]));
 });
 
-scenario('check 10: offline submit', async (world) => {
+scenario.everywhere('check 10: offline submit', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const countOf = async (list) => (await owner.get(list)).items.length;
   const phone = await driverPhone(world, driver);

@@ -10,7 +10,7 @@ import { BRAKES, MIRROR, officePhone, receiptsOf, reportFault } from '../support
 const minor = (description) => ({ Lights: { severity: 'minor', description } });
 const bodies = async (phone) => (await phone.notifications()).map(({ body }) => body);
 
-scenario('alerts arrive live, are confirmed, open their records and are marked as read', async (world) => {
+scenario.everywhere('alerts arrive live, are confirmed, open their records and are marked as read', async (world) => {
   const fleet = await world.api.fleet();
   const phone = await officePhone(world, fleet.owner);
   await phone.tap('Alerts');
@@ -51,7 +51,7 @@ scenario('a toast shows on any screen, and opens the fault', async (world) => {
   await phone.see('ABC123 is unfit to drive');
 });
 
-scenario('a sheet steps aside for a tapped alert, and comes back with what was typed', async (world) => {
+scenario.everywhere('a sheet steps aside for a tapped alert, and comes back with what was typed', async (world) => {
   const fleet = await world.api.fleet();
   const phone = await officePhone(world, fleet.owner);
   await phone.tap('Settings');

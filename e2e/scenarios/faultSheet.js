@@ -14,7 +14,7 @@ async function atChecklist(world) {
   return { ...fleet, phone };
 }
 
-scenario('a fault needs a severity and words, and holds four photos that can be removed', async (world) => {
+scenario.everywhere('a fault needs a severity and words, and holds four photos that can be removed', async (world) => {
   const { phone, owner } = await atChecklist(world);
   await phone.tap('Mirrors: Fail');
   await phone.see('Not safe. Nobody may drive it.');

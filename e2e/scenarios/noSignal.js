@@ -15,7 +15,7 @@ import {
 } from '../support/driving.js';
 import { fillStorage, leaveCameraOpen } from '../support/mishaps.js';
 
-scenario('a whole day works with no signal from a cold start, and then sends itself', async (world) => {
+scenario.everywhere('a whole day works with no signal from a cold start, and then sends itself', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const phone = await driverPhone(world, driver);
   await phone.goOffline();
@@ -47,7 +47,7 @@ scenario('a whole day works with no signal from a cold start, and then sends its
   assert.deepEqual([shifts.length, shifts[0].end_odometer, defects[0].photo_paths.length], [1, 1200, 1]);
 });
 
-scenario('answers, half-typed words and photos survive a kill, also with the camera open', async (world) => {
+scenario.everywhere('answers, half-typed words and photos survive a kill, also with the camera open', async (world) => {
   const phone = await driverPhone(world, (await world.api.fleet()).driver);
   await beginCheck(phone);
   await pass(phone, 'Brakes', 'Lights');

@@ -9,7 +9,7 @@ async function inSettings(world, person) {
   return phone;
 }
 
-scenario('a name and an appearance are changed, and kept', async (world) => {
+scenario.everywhere('a name and an appearance are changed, and kept', async (world) => {
   const { driver } = await world.api.fleet();
   const phone = await inSettings(world, driver);
   await phone.tap('Sam Lee');

@@ -18,7 +18,7 @@ async function showsOnceSaved(phone, act, sign) {
   await phone.see(sign);
 }
 
-scenario('signing in and out shows only once it is saved', async (world) => {
+scenario.everywhere('signing in and out shows only once it is saved', async (world) => {
   const { driver } = await world.api.fleet();
   const phone = await world.phone();
   await phone.fill('Phone number', driver.phone);
@@ -32,7 +32,7 @@ scenario('signing in and out shows only once it is saved', async (world) => {
   await showsOnceSaved(phone, () => phone.tap('Sign out'), 'Send code');
 });
 
-scenario('a Critical fault and its report show only once they are saved', async (world) => {
+scenario.everywhere('a Critical fault and its report show only once they are saved', async (world) => {
   const phone = await driverPhone(world, (await world.api.fleet()).driver);
   await phone.goOffline();
   await beginCheck(phone);

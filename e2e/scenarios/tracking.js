@@ -22,7 +22,7 @@ async function onShift(world, phoneOptions) {
   return { phone, routeBecomes };
 }
 
-scenario('a shift is tracked under a badge, and a point made offline survives a kill', async (world) => {
+scenario.everywhere('a shift is tracked under a badge, and a point made offline survives a kill', async (world) => {
   const { phone, routeBecomes } = await onShift(world);
   await phone.see('Tracking on');
   await routeBecomes([DEPOT.lat]);
@@ -39,13 +39,16 @@ scenario('a shift is tracked under a badge, and a point made offline survives a 
   await routeBecomes([DEPOT.lat, UP_THE_ROAD[0]]);
 });
 
-scenario('with no background permission, tracking runs while the app is open, under a banner', async (world) => {
-  const { phone, routeBecomes } = await onShift(world, { location: 'foreground' });
-  await phone.see('Tracking only while the app is open');
-  await routeBecomes([DEPOT.lat]);
-});
+scenario.everywhere(
+  'with no background permission, tracking runs while the app is open, under a banner',
+  async (world) => {
+    const { phone, routeBecomes } = await onShift(world, { location: 'foreground' });
+    await phone.see('Tracking only while the app is open');
+    await routeBecomes([DEPOT.lat]);
+  },
+);
 
-scenario('with location denied the shift still starts, marked for the office', async (world) => {
+scenario.everywhere('with location denied the shift still starts, marked for the office', async (world) => {
   const fleet = await world.api.fleet();
   const phone = await driverPhone(world, fleet.driver, { location: 'denied' });
   await cleanCheck(phone);

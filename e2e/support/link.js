@@ -19,7 +19,10 @@ export async function openLink(serverUrl) {
   const proxy = createServer(async (incoming, answer) => {
     const { method, url, headers } = incoming;
     const line = `${method} ${url}`;
-    if (isCut && !url.startsWith('/app/')) return answer.destroy();
+    const isAppFile = url.startsWith('/app/');
+    if (isCut && !isAppFile) return answer.destroy();
+    // Compressing the bundle for every new phone would be most of the server's work.
+    if (isAppFile) delete headers['accept-encoding'];
     requests.push(line);
     if (!url.startsWith('/alerts/stream')) {
       unanswered += 1;

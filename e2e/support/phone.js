@@ -1,11 +1,21 @@
 import assert from 'node:assert/strict';
 
 import { eventually } from './eventually.js';
-import { named, outline, saying, textsOf } from './screen.js';
+import { isLoading, named, outline, saying, textsOf } from './screen.js';
 
 export const PASSCODE = '123456';
 
 const show = (wanted) => (typeof wanted === 'string' ? `"${wanted}"` : String(wanted));
+
+function assertGone(things, wanted) {
+  if (saying(things, wanted).length > 0) throw new Error(`${show(wanted)} is still on the screen.`);
+}
+
+/** What is missing from a screen means nothing until it has loaded. */
+function loaded(things) {
+  if (isLoading(things)) throw new Error('The screen is still loading.');
+  return things;
+}
 
 /** A phone as a person uses it, over either driver's device. Every step waits for the screen to allow it. */
 export function createPhone(device, link) {
@@ -64,14 +74,11 @@ export function createPhone(device, link) {
         if (length !== (options.times ?? length)) throw new Error(`${show(wanted)} shows ${length} times.`);
       }, options),
 
-    /** Waits for it to be gone. It passes at once on a screen that is still loading, so `see` something first. */
-    notSee: (wanted, options) =>
-      onScreen((things) => {
-        if (saying(things, wanted).length > 0) throw new Error(`${show(wanted)} is still on the screen.`);
-      }, options),
+    /** Waits for it to be gone from a screen that has loaded. */
+    notSee: (wanted, options) => onScreen((things) => assertGone(loaded(things), wanted), options),
 
-    count: (wanted) => onScreen((things) => saying(things, wanted).length),
-    texts: () => onScreen(textsOf),
+    count: (wanted) => onScreen((things) => saying(loaded(things), wanted).length),
+    texts: () => onScreen((things) => textsOf(loaded(things))),
     outline: () => onScreen(outline),
     isDisabled: (name, options) => onScreen((things) => inReach(things, 'control', name, options).disabled),
     isChecked: (name, options) => onScreen((things) => inReach(things, 'control', name, options).checked),
@@ -87,7 +94,7 @@ export function createPhone(device, link) {
       await phone.fill('Phone number', number);
       await phone.tap('Send code');
       await phone.fill('Code', PASSCODE);
-      await phone.notSee('Code');
+      await onScreen((things) => assertGone(things, 'Code'));
     },
 
     back: () => phone.tap('Back'),

@@ -42,6 +42,9 @@ export const named = (things, wanted) =>
     (thing) => thing.texts?.some((text) => matches(text, wanted)),
   );
 
+/** Blank, or showing a placeholder for what it has asked for. */
+export const isLoading = (things) => things.length === 0 || things.some(({ label }) => label === 'Loading');
+
 export const textsOf = (things) => things.map((thing) => tidy(thing.text)).filter(Boolean);
 
 /** The screen in words, for a failure's message: [a control], <a field: its value>, (a label), text. */

@@ -18,8 +18,8 @@ export const DEPOT = { lat: -33.8688, lng: 151.2093 };
  */
 export async function openWorld({ platform, root, webDir, openDevice }, { sample, onDisk } = {}) {
   const dataDir = onDisk ? mkdtempSync(join(tmpdir(), 'prestart-e2e-')) : undefined;
-  const settings = { WEB_DIR: webDir, DATA_DIR: dataDir };
-  let server = await startStandIn(root, { ...settings, SAMPLE: sample ? '1' : undefined });
+  const settings = { webDir, dataDir };
+  let server = await startStandIn(root, { ...settings, sample });
   let ahead = 0;
   const serverUrl = () => server.url;
   const closers = [];
@@ -44,16 +44,16 @@ export async function openWorld({ platform, root, webDir, openDevice }, { sample
     /** Moves the server's clock on. Phones follow it, as they correct their times by the server's. */
     async advance(ms) {
       ahead += ms;
-      await server.ask({ advance: ms });
+      await server.advance(ms);
     },
 
     /** Runs the server's due jobs now: auto-close, reminders, deliveries. */
-    runJobs: () => server.ask({ jobs: true }),
+    runJobs: () => server.runJobs(),
 
     async restartServer() {
       await server.kill();
       server = await startStandIn(root, settings);
-      if (ahead) await server.ask({ advance: ahead });
+      if (ahead) await server.advance(ahead);
     },
 
     async close() {

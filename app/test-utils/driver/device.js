@@ -94,7 +94,14 @@ export async function openNativeDevice(link, { location = 'granted' }) {
     kill,
     close: kill,
     read: () => readTree(running.view.UNSAFE_root),
-    tap: ({ node, checked }) => (isSwitch(node) ? fireEvent(node, 'valueChange', !checked) : userEvent.press(node)),
+
+    // A person's next tap comes after the writes of this one, during which the app may shield the screen.
+    async tap({ node, checked }) {
+      if (isSwitch(node)) fireEvent(node, 'valueChange', !checked);
+      else fireEvent.press(node);
+      await untilWritten();
+    },
+
     fill: ({ node }, text) => (isPicker(node) ? fireEvent(node, 'valueChange', text) : userEvent.paste(node, text)),
     pickPhoto: (openPicker) => openPicker(),
     setOnline: inHand(setOnline),

@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { Platform } from 'react-native';
 
 import { openNativeDevice } from './device';
+import { scenarioOf } from '../../../e2e/support/selection';
 import { openWorld } from '../../../e2e/support/world';
 
 /**
@@ -16,9 +17,10 @@ function letReactScheduleItself() {
 }
 
 /** Declares a scenario for Jest, on the real App. In Chromium, '#scenario' is e2e/support/browser/scenario.js. */
-export function scenario(name, story, options) {
+export const scenario = scenarioOf((name, story, options) => {
   test(name, async () => {
     letReactScheduleItself();
+    jest.clearAllMocks();
     const root = resolve(__dirname, '../../..');
     const world = await openWorld({ platform: Platform.OS, root, openDevice: openNativeDevice }, options);
     try {
@@ -27,4 +29,4 @@ export function scenario(name, story, options) {
       await world.close();
     }
   });
-}
+});

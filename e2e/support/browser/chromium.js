@@ -3,9 +3,12 @@ import { delimiter, join } from 'node:path';
 
 import { chromium } from 'playwright-core';
 
-/** Starts the Chromium that CHROMIUM_PATH names, or else the one on PATH. */
+/** The headless shell is the same engine, and opens a profile in a fraction of the time. */
+const PROGRAMS = ['chromium-headless-shell', 'chromium'];
+
+/** Starts the Chromium that CHROMIUM_PATH names, or else one on PATH. */
 export function launchChromium() {
-  const onPath = process.env.PATH.split(delimiter).map((folder) => join(folder, 'chromium'));
+  const onPath = PROGRAMS.flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
   if (!executablePath) throw new Error('Install chromium, or set CHROMIUM_PATH to a Chromium or Chrome program.');
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });

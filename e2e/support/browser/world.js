@@ -8,9 +8,8 @@ import { openBrowserDevice } from './device.js';
  * Plays `story(world)` in Chromium, on the web build in WEB_DIR or else on app/dist, brought up to date.
  * A page error, a console.error or a breach of the content security policy makes it fail.
  */
-export async function playInBrowser(story, options) {
+export async function playIn(browser, story, options) {
   const webDir = process.env.WEB_DIR ?? ensureWebBuild();
-  const browser = await launchChromium();
   const problems = [];
   const openDevice = (link, phoneOptions) => openBrowserDevice(browser, link, problems, phoneOptions);
   let world;
@@ -23,7 +22,12 @@ export async function playInBrowser(story, options) {
   }
   const reported = [...new Set(problems)];
   await world?.close();
-  await browser.close();
   if (reported.length > 0) throw new Error(`The page reported:\n\n${reported.join('\n\n')}`, { cause: failure });
   if (failure) throw failure;
+}
+
+/** Plays a story in a Chromium of its own. */
+export async function playInBrowser(story, options) {
+  const browser = await launchChromium();
+  await playIn(browser, story, options).finally(() => browser.close());
 }

@@ -1,17 +1,29 @@
 import { addSample } from '../../src/demo/sample.js';
 import { createStandIn } from '../../src/demo/standIn.js';
 
-// The stand-in as a child process, for `child_process.fork`. It reads PORT, WEB_DIR, DATA_DIR (to keep records across
-// a restart) and SAMPLE=1, and sends `{url}` once it listens. `{advance: ms}` moves its clock and `{jobs: true}` runs
-// the jobs that are due; each is answered with `{done: true}`.
+// Hosts stand-in servers for e2e/support/standIn.js. Each message `{id, action, ...}` is answered with `{id, result}`.
 
-const server = await createStandIn({ PORT: '0', ...process.env }, process.env.DATA_DIR);
-if (process.env.SAMPLE === '1') await addSample(server);
+const servers = new Map();
 
-process.on('message', async ({ advance, jobs }) => {
-  if (advance) server.clock.advance(advance);
-  if (jobs) await server.jobs.runNow();
-  process.send({ done: true });
-});
+const ACTIONS = {
+  async start({ webDir, dataDir, sample }) {
+    const server = await createStandIn({ PORT: '0', WEB_DIR: webDir }, dataDir);
+    if (sample) await addSample(server);
+    const url = await server.listen();
+    servers.set(url, server);
+    return url;
+  },
+  advance: ({ url, ms }) => servers.get(url).clock.advance(ms),
+  runJobs: ({ url }) => servers.get(url).jobs.runNow(),
+  async stop({ url }) {
+    const server = servers.get(url);
+    servers.delete(url);
+    server.app.server.closeAllConnections();
+    await server.close();
+  },
+};
+
+process.on('message', async ({ id, action, ...details }) =>
+  process.send({ id, result: await ACTIONS[action](details) }),
+);
 process.on('disconnect', () => process.exit());
-process.send({ url: await server.listen() });
