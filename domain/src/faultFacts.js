@@ -9,14 +9,20 @@ import { severityRank, worstSeverity } from './faults.js';
  * @property {string} at when it happened
  * @property {string} [member_id]
  * @property {string} [severity]
- * @property {string} [note] a report's description, or an admin's note or reason
+ * @property {string} [note] a report's or a merged fault's description, or an admin's note or reason
  * @property {string} [until] the company date that a deferral runs to
  * @property {string} [outcome]
+ * @property {string} [repaired_by]
+ * @property {string} [job_ref]
+ * @property {string} [related_id] the shift of a report, the pre-start of a Pass, or the other fault of a duplicate
+ *   or a merge
  */
 
 export const FIRST_REVISION = 1;
 
 const isHigher = (severity, than) => severityRank(severity) > severityRank(than);
+
+export const isReport = ({ kind }) => ['report', 'still_there', 'worse'].includes(kind);
 
 const NOT_DEFERRED = { deferred_until: null, deferral_note: null };
 
@@ -35,6 +41,9 @@ const reported = ({ severity, note }) => ({
   resolved_by: null,
   resolution_note: null,
   outcome: null,
+  repaired_by: null,
+  job_ref: null,
+  duplicate_of: null,
 });
 
 const repeated = (fault) => ({ repeat_count: (fault.repeat_count ?? 0) + 1 });
@@ -68,7 +77,8 @@ const CHANGES = {
   note: () => null,
   acknowledge: responded,
   regrade: (fault, fact) => ({ ...responded(fault, fact), ...regraded(fault, fact.severity) }),
-  merge: (fault, { severity }) => regraded(fault, worstSeverity([fault.severity, severity])),
+  merge: (fault, { severity, note }) =>
+    isHigher(severity, fault.severity) && { ...regraded(fault, severity), description: note },
   defer: (fault, fact) => ({ ...responded(fault, fact), deferred_until: fact.until, deferral_note: fact.note }),
   deferral_end: () => ({ ...NOT_DEFERRED, overdue: true }),
   resolve: (fault, fact) => ({
@@ -79,6 +89,9 @@ const CHANGES = {
     resolved_by: fact.member_id,
     resolution_note: fact.note,
     outcome: fact.outcome,
+    repaired_by: fact.repaired_by,
+    job_ref: fact.job_ref,
+    duplicate_of: fact.related_id,
   }),
 };
 
@@ -94,18 +107,20 @@ export const faultState = (facts) => facts.reduce(withFact, null);
 /**
  * When a fault made its vehicle unfit: from when it was seen to be Critical, until it was regraded or resolved.
  * @param {FaultFact[]} facts
- * @returns {{from: string, until: string|null}[]}
+ * @returns {{from: string, until: string|null, description: string, shift_id: string|null}[]} with the shift that it
+ *   was reported on
  */
 export function criticalSpans(facts) {
   const spans = [];
   let fault = null;
   for (const fact of facts) {
     fault = withFact(fault, fact);
+    const start = { from: fact.at, shift_id: (isReport(fact) && fact.related_id) || null };
     const current = spans.find((span) => span.until === null);
     if (fault.severity !== 'critical' || fault.status === 'resolved') {
       if (current) current.until = fact.at;
-    } else if (!current) spans.push({ from: fact.at, until: null });
-    else if (fact.severity === 'critical' && fact.at < current.from) current.from = fact.at;
+    } else if (!current) spans.push({ ...start, until: null, description: fault.description });
+    else if (fact.severity === 'critical' && fact.at < current.from) Object.assign(current, start);
   }
   return spans;
 }
@@ -136,6 +151,10 @@ export function decisionRefusal(fault, { kind, base_revision }) {
   if ((base_revision ?? FIRST_REVISION) !== fault.revision) return 'fault_changed';
   return kind === 'defer' && fault.severity === 'critical' ? 'critical_not_deferrable' : null;
 }
+
+/** The steps of a fault's timeline that moved its revision past the one that an admin saw. */
+export const changesSince = (steps, seen = FIRST_REVISION) =>
+  steps.filter((step) => step.revision > seen && step === steps.find(({ revision }) => revision === step.revision));
 
 /**
  * A vehicle's unresolved faults as they will be once some reports have reached the server.

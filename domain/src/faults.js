@@ -31,3 +31,5 @@ export const OUTCOMES = Object.freeze(Object.keys(OUTCOME_LABELS));
 
 /** Whether no admin has responded since it was reported, got worse, or came to the end of its deferral. */
 export const needsResponse = (fault) => fault.status === 'open' || Boolean(fault.worsened || fault.overdue);
+
+export const LONGEST_DEFERRAL_DAYS = 365;

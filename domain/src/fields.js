@@ -37,6 +37,15 @@ export const choiceField = (label, choices) =>
     .transform(ifText((text) => text.trim().toLowerCase()))
     .oneOf(choices, `${label} must be one of: ${choices.join(', ')}.`);
 
+const isDate = (text) => /^[12]\d{3}-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text);
+
+/** A calendar date, as YYYY-MM-DD. Blank means none. */
+export const dateField = (label) =>
+  string()
+    .typeError(`${label} must be text.`)
+    .transform((value) => value || undefined)
+    .test('date', `${label} must be a date, like 2027-01-31.`, (text) => text === undefined || isDate(text));
+
 export const phoneField = () =>
   string()
     .typeError('Phone number must be text.')

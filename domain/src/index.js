@@ -2,6 +2,7 @@ export * from './alerts.js';
 export * from './async.js';
 export * from './checklist.js';
 export * from './faultFacts.js';
+export * from './faultForms.js';
 export * from './faults.js';
 export * from './fields.js';
 export * from './limits.js';

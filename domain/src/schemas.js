@@ -1,6 +1,5 @@
 import { array, object } from 'yup';
 
-import { DEFECT_STATUSES, SEVERITIES } from './faults.js';
 import {
   choiceField,
   codeField,
@@ -8,7 +7,6 @@ import {
   lineField,
   odometerField,
   optionalLine,
-  paragraphField,
   phoneField,
   requiredLine,
   requiredParagraph,
@@ -98,15 +96,3 @@ export const correctionSchema = (shift) =>
       ? refuse('start_odometer', `Start reading must be at most the end reading, ${groupDigits(end)}.`)
       : refuse('end_odometer', `End reading must be at least the start reading, ${groupDigits(start)}.`);
   });
-
-export const faultSchema = object({
-  description: requiredParagraph('Description', LIMITS.description),
-  severity: choiceField('Severity', SEVERITIES).required('Severity is required.'),
-});
-
-export const defectStepSchema = object({
-  status: choiceField('Status', DEFECT_STATUSES).required('Status is required.'),
-  resolution_note: paragraphField('Resolution note', LIMITS.note)
-    .nullable()
-    .when('status', { is: 'resolved', then: (note) => note.required('Resolution note is required.') }),
-});

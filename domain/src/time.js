@@ -27,3 +27,11 @@ export const wallClock = (offsets, time) => new Date(time).getTime() + offsetAt(
 
 /** The zone's calendar date, as YYYY-MM-DD. */
 export const localDate = (offsets, time) => toIso(wallClock(offsets, time)).slice(0, 10);
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+/** A YYYY-MM-DD date in words: 6 Jan 2027. */
+export function calendarDay(date) {
+  const [year, month, day] = date.split('-').map(Number);
+  return `${day} ${MONTHS[month - 1]} ${year}`;
+}

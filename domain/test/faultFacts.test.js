@@ -109,15 +109,15 @@ test('a fault has an unended span exactly while it is Critical and unresolved', 
 test('a span runs from the earliest sighting to the regrade or the repair', () => {
   const facts = [
     first('minor'),
-    { kind: 'worse', at: at(20), severity: 'critical' },
-    { kind: 'worse', at: at(10), severity: 'critical' },
+    { kind: 'worse', at: at(20), severity: 'critical', note: 'Gone' },
+    { kind: 'worse', at: at(10), severity: 'critical', note: 'Going', related_id: 'shift' },
     { kind: 'regrade', at: at(30), severity: 'major' },
-    { kind: 'merge', at: at(40), severity: 'critical' },
+    { kind: 'merge', at: at(40), severity: 'critical', note: 'Copy', related_id: 'fault' },
     { kind: 'resolve', at: at(50) },
   ];
   assert.deepEqual(criticalSpans(facts), [
-    { from: at(10), until: at(30) },
-    { from: at(40), until: at(50) },
+    { from: at(10), until: at(30), description: 'Gone', shift_id: 'shift' },
+    { from: at(40), until: at(50), description: 'Copy', shift_id: null },
   ]);
 });
 

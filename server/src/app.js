@@ -16,6 +16,7 @@ import { authRoutes } from './routes/auth.js';
 import { dashboardRoutes } from './routes/dashboard.js';
 import { defectRoutes } from './routes/defects.js';
 import { peopleRoutes } from './routes/people.js';
+import { photoRoutes } from './routes/photos.js';
 import { prestartRoutes } from './routes/prestarts.js';
 import { shiftRoutes } from './routes/shifts.js';
 import { templateRoutes } from './routes/templates.js';
@@ -28,6 +29,7 @@ const SUBJECTS = [
   templateRoutes,
   prestartRoutes,
   defectRoutes,
+  photoRoutes,
   shiftRoutes,
   dashboardRoutes,
   alertRoutes,

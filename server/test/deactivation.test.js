@@ -72,7 +72,7 @@ test('work dated after it is refused, and after 48 hours everything is', async (
   const early = fleet.check();
   await deactivate(fleet, sam);
   clock.advance(MINUTE);
-  const fault = { client_id: randomUUID(), shift_id: shift.id, description: 'Horn', severity: 'minor' };
+  const fault = { client_id: randomUUID(), vehicle_id: shift.vehicle_id, description: 'Horn', severity: 'minor' };
   assertRefused(await sam.try.post('/prestarts', fleet.check({ odometer: 5 })), 403, 'deactivated');
   assertRefused(await sam.try.post('/defects', fault), 403, 'deactivated');
   assertRefused(await sam.try.post(`/shifts/${shift.id}/end`, fleet.ending()), 403, 'deactivated');

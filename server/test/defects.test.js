@@ -5,21 +5,8 @@ import { test } from 'node:test';
 import { DAY, HOUR } from '#domain';
 
 import { assertRefused } from './support/client.js';
-import { alertKinds, startFleet } from './support/fleet.js';
-
-/** A fleet with `report(driver, fault, checkOptions)`, which fails the truck's mirrors a minute later. */
-async function startReporting(t) {
-  const fleet = await startFleet(t);
-  async function report(driver, fault, options) {
-    fleet.clock.advance(60_000);
-    return (await fleet.submit(driver, { faults: { Mirrors: fault }, shift: null, ...options })).defects[0];
-  }
-  const step = (admin, { id }, status, resolution_note) =>
-    admin.try.patch(`/defects/${id}`, { status, resolution_note });
-  return { ...fleet, report, step };
-}
-
-const stepsOf = ({ timeline }) => timeline.map(({ step, who }) => `${step} ${who}`);
+import { alertKinds } from './support/fleet.js';
+import { startReporting, stepsOf } from './support/reporting.js';
 
 test('a defect only moves forward, needs a note to resolve, and its driver hears of each step', async (t) => {
   const { clock, owner, sam, report, step } = await startReporting(t);
@@ -101,7 +88,7 @@ test('a fault during a shift, or sent after its end, alerts and counts against t
 });
 
 test('a fault and its repeats are one job for the office, at their highest severity', async (t) => {
-  const { owner, sam, kim, truck, report, resolve, vehicleNow } = await startReporting(t);
+  const { owner, sam, kim, truck, report, resolve, faultNow, vehicleNow } = await startReporting(t);
   const root = await report(sam, 'minor');
   const still = await report(kim, { severity: 'minor', repeat_of: root.id });
   const worse = await report(kim, { severity: 'critical', description: 'Glass gone', repeat_of: still.id });
@@ -124,7 +111,7 @@ test('a fault and its repeats are one job for the office, at their highest sever
   );
   assert.equal((await owner.get(`/prestarts/${root.prestart_id}`)).defects[0].severity, 'minor');
 
-  const resolved = await resolve(still);
+  const resolved = await resolve(await faultNow(still));
   assert.deepEqual(
     [resolved.returns_to_service, resolved.repeats.map(({ status }) => status)],
     [true, Array(3).fill('resolved')],
@@ -143,9 +130,10 @@ test('an acknowledged fault that gets worse asks for attention again, without mo
   await step(owner, root, 'acknowledged');
   await report(sam, { severity: 'minor', repeat_of: root.id });
   assert.deepEqual(await state(), [false, false]);
-  assert.equal((await report(sam, { severity: 'critical', repeat_of: root.id })).status, 'acknowledged');
+  const worse = await report(sam, { severity: 'critical', repeat_of: root.id });
+  assert.deepEqual([worse.status, (await owner.get(`/defects/${root.id}`)).status], ['open', 'acknowledged']);
   assert.deepEqual(await state(), [true, true]);
-  await step(owner, root, 'acknowledged');
+  await step(owner, worse, 'acknowledged');
   assert.deepEqual(await state(), [false, false]);
 });
 
@@ -191,7 +179,13 @@ test('a repair shows until a driver has seen it, and their record keeps that the
 
   const { prestart } = await submit(kim, { repairs_seen: [fixed.id, open.id, randomUUID()] });
   assert.deepEqual((await owner.get(`/prestarts/${prestart.id}`)).repairs_seen, [
-    { id: fixed.id, item_label: 'Mirrors', description: 'Mirrors damaged', resolution_note: 'Replaced' },
+    {
+      id: fixed.id,
+      item_label: 'Mirrors',
+      description: 'Mirrors damaged',
+      resolution_note: 'Replaced',
+      outcome: 'repaired',
+    },
   ]);
   assert.deepEqual((await vehicleNow(truck)).repairs, []);
 });

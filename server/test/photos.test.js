@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import sharp from 'sharp';
@@ -80,4 +81,33 @@ test('of eight photos sent at once, four are kept, and those can still be repeat
   );
   assert.equal((await upload(forms[answers.findIndex(({ status }) => status === 201)])).status, 200);
   assert.equal((await photoPaths()).length, 4);
+});
+
+test('an answer, a note and a resolution take photos by the same rules', async (t) => {
+  const { owner, sam, check } = await startFleet(t);
+  const body = check({ faults: { Tyres: 'major' } });
+  body.answers[0].photo_count = 1;
+  const { prestart, defects } = await sam.post('/prestarts', body);
+  const [fault, noteId, resolveId] = [`/defects/${defects[0].id}`, randomUUID(), randomUUID()];
+  await owner.post(`${fault}/events`, { client_id: noteId, kind: 'note', note: 'Parts are in' });
+  await owner.patch(fault, { client_id: resolveId, status: 'resolved', resolution_note: 'Fitted' });
+  const readAnswer = async () => (await owner.get(`/prestarts/${prestart.id}`)).answers[0];
+  const readStep = (id) => async () => (await owner.get(fault)).timeline.find((step) => step.id === id);
+  assert.equal((await readAnswer()).photo_count, 1);
+
+  const form = photoForm();
+  for (const [person, path, read] of [
+    [sam, `/prestarts/${prestart.id}/answers/${body.answers[0].item_id}`, readAnswer],
+    [owner, `${fault}/events/${noteId}`, readStep(noteId)],
+    [owner, `${fault}/events/${resolveId}`, readStep(resolveId)],
+  ]) {
+    const upload = (photo) => person.try.post(`${path}/photos`, photo);
+    assert.deepEqual([(await upload(form)).status, (await upload(form)).status], [201, 200]);
+    for (let more = 1; more < LIMITS.photosPerFault; more += 1) await upload(photoForm());
+    assertRefused(await upload(photoForm()), 409, 'too_many_photos', 'photo');
+    const { photo_paths } = await read();
+    assert.deepEqual([photo_paths.length, (await sharp(await owner.get(photo_paths[0])).metadata()).width], [4, 64]);
+  }
+  assert.deepEqual((await owner.get(fault)).photo_paths, []);
+  assertRefused(await sam.try.post(`/prestarts/${prestart.id}/answers/none/photos`, form), 404, 'not_found');
 });

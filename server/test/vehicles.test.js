@@ -57,7 +57,11 @@ test("the list shows use, condition and today's checks, and tells only admins wh
     'severity',
     'description',
     'status',
+    'revision',
     'worsened',
+    'overdue',
+    'deferred_until',
+    'deferral_note',
     'created_at',
   ]);
 

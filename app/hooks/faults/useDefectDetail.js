@@ -30,7 +30,7 @@ export default function useDefectDetail(id) {
     if (ids.length > 0) markRead.mutate({ ids });
   }
 
-  const step = useRemoteAction((api, change) => stepDefect(api, id, change), {
+  const step = useRemoteAction((api, change) => stepDefect(api, id, { ...change, base_revision: defect.revision }), {
     invalidates: [RESOURCE.defects, RESOURCE.dashboard, RESOURCE.vehicles, RESOURCE.prestarts, RESOURCE.shifts],
     onSuccess: markItsAlertsRead,
   });

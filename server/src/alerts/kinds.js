@@ -1,5 +1,4 @@
-import { faultAlertWords } from '#domain';
-
+import { FAULT_KINDS } from './faultKinds.js';
 import { SHIFT_KINDS } from './shiftKinds.js';
 
 /**
@@ -20,6 +19,8 @@ import { SHIFT_KINDS } from './shiftKinds.js';
  * @property {string} [driver_name]
  * @property {string} [by_name] the admin who acted
  * @property {string} [note]
+ * @property {string} [outcome] how a fault was resolved
+ * @property {string} [until] the date that a fault was deferred to
  * @property {string} [reason]
  */
 
@@ -28,37 +29,12 @@ import { SHIFT_KINDS } from './shiftKinds.js';
  * toggles), and `member` words it for the event's `driver_id`.
  */
 export const KINDS = {
-  fault: { toggles: ['notify_fault'], admins: faultAlertWords },
-  fault_reminder: {
-    toggles: ['notify_fault'],
-    admins: (event) => {
-      const { title, body } = faultAlertWords(event);
-      return { title: `${title} (not acknowledged)`, body };
-    },
-  },
+  ...FAULT_KINDS,
   ...SHIFT_KINDS,
   text_cap: {
     admins: () => ({
       title: 'Text limit reached',
       body: 'Some fault texts were not sent today. Alerts still arrive in the app. The limit resets at midnight UTC.',
-    }),
-  },
-  vehicle_unfit: {
-    member: (event) => ({
-      title: `Vehicle unfit: ${event.registration}`,
-      body: `Stop when it is safe and contact admin. ${faultAlertWords(event).body}`,
-    }),
-  },
-  fault_acknowledged: {
-    member: ({ registration, by_name, description }) => ({
-      title: `Fault acknowledged: ${registration}`,
-      body: `${by_name} has seen your report: ${description}`,
-    }),
-  },
-  fault_resolved: {
-    member: ({ registration, by_name, description, note }) => ({
-      title: `Fault resolved: ${registration}`,
-      body: `${by_name} resolved "${description}": ${note}`,
     }),
   },
   test: { member: () => ({ title: 'Test alert', body: 'Fault and shift alerts will reach you this way.' }) },

@@ -34,7 +34,7 @@ async function pushPlanner(tx, allEntries, now) {
       .flatMap(({ id }) => entries.map(({ alert }) => delivery('push', [alert], now, id)));
 }
 
-const isTexted = ({ kind, quiet }) => ['fault', 'fault_reminder', 'test'].includes(kind) && !quiet;
+const isTexted = ({ kind, quiet }) => ['fault', 'fault_reminder', 'deferral_ended', 'test'].includes(kind) && !quiet;
 
 function texts(entries, now) {
   const worstFirst = entries

@@ -20,10 +20,10 @@ const schedule = prepared((db, p) => {
     .onConflict((conflict) => conflict.column('root_defect_id').doUpdateSet(timing));
 });
 
-/** Starts the reminders for each new or worse fault among `events`, afresh if they were running. */
+/** Starts the reminders for each fault that is new, worse or no longer deferred among `events`, afresh if they were running. */
 export async function startReminders(tx, companyId, events, now) {
   for (const { kind, quiet, root_id, severity } of events) {
-    const due_at = kind === 'fault' && !quiet && nextDue(severity, now, now);
+    const due_at = ['fault', 'deferral_ended'].includes(kind) && !quiet && nextDue(severity, now, now);
     if (due_at) await schedule(tx, { root_id, company_id: companyId, severity, started_at: toIso(now), due_at });
   }
 }

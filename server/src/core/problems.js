@@ -42,9 +42,17 @@ export const problems = {
   shiftEnded: () => problem(409, 'shift_ended', 'You have ended this shift. Ask an admin to correct its readings.'),
   shiftRefused: (reason) => problem(409, reason, SHIFT_REFUSALS[reason]),
   alreadyResolved: (name) => problem(409, 'already_resolved', `${name} has already resolved this fault.`),
+  faultChanged: (now, changes) =>
+    problem(409, 'fault_changed', `This fault has changed since you saw it. It is now ${now}`, { changes }),
+  criticalNotDeferrable: () => problem(409, 'critical_not_deferrable', "A Critical fault can't be deferred."),
   backwardStep: (status) => problem(409, 'backward_step', `This fault is already ${status} and can't go back.`),
   tooManyPhotos: () =>
-    onField(409, 'too_many_photos', 'photo', `A fault can have at most ${LIMITS.photosPerFault} photos.`),
+    onField(
+      409,
+      'too_many_photos',
+      'photo',
+      `A fault, answer or note can have at most ${LIMITS.photosPerFault} photos.`,
+    ),
   full: (things, most) => problem(409, 'limit_reached', `A company can have at most ${most} ${things}.`),
   tooManyCompanies: (most) => problem(409, 'limit_reached', `A phone number can be in at most ${most} companies.`),
 

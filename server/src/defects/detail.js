@@ -1,46 +1,50 @@
-import { sql } from 'kysely';
-
-import { prepared } from '../db/prepared.js';
 import { isAdmin, readableRecord } from '../http/access.js';
-import { criticalsOn } from '../records/criticals.js';
-import { defectsOf, findDefect, findRoot, presentDefect } from './queries.js';
-
-const otherCriticals = prepared((db, p) =>
-  db.selectNoFrom(
-    sql`exists (${criticalsOn(p.vehicle_id)} and resolved_at is null and coalesce(repeat_of, id) <> ${p.id})`.as('any'),
-  ),
-);
+import { factsOf } from './facts.js';
+import { defectsOf, findDefect, findRoot, hasOtherCritical, presentDefect } from './queries.js';
+import { adminTimeline, driverTimeline } from './timeline.js';
 
 /** Whether resolving this fault clears its vehicle's last Critical, or did. */
-export async function returnsToService(db, root) {
+async function returnsToService(db, root) {
   if (root.status === 'resolved') return root.returned_to_service;
-  return root.severity === 'critical' && !(await otherCriticals(db, root))[0].any;
+  return root.severity === 'critical' && !(await hasOtherCritical(db, root));
 }
 
-const step = (name, at, who, detail = null) => ({ step: name, at, who, detail });
+const summary = ({ id, severity, worst_description, status, outcome, created_at, resolved_at }) => ({
+  id,
+  severity,
+  description: worst_description,
+  status,
+  outcome,
+  created_at,
+  resolved_at,
+});
 
-const reportStep = (report) =>
-  report.repeat_of
-    ? step('repeated', report.created_at, report.driver_name, report.reported_severity)
-    : step('reported', report.created_at, report.driver_name);
-
-/** A phone's clock may run a little ahead of the server's, but the first report always leads. */
-function timelineOf([first, ...repeats], deliveries, root) {
-  const later = [
-    ...repeats.map(reportStep),
-    ...deliveries,
-    step('acknowledged', root.acknowledged_at, root.acknowledged_by_name),
-    step('resolved', root.resolved_at, root.resolved_by_name),
-  ];
-  return [reportStep(first), ...later.filter(({ at }) => at).sort((a, b) => a.at.localeCompare(b.at))];
+/** The faults on its vehicle that this one came after, was found again as, or is a duplicate of. */
+async function linkedFaults(db, root) {
+  const onVehicle = (fault) => (fault?.vehicle_id === root.vehicle_id ? summary(fault) : null);
+  const byId = async (id) => id && onVehicle(await findDefect(db, id));
+  const later = await db
+    .selectFrom('defects')
+    .selectAll()
+    .where('follows', '=', root.id)
+    .orderBy('created_at')
+    .execute();
+  return {
+    earlier: await byId(root.follows),
+    later: later.map(onVehicle).filter(Boolean),
+    duplicate_of: await byId(root.duplicate_of),
+  };
 }
 
 /** A defect in full. Admins get its whole group and how it was delivered; a driver gets only their own report. */
 export async function describeDefect({ db, alerts }, caller, id) {
   const defect = readableRecord(caller, await findDefect(db, id), 'Fault');
   const root = await findRoot(db, defect);
+  // Read after the revision, so that the timeline holds at least all that the revision stands for.
+  const facts = await factsOf(db, root);
   const detail = { ...presentDefect(caller, defect), returns_to_service: await returnsToService(db, root) };
-  if (!isAdmin(caller)) return { ...detail, repeats: [], timeline: timelineOf([defect], [], root) };
+  if (!isAdmin(caller)) return { ...detail, repeats: [], timeline: driverTimeline(facts, defect) };
   const repeats = await defectsOf(db, 'repeat_of', root.id);
-  return { ...detail, repeats, timeline: timelineOf([root, ...repeats], await alerts.timeline(root.id), root) };
+  const timeline = adminTimeline(facts, await alerts.timeline(root.id));
+  return { ...detail, repeats, timeline, linked: await linkedFaults(db, root) };
 }

@@ -1,18 +1,18 @@
-import { DEFECT_STATUSES } from '#domain';
-
 import { prepared, preparedByShape } from '../db/prepared.js';
 import { isAdmin } from '../http/access.js';
-import { lister } from '../records/listing.js';
+import { photoPaths } from '../records/attachments.js';
+import { isUnfit } from '../records/criticals.js';
+import { memberNameAt } from '../records/names.js';
 import { presentRecord, selectRecords } from '../records/queries.js';
 
-// Every report is a row. A fault's first report is the root of its repeats: their `repeat_of` names it, its `severity`
-// is the group's highest, and every row of the group carries the same status.
+// Every report is a row. A fault's first report is the root of its repeats, whose `repeat_of` names it. Each row
+// carries the fault's current state (see facts.js), but has its own acknowledgement.
 
-const selectDefects = (db) =>
-  selectRecords(db, 'defects')
-    .leftJoin('members as acknowledger', 'acknowledger.id', 'defects.acknowledged_by')
-    .leftJoin('members as resolver', 'resolver.id', 'defects.resolved_by')
-    .select(['acknowledger.display_name as acknowledged_by_name', 'resolver.display_name as resolved_by_name']);
+export const selectDefects = (db) =>
+  selectRecords(db, 'defects').select([
+    memberNameAt('defects.acknowledged_by', 'defects.acknowledged_at').as('acknowledged_by_name'),
+    memberNameAt('defects.resolved_by', 'defects.resolved_at').as('resolved_by_name'),
+  ]);
 
 /** A report as its driver made it. */
 export const presentReport = (row) =>
@@ -25,21 +25,31 @@ export const presentReport = (row) =>
     description: row.description,
     severity: row.reported_severity,
     reported_severity: row.reported_severity,
+    current_severity: row.severity,
+    revision: row.revision,
     repeat_of: row.repeat_of,
+    worse: row.worse,
+    follows: row.follows,
     repeat_count: row.repeat_count,
     photo_count: Math.max(row.photo_count, row.photo_ids.length),
-    photo_paths: row.photo_ids.map((photoId) => `/defects/${row.id}/photos/${photoId}`),
+    photo_paths: photoPaths(`/defects/${row.id}`, row.photo_ids),
     status: row.status,
     acknowledged_at: row.acknowledged_at,
     acknowledged_by_name: row.acknowledged_by_name ?? null,
+    deferred_until: row.deferred_until,
+    deferral_note: row.deferral_note,
     resolved_at: row.resolved_at,
     resolved_by: row.resolved_by,
     resolved_by_name: row.resolved_by_name ?? null,
     resolution_note: row.resolution_note,
+    outcome: row.outcome,
+    repaired_by: row.repaired_by,
+    job_ref: row.job_ref,
+    duplicate_of: row.duplicate_of,
     created_at: row.created_at,
   });
 
-/** Admins see a fault at the highest severity of its repeats, with the words that went with it. */
+/** Admins see a fault as it now is, in the words of its latest Worse report. */
 export const presentDefect = (caller, row) =>
   isAdmin(caller)
     ? {
@@ -47,6 +57,7 @@ export const presentDefect = (caller, row) =>
         severity: row.severity,
         worst_description: row.worst_description,
         worsened: row.worsened,
+        overdue: row.overdue,
       }
     : presentReport(row);
 
@@ -66,12 +77,8 @@ export async function defectsOf(db, column, id) {
   return (await query(db, { id })).map(presentReport);
 }
 
-const readPage = lister({ table: 'defects', date: 'created_at', select: selectDefects });
-
-const STATUS_GROUPS = { any: DEFECT_STATUSES, unresolved: ['open', 'acknowledged'] };
-
-export async function listDefects(db, caller, { status = 'any', ...filters }) {
-  const statuses = STATUS_GROUPS[status] ?? [status];
-  const page = await readPage(db, caller, filters, { statuses, rootsOnly: isAdmin(caller) });
-  return { ...page, items: page.items.map((row) => presentDefect(caller, row)) };
+/** Whether a fault's vehicle has another unresolved Critical fault. */
+export async function hasOtherCritical(db, { id, vehicle_id }) {
+  const { any } = await db.selectNoFrom(isUnfit(vehicle_id, id).as('any')).executeTakeFirst();
+  return Boolean(any);
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 const UNSEEN_REPAIRS = 20;
 
 /** Like the next, it compares the vehicle as text to keep the planner off the index of its whole history. */
-export function forgetOldRepairs(tx, { company_id, vehicle_id }) {
+function forgetOldRepairs(tx, { company_id, vehicle_id }) {
   const older = tx
     .selectFrom('defects')
     .select('id')
@@ -15,6 +15,13 @@ export function forgetOldRepairs(tx, { company_id, vehicle_id }) {
     .limit(UNSEEN_REPAIRS)
     .offset(UNSEEN_REPAIRS);
   return tx.updateTable('defects').set({ repair_unseen: false }).where('id', 'in', older).execute();
+}
+
+/** The next driver is shown how a fault was resolved, unless it lives on as the fault that it repeated. */
+export async function recordRepair(tx, fault, returned_to_service) {
+  const repair = { repair_unseen: fault.outcome !== 'duplicate', returned_to_service };
+  await tx.updateTable('defects').set(repair).where('id', '=', fault.id).execute();
+  await forgetOldRepairs(tx, fault);
 }
 
 /** Marks repairs as seen by a driver, and gives them as the pre-start keeps them. Other ids are passed over. */
@@ -29,6 +36,6 @@ export async function markRepairsSeen(tx, vehicleId, ids) {
       ids.map((id) => id.toLowerCase()),
     )
     .where(sql`cast(vehicle_id as text) = ${vehicleId} and repeat_of is null and resolved_at is not null`)
-    .returning(['id', 'item_label', 'worst_description as description', 'resolution_note'])
+    .returning(['id', 'item_label', 'worst_description as description', 'resolution_note', 'outcome'])
     .execute();
 }

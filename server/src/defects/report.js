@@ -1,24 +1,12 @@
-import { faultSchema, severityRank, toIso } from '#domain';
+import { faultSchema, joiningStatus, placeReport } from '#domain';
 
-import { inCompany } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
-import { ownRecord } from '../http/access.js';
 import { readForm } from '../http/forms.js';
-import { createOnce } from '../http/idempotency.js';
-import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
-import { shiftEvent } from '../shifts/events.js';
-import { findShift, shiftsUnderWay } from '../shifts/queries.js';
+import { timesReceivedAt } from '../records/evidence.js';
 import { reflagShiftsOn } from '../shifts/review.js';
+import { adminEvent, driverEvents } from './events.js';
+import { appendFact, cachedColumns, firstFact } from './facts.js';
 import { findDefect, findRoot, presentReport } from './queries.js';
-
-const NEW_FAULT = {
-  status: 'open',
-  acknowledged_at: null,
-  acknowledged_by: null,
-  resolved_at: null,
-  resolved_by: null,
-  resolution_note: null,
-};
 
 /**
  * A fault from a request, with what was typed tidied and its time checked.
@@ -26,41 +14,34 @@ const NEW_FAULT = {
  */
 export function readFault(fault, { path, at, now }) {
   const times = timesReceivedAt(now);
+  const [id, named] = [fault.client_id.toLowerCase(), fault.repeat_of?.toLowerCase()];
+  const repeat_of = named && named !== id ? named : null;
   return {
     ...readForm(faultSchema, { description: fault.description, severity: fault.severity }, path),
-    id: fault.client_id.toLowerCase(),
-    repeat_of: fault.repeat_of?.toLowerCase(),
+    id,
+    repeat_of,
+    worse: Boolean(repeat_of && fault.worse),
     photo_count: fault.photo_count ?? 0,
     created_at: times.take('created_at', fault.created_at ?? at),
     times,
   };
 }
 
-/** The fault that a report repeats. One that is unknown, elsewhere or repaired before it was seen makes it new. */
-async function rootToJoin(tx, source, fault) {
-  const named = fault.repeat_of && (await findDefect(tx, fault.repeat_of));
-  if (named?.vehicle_id !== source.vehicle_id) return null;
-  const root = await findRoot(tx, named);
-  return root.resolved_at && root.resolved_at < fault.created_at ? null : root;
-}
-
 /**
- * Counts the repeat on its root, and says whether it made the fault worse. A status never moves back, so a fault that
- * gets worse once acknowledged is marked `worsened` until an admin acts on it again.
+ * The fault that a report names: for a duplicate, the one that was kept. It may not have arrived yet, as after a
+ * restore, and then only its id is known. Another vehicle's is passed over.
+ * @returns {Promise<{root?: object, id: string|null}>}
  */
-async function addRepeat(tx, root, fault) {
-  const isWorse = severityRank(fault.severity) > severityRank(root.severity);
-  const worst = isWorse && {
-    severity: fault.severity,
-    worst_description: fault.description,
-    worsened: root.status === 'acknowledged',
-  };
-  const change = { repeat_count: root.repeat_count + 1, ...worst };
-  await tx.updateTable('defects').set(change).where('id', '=', root.id).execute();
-  return isWorse;
+async function namedFault(tx, source, { repeat_of }) {
+  const named = repeat_of && (await findDefect(tx, repeat_of));
+  if (!named) return { id: repeat_of };
+  if (named.vehicle_id !== source.vehicle_id) return { id: null };
+  let root = await findRoot(tx, named);
+  while (root.duplicate_of) root = await findDefect(tx, root.duplicate_of);
+  return { root, id: root.id };
 }
 
-const rowOf = (source, fault, root) => ({
+const rowOf = (source, fault, named) => ({
   id: fault.id,
   company_id: source.company_id,
   driver_id: source.driver_id,
@@ -68,93 +49,84 @@ const rowOf = (source, fault, root) => ({
   prestart_id: source.prestart_id,
   shift_id: source.shift_id,
   item_id: fault.item?.id ?? null,
-  item_key: fault.item?.key ?? root?.item_key ?? null,
-  item_label: fault.item?.label ?? root?.item_label ?? null,
+  item_key: fault.item?.key ?? named?.item_key ?? null,
+  item_label: fault.item?.label ?? named?.item_label ?? null,
   position: fault.item?.position ?? null,
-  repeat_of: root?.id ?? null,
-  repeat_count: 0,
   description: fault.description,
-  worst_description: fault.description,
-  severity: fault.severity,
   reported_severity: fault.severity,
   photo_count: fault.photo_count,
   photo_ids: [],
-  ...(root ? Object.fromEntries(Object.keys(NEW_FAULT).map((column) => [column, root[column]])) : NEW_FAULT),
   flags: [...fault.times.flags, ...source.flags],
   reported_times: fault.times.reported,
   created_at: fault.created_at,
   received_at: source.received_at,
 });
 
-const faultEvent = (defect, quiet) => ({
-  kind: 'fault',
-  occurred_at: defect.created_at,
-  defect_id: defect.id,
-  root_id: defect.repeat_of ?? defect.id,
-  prestart_id: defect.prestart_id,
-  shift_id: defect.shift_id,
-  vehicle_id: defect.vehicle_id,
-  registration: defect.registration,
-  severity: defect.severity,
-  description: defect.description,
-  quiet,
-});
+function newFault(report, { worse, follows }) {
+  const { shared, own } = cachedColumns([firstFact(report)]);
+  return { ...report, ...shared, ...own, repeat_of: null, worse, follows };
+}
+
+/** A repeat carries its fault's state, but counts as acknowledged only if an admin has seen the fault as it now is. */
+async function joinFault(tx, report, root, kind) {
+  const fault = await appendFact(tx, root, { ...firstFact(report), kind });
+  const status = joiningStatus(fault);
+  const seen = status === 'open' ? {} : fault;
+  const sharedColumns = Object.keys(cachedColumns([firstFact(report)]).shared);
+  return {
+    ...newFault(report, { worse: kind === 'worse', follows: null }),
+    ...Object.fromEntries(sharedColumns.map((column) => [column, fault[column]])),
+    repeat_of: root.id,
+    status,
+    acknowledged_at: seen.acknowledged_at ?? null,
+    acknowledged_by: seen.acknowledged_by ?? null,
+    critical_spans: null,
+  };
+}
+
+/** Still there is no news, so it is not texted. While its fault is deferred, nobody is alerted at all. */
+function reportEvents(row, kind) {
+  const occurred_at = row.created_at;
+  if (kind !== 'still_there') return [adminEvent('fault', row, { occurred_at, quiet: false })];
+  const words = { occurred_at, severity: row.reported_severity, description: row.description, quiet: true };
+  return row.deferred_until ? [] : [adminEvent('fault', row, words)];
+}
+
+async function storeReport(tx, source, fault) {
+  const named = await namedFault(tx, source, fault);
+  const kind = placeReport(named.root, fault);
+  const report = rowOf(source, fault, named.root);
+  const row =
+    kind === 'report'
+      ? newFault(report, { worse: fault.worse, follows: named.id })
+      : await joinFault(tx, report, named.root, kind);
+  await insertRows(tx, 'defects', [row]);
+  return { kind, row: row.repeat_of ? await findDefect(tx, row.id) : { ...row, ...source.names } };
+}
 
 /** Anyone else who is driving the vehicle is told that it is unfit. Their shift is theirs to end. */
-async function warnDrivers(tx, source, defects) {
-  const critical = defects.find((defect) => defect.severity === 'critical' && defect.status !== 'resolved');
+async function warnDrivers(tx, source, rows) {
+  const critical = rows.findLast((row) => row.reported_severity === 'critical' && !row.resolved_at);
   if (!critical) return [];
-  const { severity, description, created_at: occurred_at } = critical;
-  return (await shiftsUnderWay(tx, source.company_id, { vehicleId: source.vehicle_id }))
-    .filter((shift) => shift.driver_id !== source.driver_id)
-    .map((shift) => ({ ...shiftEvent('vehicle_unfit', shift), severity, description, occurred_at }));
+  const { severity, worst_description: description, created_at: occurred_at } = critical;
+  return driverEvents(tx, critical, { kind: 'vehicle_unfit', severity, description, occurred_at }, source.driver_id);
 }
 
 /**
- * Stores the faults of one pre-start, or one reported on a shift. Needs the company's lock.
+ * Stores the faults of one pre-start, or one that was reported on its own. Needs the company's lock.
  * @param {object} source where they were found: its ids, `flags` and `received_at`, and `names` of driver and vehicle
  * @param {object[]} faults from readFault, each with its checklist `item` if it has one
  * @returns {Promise<{defects: object[], events: object[]}>}
  */
 export async function reportFaults(tx, source, faults) {
-  const [rows, defects, events] = [[], [], []];
+  const [rows, events] = [[], []];
   for (const fault of faults) {
-    const root = await rootToJoin(tx, source, fault);
-    const isNews = !root || ((await addRepeat(tx, root, fault)) && !root.resolved_at);
-    const row = rowOf(source, fault, root);
-    const { acknowledged_by_name, resolved_by_name } = root ?? {};
-    const defect = presentReport({ ...row, ...source.names, acknowledged_by_name, resolved_by_name });
+    const { kind, row } = await storeReport(tx, source, fault);
     rows.push(row);
-    defects.push(defect);
-    events.push(faultEvent(defect, !isNews));
+    events.push(...reportEvents(row, kind));
   }
-  await insertRows(tx, 'defects', rows);
-  events.push(...(await warnDrivers(tx, source, defects)));
-  const [since] = rows.flatMap((row) => (row.severity === 'critical' ? row.created_at : [])).sort();
+  events.push(...(await warnDrivers(tx, source, rows)));
+  const [since] = rows.flatMap((row) => (row.reported_severity === 'critical' ? row.created_at : [])).sort();
   if (since) events.push(...(await reflagShiftsOn(tx, source.vehicle_id, since)));
-  return { defects, events };
-}
-
-/** A fault found on the road. It is taken after the shift has ended too, since it may have waited for signal. */
-export function reportOnShift({ db, clock, alerts }, caller, body) {
-  const now = toIso(clock.now());
-  return createOnce({
-    create: () =>
-      inCompany(db, caller.company.id, async (tx) => {
-        const fault = readFault(body, { at: now, now });
-        const shift = ownRecord(caller, await findShift(tx, body.shift_id.toLowerCase()), 'Shift');
-        const { company_id, driver_id, vehicle_id, driver_name, registration, vehicle_name } = shift;
-        const source = {
-          ...{ company_id, driver_id, vehicle_id, prestart_id: null, shift_id: shift.id, received_at: now },
-          flags: lateWorkFlags(shift.deactivated_at, fault.created_at),
-          names: { driver_name, registration, vehicle_name },
-        };
-        const { defects, events } = await reportFaults(tx, source, [fault]);
-        await alerts.raise(tx, company_id, events);
-        return defects[0];
-      }),
-    find: () => findDefect(db, body.client_id.toLowerCase()),
-    isOwn: (stored) => stored.driver_id === caller.member.id,
-    present: presentReport,
-  });
+  return { defects: rows.map(presentReport), events };
 }

@@ -3,7 +3,7 @@ import { object } from 'yup';
 import { ANSWER_VALUES, DAY, LIMITS, answerProblems, paragraphField, startOdometerSchema } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { checklistFault } from '../defects/bodies.js';
+import { checklistFault, photoCount } from '../defects/bodies.js';
 import { readFault } from '../defects/report.js';
 import { readForm } from '../http/forms.js';
 import { flag, listOf, objectOf, odometer, time, typed, uuid, withFullOffset } from '../http/jsonSchemas.js';
@@ -14,7 +14,12 @@ const LONGEST_CHECK = 7 * DAY;
 
 const answer = objectOf(
   { item_id: uuid, value: { type: 'string', enum: ANSWER_VALUES } },
-  { note: typed(`Text of up to ${LIMITS.note} characters`), fault: checklistFault },
+  {
+    note: typed(`Text of up to ${LIMITS.note} characters`),
+    photo_count: photoCount,
+    fault: checklistFault,
+    faults: listOf(checklistFault, LIMITS.faultsPerAnswer),
+  },
 );
 
 export const prestartBody = objectOf(
@@ -38,20 +43,34 @@ export const prestartBody = objectOf(
 
 const noteSchema = object({ note: paragraphField('Note', LIMITS.note).nullable() });
 
-function readAnswers(body, template, now) {
-  const faultIds = new Set();
-  const answers = body.answers.map(({ item_id, value, note, fault }, index) => {
-    const read = { item_id: item_id.toLowerCase(), value, note: null, fault: null };
-    if (note != null) read.note = readForm(noteSchema, { note }, `answers[${index}].`).note || null;
-    if (!fault) return read;
+/** An answer's faults, each with its checklist item. `ids` collects their ids across the whole check. */
+function readFaults({ fault, faults }, path, { item, ids, at, now }) {
+  const given = [[fault, `${path}fault.`], ...(faults ?? []).map((each, index) => [each, `${path}faults[${index}].`])];
+  return given
+    .filter(([each]) => each)
+    .map(([each, faultPath]) => {
+      const read = readFault(each, { path: faultPath, at, now });
+      if (ids.has(read.id))
+        throw problems.invalid({ [`${faultPath}client_id`]: 'Each fault needs its own client_id.' });
+      ids.add(read.id);
+      return { ...read, item };
+    });
+}
 
-    const path = `answers[${index}].fault.`;
-    read.fault = readFault(fault, { path, at: body.submitted_at, now });
-    read.fault.item = template.items.find((item) => item.id === read.item_id);
-    if (faultIds.has(read.fault.id))
-      throw problems.invalid({ [`${path}client_id`]: 'Each fault needs its own client_id.' });
-    faultIds.add(read.fault.id);
-    return read;
+function readAnswers(body, template, now) {
+  const ids = new Set();
+  const itemsById = new Map(template.items.map((item) => [item.id, item]));
+  const answers = body.answers.map((given, index) => {
+    const [item_id, path] = [given.item_id.toLowerCase(), `answers[${index}].`];
+    const item = itemsById.get(item_id);
+    return {
+      item_id,
+      item,
+      value: given.value,
+      note: given.note == null ? null : readForm(noteSchema, { note: given.note }, path).note || null,
+      photo_count: given.photo_count ?? 0,
+      faults: readFaults(given, path, { item, ids, at: body.submitted_at, now }),
+    };
   });
   const fields = answerProblems(template.items, answers);
   if (Object.keys(fields).length > 0) throw problems.invalid(fields);

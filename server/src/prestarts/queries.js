@@ -6,6 +6,7 @@ import { lister } from '../records/listing.js';
 import { selectPrestarts } from '../records/prestarts.js';
 import { companyNameOn, presentRecord } from '../records/queries.js';
 import { shiftsByPrestart } from '../shifts/queries.js';
+import { presentAnswer } from './answers.js';
 
 /** Drafts stay on the phone. */
 const STORED_STATUSES = PRESTART_STATUSES.filter((status) => status !== 'draft');
@@ -37,7 +38,7 @@ const itemsWithAnswers = prepared((db, p) =>
     .selectFrom('template_items as items')
     .leftJoin('answers', (join) => join.onRef('item_id', '=', 'items.id').on('prestart_id', '=', p.id))
     .select(['answers.id', 'prestart_id', 'items.id as item_id', 'section', 'label', 'required', 'value', 'note'])
-    .select('position')
+    .select(['position', 'photo_count', 'photo_ids'])
     .where('template_id', '=', p.template_id)
     .where('version', '=', p.template_version)
     .orderBy('position'),
@@ -50,7 +51,7 @@ export async function describePrestart(db, row) {
     ...prestart,
     company_name: await companyNameOn(db, 'prestarts', row.id),
     declared: row.declared,
-    answers: items.filter((item) => item.value),
+    answers: items.filter((item) => item.value).map(presentAnswer),
     unanswered: items
       .filter((item) => !item.value)
       .map(({ item_id, position, section, label, required }) => ({ item_id, position, section, label, required })),

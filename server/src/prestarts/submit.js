@@ -5,6 +5,7 @@ import { isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
 import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
 import { insertRows, prepared } from '../db/prepared.js';
+import { notePasses } from '../defects/passes.js';
 import { markRepairsSeen } from '../defects/repairs.js';
 import { reportFaults } from '../defects/report.js';
 import { createOnce } from '../http/idempotency.js';
@@ -25,7 +26,7 @@ async function storeEvidence(tx, caller, { body, template, check, now }) {
   const { answers, odometer, submitted_at, duration_ms, times } = check;
   const facts = await recordCheck(tx, caller, { id: vehicle_id, odometer, at: submitted_at });
   const late = lateWorkFlags(facts.deactivated_at, submitted_at);
-  const faults = answers.filter((answer) => answer.fault).map((answer) => answer.fault);
+  const faults = answers.flatMap((answer) => answer.faults);
   const status = prestartStatus(answers);
   const [company_id, driver_id] = [caller.company.id, caller.member.id];
 
@@ -51,14 +52,16 @@ async function storeEvidence(tx, caller, { body, template, check, now }) {
     reported_times: times.reported,
   };
   await insertRows(tx, 'prestarts', [row]);
-  const answerRows = answers.map(({ item_id, value, note }) => ({
+  const answerRows = answers.map(({ item_id, value, note, photo_count }) => ({
     prestart_id: id,
     item_id,
     id: randomUUID(),
     value,
     note,
+    photo_count,
   }));
   await insertRows(tx, 'answers', answerRows);
+  await notePasses(tx, row, answers);
 
   const { registration, vehicle_name, deactivated_at } = facts;
   const names = { driver_name: caller.member.display_name, registration, vehicle_name };

@@ -15,9 +15,10 @@ const ROWS = sql.lit(LIMITS.pageSize + 1);
 /** The last date and the cursor become one bound, so that a deep page starts where it is rather than scanning to it. */
 function boundsOf({ from, to, cursor }, zone) {
   const since = from ? dayBounds(zone, from).start : EARLIEST;
-  const byDate = { at: to ? dayBounds(zone, to).end : LATEST, id: FIRST_ID };
+  const until = to ? dayBounds(zone, to).end : LATEST;
+  const byDate = { at: until, id: FIRST_ID };
   const byCursor = cursor && readCursor(cursor);
-  return { since, ...(byCursor && byCursor.at < byDate.at ? byCursor : byDate) };
+  return { since, until, ...(byCursor && byCursor.at < byDate.at ? byCursor : byDate) };
 }
 
 /**
@@ -25,43 +26,38 @@ function boundsOf({ from, to, cursor }, zone) {
  * the runs are merged, so four indexes serve all eight filter combinations and no page scans history.
  * @param {{table: string, date: string, select: Function, views?: Record<string, Function>}} list `select(db)` gives
  *   the columns and joins of a row. A view can be asked for as if it were a status, and gives its run's condition.
+ *   `only` is a condition on every row, and `also` gives that of one more run, which has no lower date.
  */
-export function lister({ table, date, select, views = {} }) {
+export function lister({ table, date, select, views = {}, only = sql`true`, also }) {
   const queryOfShape = preparedByShape();
   const [id, at] = [sql.ref('id'), sql.ref(date)];
 
-  const build = (scope, statuses, rootsOnly) => (db, p) => {
+  const build = (scope, statuses) => (db, p) => {
     const conditions = scope.map((column) => sql`${sql.ref(column)} = ${p[column]}`);
     const inScope = sql.join(conditions, sql` and `);
     const run = (condition) => sql`select * from (
       select ${id}, ${at} from ${sql.table(table)}
-      where ${condition} and ${at} >= ${p.since} and (${at}, ${id}) < (${p.at}, ${p.id})
+      where ${condition} and (${at}, ${id}) < (${p.at}, ${p.id})
       order by ${at} desc, ${id} desc limit ${ROWS}) as run`;
-    const onlyRoots = rootsOnly ? sql`and repeat_of is null` : sql``;
-    const stored = (status) => sql`${inScope} and status = ${sql.lit(status)} ${onlyRoots}`;
-    const runs = statuses.map((status) => run(views[status]?.({ stored, scope, p }) ?? stored(status)));
-    if (rootsOnly && scope.includes('driver_id')) {
-      // Also the faults that this driver repeated after someone else. A repeat has its fault's vehicle and status.
-      // The cast keeps SQLite on the small index of repeats, and off the one of all the driver's faults on the vehicle.
-      const onVehicle = scope.includes('vehicle_id') ? sql`and cast(vehicle_id as text) = ${p.vehicle_id}` : sql``;
-      const repeated = sql`select repeat_of from ${sql.table(table)} where driver_id = ${p.driver_id}
-        ${onVehicle} and status in (${sql.join(statuses.map(sql.lit))}) and repeat_of is not null`;
-      runs.push(run(sql`${id} in (${repeated}) and driver_id <> ${p.driver_id}`));
-    }
+    const stored = (status) => sql`${inScope} and status = ${sql.lit(status)} and ${only}`;
+    const runs = statuses.map((status) =>
+      run(sql`${views[status]?.({ stored, scope, p }) ?? stored(status)} and ${at} >= ${p.since}`),
+    );
+    if (also) runs.push(run(also({ scope, statuses, p })));
     const ids = sql`(
-      select ${id} from (${sql.join(runs, sql` union all `)}) as runs order by ${at} desc, ${id} desc limit ${ROWS})`;
+      select ${id} from (${sql.join(runs, also ? sql` union ` : sql` union all `)}) as runs order by ${at} desc, ${id} desc limit ${ROWS})`;
     return select(db)
       .where(`${table}.id`, 'in', ids)
       .orderBy(`${table}.${date}`, 'desc')
       .orderBy(`${table}.id`, 'desc');
   };
 
-  return async (db, caller, filters, { statuses, rootsOnly = false }) => {
+  return async (db, caller, filters, { statuses }) => {
     const driverId = filters.driver_id ?? (isAdmin(caller) ? undefined : caller.member.id);
     const values = { company_id: caller.company.id, driver_id: driverId, vehicle_id: filters.vehicle_id };
     const narrowed = ['driver_id', 'vehicle_id'].filter((column) => values[column]);
     const scope = narrowed.length > 0 ? narrowed : ['company_id'];
-    const query = queryOfShape(`${scope} ${statuses} ${rootsOnly}`, build(scope, statuses, rootsOnly));
+    const query = queryOfShape(`${scope} ${statuses}`, build(scope, statuses));
     const rows = await query(db, { ...values, ...boundsOf(filters, caller.company.timezone) });
     // A driver or a vehicle has one company, so a filter that names another's finds rows that all go here.
     const isReadable = (row) =>

@@ -10,6 +10,10 @@ const readCounts = prepared((db, p) =>
   db.selectNoFrom([
     sql`(select count(*) from defects
       where company_id = ${p.companyId} and status = 'open' and repeat_of is null)`.as('open_defects'),
+    sql`(select count(*) from defects
+      where company_id = ${p.companyId} and status in ('open', 'acknowledged') and repeat_of is null)`.as(
+      'unresolved_defects',
+    ),
     sql`(select count(*) from prestarts
       where company_id = ${p.companyId} and status in ('passed', 'failed', 'unfit')
         and submitted_at >= ${p.start} and submitted_at < ${p.end})`.as('prestarts_today'),

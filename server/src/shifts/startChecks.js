@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { autoCloseTime } from '#domain';
 
 import { prepared } from '../db/prepared.js';
-import { criticalsOn } from '../records/criticals.js';
+import { isUnfit, mayHaveBeenUnfit } from '../records/criticals.js';
 import { ANY_STATUS, earliestStart, ranDuring } from './nearby.js';
 
 const shiftsWith = (column, p) => sql`select 1 from shifts where ${sql.ref(column)} = ${p[column]}`;
@@ -13,7 +13,7 @@ const isBusy = (column, p) => sql`(exists (${shiftsWith(column, p)} and status =
   or exists (${shiftsWith(column, p)} and status = 'ended' and start_at > ${p.earliest} and end_at is null))`;
 
 const CHECKS = {
-  vehicleUnfit: (p) => sql`exists (${criticalsOn(p.vehicle_id)} and resolved_at is null)`,
+  vehicleUnfit: (p) => isUnfit(p.vehicle_id),
   vehicleArchived: () => sql`archived`,
   driverBusy: (p) => isBusy('driver_id', p),
   vehicleBusy: (p) => isBusy('vehicle_id', p),
@@ -23,9 +23,9 @@ const CHECKS = {
   // Only the latest archiving is remembered, and 1.0.0 did not date its own.
   archivedThen: (p) => sql`case when archived then coalesce(archived_at <= ${p.from}, true)
     else archived_at <= ${p.from} and restored_at > ${p.from} end`,
-  // It is dated before now, and another shift ran or a Critical was repaired in between.
+  // It is dated before now, and another shift ran or a Critical was cleared in between.
   meetsOthers: (p) => sql`(exists (${ranDuring('driver_id', p)}) or exists (${ranDuring('vehicle_id', p)})
-    or exists (${criticalsOn(p.vehicle_id)} and resolved_at > ${p.from}))`,
+    or ${mayHaveBeenUnfit(p.vehicle_id, p.from)})`,
 };
 
 const readChecks = prepared((db, p) =>

@@ -21,28 +21,17 @@ const standingDefects = prepared((db, p) =>
   db
     .selectFrom('defects')
     .select(['id', 'vehicle_id', 'item_key', 'item_label', 'severity', 'worst_description as description', 'status'])
-    .select(['worsened', 'created_at', 'resolution_note', 'resolved_at'])
+    .select(['revision', 'worsened', 'overdue', 'deferred_until', 'deferral_note', 'created_at'])
+    .select(['resolution_note', 'resolved_at', 'outcome'])
     .where('company_id', '=', p.companyId)
     .where(sql`repeat_of is null and (resolved_at is null or repair_unseen)`)
     .orderBy('created_at'),
 );
 
-function addDefect(vehicle, defect) {
-  const {
-    id,
-    item_key,
-    item_label,
-    severity,
-    description,
-    status,
-    worsened,
-    created_at,
-    resolution_note,
-    resolved_at,
-  } = defect;
-  if (resolved_at)
-    vehicle.repairs.push({ id, item_key, item_label, severity, description, resolution_note, resolved_at });
-  else vehicle.faults.push({ id, item_key, item_label, severity, description, status, worsened, created_at });
+function addDefect(vehicle, { vehicle_id: _, resolution_note, resolved_at, outcome, ...fault }) {
+  const { id, item_key, item_label, severity, description } = fault;
+  if (!resolved_at) vehicle.faults.push(fault);
+  else vehicle.repairs.push({ id, item_key, item_label, severity, description, resolution_note, resolved_at, outcome });
 }
 
 /** The vehicles that the caller may see, or just one, each with its condition. Three queries for any fleet. */

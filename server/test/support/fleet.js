@@ -76,7 +76,11 @@ export async function makeFleet(server, { name = 'Test Haulage', timezone = 'Aus
   fleet.ending = (fields) => ({ client_id: randomUUID(), end_at: iso(), end_odometer: 1200, ...fields });
   fleet.endShift = (driver, shift, fields) => driver.post(`/shifts/${shift.id}/end`, fleet.ending(fields));
   fleet.resolve = (defect, admin = owner) =>
-    admin.patch(`/defects/${defect.id}`, { status: 'resolved', resolution_note: 'Replaced' });
+    admin.patch(`/defects/${defect.id}`, {
+      status: 'resolved',
+      resolution_note: 'Replaced',
+      base_revision: defect.revision,
+    });
   fleet.vehicleNow = async (vehicle, viewer = owner) =>
     (await viewer.get('/vehicles')).items.find(({ id }) => id === vehicle.id);
   return fleet;

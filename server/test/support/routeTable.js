@@ -10,10 +10,18 @@ export async function makeScene(server) {
   await fleet.owner.patch(`/members/${deactivated.member.id}`, { active: false });
   const { prestart, shift, defects } = await fleet.submit(fleet.sam, { faults: { Mirrors: 'major' } });
   const defect = await fleet.sam.post(`/defects/${defects[0].id}/photos`, photoForm());
+  const note = { client_id: randomUUID(), kind: 'note', note: 'Parts ordered' };
+  await fleet.owner.post(`/defects/${defect.id}/events`, note);
+  const notePhotos = `/defects/${defect.id}/events/${note.client_id}/photos`;
+  const answerPhotos = `/prestarts/${prestart.id}/answers/${defect.item_id}/photos`;
+  const photos = {
+    ofNote: [notePhotos, ...(await fleet.owner.post(notePhotos, photoForm())).photo_paths],
+    ofAnswer: [answerPhotos, ...(await fleet.sam.post(answerPhotos, photoForm())).photo_paths],
+  };
   const invite = await fleet.owner.post('/invites', { phone: newPhone(), role: 'driver' });
   const [alert] = (await fleet.owner.get('/alerts')).items;
   server.clock.advance(1000);
-  return { ...fleet, admin, deactivated, prestart, shift, defect, invite, alert };
+  return { ...fleet, admin, deactivated, prestart, shift, defect, photos, invite, alert };
 }
 
 const CALLERS = ['nobody', 'newcomer', 'driver', 'colleague', 'admin', 'owner', 'deactivated', 'outsider'];
@@ -100,6 +108,10 @@ export const ROUTES = {
     }),
   ],
   'POST /shifts/:id/end': [ITS_READERS, (s) => ({ id: s.shift.id, body: s.ending({ reason: 'Forgot' }) })],
+  'POST /shifts/:id/corrections': [
+    '401 403 201 403 201 201 403 404',
+    (s) => ({ id: s.shift.id, body: { client_id: randomUUID(), start_odometer: 900, reason: 'Typo' } }),
+  ],
   'GET /shifts/:id/points': [ITS_READERS, (s) => ({ id: s.shift.id })],
   'POST /shifts/:id/points': [
     '401 403 200 403 403 403 403 404',
@@ -112,6 +124,23 @@ export const ROUTES = {
     ITS_ADMINS,
     (s) => ({ id: s.defect.id, body: { status: 'acknowledged', resolution_note: 'Seen' } }),
   ],
+  'POST /defects/:id/events': [
+    '401 403 403 403 201 201 403 404',
+    (s) => ({
+      id: s.defect.id,
+      body: { client_id: randomUUID(), kind: 'defer', note: 'Booked', until: '2027-02-01', base_revision: 1 },
+    }),
+  ],
+  'POST /defects/:id/events/:eventId/photos': [
+    '401 403 403 403 403 201 403 404',
+    (s) => ({ path: s.photos.ofNote[0], body: photoForm() }),
+  ],
+  'GET /defects/:id/events/:eventId/photos/:photoId': [ITS_ADMINS, (s) => ({ path: s.photos.ofNote[1] })],
+  'POST /prestarts/:id/answers/:itemId/photos': [
+    ITS_DRIVER,
+    (s) => ({ path: s.photos.ofAnswer[0], body: photoForm() }),
+  ],
+  'GET /prestarts/:id/answers/:itemId/photos/:photoId': [ITS_READERS, (s) => ({ path: s.photos.ofAnswer[1] })],
   'POST /defects/:id/photos': [ITS_DRIVER, (s) => ({ id: s.defect.id, body: photoForm() })],
   'GET /defects/:id/photos/:photoId': [ITS_READERS, (s) => ({ path: s.defect.photo_paths[0] })],
   'GET /dashboard': [ADMINS],

@@ -1,0 +1,23 @@
+import { sql } from 'kysely';
+
+import { prepared } from '../db/prepared.js';
+import { appendFact } from './facts.js';
+import { findDefect } from './queries.js';
+
+const knownFaults = prepared((db, p) =>
+  db
+    .selectFrom('defects')
+    .select(['id', 'item_key'])
+    .where('vehicle_id', '=', p.vehicleId)
+    .where(sql`status in ('open', 'acknowledged') and repeat_of is null`)
+    .where('created_at', '<=', p.at),
+);
+
+/** Notes on each of its vehicle's faults that a pre-start passed the item, after the report. That resolves nothing. */
+export async function notePasses(tx, prestart, answers) {
+  const { id: related_id, driver_id: member_id, submitted_at: at, received_at } = prestart;
+  for (const { id, item_key } of await knownFaults(tx, { vehicleId: prestart.vehicle_id, at })) {
+    if (!answers.some(({ item, value }) => value === 'pass' && item.key === item_key)) continue;
+    await appendFact(tx, await findDefect(tx, id), { kind: 'pass', at, received_at, member_id, related_id });
+  }
+}

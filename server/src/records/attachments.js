@@ -1,0 +1,93 @@
+import { mixed, object, string } from 'yup';
+
+import { LIMITS, toIso } from '#domain';
+
+import { problems } from '../core/problems.js';
+import { inCompany } from '../db/locks.js';
+import { insertRows } from '../db/prepared.js';
+import { readForm } from '../http/forms.js';
+import { WRITE_ID } from '../http/jsonSchemas.js';
+import { cleanPhoto } from './images.js';
+
+/**
+ * Something that photos can be attached to: a fault, an answer or a step of a fault's timeline. Its row has an `id`,
+ * and lists its photos in `photo_ids`.
+ * @typedef {object} Holder
+ * @property {string} table
+ * @property {(row: object) => object} key the columns that find its row
+ * @property {(db: object, caller: object, params: object) => Promise<object>} toChange its row, or a refusal
+ * @property {(db: object, caller: object, params: object) => Promise<object>} toRead its row, or a refusal
+ */
+
+export const photoPaths = (holderPath, photoIds) => (photoIds ?? []).map((id) => `${holderPath}/photos/${id}`);
+
+export const uploadSchema = object({
+  client_id: string().required('client_id is required.').matches(WRITE_ID, 'client_id must be a UUID.'),
+  photo: mixed({ type: 'string', check: Buffer.isBuffer })
+    .typeError('Photo must be sent as a file.')
+    .required('Photo is required.'),
+});
+
+export const UPLOAD_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 };
+
+async function readUpload(request) {
+  const parts = {};
+  try {
+    for await (const part of request.parts()) parts[part.fieldname] = part.file ? await part.toBuffer() : part.value;
+  } catch (error) {
+    if (error.statusCode !== 413)
+      throw problems.invalid({ photo: 'Photo must be sent whole, as multipart form data.' });
+    throw problems.tooLarge(`Send one photo at a time, of ${LIMITS.photoBytes / 2 ** 20} MB or less.`);
+  }
+  return readForm(uploadSchema, parts);
+}
+
+const idsOf = (row) => row.photo_ids ?? [];
+
+/** Whether the row has yet to get this photo. Refuses it if there is no room. */
+function lacks(row, photoId) {
+  if (idsOf(row).includes(photoId)) return false;
+  if (idsOf(row).length >= LIMITS.photosPerFault) throw problems.tooManyPhotos();
+  return true;
+}
+
+/**
+ * The checks run before the slow decoding, and again under the lock, where racing uploads take their slots.
+ * @param {Holder} holder
+ * @returns {Promise<{created: boolean, record: object}>} with the holder's row
+ */
+export async function addPhoto({ db, clock, alerts }, holder, request) {
+  const { caller, params } = request;
+  const before = await holder.toChange(db, caller, params);
+  const { client_id: id, photo } = await readUpload(request);
+  if (!lacks(before, id)) return { created: false, record: before };
+  const images = await cleanPhoto(photo);
+
+  const company_id = caller.company.id;
+  return inCompany(db, company_id, async (tx) => {
+    const row = await holder.toChange(tx, caller, params);
+    if (!lacks(row, id)) return { created: false, record: row };
+    const place = { company_id, holder: holder.table, holder_id: row.id, id, slot: idsOf(row).length };
+    await insertRows(tx, 'attachments', [{ ...place, received_at: toIso(clock.now()), ...images }]);
+    const photo_ids = [...idsOf(row), id];
+    await tx
+      .updateTable(holder.table)
+      .set('photo_ids', JSON.stringify(photo_ids))
+      .where((where) => where.and(holder.key(row)))
+      .execute();
+    tx.afterCommit(() => alerts.changed(company_id));
+    return { created: true, record: { ...row, photo_ids } };
+  });
+}
+
+/** @param {Holder} holder */
+export async function readPhoto(db, holder, { caller, params, query }) {
+  const row = await holder.toRead(db, caller, params);
+  if (!idsOf(row).includes(params.photoId)) throw problems.notFound('Photo');
+  const { bytes } = await db
+    .selectFrom('attachments')
+    .select(query.size === 'thumb' ? 'thumb as bytes' : 'image as bytes')
+    .where((where) => where.and({ holder: holder.table, holder_id: row.id, id: params.photoId }))
+    .executeTakeFirst();
+  return bytes;
+}
