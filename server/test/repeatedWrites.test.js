@@ -12,7 +12,7 @@ const TABLES = [
   'answers',
   'defects',
   'shifts',
-  'photos',
+  'attachments',
   'location_points',
   'alerts',
   'vehicles',
