@@ -1,4 +1,4 @@
-const ITEM_FIELDS = ['section', 'hint', 'required', 'allow_na'];
+import { ITEM_FIELDS } from '@prestart/domain';
 
 /** Of one checklist's entries in the list, its draft if it has one. */
 export const newestWording = (versions) => versions.find(({ published }) => !published) ?? versions[0];

@@ -1,4 +1,4 @@
-import { sectionsOf } from '@prestart/domain';
+import { itemFields, sectionsOf } from '@prestart/domain';
 
 /**
  * A checklist while it is edited: sections that hold items, each with an `id` that lasts as long as the editor.
@@ -11,9 +11,7 @@ export const outlineOf = (items) =>
 
 /** The items to send. Each keeps its key, which ties a known fault to it across versions. */
 export const itemsOf = (outline) =>
-  outline.flatMap(({ name, items }) =>
-    items.map(({ key, label, hint, required, allow_na }) => ({ key, section: name, label, hint, required, allow_na })),
-  );
+  outline.flatMap(({ name, items }) => items.map((item) => itemFields({ ...item, section: name })));
 
 const indexOf = (list, id) => list.findIndex((entry) => entry.id === id);
 const without = (list, id) => list.filter((entry) => entry.id !== id);

@@ -107,19 +107,3 @@ export function templateFor(templates, vehicleType) {
   const forType = (key) => newestFirst.find((template) => typeKey(template.vehicle_type) === key);
   return forType(typeKey(vehicleType)) ?? forType('') ?? null;
 }
-
-export {
-  ITEM_DEFAULTS,
-  ITEM_FIELDS,
-  ITEM_KINDS,
-  failedReadingWords,
-  hasUnknownKind,
-  itemFields,
-  judgeReading,
-  kindOf,
-  raisedSeverity,
-  rangeWords,
-  readingWords,
-  severitiesFor,
-} from './items.js';
-export * from './numbers.js';

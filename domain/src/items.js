@@ -1,8 +1,9 @@
 import { array, object } from 'yup';
 
-import { SEVERITIES, worstSeverity } from './faults.js';
+import { SEVERITIES, severityRank, worstSeverity } from './faults.js';
 import { choiceField, decimalField, flagField, optionalLine, requiredLine } from './fields.js';
 import { LIMITS } from './limits.js';
+import { SEVERITY_LABELS } from './words.js';
 
 // What a checklist item is. The editor, the API, the database and a checklist's revision all take its fields from here.
 
@@ -28,7 +29,7 @@ export const failedReadingWords = (item, reading) =>
 const isAbove = (min, max) => Number.isFinite(min) && Number.isFinite(max) && min > max;
 
 /**
- * Each kind of item: its name in the editor, the `fields` that only it has, whether its answer `takesReading`, and a
+ * Each kind of item: its name in the editor, the `fields` that only it has (each with its input's label), whether its answer `takesReading`, and a
  * `summary` of one such item for the editor's list.
  */
 export const ITEM_KINDS = Object.freeze({
@@ -36,11 +37,13 @@ export const ITEM_KINDS = Object.freeze({
   number: {
     label: 'Number',
     fields: {
-      unit: optionalLine('Unit', LIMITS.unit),
-      min: decimalField('Lowest').test((min, { parent: { max }, createError }) =>
-        isAbove(min, max) ? createError({ message: `Lowest (${min}) must not be above highest (${max}).` }) : true,
-      ),
-      max: decimalField('Highest'),
+      unit: optionalLine('Unit', LIMITS.unit).meta({ label: 'Unit', example: 'mm' }),
+      min: decimalField('Lowest')
+        .test((min, { parent: { max }, createError }) =>
+          isAbove(min, max) ? createError({ message: `Lowest (${min}) must not be above highest (${max}).` }) : true,
+        )
+        .meta({ label: 'Lowest that passes', example: '1.5' }),
+      max: decimalField('Highest').meta({ label: 'Highest that passes' }),
     },
     takesReading: true,
     summary: (item) => rangeWords(item) ?? (item.unit ? `Reading in ${item.unit}` : 'Reading'),
@@ -101,8 +104,18 @@ export function itemFields(item) {
   );
 }
 
+/** What sets an item apart from a plain required one, in a few words each. */
+export const itemTraits = (item) =>
+  [
+    kindOf(item)?.summary(item),
+    !item.required && 'Optional',
+    item.allow_na && 'N/A allowed',
+    item.photo_required && 'Photo required',
+    severityRank(item.min_severity) > 0 && `At least ${SEVERITY_LABELS[item.min_severity]}`,
+  ].filter(Boolean);
+
 /** The severities that a driver may give a fault on an item, least serious first. */
-export const severitiesFor = (item) => SEVERITIES.slice(Math.max(SEVERITIES.indexOf(item?.min_severity), 0));
+export const severitiesFor = (item) => SEVERITIES.slice(Math.max(severityRank(item?.min_severity), 0));
 
 /** A severity, raised to its item's lowest. */
 export const raisedSeverity = (item, severity) => worstSeverity([severity, item?.min_severity]);

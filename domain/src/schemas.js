@@ -1,4 +1,4 @@
-import { array, object } from 'yup';
+import { object } from 'yup';
 
 import {
   choiceField,
@@ -6,7 +6,6 @@ import {
   flagField,
   lineField,
   odometerField,
-  optionalLine,
   phoneField,
   requiredLine,
   requiredParagraph,
@@ -47,24 +46,6 @@ export const vehicleSchema = object({
   name: lineField('Name', LIMITS.name),
   type: lineField('Type', LIMITS.vehicleType),
   archived: flagField('Archived'),
-});
-
-export const templateItemSchema = object({
-  key: optionalLine('Key', LIMITS.name),
-  section: requiredLine('Section', LIMITS.section),
-  label: requiredLine('Item', LIMITS.label),
-  hint: optionalLine('What to look for', LIMITS.hint),
-  required: flagField('Required').default(true),
-  allow_na: flagField('Allow N/A').default(false),
-});
-
-export const templateSchema = object({
-  name: requiredLine('Checklist name', LIMITS.name),
-  vehicle_type: optionalLine('Vehicle type', LIMITS.vehicleType),
-  items: array(templateItemSchema)
-    .typeError('Items must be a list.')
-    .required('Items must be a list.')
-    .max(LIMITS.templateItems, `A checklist holds at most ${LIMITS.templateItems} items.`),
 });
 
 export const startOdometerSchema = object({ odometer: odometerField('Odometer') });

@@ -13,8 +13,8 @@ import {
   raisedSeverity,
   rangeWords,
   severitiesFor,
+  templateItemSchema,
 } from '../src/index.js';
-import { templateItemSchema } from '../src/items.js';
 
 const PLAIN = { id: 'a', section: 'Tyres', label: 'Tread', required: true, allow_na: true };
 const TREAD = { ...PLAIN, kind: 'number', unit: 'mm', min: 1.5, max: null };

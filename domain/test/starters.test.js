@@ -22,7 +22,7 @@ const ON_THE_ROAD = [
 const TOPICS = {
   Truck: [...ON_THE_ROAD, 'air', 'couplings', 'load restraint'],
   Van: [...ON_THE_ROAD, 'load restraint'],
-  Trailer: ['kingpin or drawbar', 'lines', 'legs', 'tyres', 'lights', 'brakes', 'load restraint'],
+  Trailer: ['kingpin or drawbar', 'lines', 'legs', 'tyres', 'tread', 'lights', 'brakes', 'load restraint'],
   Bus: [...ON_THE_ROAD, 'doors', 'exits', 'steps', 'lift'],
   Forklift: ['forks', 'mast', 'chains', 'hydraulics', 'guard', 'brakes', 'steering', 'horn'],
 };
@@ -40,3 +40,10 @@ for (const [type, topics] of Object.entries(TOPICS)) {
     );
   });
 }
+
+test('no starter lets failed brakes or steering be filed as Minor', () => {
+  const items = STARTER_CHECKLISTS.flatMap((starter) => starter.items).filter(({ label }) =>
+    /brake|steering/i.test(label),
+  );
+  assert.deepEqual([...new Set(items.map((item) => item.min_severity))].sort(), ['critical', 'major']);
+});

@@ -109,8 +109,15 @@ scan('the set-up screens and Settings', async (phone, at, { owner, template }) =
   await at('Add section');
   await phone.tap('Edit Brakes');
   await phone.fill('Item', 'Service brakes');
-  await at('Allow N/A');
+  await phone.tap('Number');
+  await phone.fill('Lowest that passes', '850');
+  await phone.fill('Highest that passes', '650');
   await phone.tap('Done');
+  await at('Lowest (850) must not be above highest (650).');
+  await phone.fill('Highest that passes', '');
+  await phone.tap('Photo required');
+  await phone.tap('Done');
+  await at('850 or more');
   await owner.put(`/templates/${template.id}`, { name: 'Yard check', items: template.items });
   await phone.tap('Publish');
   await at('Keep editing');

@@ -175,3 +175,44 @@ scenario('a checklist of 200 items draws only what is in view, and saves them al
   const [{ items }] = await stored(owner);
   assert.deepEqual([items.length, items[0].label, items[199].label], [200, 'Point 2', 'Point 200']);
 });
+
+scenario('an item asks for a reading, a photo and a lowest severity, and a bad range loses nothing', async (world) => {
+  const { owner } = await world.api.fleet({ items: ['Tyres', 'Air'] });
+  const phone = await managing(world, owner, 'Checklists');
+  await phone.tap('Daily check');
+  await phone.tap('Edit Tyres');
+  await phone.tap('Number');
+  await phone.fill('Unit', 'mm');
+  await phone.fill('Lowest that passes', '20');
+  await phone.fill('Highest that passes', '12,5 mm');
+  await phone.tap('Photo required');
+  await phone.tap('Major');
+  await phone.tap('Done');
+  await phone.see('Lowest (20) must not be above highest (12.5).');
+  await phone.fill('Lowest that passes', '1,125');
+  await phone.see('Lowest could be 1.1250 or 1125. Type the one that you mean.');
+  await phone.fill('Lowest that passes', '1.1250');
+  await phone.tap('Done');
+  await phone.see('1.125 to 12.5 mm');
+
+  await phone.tap(/^Edit Tyres/);
+  await phone.fill('Item', 'Tread');
+  await phone.tap('Done');
+  await phone.tap('Edit Air');
+  await phone.tap('Number');
+  await phone.fill('Lowest that passes', 'plenty');
+  await phone.tap('Pass or fail');
+  await phone.tap('Allow N/A');
+  await phone.tap('Done');
+  await phone.tap('Publish');
+  await phone.see('Version 2');
+
+  const [{ items }] = await stored(owner);
+  assert.deepEqual(
+    items.map((item) => [item.label, item.kind, item.unit, item.min, item.max, item.min_severity, item.photo_required]),
+    [
+      ['Tread', 'number', 'mm', 1.125, 12.5, 'major', true],
+      ['Air', 'pass_fail', null, null, null, null, false],
+    ],
+  );
+});

@@ -1,3 +1,4 @@
+import { itemTraits } from '@prestart/domain';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -27,7 +28,7 @@ function SectionHead({ section, actions }) {
 }
 
 const ItemLine = memo(function ItemLine({ item, sectionId, top, bottom, actions }) {
-  const marks = [!item.required && 'Optional', item.allow_na && 'N/A allowed'].filter(Boolean);
+  const marks = itemTraits(item);
   const move = (icon, word, step, disabled) => (
     <IconButton
       plain

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
 import { prepared } from '../db/prepared.js';
+import { ITEM_COLUMNS, presentItem } from './items.js';
 
 const CACHED_ITEMS = 20_000;
-const ITEM_COLUMNS = ['id', 'key', 'section', 'position', 'label', 'hint', 'required', 'allow_na'];
 
 const selectVersions = (db) =>
   db
@@ -14,14 +14,15 @@ const selectVersions = (db) =>
 const itemsOf = prepared((db, p) =>
   db
     .selectFrom('template_items')
-    .select(ITEM_COLUMNS)
+    .select(['id as item_id', ...ITEM_COLUMNS])
     .where('template_id', '=', p.id)
     .where('version', '=', p.version)
     .orderBy('position'),
 );
 
+const itemOf = (row) => ({ id: row.item_id, ...presentItem(row) });
 const present = (version, items) => ({ ...version, published: version.published_at !== null, items });
-const withItems = async (db, version) => version && present(version, await itemsOf(db, version));
+const withItems = async (db, version) => version && present(version, (await itemsOf(db, version)).map(itemOf));
 
 /** A template's draft if it has one, else its latest published version. */
 export async function findNewestVersion(db, id) {
@@ -46,7 +47,7 @@ const currentItems = prepared((db, p) =>
       join.onRef('items.template_id', '=', 'current.id').onRef('items.version', '=', 'current.version'),
     )
     .selectAll('current')
-    .select(ITEM_COLUMNS.map((column) => `items.${column} as ${column === 'id' ? 'item_id' : column}`))
+    .select(['items.id as item_id', ...ITEM_COLUMNS])
     .orderBy('published_at', (order) => order.desc().nullsFirst())
     .orderBy('position'),
 );
@@ -55,11 +56,11 @@ const currentItems = prepared((db, p) =>
 export async function listTemplates(db, companyId) {
   const templates = new Map();
   for (const row of await currentItems(db, { companyId })) {
-    const { id, company_id, name, vehicle_type, version, published_at, item_id, ...item } = row;
+    const { id, company_id, name, vehicle_type, version, published_at } = row;
     const key = `${id} ${version}`;
     if (!templates.has(key))
       templates.set(key, present({ id, company_id, name, vehicle_type, version, published_at }, []));
-    if (item_id) templates.get(key).items.push({ id: item_id, ...item });
+    if (row.item_id) templates.get(key).items.push(itemOf(row));
   }
   return [...templates.values()];
 }

@@ -1,8 +1,13 @@
 import { createHash } from 'node:crypto';
 
+import { storedItem } from './items.js';
+
+/** An item with no settings keeps the fingerprint that 1.0.0 gave it. */
+const lineOf = ({ settings, ...columns }) => [...Object.values(columns), ...(settings ? [settings] : [])];
+
 /** A fingerprint of a checklist's wording. Publishing leaves it as it is, and so does saving the same words again. */
 export function revisionOf({ name, vehicle_type, items }) {
-  const lines = items.map((item) => [item.key, item.section, item.label, item.hint, item.required, item.allow_na]);
+  const lines = items.map(storedItem).map(lineOf);
   return createHash('sha256')
     .update(JSON.stringify([name, vehicle_type, lines]))
     .digest('base64url')

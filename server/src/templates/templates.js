@@ -8,6 +8,7 @@ import { inCompany } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
+import { storedItem } from './items.js';
 import { findNewestVersion } from './queries.js';
 import { isOvertaken, revisionOf, withRevision } from './revisions.js';
 
@@ -42,9 +43,13 @@ async function writeDraft(tx, id, before, values) {
   if (isDraft) await ofVersion(tx.deleteFrom('template_versions'), before).execute();
   await tx.insertInto('template_versions').values({ template_id: id, version, name, vehicle_type }).execute();
 
-  const rows = items.map(({ key, section, label, hint = null, required, allow_na }, position) => {
-    return { id: randomUUID(), template_id: id, version, key, section, position, label, hint, required, allow_na };
-  });
+  const rows = items.map((item, position) => ({
+    id: randomUUID(),
+    template_id: id,
+    version,
+    position,
+    ...storedItem(item),
+  }));
   await insertRows(tx, 'template_items', rows);
   return findNewestVersion(tx, id);
 }
