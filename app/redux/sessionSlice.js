@@ -8,6 +8,7 @@ import { accountErased } from './events';
  * @property {'active'|'deactivated'|'leaving'|'expired'} state `leaving` is signed out with its token kept only to
  *   finish uploading; `expired` had a 401, and its queue waits for the same member to sign in again
  * @property {object} [me] the last answer of GET /me
+ * @property {boolean} [deleted] the server has said that this expired account, or its company, was deleted
  * @property {boolean} [deviceRemoved] the server has stopped sending alerts to a leaving account
  */
 
@@ -42,9 +43,9 @@ const session = createSlice({
     accessWithdrawn(state, { payload: { account } }) {
       if (state.current === account) state.accounts[account].state = 'deactivated';
     },
-    signedOut(state, { payload: { account, expired, notice = null } }) {
+    signedOut(state, { payload: { account, expired, deleted, notice = null } }) {
       const { server } = state.accounts[account];
-      state.accounts[account] = { server, state: expired ? 'expired' : 'leaving' };
+      state.accounts[account] = { server, state: expired ? 'expired' : 'leaving', ...(deleted && { deleted }) };
       if (state.current === account) Object.assign(state, { current: null, notice });
     },
     deviceRemoved(state, { payload: { account } }) {

@@ -1,7 +1,8 @@
 import { AppText, Button, FormFailure, Notice, Page, Panel, Segments, Stack, TextField } from '../components/common';
+import MobileField from '../components/People/MobileField';
 import { statusOptions } from '../constants/statuses';
 import useInviteForm from '../hooks/setup/useInviteForm';
-import { ROLE_POWERS } from '../utils/memberChanges';
+import { ROLE_POWERS } from '../utils/personActions';
 
 const ROLES = statusOptions('role', ['driver', 'admin']);
 
@@ -17,15 +18,7 @@ export default function InviteForm() {
       }
     >
       <Panel>
-        <TextField
-          form={form}
-          name="phone"
-          label="Phone number"
-          placeholder="+61 412 345 678"
-          hint="Start with + and the country code."
-          inputMode="tel"
-          autoComplete="off"
-        />
+        <MobileField form={form} />
         <TextField optional form={form} name="display_name" label="Name" autoCapitalize="words" autoComplete="off" />
         <Stack gap="sm">
           <AppText variant="label" color="soft">
@@ -44,7 +37,7 @@ export default function InviteForm() {
       </Panel>
       <Notice
         tone="neutral"
-        message="No message is sent. They see the invite when they sign in with this number, within 7 days."
+        message="They see the invite when they sign in with this number, within 7 days. No text is sent, but you can share a message from People."
       />
     </Page>
   );

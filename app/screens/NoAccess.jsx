@@ -13,7 +13,7 @@ export default function NoAccess() {
           icon="lock-closed-outline"
           tone="warning"
           title={WORDS.noAccess}
-          message={`${companyName} has deactivated your account. If that is a mistake, ask one of its admins.`}
+          message={`${companyName} has deactivated your account, which ends any shift. If that is a mistake, ask one of its admins.`}
           action={{ label: 'Check again', icon: 'refresh', busy: checking, onPress: checkAgain }}
         />
       </Panel>

@@ -1,6 +1,9 @@
 import { Button, ChoiceSheet, Page, PagedList } from '../components/common';
+import InviteMessageSheet from '../components/People/InviteMessageSheet';
+import MemberNumberSheet from '../components/People/MemberNumberSheet';
 import PersonRow from '../components/People/PersonRow';
 import usePeople from '../hooks/setup/usePeople';
+import { RENEW } from '../utils/personActions';
 
 const groupOf = (person) => person.group;
 
@@ -13,7 +16,7 @@ const asOption = ({ label, icon, effect, destructive }, value) => ({
 });
 
 export default function People({ navigation }) {
-  const { query, people, me, chosen, choose, changesFor, apply } = usePeople();
+  const { query, people, me, chosen, sheet, choose, close, actionsFor, apply, busyWith } = usePeople();
   return (
     <Page
       scroll={false}
@@ -29,18 +32,22 @@ export default function People({ navigation }) {
           <PersonRow
             person={person}
             isMe={person.id === me.id}
-            onPress={changesFor(person).length > 0 ? () => choose(person) : undefined}
+            busy={busyWith === person.id}
+            onRenew={() => apply(person, RENEW)}
+            onPress={actionsFor(person).length > 0 ? () => choose(person) : undefined}
           />
         )}
       />
-      {chosen && (
+      {sheet === 'menu' && (
         <ChoiceSheet
           title={chosen.name}
-          options={changesFor(chosen).map(asOption)}
-          onChoose={(index) => apply(chosen, changesFor(chosen)[index])}
-          onClose={() => choose(null)}
+          options={actionsFor(chosen).map(asOption)}
+          onChoose={(index) => apply(chosen, actionsFor(chosen)[index])}
+          onClose={close}
         />
       )}
+      {sheet === 'number' && <MemberNumberSheet member={chosen} onClose={close} />}
+      {sheet === 'share' && <InviteMessageSheet invite={chosen} onClose={close} />}
     </Page>
   );
 }

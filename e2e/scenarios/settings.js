@@ -127,3 +127,25 @@ scenario('an admin shows the server address as a QR code', async (world) => {
   await phone.see('QR code of the server address');
   await phone.see(phone.link.url);
 });
+
+scenario('an owner corrects the company, moves to a new number and signs out their other devices', async (world) => {
+  const owner = await world.api.company({ timezone: 'Australia/Sydney' });
+  const phone = await inSettings(world, owner);
+  await phone.tap('Test Haulage');
+  await phone.fill('Company name', 'Best Haulage');
+  await phone.tap('Save company');
+  await phone.see('Best Haulage');
+
+  await phone.tap('Change your number');
+  await phone.fill('New number', '0499 111 222');
+  await phone.tap('Send code');
+  await phone.fill('Code', '123456');
+  await phone.tap('Change number');
+  await phone.see('+61 499 111 222');
+  assert.equal((await owner.get('/me')).phone, '+61499111222');
+
+  await phone.tap('Sign out other devices');
+  await phone.tap('Sign them out');
+  await phone.see('Your other devices are signed out');
+  await assert.rejects(owner.get('/me'), /401/);
+});

@@ -31,25 +31,32 @@ scenario('a malformed number or no connection is explained, and what was typed s
   await phone.see(`Sent to ${NUMBER}`);
 });
 
-scenario('a wrong code shows inline, resending waits 30 s, and a code lasts 5 minutes', async (world) => {
-  const phone = await atCodeEntry(world);
-  assert.equal(await phone.isDisabled(/Resend code in \d+ s/), true);
+scenario(
+  'a wrong code shows inline and is tried once, resending waits 30 s, and a code lasts 5 minutes',
+  async (world) => {
+    const phone = await atCodeEntry(world);
+    assert.equal(await phone.isDisabled(/Resend code in \d+ s/), true);
 
-  await world.advance(30 * SECOND + 5 * SECOND);
-  await phone.fill('Code', '111111');
-  await phone.see(WRONG);
-  await phone.tap('Resend code');
-  await phone.see(/Resend code in \d+ s/);
-  await phone.notSee(WRONG);
+    await world.advance(30 * SECOND + 5 * SECOND);
+    await phone.fill('Code', '111111');
+    await phone.see(WRONG);
+    await phone.tap('Sign in');
+    await phone.untilIdle();
+    await phone.see(WRONG);
+    assert.equal(phone.link.requests.filter((line) => line.endsWith('/verify')).length, 1);
+    await phone.tap('Resend code');
+    await phone.see(/Resend code in \d+ s/);
+    await phone.notSee(WRONG);
 
-  await world.advance(5 * MINUTE);
-  await phone.fill('Code', '123456');
-  await phone.see('That code has expired. Ask for a new one.');
-  await phone.tap('Resend code');
-  await phone.notSee(/expired/);
-  await phone.fill('Code', '123 456');
-  await phone.see('Create a company');
-});
+    await world.advance(5 * MINUTE);
+    await phone.fill('Code', '123456');
+    await phone.see('That code has expired. Ask for a new one.');
+    await phone.tap('Resend code');
+    await phone.notSee(/expired/);
+    await phone.fill('Code', '123 456');
+    await phone.see('Create a company');
+  },
+);
 
 scenario('going back to the number and on again within 30 s still takes the code that was sent', async (world) => {
   const phone = await atCodeEntry(world);
@@ -92,5 +99,5 @@ scenario('a session that the server no longer knows leads to sign-in, with the r
   await phone.see('Start pre-start');
   await driver.delete('/me');
   await phone.see('Send code');
-  await phone.see(/sign in again/i);
+  await phone.see('This account was deleted.');
 });

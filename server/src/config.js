@@ -2,7 +2,9 @@ import { isIP } from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { isSupportedCountry } from 'libphonenumber-js';
+import { isSupportedCountry } from 'libphonenumber-js/mobile';
+
+import { toE164 } from '#domain';
 
 import { SettingError, settingsOf } from './core/settings.js';
 import { readGateway } from './gateways/settings.js';
@@ -20,9 +22,12 @@ function isAddressRange(text) {
 /** The host may be left out, for a Unix socket. */
 const postgresUrl = (text) => /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@socket/')) && text;
 
+const webAddress = (text) => /^https?:\/\/[^?#\s]+$/i.test(text) && new URL(text).href.replace(/\/+$/, '');
+
 function readCaps(settings) {
   const cap = (name, usual) => settings.whole(name, usual, 1, 1e9);
   const textsPerServer = cap('TEXTS_PER_DAY', 5000);
+  const textsForStrangers = cap('TEXTS_FOR_STRANGERS', 500);
   const memberReserve = settings.whole('TEXTS_MEMBER_RESERVE', Math.floor(textsPerServer / 5), 0, 1e9);
   if (memberReserve >= textsPerServer) {
     throw new SettingError('TEXTS_MEMBER_RESERVE', `must be less than TEXTS_PER_DAY (${textsPerServer})`);
@@ -34,7 +39,8 @@ function readCaps(settings) {
     textsPerNumber: cap('TEXTS_PER_NUMBER', 50),
     passcodesPerNumber: cap('PASSCODES_PER_NUMBER', 20),
     passcodesPerAddress: cap('PASSCODES_PER_ADDRESS', 1000),
-    passcodesToNewcomers: cap('PASSCODES_TO_NEWCOMERS', 2000),
+    textsForStrangers,
+    passcodesToNewcomers: cap('PASSCODES_TO_NEWCOMERS', Math.ceil(textsForStrangers / 2)),
   };
 }
 
@@ -47,17 +53,25 @@ export function readConfig(env) {
   const settings = settingsOf(env);
   const isCountry = (code) => isSupportedCountry(code.toUpperCase());
   const countries = settings.list('SMS_COUNTRIES', isCountry, 'two-letter country codes, like AU,NZ');
+  const owners = settings.list(
+    'OWNER_NUMBERS',
+    (typed) => toE164(typed),
+    'numbers with no spaces in them, like +61412345678',
+  );
   return {
     host: settings.text('HOST') ?? '127.0.0.1',
     port: settings.whole('PORT', 4000, 0, 65535),
     dataDir: path.resolve(settings.text('DATA_DIR') ?? 'data'),
     databaseUrl: settings.parsed('DATABASE_URL', postgresUrl, 'must be like postgres://user:password@host/database'),
     webDir: path.resolve(settings.text('WEB_DIR') ?? BUILT_WEB_APP),
+    publicUrl: settings.parsed('PUBLIC_URL', webAddress, 'must be like https://prestart.example.com'),
     trustProxy: settings.list('TRUST_PROXY', isAddressRange, 'addresses or ranges, like 127.0.0.1,10.0.0.0/8') ?? false,
     logLevel: settings.choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',
     sms: readGateway(settings, 'SMS'),
     push: readGateway(settings, 'PUSH'),
     countries: countries?.map((code) => code.toUpperCase()) ?? null,
+    signUp: settings.choice('SIGN_UP', ['open', 'invited']) ?? 'open',
+    ownerNumbers: owners?.map((typed) => toE164(typed)) ?? [],
     caps: readCaps(settings),
   };
 }

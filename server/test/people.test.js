@@ -22,6 +22,7 @@ test('creating a company makes its owner, once however often it is sent', async 
   assert.deepEqual(await newcomer.get('/dashboard'), {
     active_shifts: 0,
     open_defects: 0,
+    unresolved_defects: 0,
     prestarts_today: 0,
     drivers: [],
   });
@@ -80,6 +81,22 @@ test('invites never grant owner, and end when replaced, withdrawn or 7 days old'
   clock.advance(7 * DAY);
   await assertClosed(old);
   assert.deepEqual((await invitee.get('/me')).invites, []);
+  assert.deepEqual((await owner.get('/invites')).items, []);
+  assert.deepEqual((await owner.get('/invites?include_expired=true')).items, [old]);
+});
+
+test("an owner corrects the company's name and zone, and records keep the name that they were made under", async (t) => {
+  const { clock, company, owner, sam, submit } = await startFleet(t);
+  const { prestart } = await submit(sam);
+  clock.advance(DAY);
+  const path = `/companies/${company.id}`;
+  assertRefused(await owner.try.patch(path, { name: 'X', timezone: 'Mars/Olympus' }), 400, 'invalid', 'timezone');
+  assertRefused(await owner.try.patch(path, { name: ' ' }), 400, 'invalid', 'name');
+  await owner.patch(path, { name: 'Best Haulage' });
+  const changed = await owner.patch(path, { timezone: 'pacific/auckland' });
+  assert.deepEqual([changed.name, changed.timezone, changed.country], ['Best Haulage', 'Pacific/Auckland', 'NZ']);
+  assert.deepEqual((await sam.get('/me')).company, changed);
+  assert.equal((await owner.get(`/prestarts/${prestart.id}`)).company_name, 'Test Haulage');
 });
 
 test('a token acts as one member for life, and switching issues another', async (t) => {
@@ -97,7 +114,7 @@ test('a token acts as one member for life, and switching issues another', async 
 });
 
 test('only an owner demotes, deactivates or brings back an admin, or makes an owner', async (t) => {
-  const { owner, sam, join } = await startFleet(t);
+  const { server, owner, sam, join } = await startFleet(t);
   const [ada, bob] = [await join('admin', 'Ada'), await join('admin', 'Bob')];
   for (const [person, body] of [
     [bob, { role: 'driver' }],
@@ -112,7 +129,7 @@ test('only an owner demotes, deactivates or brings back an admin, or makes an ow
   assertRefused(await change(ada, bob, { active: true }), 403, 'no_access');
   assertRefused(await ada.try.post('/invites', { phone: bob.phone, role: 'driver' }), 403, 'no_access');
   await change(owner, bob, { active: true });
-  await bob.get('/dashboard');
+  await (await server.signIn(bob.phone)).get('/dashboard');
   assert.equal((await change(ada, sam, { role: 'admin' })).body.role, 'admin');
   await sam.get('/dashboard');
 });
@@ -152,6 +169,6 @@ test('deleting a company takes its name, removes all of it and nothing else, and
   const { token } = await owner.delete(`/companies/${company.id}`, { name: ' test haulage' });
   assert.equal((await clientOf(server, token).get('/me')).member, null);
   assertRefused(await sam.try.get('/me'), 401, 'not_signed_in');
-  assert.deepEqual(await server.db.selectFrom('photos').select('id').execute(), []);
+  assert.deepEqual(await server.db.selectFrom('attachments').select('id').execute(), []);
   assert.deepEqual(await server.db.selectFrom('prestarts').select('id').execute(), [{ id: kept.prestart.id }]);
 });

@@ -66,7 +66,7 @@ test('a number with a digit missing gets no code and no invite', async (t) => {
     await owner.try.post('/invites', { phone, role: 'driver' }),
   ]) {
     assert.equal(status, 400);
-    assert.match(body.error.fields.phone, /^Phone number has .* too few/);
+    assert.match(body.error.fields.phone, /^Phone number has too few digits/);
   }
   assert.equal(server.printed.length, 1);
 });

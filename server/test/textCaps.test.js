@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { DAY, HOUR, MINUTE, SECOND } from '#domain';
 
 import { startAlerting } from './support/alerting.js';
-import { assertRefused } from './support/client.js';
+import { assertRefused, clientOf } from './support/client.js';
 import { alertKinds, makeFleet, newPhone } from './support/fleet.js';
 import { startMockGateway } from './support/mockGateway.js';
 import { startServer } from './support/server.js';
@@ -180,11 +180,14 @@ test('only the allowed countries are texted', async (t) => {
 });
 
 test('the default caps let a depot of 200 sign in from one address, twice over', async (t) => {
-  const { server, texts, ask } = await signInServer(t);
+  const { server, texts, ask, signIn } = await signInServer(t);
+  const owner = clientOf(server, await signIn(newPhone()));
+  await owner.post('/companies', { name: 'Test Haulage', timezone: 'UTC' });
   const phones = Array.from({ length: 200 }, newPhone);
+  for (const phone of phones) await owner.post('/invites', { phone, role: 'driver' });
   for (let round = 0; round < 2; round += 1) {
     for (const phone of phones) await ask(phone);
     server.clock.advance(MINUTE);
   }
-  assert.equal(texts.requests.length, 400);
+  assert.equal(texts.requests.length, 401);
 });

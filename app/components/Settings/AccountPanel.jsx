@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import DeleteCompanySheet from './DeleteCompanySheet';
 import useAccountDeletion from '../../hooks/account/useAccountDeletion';
-import useSignOut from '../../hooks/account/useSignOut';
+import useSignOut, { useSignOutElsewhere } from '../../hooks/account/useSignOut';
 import useSession from '../../hooks/common/useSession';
 import useOutbox from '../../hooks/outbox/useOutbox';
 import { counted } from '../../utils/counted';
@@ -15,6 +15,7 @@ export default function AccountPanel() {
   const { status, member, company } = useSession();
   const { pendingCount } = useOutbox();
   const signOut = useSignOut();
+  const signOutElsewhere = useSignOutElsewhere();
   const deleteAccount = useAccountDeletion();
   const [deleting, setDeleting] = useState(false);
   return (
@@ -27,6 +28,15 @@ export default function AccountPanel() {
           chevron={false}
           onPress={signOut}
         />
+        {status === 'member' && (
+          <ListRow
+            icon="phone-portrait-outline"
+            title="Sign out other devices"
+            subtitle="If a phone is lost"
+            chevron={false}
+            onPress={signOutElsewhere}
+          />
+        )}
         {status !== 'noAccess' && (
           <ListRow {...DANGER} icon="person-remove-outline" title="Delete account" onPress={deleteAccount} />
         )}

@@ -1,6 +1,7 @@
 import { nameSchema, spacedPhone } from '@prestart/domain';
 import { useState } from 'react';
 
+import OwnNumberSheet from './OwnNumberSheet';
 import useOwnChange from '../../hooks/account/useOwnChange';
 import useSession from '../../hooks/common/useSession';
 import useSheetForm from '../../hooks/common/useSheetForm';
@@ -26,7 +27,7 @@ function NameSheet({ name, onClose }) {
 
 export default function ProfilePanel() {
   const { member, phone } = useSession();
-  const [editing, setEditing] = useState(false);
+  const [editing, setEditing] = useState(null);
   return (
     <>
       <Panel rows>
@@ -35,12 +36,14 @@ export default function ProfilePanel() {
           leading={<Initials name={member.display_name} size={52} />}
           title={member.display_name}
           subtitle={spacedPhone(phone)}
-          onPress={() => setEditing(true)}
+          onPress={() => setEditing('name')}
         >
           <StatusPill kind="role" value={member.role} />
         </ListRow>
+        <ListRow icon="call-outline" title="Change your number" onPress={() => setEditing('number')} />
       </Panel>
-      {editing && <NameSheet name={member.display_name} onClose={() => setEditing(false)} />}
+      {editing === 'name' && <NameSheet name={member.display_name} onClose={() => setEditing(null)} />}
+      {editing === 'number' && <OwnNumberSheet onClose={() => setEditing(null)} />}
     </>
   );
 }

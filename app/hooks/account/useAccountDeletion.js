@@ -5,16 +5,17 @@ import { showToast } from '../../utils/toast';
 import useConfirm from '../common/useConfirm';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
+import useActiveShift from '../shifts/useActiveShift';
 
 /** Deletes the account, after saying what goes and what stays. A refusal stays up until it has been read. */
 export default function useAccountDeletion() {
   const { session } = useRuntime();
+  const { shift } = useActiveShift();
   const confirm = useConfirm();
   return async () => {
     const agreed = await confirm({
       title: 'Delete your account?',
-      message:
-        'Your phone number is erased from every company, and all your devices are signed out. Pre-starts, faults and shifts stay in company records under your name. This cannot be undone.',
+      message: `${shift ? 'Your shift ends now, with no end reading. ' : ''}Your phone number is erased from every company, and all your devices are signed out. Pre-starts, faults and shifts stay in company records under your name. This cannot be undone.`,
       confirmLabel: 'Delete my account',
       destructive: true,
     });

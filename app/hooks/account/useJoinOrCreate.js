@@ -17,9 +17,10 @@ import useActiveShift from '../shifts/useActiveShift';
 // The server can do without a name, but alerts and records read badly with a phone number in its place.
 const founderSchema = companySchema.concat(nameSchema);
 
-function useTimeZones(phoneZone) {
+/** The zones to choose from. `ownZone` is among them even before the list has loaded. */
+export function useTimeZones(ownZone) {
   const { data } = useRemote([RESOURCE.timezones], listTimeZones);
-  return useMemo(() => [...new Set([...(data?.items ?? []), phoneZone])].sort(), [data, phoneZone]);
+  return useMemo(() => [...new Set([...(data?.items ?? []), ownZone])].sort(), [data, ownZone]);
 }
 
 /** Accepting an invite or creating a company, for a newcomer or for a member who wants another. */
@@ -48,7 +49,11 @@ export default function useJoinOrCreate() {
     initialValues: { display_name: invite?.display_name || ownName },
     enableReinitialize: true,
     schema: nameSchema,
-    onSubmit: (values) => session.acceptInvite(invite.id, values),
+    // A closed invite leaves the screen, and its form with it.
+    onSubmit: (values) =>
+      session
+        .acceptInvite(invite.id, values)
+        .catch((failure) => (failure.code === 'invite_closed' ? showFailure(failure) : Promise.reject(failure))),
   });
 
   return {

@@ -10,8 +10,11 @@ export default function useNoAccess() {
   const { company } = useSession();
   const check = useMutation({
     mutationFn: () => session.refresh(),
-    onError: (error) =>
-      error.status === 403 ? showToast({ tone: 'neutral', title: 'Still no access' }) : showFailure(error),
+    onError(error) {
+      if (error.status === 403) showToast({ tone: 'neutral', title: 'Still no access' });
+      // After a 401, the sign-in screen says why.
+      else if (error.status !== 401) showFailure(error);
+    },
   });
   return { companyName: company.name, checkAgain: check.mutate, checking: check.isPending };
 }

@@ -15,6 +15,9 @@ export default function useSignIn() {
   const [sent, setSent] = useState(null);
   const [lock, setLock] = useState(null);
 
+  // The sixth digit submits, so a tap on Sign in just after would spend a second attempt on the same wrong code.
+  const [refusal, setRefusal] = useState(null);
+
   const waitOf = (ms) => ({ from: clock.now(), ms });
   const secondsLeft = (wait) => (wait ? Math.max(Math.ceil((wait.ms - Math.max(tick - wait.from, 0)) / SECOND), 0) : 0);
 
@@ -48,9 +51,11 @@ export default function useSignIn() {
     initialValues: { phone: '', code: '' },
     schema: passcodeSchema,
     async onSubmit({ phone, code }) {
+      if (refusal?.code === code) throw refusal.error;
       try {
         await session.verifyCode(phone, code);
       } catch (error) {
+        if (error.code === 'wrong_code') setRefusal({ code, error });
         if (!noteLock(error, phone)) throw error;
       }
     },
@@ -75,6 +80,7 @@ export default function useSignIn() {
     typeCode(text) {
       codeForm.setFieldValue('code', text, false);
       codeForm.setErrors({});
+      setRefusal(null);
       if (codeField().isValidSync(text)) codeForm.submit();
     },
   };

@@ -5,7 +5,15 @@ import { useSelector } from 'react-redux';
 import useRuntime from './useRuntime';
 import { selectAccount } from '../../redux/sessionSlice';
 
-const NOBODY = { phone: null, member: null, company: null, memberships: [], invites: [], contacts: [] };
+const NOBODY = {
+  phone: null,
+  member: null,
+  company: null,
+  memberships: [],
+  invites: [],
+  contacts: [],
+  may_create_company: true,
+};
 
 function statusOf(details) {
   if (!details) return 'signedOut';

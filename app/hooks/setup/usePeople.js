@@ -1,13 +1,14 @@
 import { spacedPhone } from '@prestart/domain';
 import { useMemo, useState } from 'react';
 
-import { useAllMembers, usePendingInvites } from './useSetupReads';
+import { useAllMembers, useInvites } from './useSetupReads';
 import { RESOURCE } from '../../constants/resources';
-import { revokeInvite } from '../../services/api/invites.service';
-import { changeMember } from '../../services/api/members.service';
-import { memberChanges } from '../../utils/memberChanges';
+import { createInvite, revokeInvite } from '../../services/api/invites.service';
+import { changeMember, signOutMember } from '../../services/api/members.service';
+import { actionsFor } from '../../utils/personActions';
 import { showFailure, showToast } from '../../utils/toast';
 import useConfirm from '../common/useConfirm';
+import useNow from '../common/useNow';
 import useRemoteAction from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
@@ -15,11 +16,15 @@ import useSession from '../common/useSession';
 const GROUPS = ['Invited', 'Owners and admins', 'Drivers', 'Deactivated'];
 const [INVITED, OFFICE, DRIVERS, DEACTIVATED] = GROUPS;
 
-const REVOKE = {
-  label: 'Revoke invite',
-  icon: 'close-circle-outline',
-  effect: 'They can no longer join with it.',
-  destructive: true,
+/** By an action's kind: its request, and the words that confirm it. The other kinds open a sheet. */
+const REQUESTS = {
+  change: [(api, { id }, change) => changeMember(api, id, change), (name) => `${name} updated`],
+  signOut: [(api, { id }) => signOutMember(api, id), (name) => `${name} is signed out`],
+  renew: [
+    (api, { phone, role, display_name }) => createInvite(api, { phone, role, display_name }),
+    () => 'Invite renewed',
+  ],
+  revoke: [(api, { id }) => revokeInvite(api, id), () => 'Invite revoked'],
 };
 
 function groupOf({ active, role }) {
@@ -27,9 +32,14 @@ function groupOf({ active, role }) {
   return role === 'driver' ? DRIVERS : OFFICE;
 }
 
-const peopleOf = (invites, members) =>
+const peopleOf = (invites, members, now) =>
   [
-    ...invites.map((invite) => ({ ...invite, invited: true, group: INVITED })),
+    ...invites.map((invite) => ({
+      ...invite,
+      invited: true,
+      expired: Date.parse(invite.expires_at) <= now,
+      group: INVITED,
+    })),
     ...members.map((member) => ({ ...member, group: groupOf(member) })),
   ]
     .map((person) => ({ ...person, name: person.display_name || spacedPhone(person.phone ?? '') }))
@@ -41,23 +51,30 @@ export default function usePeople() {
   const { member: me } = useSession();
   const confirm = useConfirm();
   const members = useAllMembers();
-  const invites = usePendingInvites();
-  const [chosen, choose] = useState(null);
-  const people = useMemo(() => peopleOf(invites.data ?? [], members.data ?? []), [invites.data, members.data]);
+  const invites = useInvites();
+  const now = useNow();
+  const [open, setOpen] = useState(null);
+  const people = useMemo(
+    () => peopleOf(invites.data ?? [], members.data ?? [], now),
+    [invites.data, members.data, now],
+  );
+  const chosen = people.find(({ id }) => id === open?.id);
 
-  const action = useRemoteAction(
-    async (api, { person, change }) => {
-      if (person.invited) await revokeInvite(api, person.id);
-      else await changeMember(api, person.id, change);
-      showToast({ title: person.invited ? 'Invite revoked' : `${person.name} updated` });
+  const request = useRemoteAction(
+    async (api, { person, action }) => {
+      const [send, done] = REQUESTS[action.kind];
+      await send(api, person, action.change);
+      showToast({ title: done(person.name) });
       if (person.id === me.id) await session.refresh();
     },
     { invalidates: [RESOURCE.members, RESOURCE.invites, RESOURCE.shifts, RESOURCE.dashboard], onError: showFailure },
   );
 
-  async function apply(person, { label, effect, change, destructive }) {
+  async function apply(person, action) {
+    const { kind, label, effect, destructive } = action;
+    if (!REQUESTS[kind]) return setOpen({ id: person.id, sheet: kind });
     const question = { title: person.name, message: effect, confirmLabel: label, destructive };
-    if (await confirm(question)) action.mutate({ person, change });
+    if (kind === 'renew' || (await confirm(question))) request.mutate({ person, action });
   }
 
   return {
@@ -65,8 +82,12 @@ export default function usePeople() {
     people,
     me,
     chosen,
-    choose,
-    changesFor: (person) => (person.invited ? [REVOKE] : memberChanges(me, person)),
+    /** Which sheet is open on `chosen`: `menu`, or an action's kind. */
+    sheet: chosen && open.sheet,
+    choose: ({ id }) => setOpen({ id, sheet: 'menu' }),
+    close: () => setOpen(null),
+    actionsFor: (person) => actionsFor(me, person),
     apply,
+    busyWith: request.isPending ? request.variables.person.id : null,
   };
 }

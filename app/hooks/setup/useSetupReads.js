@@ -16,4 +16,5 @@ const whole = (list) => (api) => list(api).then(itemsOf);
 export const useAllVehicles = () => useQuery({ ...vehiclesQuery(useRuntime()), select: itemsOf });
 export const useAllTemplates = () => useRemote([RESOURCE.templates, 'setup'], whole(listTemplates));
 export const useAllMembers = () => useRemote([RESOURCE.members, 'setup'], whole(listMembers));
-export const usePendingInvites = () => useRemote([RESOURCE.invites, 'setup'], whole(listInvites));
+/** Those not yet accepted or revoked, with any that expired lately. */
+export const useInvites = () => useRemote([RESOURCE.invites, 'setup'], whole(listInvites));

@@ -1,14 +1,14 @@
 import { templateFor } from '@prestart/domain';
 import { useMemo } from 'react';
 
-import { useAllMembers, useAllTemplates, useAllVehicles, usePendingInvites } from './useSetupReads';
+import { useAllMembers, useAllTemplates, useAllVehicles, useInvites } from './useSetupReads';
 
 /** What the company has set up so far, or null until that is known. `unchecked` are vehicles with no checklist. */
 export default function useSetupState() {
   const vehicles = useAllVehicles().data;
   const templates = useAllTemplates().data;
   const members = useAllMembers().data;
-  const invites = usePendingInvites().data;
+  const invites = useInvites().data;
 
   return useMemo(() => {
     if (!vehicles || !templates || !members || !invites) return null;

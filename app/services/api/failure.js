@@ -6,10 +6,19 @@ const WORTH_RETRYING = new Set([401, 408, 429]);
 
 /** Why a call failed, with a `message` that is fit to show. `offline` means that our server never answered. */
 export class ApiFailure extends Error {
-  constructor({ message = NO_ANSWER, code = 'no_answer', status = null, fields = {}, retry_after_s = null } = {}) {
+  constructor({
+    message = NO_ANSWER,
+    code = 'no_answer',
+    status = null,
+    fields = {},
+    retry_after_s = null,
+    ...more
+  } = {}) {
     super(message);
     this.name = 'ApiFailure';
     Object.assign(this, { code, status, fields, retryAfterS: retry_after_s, offline: code === 'no_answer' });
+    /** Of a 401: why the token was ended, and whether it may still upload earlier work. */
+    Object.assign(this, { reason: more.reason ?? null, mayUpload: more.may_upload ?? false });
   }
 
   /** The server understood and said no, so sending the same again won't help. */

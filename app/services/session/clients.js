@@ -1,7 +1,15 @@
 import { accessWithdrawn, selectAccount, signedOut } from '../../redux/sessionSlice';
 import { createClient } from '../api/client';
 
-const EXPIRED = 'You have been signed out. Sign in again to carry on; anything not yet sent is still on this phone.';
+const EXPIRED = 'You have been signed out. Sign in again to carry on.';
+
+/** What a 401 does to an account, and what its member is told. */
+function signOutFor({ reason, message, mayUpload }, hasUnsent) {
+  const deleted = reason === 'account_deleted' || reason === 'company_deleted';
+  const unsent = deleted ? 'Work that was not sent from this phone is deleted too.' : 'Your unsent work is not lost.';
+  const notice = [reason ? message : EXPIRED, ...(hasUnsent ? [unsent] : [])].join(' ');
+  return { expired: !mayUpload, deleted, notice };
+}
 
 /** API clients that keep the clock, the connection state and the session in step with what the server says. */
 export function createClients({ store, clock, connection, tokens, beforeLeaving }) {
@@ -23,7 +31,8 @@ export function createClients({ store, clock, connection, tokens, beforeLeaving 
     if (!tokens.holds(account, token) || !store.getState().session.accounts[account]) return;
     const losesAccess = failure.status === 401 || failure.code === 'deactivated';
     if (losesAccess && account === selectAccount(store.getState())) beforeLeaving();
-    if (failure.status === 401) store.dispatch(signedOut({ account, expired: true, notice: EXPIRED }));
+    const hasUnsent = () => store.getState().outbox.some((item) => item.account === account);
+    if (failure.status === 401) store.dispatch(signedOut({ account, ...signOutFor(failure, hasUnsent()) }));
     if (failure.code === 'deactivated') store.dispatch(accessWithdrawn({ account }));
   }
 

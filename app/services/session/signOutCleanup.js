@@ -1,5 +1,6 @@
 import { oneAtATime } from '@prestart/domain';
 
+import { eraseAccount } from './eraseAccount';
 import { accountClosed, deviceRemoved } from '../../redux/sessionSlice';
 import { removeDevice, revokeToken } from '../api/account.service';
 
@@ -16,6 +17,7 @@ export function createSignOutCleanup({ store, clients, tokens, connection, point
   }
 
   async function finishSignOut(account) {
+    if (accountOf(account).deleted) return eraseAccount({ store, tokens, pointStore }, account);
     const token = await tokens.read(account);
     const busy = await hasWork(account);
     const { state, server, deviceRemoved: quiet } = accountOf(account);

@@ -10,6 +10,7 @@ async function standingOf(db, tokenIds) {
     .selectFrom('tokens')
     .innerJoin('members', 'members.id', 'tokens.member_id')
     .where('tokens.id', 'in', tokenIds)
+    .where('tokens.ended_at', 'is', null)
     .select(['tokens.id', 'members.role', 'members.active', 'members.alert_seq'])
     .execute();
   return new Map(rows.map((row) => [row.id, row]));

@@ -4,6 +4,7 @@ import { inCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
 import { alertTextAllowances, capNotice, spend } from '../gateways/caps.js';
 import { callGateway, sendText } from '../gateways/send.js';
+import { isEstablished } from '../gateways/strangers.js';
 import { pushFor, textFor } from './messages.js';
 
 // A sender makes one attempt at a delivery. It gives the gateway's outcome, or null when there is no longer
@@ -29,7 +30,8 @@ export function textSender({ db, clock, config, log }, raise) {
   /** A text counts once against the caps, however often it is retried. */
   async function payFor(tx, delivery, { phone, company_id, severity }) {
     const now = clock.now();
-    const spent = await spend(tx, alertTextAllowances(config.caps, { phone, company_id }, severity), now);
+    const sender = { phone, company_id, isEstablished: await isEstablished(tx, config, company_id, now) };
+    const spent = await spend(tx, alertTextAllowances(config.caps, sender, severity), now);
     if (!spent) {
       await tx.updateTable('alert_deliveries').set({ paid_for: true }).where('id', '=', delivery.id).execute();
       return true;

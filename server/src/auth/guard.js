@@ -1,7 +1,7 @@
 import { SPANS, isAdminRole } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { isUuid } from '../http/jsonSchemas.js';
+import { isUuid, withFullOffset } from '../http/jsonSchemas.js';
 import { findCaller } from './tokens.js';
 
 const ADMITS = {
@@ -11,10 +11,27 @@ const ADMITS = {
   owner: (member) => member?.role === 'owner',
 };
 
-/** What a route's `config.deactivated` lets a deactivated member's token do: upload late work, or sign out. */
-function admitsDeactivated(rule, member, now) {
-  if (rule === 'uploads') return now - Date.parse(member.deactivated_at) <= SPANS.deactivationGrace;
-  return rule === 'always';
+/** A route's `config.deactivated` says what an ended token may still do there: upload late work, or always. */
+function refuseEndedToken({ ended, member }, rule, now) {
+  const mayUpload = now - Date.parse(ended.at) <= SPANS.deactivationGrace;
+  if (rule === 'always' || (rule === 'uploads' && mayUpload)) return;
+  throw member?.deactivated_at ? problems.deactivated() : problems.notSignedIn(ended.reason, mayUpload);
+}
+
+/** The times in a body, at any depth: its fields named like `submitted_at`. */
+const timesIn = (value, depth = 4) =>
+  Object.entries(depth > 0 && typeof value === 'object' ? (value ?? {}) : {}).flatMap(([field, inner]) =>
+    field.endsWith('_at') && typeof inner === 'string' ? [withFullOffset(inner)] : timesIn(inner, depth - 1),
+  );
+
+/**
+ * A deactivated member's uploads are dated against their deactivation as they are stored. For a token that ended at any
+ * other time, it is done here. The refusal is a 401, at which a phone keeps the work until its member signs in again.
+ */
+async function refuseLaterWork({ caller: { ended, member }, body }) {
+  if (!ended || ended.at === member.deactivated_at || !body) return;
+  const times = timesIn(body).map(Date.parse);
+  if (times.length === 0 || times.some((time) => time > Date.parse(ended.at))) throw problems.notSignedIn(ended.reason);
 }
 
 /** An `onRoute` hook. Every route must say who may call it, and that is checked before its body is read. */
@@ -23,15 +40,24 @@ export const guardRoutes = (deps) => (route) => {
   if (access === 'public') return;
   if (!ADMITS[access]) throw new Error(`${route.method} ${route.url} does not say who may call it.`);
 
+  async function admit(db, request) {
+    const caller = await findCaller({ db, clock: deps.clock }, request.headers.authorization);
+    if (caller.ended) refuseEndedToken(caller, deactivated, deps.clock.now());
+    if (!ADMITS[access](caller.member)) throw problems.noAccess();
+    return caller;
+  }
+
   async function guard(request) {
-    const caller = await findCaller(deps, request.headers.authorization);
-    if (!caller) throw problems.notSignedIn();
-    const { member } = caller;
-    if (member?.active === false && !admitsDeactivated(deactivated, member, deps.clock.now())) {
-      throw problems.deactivated();
-    }
-    if (!ADMITS[access](member)) throw problems.noAccess();
-    request.caller = caller;
+    request.caller = {
+      ...(await admit(deps.db, request)),
+      /** A slow body or a lock may hold a request while its caller loses access. A write asks again, in its transaction. */
+      async confirm(tx) {
+        const { ended, member } = await admit(tx, request);
+        request.caller.ended = ended;
+        if (request.caller.member) Object.assign(request.caller.member, member);
+        if (deactivated === 'uploads') await refuseLaterWork(request);
+      },
+    };
 
     const { params } = request;
     if (params.id === undefined) return;
@@ -39,4 +65,5 @@ export const guardRoutes = (deps) => (route) => {
     params.id = params.id.toLowerCase();
   }
   route.onRequest = [guard, ...[route.onRequest ?? []].flat()];
+  if (deactivated === 'uploads') route.preHandler = [refuseLaterWork, ...[route.preHandler ?? []].flat()];
 };

@@ -1,7 +1,10 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { HOUR, SPANS, toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
 import { isOutage } from '../db/errors.js';
 import { prepared } from '../db/prepared.js';
@@ -18,13 +21,15 @@ const findToken = prepared((db, p) =>
     .leftJoin('members', 'members.id', 'tokens.member_id')
     .leftJoin('companies', 'companies.id', 'members.company_id')
     .select(['tokens.id', 'account_id', 'member_id', 'last_used_at', 'accounts.phone', 'company_id', 'role'])
-    .select(['display_name', 'active', 'deactivated_at', 'name', 'timezone', 'companies.created_at'])
+    .select(['verified_at', 'ended_at', 'ended_reason'])
+    .select(['display_name', 'deactivated_at', 'name', 'timezone', 'companies.created_at'])
     .where('hash', '=', p.hash),
 );
 
-export async function issueToken(db, { accountId, memberId, now }) {
+/** @param {{verifiedAt: string}} holder `verifiedAt` is when they last proved their number with a passcode */
+export async function issueToken(db, { accountId, memberId, verifiedAt, now }) {
   const token = randomBytes(32).toString('base64url');
-  const times = { created_at: toIso(now), last_used_at: toIso(now) };
+  const times = { created_at: toIso(now), last_used_at: toIso(now), verified_at: verifiedAt };
   const row = { id: randomUUID(), hash: digest(token), account_id: accountId, member_id: memberId, ...times };
   await db.insertInto('tokens').values(row).execute();
   return token;
@@ -53,6 +58,31 @@ export const bindToken = (tx, caller, memberId) =>
     .where('member_id', 'is', null)
     .execute();
 
+export const NO_DEVICE = Object.freeze({ push_token: null, push_platform: null });
+
+/**
+ * Ends tokens for good. Each can still sign out, and for a while upload earlier work: see guard.js.
+ * @param {(query: object) => object} which narrows a query on tokens
+ * @param {'deactivated'|'signed_out'|'number_changed'} reason
+ */
+export const endTokens = (tx, which, reason, now) =>
+  which(tx.updateTable('tokens'))
+    .set({ ended_at: now, ended_reason: reason, ...NO_DEVICE })
+    .where('ended_at', 'is', null)
+    .execute();
+
+/**
+ * Call before tokens are deleted with their account or company, so that their holders can be told why.
+ * @param {'account_deleted'|'company_deleted'} reason
+ */
+export const noteDeletedTokens = (tx, which, reason, now) =>
+  tx
+    .insertInto('deleted_tokens')
+    .columns(['hash', 'reason', 'deleted_at'])
+    .expression(which(tx.selectFrom('tokens')).select(['hash', sql.lit(reason).as('reason'), sql.lit(now).as('at')]))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
 /** A full disk must not stop anyone from reading. */
 async function noteUse(db, id, now) {
   try {
@@ -62,21 +92,33 @@ async function noteUse(db, id, now) {
   }
 }
 
-/** Who a request's Authorization header speaks for, or null. `member` and `company` are null for a newcomer. */
+async function refuseUnknownToken(db, hash) {
+  const deleted = await db.selectFrom('deleted_tokens').select('reason').where('hash', '=', hash).executeTakeFirst();
+  throw problems.notSignedIn(deleted?.reason);
+}
+
+/**
+ * Who a request's Authorization header speaks for, or a 401. `member` and `company` are null for a newcomer. `ended`
+ * is set once the token has been ended, and its member then counts as not `active`, even if they have been brought back.
+ */
 export async function findCaller({ db, clock }, authorization = '') {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  const [row] = token ? await findToken(db, { hash: digest(token) }) : [];
-  if (!row) return null;
+  if (!token) throw problems.notSignedIn();
+  const [row] = await findToken(db, { hash: digest(token) });
+  if (!row) await refuseUnknownToken(db, digest(token));
   const unused = clock.now() - Date.parse(row.last_used_at);
-  if (unused > SPANS.tokenLife) return null;
+  if (unused > SPANS.tokenLife) throw problems.notSignedIn();
   if (unused > USE_PRECISION) await noteUse(db, row.id, clock.now());
 
-  const { member_id, company_id, role, display_name, active, deactivated_at, name, timezone, created_at } = row;
+  const { member_id, company_id, role, display_name, deactivated_at, name, timezone, created_at } = row;
+  const endedAt = row.ended_at ?? deactivated_at;
   return {
     tokenId: row.id,
     accountId: row.account_id,
     phone: row.phone,
-    member: member_id && { id: member_id, company_id, role, display_name, active, deactivated_at },
+    verifiedAt: row.verified_at,
+    ended: endedAt && { at: endedAt, reason: row.ended_reason },
+    member: member_id && { id: member_id, company_id, role, display_name, active: !endedAt, deactivated_at },
     company: member_id && { id: company_id, name, timezone, created_at },
   };
 }

@@ -15,13 +15,29 @@ const onField = (status, code, field, message) => problem(status, code, message,
 
 const later = (code, seconds, message) => problem(429, code, message, { retry_after_s: Math.ceil(seconds) });
 
+/** Why a token no longer works, by the `reason` that its 401 gives. */
+const SIGNED_OUT = {
+  deactivated: 'Your access has been restored. Sign in again to carry on.',
+  signed_out: 'This device was signed out by an admin, or from another of your devices.',
+  number_changed: 'An admin changed your phone number. Sign in with the new one.',
+  account_deleted: 'This account was deleted.',
+  company_deleted: 'This company was deleted by its owner, with all its records.',
+};
+
 /** Every refusal that the API gives. */
 export const problems = {
   invalid: (fields) => problem(400, 'invalid', Object.values(fields)[0], { fields }),
   wrongCode: () => onField(400, 'wrong_code', 'code', 'That code is not right. Check it and try again.'),
   codeExpired: () => onField(400, 'code_expired', 'code', 'That code has expired. Ask for a new one.'),
 
-  notSignedIn: () => problem(401, 'not_signed_in', 'Sign in to continue.'),
+  notSignedIn: (reason, may_upload = false) =>
+    problem(401, 'not_signed_in', SIGNED_OUT[reason] ?? 'Sign in to continue.', reason && { reason, may_upload }),
+  signInAgain: () =>
+    problem(403, 'sign_in_again', 'Sign out and sign in again first, to show that this number is still yours.'),
+  notInvited: () => onField(403, 'sign_up_closed', 'phone', 'This number has no invite. Ask an admin to invite it.'),
+  noNewCompanies: () => problem(403, 'sign_up_closed', 'This server takes no new companies. Ask whoever runs it.'),
+  formerAdmin: () =>
+    onField(403, 'no_access', 'phone', 'This number was a deactivated admin’s. Only an owner can invite it.'),
   noAccess: () => problem(403, 'no_access', WORDS.noAccess),
   deactivated: () => problem(403, 'deactivated', 'You no longer have access to this company. Ask an admin.'),
   notFound: (thing) => problem(404, 'not_found', `${thing} not found.`),
@@ -30,6 +46,8 @@ export const problems = {
   registrationTaken: () =>
     onField(409, 'registration_taken', 'registration', 'Another vehicle already has this registration.'),
   alreadyMember: () => onField(409, 'already_member', 'phone', 'This phone number is already in the company.'),
+  numberReused: (name) =>
+    problem(409, 'already_member', `${name} now has this phone number. Change one of their numbers first.`),
   inviteClosed: () =>
     problem(409, 'invite_closed', 'This invite has expired or was withdrawn. Ask an admin for a new one.'),
   inviteAccepted: () =>

@@ -1,4 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { getCountries } from 'libphonenumber-js/mobile';
 
 import { DAY, MINUTE, toIso } from '#domain';
 
@@ -39,6 +40,18 @@ export function zoneNamed(typed) {
     return null;
   }
 }
+
+/** Node 20 has the property, and later releases have the method. */
+const zonesOf = (locale) => locale.getTimeZones?.() ?? locale.timeZones ?? [];
+
+const COUNTRIES = new Map(
+  getCountries().flatMap((region) =>
+    zonesOf(new Intl.Locale('und', { region })).map((zone) => [currentName(zone), region]),
+  ),
+);
+
+/** A zone's two-letter country code, or null for one such as UTC. */
+export const countryOfZone = (zone) => COUNTRIES.get(zone) ?? null;
 
 const offsetOf = (zone, time) => tzOffset(zone, new Date(time));
 

@@ -19,8 +19,15 @@ export async function lockCompany(tx, id) {
   if (tx.isPostgres) await select(tx, exclusive(id));
 }
 
-/** Runs `work(tx)` in a transaction while nothing else in the company is written. The usual way to write. */
+/** Runs `work(tx)` in a transaction while nothing else in the company is written. */
 export const inCompany = (db, companyId, work) => db.transact(work, { locks: `select ${exclusive(companyId)}` });
+
+/** `inCompany` for a request, and the usual way to write. The caller's access is checked again once the lock is held. */
+export const asCaller = (db, caller, work) =>
+  inCompany(db, caller.company.id, async (tx) => {
+    await caller.confirm(tx);
+    return work(tx);
+  });
 
 /**
  * Runs `work(tx)` beside other drivers' work on other vehicles, but never beside `inCompany`. It is for the morning's

@@ -10,7 +10,7 @@ import {
 
 import { problems } from '../core/problems.js';
 import { dayBounds } from '../core/zones.js';
-import { inCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
 import { applyDecision } from './applyDecision.js';
@@ -35,7 +35,7 @@ async function refuseIfBarred(tx, root, step) {
 
 /** Runs `decide(tx, root, made)` on a report's fault, and raises the events that it gives. */
 const onFault = ({ db, clock, alerts }, caller, id, decide) =>
-  inCompany(db, caller.company.id, async (tx) => {
+  asCaller(db, caller, async (tx) => {
     const root = await findRoot(tx, inOwnCompany(caller, await findDefect(tx, id), 'Fault'));
     const now = toIso(clock.now());
     const events = await decide(tx, root, { at: now, received_at: now, member_id: caller.member.id });

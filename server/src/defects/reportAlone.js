@@ -3,7 +3,7 @@ import { object } from 'yup';
 import { LIMITS, optionalLine, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { inCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { inOwnCompany, ownRecord } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { createOnce } from '../http/idempotency.js';
@@ -48,7 +48,7 @@ export function reportAlone({ db, clock, alerts }, caller, body) {
   const { member, company } = caller;
   return createOnce({
     create: () =>
-      inCompany(db, company.id, async (tx) => {
+      asCaller(db, caller, async (tx) => {
         const fault = { ...readFault(body, { at: now, now }), item: readItem(body) };
         const { shiftId, shift, vehicle } = await findPlace(tx, caller, body);
         const source = {

@@ -17,17 +17,24 @@ export const secondsUntilReset = (now) => Math.ceil((DAY - (now % DAY)) / 1000);
 
 const scopeOf = ({ name, of = '' }) => `${name}:${hashed(of)}`;
 
-/** Only members' passcodes may dip into the reserve, so a flood of anything else can't lock them out. */
+/** Only the passcodes of members and invited people may dip into the reserve, so a flood of anything else can't lock them out. */
 const serverAllowance = (caps, useReserve) => ({
   name: 'TEXTS_PER_DAY',
   limit: caps.textsPerServer - (useReserve ? 0 : caps.memberReserve),
 });
 
-export function alertTextAllowances(caps, { phone, company_id }, severity) {
+/** One pool for all but established companies (see strangers.js). Its last twentieth is kept for Critical faults. */
+const strangersAllowance = ({ textsForStrangers: limit }, isCritical) => ({
+  name: 'TEXTS_FOR_STRANGERS',
+  limit: isCritical ? limit : Math.ceil(limit * 0.95),
+});
+
+export function alertTextAllowances(caps, { phone, company_id, isEstablished }, severity) {
   const share = (limit) => (severity === 'critical' ? limit : routineShare(limit));
   return [
     { name: 'TEXTS_PER_NUMBER', of: phone, limit: share(caps.textsPerNumber) },
     { name: 'TEXTS_PER_COMPANY', of: company_id, limit: share(caps.textsPerCompany) },
+    ...(isEstablished ? [] : [strangersAllowance(caps, severity === 'critical')]),
     serverAllowance(caps, false),
   ];
 }
@@ -40,12 +47,19 @@ export const numberPasscodes = ({ passcodesPerNumber: limit }, { phone, address 
 
 const NO_LIMIT = 2 ** 31 - 1;
 
-/** With `isOwed`, the number's own allowances count this passcode but can't refuse it. */
-export const passcodeAllowances = (caps, { phone, address, isMember, isOwed }) => [
+const NEW_NUMBER_CODES = 10;
+
+/**
+ * With `isOwed`, the number's own allowances count this passcode but can't refuse it. `askedBy` is the present number of
+ * a member who is moving to this one.
+ */
+export const passcodeAllowances = (caps, { phone, address, askedBy, isKnown, isEstablished, isOwed }) => [
+  ...(askedBy ? [{ name: 'NEW_NUMBER_CODES', of: askedBy, limit: NEW_NUMBER_CODES }] : []),
   ...numberPasscodes(caps, { phone, address }).map((each) => (isOwed ? { ...each, limit: NO_LIMIT } : each)),
   { name: 'PASSCODES_PER_ADDRESS', of: address, limit: caps.passcodesPerAddress },
-  ...(isMember ? [] : [{ name: 'PASSCODES_TO_NEWCOMERS', limit: caps.passcodesToNewcomers }]),
-  serverAllowance(caps, isMember),
+  ...(isKnown ? [] : [{ name: 'PASSCODES_TO_NEWCOMERS', limit: caps.passcodesToNewcomers }]),
+  ...(isEstablished ? [] : [strangersAllowance(caps, false)]),
+  serverAllowance(caps, isKnown),
 ];
 
 /** Spent by the one alert a day that tells a company of a cap. */

@@ -4,18 +4,25 @@ import ipaddr from 'ipaddr.js';
 import { problem, problems } from '../core/problems.js';
 import { numberPasscodes, passcodeAllowances, refund, secondsUntilReset, spend } from './caps.js';
 import { sendText } from './send.js';
+import { classifyNumber } from './strangers.js';
 
 /** Anyone can ask for a number's passcodes. Once they are used up it still gets one this often, not none all day. */
 const TRICKLE = HOUR;
 
 const NETWORK_CAPPED = 'Too many codes were asked for from this network today. Try mobile data, or another network.';
 const SERVER_CAPPED = 'This server has sent all the codes that it may today. Try again tomorrow, or tell your admin.';
+const REFUSALS = {
+  PASSCODES_PER_ADDRESS: NETWORK_CAPPED,
+  PASSCODES_TO_NEWCOMERS:
+    'No more codes can go to uninvited numbers today. Ask an admin to invite you, or try tomorrow.',
+  NEW_NUMBER_CODES: 'You have asked for too many codes today. Ask an admin to change your number, or try tomorrow.',
+};
 
 /** @param {number} owedIn seconds until the number may have one whatever its own count */
 function refusalFor({ name }, owedIn, now) {
   const untilReset = secondsUntilReset(now);
   if (!name.startsWith('PASSCODES_PER_NUMBER')) {
-    return problems.tooSoon(untilReset, name === 'PASSCODES_PER_ADDRESS' ? NETWORK_CAPPED : SERVER_CAPPED);
+    return problems.tooSoon(untilReset, REFUSALS[name] ?? SERVER_CAPPED);
   }
   const wait = Math.min(owedIn, untilReset);
   const numberCapped = `Too many codes were sent to this number today. Try again in ${Math.ceil(wait / 60)} min.`;
@@ -29,17 +36,6 @@ function networkOf(address) {
   return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
 }
 
-async function isMemberPhone(db, phone) {
-  const member = await db
-    .selectFrom('accounts')
-    .innerJoin('members', 'members.auth_uid', 'accounts.id')
-    .select('members.id')
-    .where('accounts.phone', '=', phone)
-    .where('active', '=', true)
-    .executeTakeFirst();
-  return Boolean(member);
-}
-
 /**
  * Passcodes go straight to the gateway while the caller waits. Unlike alerts they are not stored for a retry: that
  * would keep them in the clear, and one that comes late is no use.
@@ -47,15 +43,15 @@ async function isMemberPhone(db, phone) {
 export function createPasscodeTexts({ db, clock, config, log, print = (line) => process.stdout.write(`${line}\n`) }) {
   return {
     /** Counts one passcode against the caps, in the transaction that issues it, or throws the refusal. */
-    async admit(tx, { phone, address, lastSentAt }) {
+    async admit(tx, { phone, address, askedBy, lastSentAt }) {
       if (config.countries && !config.countries.includes(countryOfPhone(phone))) {
         const allowed = config.countries.join(', ');
         throw problems.invalid({ phone: `Phone number must be from a country that this server texts: ${allowed}.` });
       }
       const now = clock.now();
       const owedIn = lastSentAt ? (Date.parse(lastSentAt) + TRICKLE - now) / SECOND : Infinity;
-      const isMember = await isMemberPhone(tx, phone);
-      const sender = { phone, address: networkOf(address), isMember, isOwed: owedIn <= 0 };
+      const kind = await classifyNumber(tx, config, askedBy ?? phone, now);
+      const sender = { phone, address: networkOf(address), askedBy, ...kind, isOwed: owedIn <= 0 };
       const spent = await spend(tx, passcodeAllowances(config.caps, sender), now);
       if (!spent) return;
       log.warn({ cap: spent.name }, 'passcode not sent: daily cap reached');

@@ -5,7 +5,7 @@ import { countOf, PERSONAL_CAPS, refuseOverCap } from '../db/caps.js';
 
 /**
  * Refuses if the company has no room for someone to be active in `role`. Needs the company's lock.
- * @param {{active: boolean, role: string}} [member] what they are now, if they were ever in it
+ * @param {{active: boolean, role: string}|null} member what they are now, or null for someone new
  */
 export async function refuseIfCompanyFull(tx, companyId, member, role) {
   const everyone = tx.selectFrom('members').where('company_id', '=', companyId);

@@ -1,26 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { SPANS, isAdminRole, toIso } from '#domain';
+import { DAY, SPANS, isAdminRole, toIso } from '#domain';
 
 import { bindToken } from '../auth/tokens.js';
 import { problems } from '../core/problems.js';
-import { refuseOverCap } from '../db/caps.js';
-import { inCompany } from '../db/locks.js';
+import { CAPS, refuseOverCap } from '../db/caps.js';
+import { asCaller, inCompany } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
 import { refuseIfCompanyFull } from './capacity.js';
-import { refuseImpossibleNumber } from './numbers.js';
-import { findOwnMember, joinCompany } from './queries.js';
+import { memberWithPhone, readMobile } from './numbers.js';
+import { findOwnMember, joinCompany, refuseOldSignIn } from './queries.js';
+
+/** How long an expired invite is still listed, so that it can be renewed. */
+const RENEWABLE = 30 * DAY;
 
 const findInvite = (db, id) => db.selectFrom('invites').selectAll().where('id', '=', id).executeTakeFirst();
-
-const memberWithPhone = (db, companyId, phone) =>
-  db
-    .selectFrom('members')
-    .select(['id', 'role', 'active'])
-    .where('phone', '=', phone)
-    .where('company_id', '=', companyId)
-    .executeTakeFirst();
 
 export const pendingInvites = (db, now) =>
   db.selectFrom('invites').where('status', '=', 'pending').where('expires_at', '>', toIso(now));
@@ -35,17 +30,18 @@ export const revokeInvites = (tx, companyId, column, value) =>
     .where(column, '=', value)
     .execute();
 
-export const listInvites = ({ db, clock }, caller) =>
-  pendingInvites(db, clock.now())
+export const listInvites = ({ db, clock }, caller, { include_expired }) =>
+  pendingInvites(db, clock.now() - (include_expired ? RENEWABLE : 0))
     .selectAll()
     .where('company_id', '=', caller.company.id)
     .orderBy('created_at', 'desc')
+    .limit(CAPS['pending invites'])
     .execute();
 
 /** A new invite to a number replaces the one that it had. */
-export function createInvite(deps, caller, { client_id, phone, role, display_name }) {
-  refuseImpossibleNumber(deps, phone);
-  const { db, clock } = deps;
+export function createInvite(deps, caller, { client_id, phone: typed, role, display_name }) {
+  const phone = readMobile(deps, caller, typed);
+  const { db, clock, alerts } = deps;
   const now = clock.now();
   const companyId = caller.company.id;
   const invite = {
@@ -61,14 +57,15 @@ export function createInvite(deps, caller, { client_id, phone, role, display_nam
   };
   return createOnce({
     create: () =>
-      inCompany(db, companyId, async (tx) => {
+      asCaller(db, caller, async (tx) => {
         const member = await memberWithPhone(tx, companyId, phone);
         if (member?.active) throw problems.alreadyMember();
-        if (isAdminRole(member?.role) && caller.member.role !== 'owner') throw problems.noAccess();
-        await refuseIfCompanyFull(tx, companyId, member, role);
+        if (isAdminRole(member?.role) && caller.member.role !== 'owner') throw problems.formerAdmin();
+        await refuseIfCompanyFull(tx, companyId, null, role);
         await revokeInvites(tx, companyId, 'phone', phone);
         await tx.insertInto('invites').values(invite).execute();
         await refuseOverCap('pending invites', pendingInvites(tx, now).where('company_id', '=', companyId));
+        tx.afterCommit(() => alerts.changed(companyId));
         return invite;
       }),
     find: () => findInvite(db, invite.id),
@@ -77,11 +74,12 @@ export function createInvite(deps, caller, { client_id, phone, role, display_nam
   });
 }
 
-export const revokeInvite = ({ db }, caller, id) =>
-  inCompany(db, caller.company.id, async (tx) => {
+export const revokeInvite = ({ db, alerts }, caller, id) =>
+  asCaller(db, caller, async (tx) => {
     const invite = inOwnCompany(caller, await findInvite(tx, id), 'Invite');
     if (invite.status === 'accepted') throw problems.inviteAccepted();
     await revokeInvites(tx, invite.company_id, 'id', id);
+    tx.afterCommit(() => alerts.changed(invite.company_id));
     return { ...invite, status: 'revoked' };
   });
 
@@ -91,14 +89,17 @@ export async function acceptInvite({ db, clock, alerts }, caller, id, { display_
   if (phone !== caller.phone) throw problems.notFound('Invite');
 
   return inCompany(db, companyId, async (tx) => {
+    await caller.confirm(tx);
     const invite = await findInvite(tx, id);
     const member = await memberWithPhone(tx, companyId, phone);
     const isRepeat = invite.status === 'accepted' && member?.active;
     const isOpen = invite.status === 'pending' && invite.expires_at > toIso(now);
     if (!isRepeat && !isOpen) throw problems.inviteClosed();
-    if (!member?.active) await refuseIfCompanyFull(tx, companyId, member, invite.role);
+    refuseOldSignIn(caller, member);
+    if (!member?.active) await refuseIfCompanyFull(tx, companyId, null, invite.role);
 
-    const joining = { companyId, role: invite.role, name: display_name || invite.display_name, now };
+    const name = display_name || invite.display_name;
+    const joining = { companyId, role: invite.role, name, now, signed_out_at: member?.signed_out_at };
     const memberId = member?.active ? member.id : await joinCompany(tx, caller, joining);
     await tx.updateTable('invites').set({ status: 'accepted' }).where('id', '=', id).execute();
     await bindToken(tx, caller, memberId);

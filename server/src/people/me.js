@@ -1,15 +1,17 @@
 import { toIso } from '#domain';
 
+import { NO_DEVICE, noteDeletedTokens } from '../auth/tokens.js';
 import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
-import { inCompany, lockCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
 import { keepFormerNames } from '../records/names.js';
 import { presentShift, shiftsUnderWay } from '../shifts/queries.js';
 import { presentCompany } from './companies.js';
 import { pendingInvites } from './invites.js';
-import { setStanding } from './members.js';
-import { findOwnMember, membershipsOf } from './queries.js';
+import { deactivate } from './members.js';
+import { findOwnMember, lockMembersOf, membershipsOf } from './queries.js';
+import { mayCreateCompany } from './signUp.js';
 
 const contactsOf = prepared((db, p) =>
   db
@@ -38,7 +40,23 @@ async function describeMember(db, { member, company }, now) {
   };
 }
 
-export async function describeCaller({ db, clock }, caller) {
+/** Why someone who was in a company is now in none: `{reason, at, company_name?}`, or null. */
+async function lastDeparture(db, accountId) {
+  const deactivation = await db
+    .selectFrom('members')
+    .innerJoin('companies', 'companies.id', 'members.company_id')
+    .select(['deactivated_at as at', 'name as company_name'])
+    .where('auth_uid', '=', accountId)
+    .where('active', '=', false)
+    .orderBy('deactivated_at', 'desc')
+    .executeTakeFirst();
+  const account = db.selectFrom('accounts').select('company_deleted_at as at').where('id', '=', accountId);
+  const deletion = await account.executeTakeFirst();
+  if (deletion?.at && !(deactivation?.at > deletion.at)) return { reason: 'company_deleted', ...deletion };
+  return deactivation ? { reason: 'deactivated', ...deactivation } : null;
+}
+
+export async function describeCaller({ db, clock, config }, caller) {
   const now = clock.now();
   const invites = await pendingInvites(db, now)
     .innerJoin('companies', 'companies.id', 'invites.company_id')
@@ -54,10 +72,11 @@ export async function describeCaller({ db, clock }, caller) {
     ...(caller.member ? await describeMember(db, caller, now) : newcomer),
     memberships: await membershipsOf(db, caller.accountId),
     invites,
+    departure: caller.member ? null : await lastDeparture(db, caller.accountId),
+    public_url: config.publicUrl,
+    may_create_company: mayCreateCompany(config, caller.phone),
   };
 }
-
-const NO_DEVICE = { push_token: null, push_platform: null };
 
 /** A phone rings for whoever registered it last, in each of their companies, and once in each. */
 async function registerDevice(tx, caller, { push_token, push_platform = null, now }) {
@@ -71,12 +90,13 @@ async function registerDevice(tx, caller, { push_token, push_platform = null, no
   await tx.updateTable('tokens').set(device).where('id', '=', caller.tokenId).execute();
 }
 
-export const changeSelf = ({ db, clock }, caller, { push_token, push_platform, ...change }) =>
-  inCompany(db, caller.company.id, async (tx) => {
+export const changeSelf = ({ db, clock, alerts }, caller, { push_token, push_platform, ...change }) =>
+  asCaller(db, caller, async (tx) => {
     const { id } = caller.member;
     await keepFormerNames(tx, 'members', id, change, toIso(clock.now()));
     if (Object.keys(change).length > 0) await tx.updateTable('members').set(change).where('id', '=', id).execute();
     if (push_token !== undefined) await registerDevice(tx, caller, { push_token, push_platform, now: clock.now() });
+    if (change.display_name) tx.afterCommit(() => alerts.changed(caller.company.id));
     return findOwnMember(tx, id);
   });
 
@@ -87,20 +107,17 @@ export async function forgetDevice({ db, alerts }, { tokenId }) {
 }
 
 /** Erases the number, its tokens and devices. Each company's records keep the name. */
-export const deleteAccount = (deps, { accountId, phone }) =>
+export const deleteAccount = (deps, caller) =>
   deps.db.transact(async (tx) => {
-    const places = await tx
-      .selectFrom('members')
-      .select(['id', 'company_id'])
-      .where('auth_uid', '=', accountId)
-      .orderBy('company_id')
-      .execute();
-    for (const place of places) await lockCompany(tx, place.company_id);
-    for (const place of places) {
-      const member = await findOwnMember(tx, place.id);
-      await setStanding(tx, deps, member, { role: member.role, active: false, by: member });
+    const { accountId, phone } = caller;
+    for (const member of await lockMembersOf(tx, caller)) {
+      if (member.active)
+        await deactivate(tx, deps, member, { by: member, reason: 'The driver deleted their account.' });
+      tx.afterCommit(() => deps.alerts.changed(member.company_id));
     }
-    await tx.updateTable('members').set({ phone: null }).where('auth_uid', '=', accountId).execute();
+    const theirs = (tokens) => tokens.where('account_id', '=', accountId);
+    await noteDeletedTokens(tx, theirs, 'account_deleted', toIso(deps.clock.now()));
+    await tx.updateTable('members').set({ phone: null }).where('phone', '=', phone).execute();
     for (const table of ['invites', 'passcodes', 'accounts']) {
       await tx.deleteFrom(table).where('phone', '=', phone).execute();
     }

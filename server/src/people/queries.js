@@ -2,8 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { toIso } from '#domain';
 
+import { problems } from '../core/problems.js';
+import { lockCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
 import { refuseIfInTooManyCompanies } from './capacity.js';
+import { detachLeavers } from './numbers.js';
 
 const MEMBER_COLUMNS = [
   ...['id', 'company_id', 'auth_uid', 'phone', 'display_name', 'role', 'active', 'notify_fault', 'notify_shift'],
@@ -29,7 +32,7 @@ export const selectMembers = (db, viewerId) =>
 
 const memberById = prepared((db, p) => selectMembers(db, p.viewerId).where('id', '=', p.id));
 
-export const findMember = async (db, id, viewerId) => (await memberById(db, { id, viewerId }))[0];
+export const findMember = async (db, id, viewerId = null) => (await memberById(db, { id, viewerId }))[0];
 
 export const findOwnMember = (db, id) => findMember(db, id, id);
 
@@ -46,28 +49,43 @@ const activeMemberships = prepared((db, p) =>
 /** The companies that an account can sign in to, in the order that it joined them. */
 export const membershipsOf = (db, accountId) => activeMemberships(db, { accountId });
 
+/** All the members that the caller is, active or not, read with each of their companies locked. */
+export async function lockMembersOf(tx, caller) {
+  const members = tx.selectFrom('members').selectAll().where('auth_uid', '=', caller.accountId).orderBy('company_id');
+  for (const { company_id } of await members.execute()) await lockCompany(tx, company_id);
+  await caller.confirm(tx);
+  return members.execute();
+}
+
+/** Whoever signed in before a member was signed out may no longer hold that number, or that phone. */
+export function refuseOldSignIn({ verifiedAt }, member) {
+  if (verifiedAt < member?.signed_out_at) throw problems.signInAgain();
+}
+
 /** A name must outlive the account, so one made up for want of any holds only the end of the number. */
 const standInName = (role, phone) => `${role[0].toUpperCase()}${role.slice(1)} ${phone.slice(-3)}`;
 
-/** Makes the caller a member of a company, or brings back the member that they were. Gives the member's id. */
-export async function joinCompany(tx, caller, { companyId, role, name, now }) {
-  const standing = { role, active: true, deactivated_at: null, ...(name && { display_name: name }) };
-  const { id } = await tx
-    .insertInto('members')
-    .values({
-      id: randomUUID(),
-      company_id: companyId,
-      auth_uid: caller.accountId,
-      phone: caller.phone,
-      display_name: caller.member?.display_name ?? standInName(role, caller.phone),
-      notify_fault: true,
-      notify_shift: true,
-      created_at: toIso(now),
-      ...standing,
-    })
-    .onConflict((conflict) => conflict.columns(['auth_uid', 'company_id']).doUpdateSet(standing))
-    .returning('id')
-    .executeTakeFirst();
+/**
+ * Makes the caller a new member of a company, and gives its id. A number is not a person, so that holds even if
+ * someone has left with this number, at `signed_out_at`.
+ */
+export async function joinCompany(tx, caller, { companyId, role, name, now, signed_out_at = null }) {
+  const member = {
+    id: randomUUID(),
+    company_id: companyId,
+    auth_uid: caller.accountId,
+    phone: caller.phone,
+    display_name: name || (caller.member?.display_name ?? standInName(role, caller.phone)),
+    role,
+    active: true,
+    notify_fault: true,
+    notify_shift: true,
+    created_at: toIso(now),
+    signed_out_at,
+  };
+  await detachLeavers(tx, companyId, caller.accountId);
+  await tx.insertInto('members').values(member).execute();
+  await tx.updateTable('accounts').set({ company_deleted_at: null }).where('id', '=', caller.accountId).execute();
   await refuseIfInTooManyCompanies(tx, caller.accountId);
-  return id;
+  return member.id;
 }

@@ -3,7 +3,7 @@ import { mixed, object, string } from 'yup';
 import { LIMITS, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { inCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
 import { readForm } from '../http/forms.js';
 import { WRITE_ID } from '../http/jsonSchemas.js';
@@ -64,7 +64,7 @@ export async function addPhoto({ db, clock, alerts }, holder, request) {
   const images = await cleanPhoto(photo);
 
   const company_id = caller.company.id;
-  return inCompany(db, company_id, async (tx) => {
+  return asCaller(db, caller, async (tx) => {
     const row = await holder.toChange(tx, caller, params);
     if (!lacks(row, id)) return { created: false, record: row };
     const place = { company_id, holder: holder.table, holder_id: row.id, id, slot: idsOf(row).length };

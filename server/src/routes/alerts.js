@@ -1,7 +1,7 @@
 import { toIso } from '#domain';
 
 import { confirmReceipt, listAlerts, markRead } from '../alerts/inbox.js';
-import { inCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { capNotice, isSpent } from '../gateways/caps.js';
 import { flag, listOf, objectOf, uuid } from '../http/jsonSchemas.js';
 import { route } from '../http/route.js';
@@ -58,7 +58,7 @@ export function alertRoutes(app, deps) {
   app.post('/alerts/test', route('admin', 'Send the caller a test alert by every route'), async ({ caller }, reply) => {
     const { id, company_id } = caller.member;
     const event = { kind: 'test', occurred_at: toIso(clock.now()), driver_id: id };
-    await inCompany(db, company_id, (tx) => alerts.raise(tx, company_id, [event]));
+    await asCaller(db, caller, (tx) => alerts.raise(tx, company_id, [event]));
     reply.code(201);
     return { ok: true };
   });

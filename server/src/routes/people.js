@@ -4,20 +4,25 @@ import {
   choiceField,
   companySchema,
   flagField,
-  inviteSchema,
+  newInviteSchema,
   memberChangeSchema,
   nameSchema,
+  newNumberSchema,
+  numberSchema,
   optionalLine,
+  SECOND,
+  SPANS,
 } from '#domain';
 
 import { zoneNames } from '../core/zones.js';
 import { withClientId } from '../http/forms.js';
 import { sendOnce } from '../http/idempotency.js';
 import { route } from '../http/route.js';
-import { createCompany, deleteCompany } from '../people/companies.js';
+import { changeCompany, createCompany, deleteCompany } from '../people/companies.js';
 import { acceptInvite, createInvite, listInvites, revokeInvite } from '../people/invites.js';
 import { changeSelf, deleteAccount, describeCaller, forgetDevice } from '../people/me.js';
-import { changeMember, listMembers } from '../people/members.js';
+import { changeMember, changeNumberOf, listMembers, signOutDevicesOf } from '../people/members.js';
+import { changeOwnNumber, sendCodeToNewNumber } from '../people/numberChanges.js';
 
 /** Well under what an entry of a PostgreSQL index can hold. */
 const PUSH_TOKEN_BYTES = 1024;
@@ -34,6 +39,11 @@ const selfSchema = object({
   push_platform: choiceField('push_platform', ['ios', 'android', 'web', 'install']).nullable(),
 });
 
+const companyChangeSchema = object({
+  name: companySchema.fields.name.optional().min(1, 'Company name is required.'),
+  timezone: companySchema.fields.timezone.optional().min(1, 'Time zone is required.'),
+});
+
 function selfRoutes(app, deps) {
   app.get('/me', route('account', 'The caller, with their companies and invites'), ({ caller }) =>
     describeCaller(deps, caller),
@@ -41,6 +51,21 @@ function selfRoutes(app, deps) {
 
   app.patch('/me', route('member', 'Change name, toggles or device', { body: selfSchema }), ({ caller, body }) =>
     changeSelf(deps, caller, body),
+  );
+
+  app.post(
+    '/me/phone/code',
+    route('member', 'Send a passcode to a new number', { body: numberSchema }),
+    async ({ caller, body, ip }) => ({
+      phone: await sendCodeToNewNumber(deps, caller, { phone: body.phone, address: ip }),
+      resend_after_s: SPANS.codeResend / SECOND,
+    }),
+  );
+
+  app.put(
+    '/me/phone',
+    route('member', 'Move to a new number with its passcode', { body: newNumberSchema }),
+    async ({ caller, body }) => ({ phone: await changeOwnNumber(deps, caller, body) }),
   );
 
   app.delete('/me', route('account', "Delete the caller's account"), async ({ caller }) => {
@@ -68,12 +93,20 @@ function companyRoutes(app, deps) {
     async ({ caller, body }, reply) => sendOnce(reply, await createCompany(deps, caller, body)),
   );
 
+  app.patch(
+    '/companies/:id',
+    route('owner', "Correct the company's name or time zone", { body: companyChangeSchema }),
+    ({ caller, params, body }) => changeCompany(deps, caller, params.id, body),
+  );
+
   app.delete(
     '/companies/:id',
     route('owner', 'Delete the company and all its records', { body: companySchema.pick(['name']) }),
     ({ caller, params, body }) => deleteCompany(deps, caller, params.id, body),
   );
+}
 
+function memberRoutes(app, deps) {
   app.get('/members', route('admin', "The company's people"), async ({ caller }) => ({
     items: await listMembers(deps, caller),
   }));
@@ -83,16 +116,27 @@ function companyRoutes(app, deps) {
     route('admin', 'Change a role, deactivate or bring back', { body: memberChangeSchema }),
     ({ caller, params, body }) => changeMember(deps, caller, params.id, body),
   );
+
+  app.put(
+    '/members/:id/phone',
+    route('admin', 'Move a member to a new number', { body: numberSchema }),
+    ({ caller, params, body }) => changeNumberOf(deps, caller, params.id, body.phone),
+  );
+
+  app.post('/members/:id/sign-out', route('admin', "Sign out all of a member's devices"), ({ caller, params }) =>
+    signOutDevicesOf(deps, caller, params.id),
+  );
 }
 
 function inviteRoutes(app, deps) {
-  app.get('/invites', route('admin', 'Pending invites'), async ({ caller }) => ({
-    items: await listInvites(deps, caller),
+  const filters = object({ include_expired: flagField('include_expired') });
+  app.get('/invites', route('admin', 'Pending invites', { query: filters }), async ({ caller, query }) => ({
+    items: await listInvites(deps, caller, query),
   }));
 
   app.post(
     '/invites',
-    route('admin', 'Invite a phone number', { body: withClientId(inviteSchema) }),
+    route('admin', 'Invite a phone number', { body: withClientId(newInviteSchema) }),
     async ({ caller, body }, reply) => sendOnce(reply, await createInvite(deps, caller, body)),
   );
 
@@ -102,11 +146,11 @@ function inviteRoutes(app, deps) {
 
   app.post(
     '/invites/:id/accept',
-    route('account', 'Join a company', { body: inviteSchema.pick(['display_name']) }),
+    route('account', 'Join a company', { body: newInviteSchema.pick(['display_name']) }),
     async ({ caller, params, body }, reply) => sendOnce(reply, await acceptInvite(deps, caller, params.id, body)),
   );
 }
 
 export function peopleRoutes(app, deps) {
-  for (const routes of [selfRoutes, companyRoutes, inviteRoutes]) routes(app, deps);
+  for (const routes of [selfRoutes, companyRoutes, memberRoutes, inviteRoutes]) routes(app, deps);
 }

@@ -1,6 +1,6 @@
 import { toIso } from '#domain';
 
-import { inCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { readableRecord } from '../http/access.js';
 import { findShift, presentShift } from './queries.js';
 import { addFacts } from './review.js';
@@ -12,7 +12,7 @@ import { addFacts } from './review.js';
  * @returns {Promise<{created: boolean, record: object}>} the shift
  */
 export const changeShift = ({ db, clock, alerts }, caller, { id, clientId }, makeFact) =>
-  inCompany(db, caller.company.id, async (tx) => {
+  asCaller(db, caller, async (tx) => {
     const stored = readableRecord(caller, await findShift(tx, id), 'Shift');
     const isRepeat = stored.facts.some((fact) => fact.id === clientId);
     const fact = isRepeat ? null : await makeFact(stored, toIso(clock.now()), tx);

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { DAY, MINUTE, SECOND } from '#domain';
+
+import { startAlerting } from './support/alerting.js';
+import { clientOf } from './support/client.js';
+import { makeFleet, newPhone } from './support/fleet.js';
+import { startServer } from './support/server.js';
+
+const foreignPhones = (count, from = 0) =>
+  Array.from({ length: count }, (_, n) => `+4474001${String(from + n).padStart(5, '0')}`);
+
+/** A server whose passcodes are printed, so `printed` counts them. */
+async function printingServer(t, env) {
+  const server = await startServer({ realCodes: true, env: { LOG_LEVEL: 'silent', ...env } });
+  t.after(() => server.close());
+  const ask = (phone) => server.app.inject({ method: 'POST', url: '/auth/otp/send', payload: { phone } });
+  return Object.assign(server, {
+    /** How many of these numbers are sent a code. */
+    async codesSent(phones) {
+      let sent = 0;
+      for (const phone of phones) if ((await ask(phone)).statusCode === 200) sent += 1;
+      return sent;
+    },
+    async signIn(phone) {
+      await ask(phone);
+      const { token } = await server.anyone.post('/auth/otp/verify', { phone, code: server.printed.at(-1).slice(-6) });
+      return Object.assign(clientOf(server, token), { phone });
+    },
+  });
+}
+
+async function invited({ owner }, phones) {
+  for (const phone of phones) await owner.post('/invites', { phone, role: 'driver' });
+  return phones;
+}
+
+test('by default strangers cause at most 500 texts a day, and shut out no established company or new depot', async (t) => {
+  const server = await printingServer(t);
+  const established = await makeFleet(server);
+  await established.submit(established.sam);
+  server.clock.advance(7 * DAY);
+  server.printed.length = 0;
+  const [depot, strangers] = [await makeFleet(server), await makeFleet(server)];
+
+  await server.codesSent(foreignPhones(2000));
+  assert.equal(await server.codesSent(await invited(depot, Array.from({ length: 200 }, newPhone))), 200);
+  assert.ok((await server.codesSent(await invited(strangers, foreignPhones(60, 2000)))) < 60);
+  assert.ok(server.printed.length <= 500, `${server.printed.length} texts`);
+
+  const theirs = [established.kim.phone, ...(await invited(established, [newPhone()]))];
+  assert.equal(await server.codesSent(theirs), 2);
+  await established.sam.post('/me/phone/code', { phone: newPhone() });
+});
+
+test('a company that has only waited is not established, but one whose owner the operator names is at once', async (t) => {
+  const founder = newPhone();
+  const server = await printingServer(t, { TEXTS_FOR_STRANGERS: '8', OWNER_NUMBERS: founder });
+  const idle = await makeFleet(server);
+  server.clock.advance(30 * DAY);
+  assert.equal(await server.codesSent(await invited(idle, foreignPhones(10))), 8);
+
+  const owner = await server.signIn(founder);
+  await owner.post('/companies', { name: 'Own Fleet', timezone: 'UTC' });
+  server.clock.advance(MINUTE);
+  assert.equal(await server.codesSent(await invited({ owner }, foreignPhones(10, 10))), 10);
+});
+
+test("new companies' alert texts share the strangers' allowance, and an established company's do not", async (t) => {
+  const fleet = await startAlerting(t, { env: { TEXTS_FOR_STRANGERS: '1' } });
+  const { server, owner, texts, pass } = fleet;
+  await fleet.submit(fleet.kim, { shift: null });
+  await pass(7 * DAY);
+  const [first, second] = [await makeFleet(server), await makeFleet(server)];
+  for (const each of [first, second, fleet]) {
+    await each.submit(each.sam, { faults: { Brakes: 'critical' } });
+    await pass(10 * SECOND);
+  }
+  assert.deepEqual(
+    texts.bodies().map(({ to }) => to),
+    [first.owner.phone, owner.phone],
+  );
+});
