@@ -8,6 +8,12 @@ export const workRecorded = createAction('workRecorded');
 /** The server stored an item: `{item, at, prestart?, shift?, defects?}`, each record as the server gave it. */
 export const itemSent = createAction('itemSent');
 
+/** The server has lost work that it had stored, which is unsent again: `{items, prestarts, shifts, defects}`. */
+export const workRequeued = createAction('workRequeued');
+
+/** Faults go on their own, since the records that held them were refused: `{items}`. */
+export const faultsDetached = createAction('faultsDetached');
+
 /** The driver gave up on refused items: `{items}`. */
 export const itemsDiscarded = createAction('itemsDiscarded');
 

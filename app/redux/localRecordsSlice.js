@@ -1,7 +1,7 @@
 import { DAY, isUnderWay, withShiftFacts } from '@prestart/domain';
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events';
+import { accountErased, faultsDetached, itemsDiscarded, itemSent, workRecorded, workRequeued } from './events';
 import { isAheadOf, mergeShift } from '../utils/mergeRecords';
 
 // The phone's own copy of what its drivers did, in the API's shapes, so that screens can show a record before the
@@ -12,17 +12,25 @@ import { isAheadOf, mergeShift } from '../utils/mergeRecords';
 
 const TABLES = ['prestarts', 'shifts', 'defects'];
 const KEPT_AFTER_SENDING = 3 * DAY;
+const UNSENT = { sent_at: null, sent_seq: null };
 const TABLE_MADE_BY = { prestart: 'prestarts', shift_start: 'shifts', fault: 'defects' };
 
 function put(table, record, extra) {
   if (record) table[record.id] = { ...table[record.id], ...record, ...extra };
 }
 
-/** A shift counts as sent only once the server has all of its facts. */
+const isDriversOwn = (shift, { kind, by_id }) =>
+  kind === 'driver_end' || (kind !== 'admin_end' && by_id === shift.driver_id);
+
+/**
+ * A shift counts as sent only once the server has all of its driver's facts. Anyone else's that it has lost in a
+ * restore can't be sent again, so the phone forgets them too.
+ */
 function storeShift(state, shift, sent) {
-  const local = state.shifts[shift.id];
+  const stored = state.shifts[shift.id];
   // A deactivated member is told only that their upload was stored.
-  if (!shift.facts) return put(state.shifts, local && shift, sent);
+  if (!shift.facts) return put(state.shifts, stored && shift, sent);
+  const local = stored && { ...stored, facts: stored.facts.filter((fact) => isDriversOwn(shift, fact)) };
   return put(state.shifts, mergeShift(shift, local), !(local && isAheadOf(shift, local)) && sent);
 }
 
@@ -81,10 +89,20 @@ const localRecords = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(workRecorded, (state, { payload: { account, prestart, shift, defects = [] } }) => {
-        const unsent = { account, sent_at: null, sent_seq: null };
+        const unsent = { account, ...UNSENT };
         put(state.prestarts, prestart && { ...unsent, ...prestart });
         put(state.shifts, shift, unsent);
         for (const defect of defects) put(state.defects, defect, unsent);
+      })
+      .addCase(workRequeued, (state, { payload: { prestarts, shifts, defects } }) => {
+        for (const prestart of prestarts)
+          put(state.prestarts, { ...prestart, ...state.prestarts[prestart.id] }, UNSENT);
+        for (const shift of shifts) put(state.shifts, mergeShift(state.shifts[shift.id], shift), UNSENT);
+        // What the office did about a fault was lost along with it.
+        for (const defect of defects) state.defects[defect.id] = { ...defect, ...UNSENT };
+      })
+      .addCase(faultsDetached, (state, { payload: { items } }) => {
+        for (const { subject, vehicle } of items) state.defects[subject].vehicle_id = vehicle.id;
       })
       .addCase(itemSent, (state, { payload: { item, at, prestart, shift, defects = [] } }) => {
         state.seq += 1;

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events';
+import { accountErased, faultsDetached, itemsDiscarded, itemSent, workRecorded, workRequeued } from './events';
 
 /**
  * @typedef {object} OutboxItem one write that waits to be sent; the slice holds them in the order they happened
@@ -14,10 +14,30 @@ import { accountErased, itemsDiscarded, itemSent, workRecorded } from './events'
  * @property {string} created_at
  * @property {boolean} [attempted] from here on its body never changes
  * @property {number} [failures]
- * @property {{message: string, retryable: boolean}|null} [problem] set while it needs attention
+ * @property {{message: string, retryable: boolean, status?: number}|null} [problem] set while it needs attention
+ * @property {boolean} [resent] the server had stored it, and lost it
+ * @property {boolean} [detached] a fault that goes on its own, since the record that held it was refused
  */
 
 const without = (state, ids) => state.filter((item) => !ids.includes(item.id));
+
+/** Puts items ahead of the rest, in place of any with the same id. */
+const withFirst = (state, items) => [
+  ...items,
+  ...without(
+    state,
+    items.map(({ id }) => id),
+  ),
+];
+
+/** A detached fault's photos no longer wait for the record that held it. */
+function withDetached(state, faults) {
+  const follow = (item) => {
+    const fault = item.kind === 'photo' && faults.find(({ subject }) => subject === item.subject);
+    return fault ? { ...item, needs: [fault.id] } : item;
+  };
+  return withFirst(state.map(follow), faults);
+}
 
 const onItem =
   (change) =>
@@ -44,6 +64,8 @@ const outbox = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(workRecorded, (state, { payload }) => [...state, ...payload.items])
+      .addCase(workRequeued, (state, { payload }) => withFirst(state, payload.items))
+      .addCase(faultsDetached, (state, { payload }) => withDetached(state, payload.items))
       .addCase(itemSent, (state, { payload }) => without(state, [payload.item.id]))
       .addCase(itemsDiscarded, (state, { payload }) =>
         without(

@@ -10,16 +10,24 @@ import outbox from './outboxSlice';
 import { createScreenHold } from './screenHold';
 import session from './sessionSlice';
 
+/** This release would misread such a store, and then overwrite it. */
+export class NewerStoreError extends Error {}
+
+async function migrate(state, version) {
+  if (state?._persist?.version > version) throw new NewerStoreError('The store is from a newer release.');
+  return createMigrate(MIGRATIONS)(state, version);
+}
+
 const PERSISTED = {
   key: 'work',
   version: STORE_VERSION,
-  migrate: createMigrate(MIGRATIONS),
+  migrate,
   blacklist: ['live'],
   timeout: 0,
 };
 
 /**
- * Reads the phone's store, and rejects without touching it if it can't be read.
+ * Reads the phone's store, and rejects without touching it if it can't be read or is from a newer release.
  * @returns {Promise<{store: object, screenStore: object, save: () => Promise<boolean>, close: () => void}>} `save`
  *   resolves once the present state is on disk, with false if the phone would not take it
  */

@@ -1,26 +1,40 @@
 import { WORDS } from '@prestart/domain';
 
 import { Button, NothingHere, Page, PagedList } from '../components/common';
+import OthersWork from '../components/Outbox/OthersWork';
 import PendingItem from '../components/Outbox/PendingItem';
+import useOthersWork from '../hooks/outbox/useOthersWork';
 import usePendingItems from '../hooks/outbox/usePendingItems';
 
 const groupOf = ({ problem }) => (problem ? WORDS.needsAttention : 'Sends by itself when there is signal');
 
 export default function Outbox() {
   const { rows, isSending, retry, discard } = usePendingItems();
+  const others = useOthersWork();
+  const othersWait = others.count > 0;
   return (
     <Page
       scroll={false}
       footer={
-        rows.length > 0 && <Button label="Send now" icon="cloud-upload" busy={isSending} onPress={() => retry()} />
+        (rows.length > 0 || (othersWait && !others.needsSignIn)) && (
+          <Button label="Send now" icon="cloud-upload" busy={isSending} onPress={() => retry()} />
+        )
       }
     >
       <PagedList
         items={rows}
+        header={othersWait && <OthersWork {...others} />}
         groupOf={groupOf}
         renderRow={(row) => <PendingItem row={row} onRetry={() => retry(row)} onDiscard={() => discard(row)} />}
         empty={
-          <NothingHere icon="cloud-done" tone="success" title="All sent" message="Nothing is waiting on this phone." />
+          !othersWait && (
+            <NothingHere
+              icon="cloud-done"
+              tone="success"
+              title="All sent"
+              message="Nothing is waiting on this phone."
+            />
+          )
         }
       />
     </Page>

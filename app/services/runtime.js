@@ -3,6 +3,7 @@ import { openStore } from '../redux/store';
 import { createChecklist } from './checklist/checklist';
 import { createFaultForms } from './checklist/faultForms';
 import { createOutbox } from './outbox/outbox';
+import { createSentLog } from './outbox/sentLog';
 import { createPhotos } from './photos/photos';
 import { createMemberReads } from './reads/memberReads';
 import { createClients } from './session/clients';
@@ -14,6 +15,7 @@ import { createTokenVault } from './session/tokenVault';
 import { createShifts } from './shifts/shifts';
 import { createConnection } from './sync/connection';
 import { createDailyPrune } from './sync/pruning';
+import { createRecovery } from './sync/recovery';
 import { createScheduler } from './sync/scheduler';
 import { createTimers } from './sync/timers';
 
@@ -35,9 +37,11 @@ export async function startRuntime(device) {
   const onMemberChange = () => scheduler.onMemberChange();
   const onReachable = () => scheduler.onReachable();
   const onIdle = (outcome) => scheduler.onQueueIdle(outcome);
+  const onRefused = () => recovery.checkAll();
 
   const tokens = createTokenVault(secrets);
   const clock = createClock({ store, deviceNow });
+  const sentLog = createSentLog({ keyValueStore, clock });
   const { reads, closeReads } = createMemberReads({ store, keyValueStore, report, onMemberChange });
   const connection = createConnection({ store, clock, timers, defaultServer, onReachable });
   const clients = createClients({ store, clock, connection, tokens, beforeLeaving });
@@ -49,11 +53,12 @@ export async function startRuntime(device) {
     clients,
     tokens,
     pointStore,
+    sentLog,
     defaultServer,
     refreshProfile,
     beforeLeaving,
   });
-  const photos = createPhotos({ store, save, clients, tokens, photoFiles });
+  const photos = createPhotos({ store, save, clients, tokens, photoFiles, sentLog });
   const outbox = createOutbox({
     store,
     save,
@@ -63,15 +68,18 @@ export async function startRuntime(device) {
     timers,
     photoFiles,
     pointStore,
+    sentLog,
     refreshProfile,
     report,
     onIdle,
+    onRefused,
     isStopped,
   });
+  const recovery = createRecovery({ store, save, clients, outbox, sentLog, photoFiles, report });
   const shifts = createShifts({ store, save, clock, outbox, reads, newId });
   const faults = createFaultForms({ store, save, clock, outbox, photos, newId });
   const checklist = createChecklist({ store, save, clock, outbox, shifts, faults, newId });
-  const pruneDaily = createDailyPrune({ store, clock, timers, photos, reads, report });
+  const pruneDaily = createDailyPrune({ store, clock, timers, photos, sentLog, reads, report });
   const scheduler = createScheduler({
     store,
     save,
@@ -81,6 +89,7 @@ export async function startRuntime(device) {
     connection,
     reads,
     outbox,
+    recovery,
     shifts,
     checklist,
     faults,

@@ -39,6 +39,22 @@ rigTest(
   },
 );
 
+rigTest(
+  "A's work keeps being tried while B is signed in, however long it fails",
+  async ({ rig, fleet, phone, list }) => {
+    phone.line.fate = refuseSubmits;
+    await doCheck(phone, { faults: BRAKES });
+    await phone.app.session.signOut();
+    await rig.signIn(phone, await rig.api.member(fleet.owner, { name: 'Ana Diaz' }));
+    await rig.pass(10 * MINUTE, 10);
+    expect(phone.state().outbox[0].problem).toMatchObject({ retryable: true });
+
+    phone.line.fate = () => undefined;
+    await rig.pass(MINUTE);
+    expect(await list('/defects')).toMatchObject([{ driver_name: 'Sam Lee', photo_paths: [expect.any(String)] }]);
+  },
+);
+
 rigTest('after a 401 the queue waits for the same member', async ({ rig, fleet, phone, list }) => {
   phone.setSignal(false);
   await doCheck(phone);

@@ -11,6 +11,14 @@ const REASONS = {
     message: 'Nothing has been changed or lost. Free some storage or restart the phone, then try again.',
     label: 'Try again',
   },
+  newerRelease: {
+    icon: 'arrow-up-circle-outline',
+    tone: 'warning',
+    title: 'Update the app',
+    message:
+      "A newer version saved this phone's records. Nothing has been changed or lost, and that version will open them.",
+    label: 'Try again',
+  },
   otherWindow: {
     icon: 'browsers-outline',
     title: 'Open in another tab',

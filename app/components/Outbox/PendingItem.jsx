@@ -13,6 +13,7 @@ export default function PendingItem({ row, onRetry, onDiscard }) {
   const detail = [
     row.kind === 'points' ? counted(row.count, 'location point') : when(row.created_at),
     row.kind === 'fault' && excerpt(row.body.description),
+    row.resent && !problem && 'sending again, since the office restored a backup',
     failures > 0 && !problem && 'trying again shortly',
   ]
     .filter(Boolean)

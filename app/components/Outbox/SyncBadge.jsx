@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { statusLook } from '../../constants/statuses';
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/common/useTheme';
+import useOthersWork from '../../hooks/outbox/useOthersWork';
 import useOutbox from '../../hooks/outbox/useOutbox';
 import { AppText, Icon, Row, Touch } from '../common';
 
@@ -13,9 +14,14 @@ export default function SyncBadge() {
   const navigation = useNavigation();
   const { tones } = useTheme();
   const { pendingCount, attentionCount } = useOutbox();
+  const othersWait = useOthersWork().count > 0;
   const waiting = attentionCount > 0 ? 'attention' : 'pending';
-  const { tone, icon } = statusLook('sync', pendingCount > 0 ? waiting : 'sent');
-  const words = [attentionCount > 0 && WORDS.needsAttention, pendingCount > 0 ? `${pendingCount} pending` : 'All sent'];
+  const { tone, icon } = statusLook('sync', pendingCount > 0 || othersWait ? waiting : 'sent');
+  const withNoneOfMine = othersWait ? "Someone's work is waiting" : 'All sent';
+  const words = [
+    attentionCount > 0 && WORDS.needsAttention,
+    pendingCount > 0 ? `${pendingCount} pending` : withNoneOfMine,
+  ];
   return (
     <Touch
       accessibilityHint="Opens pending items"

@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { NewerStoreError } from '../../redux/store';
 import { claimWindow } from '../../services/device/singleWindow';
 import { holdRuntime } from '../../services/sharedRuntime';
 
 /**
  * Holds the runtime for as long as the app is on screen.
- * @returns {{runtime?: object, halted?: 'unreadable'|'otherWindow', relaunch: () => void}} neither while starting
+ * @returns {{runtime?: object, halted?: 'unreadable'|'newerRelease'|'otherWindow', relaunch: () => void}} neither
+ *   while starting
  */
 export default function useLaunch() {
   const [launch, setLaunch] = useState({});
@@ -26,7 +28,7 @@ export default function useLaunch() {
     }
     starting.then(
       (runtime) => over || setLaunch({ runtime }),
-      () => halt('unreadable'),
+      (error) => halt(error instanceof NewerStoreError ? 'newerRelease' : 'unreadable'),
     );
     return finish;
   }, [attempt]);

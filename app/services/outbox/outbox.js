@@ -1,9 +1,10 @@
-import { isUnderWay, oneAtATime, SECOND, SHIFT_REFUSALS } from '@prestart/domain';
+import { isUnderWay, MINUTE, oneAtATime, SECOND, SHIFT_REFUSALS } from '@prestart/domain';
 
 import { sendPoints } from './pointUpload';
 import { FEW_POINTS, nextBulk, nextEvent, withDependants } from './queueOrder';
-import { afterFailure, NO_FAILURES, ONE_MORE_TRY } from './retryRules';
+import { afterFailure, mayPassNow, NO_FAILURES, ONE_MORE_TRY } from './retryRules';
 import { SENDERS } from './senders';
+import { sentEntry } from './sentEntries';
 import { itemsDiscarded, itemSent } from '../../redux/events';
 import { trackRetryStateChanged, tracksCounted } from '../../redux/liveSlice';
 import { refusalReceived } from '../../redux/localRecordsSlice';
@@ -12,6 +13,8 @@ import { ApiFailure } from '../api/failure';
 
 // At highway speed a point comes every few seconds. Sending a few at a time spares the battery.
 const POINTS_PAUSE = 15 * SECOND;
+
+const RETRY_SIGNED_OUT_EVERY = MINUTE;
 
 const PHONE_ERROR = { code: 'phone_error', message: "This phone couldn't read what it had saved." };
 
@@ -25,14 +28,17 @@ export function createOutbox({
   timers,
   photoFiles,
   pointStore,
+  sentLog,
   refreshProfile,
   report,
   onIdle,
+  onRefused,
   isStopped,
 }) {
   const state = () => store.getState();
   const entries = () => [...state().outbox, ...state().live.tracks];
   const serverOf = (entry) => state().session.accounts[entry.account]?.server;
+  const isSignedOut = (entry) => entry.account !== state().session.current;
   const waitTimerOf = (entry) => `wait:${entry.id}`;
   /** Shifts whose newest point has gone since their last new one. */
   const upToDate = new Set();
@@ -80,6 +86,7 @@ export function createOutbox({
     // If the phone can't save, send all the same: the server is then the only safe place.
     await save();
     const records = await SENDERS[item.kind](clients.forAccount(item.account), item, photoFiles);
+    await sentLog.add(sentEntry(item, state().localRecords, records));
     store.dispatch(itemSent({ item, at: clock.nowIso(), ...records }));
   }
 
@@ -95,8 +102,13 @@ export function createOutbox({
     const { waitMs, ...retryState } = afterFailure(entry, failure);
     if (waitMs) timers.after(waitTimerOf(entry), waitMs, drain);
     setRetryState(entry, retryState);
+    // A refusal may be the first sign of a restore. Asking only once keeps that from going round in circles.
+    if (failure.refused && entry.failures !== ONE_MORE_TRY.failures) onRefused();
+    if (!retryState.problem?.retryable) return;
+    // Nobody is there to tap Retry for a member who has signed out.
+    if (isSignedOut(entry)) timers.after('signedOut', RETRY_SIGNED_OUT_EVERY, () => retryFailed(isSignedOut));
     // If the whole server is down, this notices its return, which earns the entry another try.
-    if (retryState.problem?.retryable) await connection.probe(serverOf(entry));
+    await connection.probe(serverOf(entry));
   }
 
   async function attempt(entry) {
@@ -135,6 +147,8 @@ export function createOutbox({
     return drain();
   }
 
+  const retryFailed = (test = () => true) => reset((entry) => mayPassNow(entry) && test(entry), ONE_MORE_TRY);
+
   return {
     drain,
 
@@ -144,14 +158,14 @@ export function createOutbox({
       await countTracks().then(drainBulk, report);
     },
 
-    /** At launch and when a server is back: entries that failed for a retryable reason get one more try. */
-    retryFailed: () => reset((entry) => entry.problem?.retryable, ONE_MORE_TRY),
+    /** At launch and when a server is back: entries whose failure may have passed get one more try. */
+    retryFailed,
 
-    /** The driver's "Retry", for one entry or all of theirs. */
+    /** The driver's "Retry", for one entry or for all. */
     async retry(id) {
       const { current, accounts } = state().session;
       await connection.probe(accounts[current].server);
-      await reset((entry) => entry.account === current && (!id || entry.id === id), NO_FAILURES);
+      await reset((entry) => !id || entry.id === id, NO_FAILURES);
     },
 
     /** Gives up on a refused item and whatever needs it. Only ever on the driver's word. */

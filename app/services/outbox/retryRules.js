@@ -2,15 +2,19 @@ import { backoffMs, HOUR, LIMITS, SECOND } from '@prestart/domain';
 
 const BACKOFF = { first: 2.5 * SECOND, jitter: 0.4 };
 
+const RESTORED = "The office's records went back to a backup, and it can't take this again.";
+
 /**
  * What a failed attempt does to a queue entry.
  * @returns {{failures: number, problem: object|null, waitMs?: number}} a `problem` means "Needs attention"
  */
-export function afterFailure({ failures: earlier = 0 }, failure) {
+export function afterFailure({ failures: earlier = 0, resent }, failure) {
   const failures = earlier + 1;
-  if (failure.refused || failures > LIMITS.uploadRetries) {
-    return { failures, problem: { message: failure.message, retryable: !failure.refused } };
+  if (failure.refused) {
+    const message = resent ? `${RESTORED} ${failure.message}` : failure.message;
+    return { failures, problem: { message, retryable: false, status: failure.status } };
   }
+  if (failures > LIMITS.uploadRetries) return { failures, problem: { message: failure.message, retryable: true } };
   const waitMs = Math.max(backoffMs(earlier, BACKOFF), (failure.retryAfterS ?? 0) * SECOND);
   return { failures, problem: null, waitMs: Math.min(waitMs, HOUR) };
 }
@@ -19,3 +23,6 @@ export const NO_FAILURES = Object.freeze({ failures: 0, problem: null });
 
 /** One try, after which it needs attention again. */
 export const ONE_MORE_TRY = Object.freeze({ failures: LIMITS.uploadRetries, problem: null });
+
+/** What the server didn't find may have arrived since, from this phone or another. */
+export const mayPassNow = ({ problem }) => Boolean(problem) && (problem.retryable || problem.status === 404);

@@ -21,7 +21,7 @@ function namesInUse({ drafts, localRecords, outbox }) {
 }
 
 /** Photos wherever they are. Each is named by its path on the server, or by the name it is kept under here. */
-export function createPhotos({ store, save, clients, tokens, photoFiles }) {
+export function createPhotos({ store, save, clients, tokens, photoFiles, sentLog }) {
   const account = () => selectAccount(store.getState());
   let keeping = 0;
 
@@ -52,12 +52,12 @@ export function createPhotos({ store, save, clients, tokens, photoFiles }) {
       return `data:image/jpeg;base64,${fromByteArray(bytes)}`;
     },
 
-    /** Deletes the files that no draft or record names any more, in memory or on disk. */
+    /** Deletes the files that no draft, record or sent work names any more, in memory or on disk. */
     async sweep() {
-      const names = await photoFiles.names();
+      const [names, sent] = await Promise.all([photoFiles.names(), sentLog.photoNames()]);
       if (keeping > 0) return;
       const used = namesInUse(store.getState());
-      const unused = names.filter((name) => !used.has(name));
+      const unused = names.filter((name) => !used.has(name) && !sent.includes(name));
       if (unused.length > 0 && (await save())) await Promise.all(unused.map(photoFiles.remove));
     },
   };

@@ -5,6 +5,7 @@ import { listVehicles } from '../api/vehicles.service';
 // The two reads that a driver needs for a day with no signal. They are kept fresh whether or not a screen shows them.
 
 export const VEHICLES_KEY = [RESOURCE.vehicles, 'fleet'];
+export const TEMPLATES_KEY = [RESOURCE.templates, 'fleet'];
 
 export const vehiclesQuery = ({ api, store, clock }) => ({
   queryKey: VEHICLES_KEY,
@@ -17,7 +18,7 @@ export const vehiclesQuery = ({ api, store, clock }) => ({
 });
 
 export const templatesQuery = ({ api }) => ({
-  queryKey: [RESOURCE.templates, 'fleet'],
+  queryKey: TEMPLATES_KEY,
   gcTime: Infinity,
   queryFn: async () => (await listTemplates(api)).items.filter((template) => template.published),
 });

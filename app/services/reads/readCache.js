@@ -2,6 +2,8 @@ import { DAY, SECOND } from '@prestart/domain';
 import { experimental_createQueryPersister as createPersister } from '@tanstack/query-persist-client-core';
 import { hashKey, QueryClient } from '@tanstack/react-query';
 
+import { parseRead, READS_VERSION } from './readMigrations';
+
 const PREFIX = 'read';
 const UNREAD_FOR = 30 * DAY;
 
@@ -29,8 +31,9 @@ export function createReadCache(keyValueStore, account) {
     entries: async () => Promise.all((await myKeys()).map(async (key) => [key, await keyValueStore.getItem(key)])),
   };
 
+  const keeping = { storage, prefix, buster: READS_VERSION, deserialize: parseRead };
   // Nothing expires on being read: a phone with no signal or a wrong clock has nothing better to show.
-  const persister = createPersister({ storage, prefix, maxAge: Infinity, refetchOnRestore: 'always' });
+  const persister = createPersister({ ...keeping, maxAge: Infinity, refetchOnRestore: 'always' });
   const client = new QueryClient({
     defaultOptions: {
       queries: { persister: persister.persisterFn, networkMode: 'always', retry: false, staleTime: 2 * SECOND },
@@ -60,7 +63,7 @@ export function createReadCache(keyValueStore, account) {
     /** The last answer to a read, without asking the server. */
     peek: async (key) => client.getQueryData(key) ?? persister.retrieveQuery(hashKey(key)),
     /** Drops what hasn't been loaded for a month. Call it only just after the fleet was refreshed. */
-    prune: () => createPersister({ storage, prefix, maxAge: UNREAD_FOR }).persisterGc(),
+    prune: () => createPersister({ ...keeping, maxAge: UNREAD_FOR }).persisterGc(),
     async erase() {
       close();
       await Promise.all((await myKeys()).map(keyValueStore.removeItem));

@@ -25,6 +25,7 @@ export function createSession({
   clients,
   tokens,
   pointStore,
+  sentLog,
   defaultServer,
   refreshProfile,
   beforeLeaving,
@@ -73,7 +74,12 @@ export function createSession({
   /** Takes the account from the caller, since a 401 may have signed it out while its deletion was answered. */
   async function erase(account) {
     store.dispatch(accountErased({ account }));
-    await Promise.all([save(), tokens.erase(account), pointStore.forgetAccount(account)]);
+    await Promise.all([
+      save(),
+      tokens.erase(account),
+      pointStore.forgetAccount(account),
+      sentLog.forgetAccount(account),
+    ]);
   }
 
   // A code works once. If it was accepted and the next step failed, trying again must not need a new one.

@@ -11,15 +11,15 @@ function idsInUse({ outbox, drafts }) {
 }
 
 /**
- * Deletes the records, photos and reads that the phone no longer needs.
+ * Deletes the records, sent work, photos and reads that the phone no longer needs.
  * @returns {() => void} does so shortly, once a day. Call it only just after a refresh that succeeded.
  */
-export function createDailyPrune({ store, clock, timers, photos, reads, report }) {
+export function createDailyPrune({ store, clock, timers, photos, sentLog, reads, report }) {
   let prunedOn = null;
 
   async function prune() {
     store.dispatch(localRecordsPruned({ now: clock.now(), busyIds: idsInUse(store.getState()) }));
-    await Promise.all([photos.sweep(), reads().prune()]).catch(report);
+    await Promise.all([sentLog.prune().then(photos.sweep), reads().prune()]).catch(report);
   }
 
   return function pruneDaily() {

@@ -21,6 +21,7 @@ export function createScheduler({
   connection,
   reads,
   outbox,
+  recovery,
   shifts,
   checklist,
   faults,
@@ -46,6 +47,7 @@ export function createScheduler({
   const refresh = oneAtATime(async () => {
     if (!account() || isStopped()) return;
     timers.after('refresh', REFRESH_EVERY, () => inFront && refresh());
+    recovery.checkLatest();
     const results = await Promise.allSettled([
       refreshProfile(),
       reads().reload(() => true),
@@ -82,6 +84,7 @@ export function createScheduler({
     checklist.reportNow();
     shifts.resumeStarts();
     outbox.retryFailed();
+    recovery.checkAll();
     catchUp();
   }
 
@@ -103,6 +106,7 @@ export function createScheduler({
       timers.fireOverdue();
       await connection.probeAll();
       await outbox.drain();
+      await recovery.checkLatest();
       await save();
     },
 
@@ -110,6 +114,7 @@ export function createScheduler({
 
     onReachable() {
       outbox.retryFailed();
+      recovery.checkAll();
       refresh();
     },
 

@@ -70,6 +70,7 @@ async function playOnRig(world, story) {
     wire,
     quiet,
     signIn,
+    now: time.now,
 
     async phone(person, settings) {
       const phone = Object.assign(createBarePhone({ line: wire.connect(), time, photoBytes }), settings);

@@ -20,7 +20,7 @@ export function openWire(serverUrl) {
   const inFlight = new Set();
   const late = [];
 
-  const forward = (config) => sendForReal({ ...config, baseURL: serverUrl() });
+  const forward = (config) => wire.deliver(config, () => sendForReal({ ...config, baseURL: serverUrl() }));
 
   async function carry(end, config) {
     const line = `${config.method.toUpperCase()} ${config.url}`;
@@ -45,7 +45,9 @@ export function openWire(serverUrl) {
     return end.run === run ? ((await carrying) ?? never()) : never();
   };
 
-  return {
+  const wire = {
+    /** Replace it to watch or hold the requests that reach the server. */
+    deliver: (config, send) => send(),
     /** A new phone's end of the wire. Its `address` is never dialled. Raising `run` orphans the requests in flight. */
     connect() {
       const end = { address: `http://127.0.0.1/phone-${ends.size}`, run: 0, log: [], fate: () => undefined };
@@ -61,4 +63,5 @@ export function openWire(serverUrl) {
       axios.defaults.adapter = sendForReal;
     },
   };
+  return wire;
 }
