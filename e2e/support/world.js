@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -11,18 +11,31 @@ import { startStandIn } from './standIn.js';
 /** Where every phone is until a scenario moves it. */
 export const DEPOT = { lat: -33.8688, lng: 151.2093 };
 
+function replaceFolder(target, source) {
+  rmSync(target, { recursive: true, force: true });
+  cpSync(source, target, { recursive: true });
+}
+
 /**
  * What a scenario plays in: a server of its own, a way to arrange records on it, and phones.
  * @param {{platform: string, root: string, webDir?: string, openDevice: Function}} driver
  * @param {{sample?: boolean, onDisk?: boolean}} options the demo fleet; a database that outlasts `restartServer`
  */
 export async function openWorld({ platform, root, webDir, openDevice }, { sample, onDisk } = {}) {
-  const dataDir = onDisk ? mkdtempSync(join(tmpdir(), 'prestart-e2e-')) : undefined;
+  const folder = onDisk && mkdtempSync(join(tmpdir(), 'prestart-e2e-'));
+  const dataDir = onDisk ? join(folder, 'live') : undefined;
   const settings = { webDir, dataDir };
   let server = await startStandIn(root, { ...settings, sample });
   let ahead = 0;
   const serverUrl = () => server.url;
   const closers = [];
+
+  async function restartServer(whileStopped) {
+    await server.kill();
+    whileStopped?.();
+    server = await startStandIn(root, settings);
+    if (ahead) await server.advance(ahead);
+  }
 
   return {
     platform,
@@ -50,10 +63,13 @@ export async function openWorld({ platform, root, webDir, openDevice }, { sample
     /** Runs the server's due jobs now: auto-close, reminders, deliveries. */
     runJobs: () => server.runJobs(),
 
-    async restartServer() {
-      await server.kill();
-      server = await startStandIn(root, settings);
-      if (ahead) await server.advance(ahead);
+    restartServer: () => restartServer(),
+
+    /** Copies the stopped server's data folder. Resolves with a function that puts the copy back, as an operator might. */
+    async backUp() {
+      const backup = join(folder, 'backup');
+      await restartServer(() => replaceFolder(backup, dataDir));
+      return () => restartServer(() => replaceFolder(dataDir, backup));
     },
 
     async close() {
@@ -61,7 +77,7 @@ export async function openWorld({ platform, root, webDir, openDevice }, { sample
         for (const close of closers.reverse()) await close();
       } finally {
         await server.kill();
-        if (dataDir) rmSync(dataDir, { recursive: true });
+        if (folder) rmSync(folder, { recursive: true });
       }
     },
   };

@@ -21,6 +21,7 @@ import { prestartRoutes } from './routes/prestarts.js';
 import { shiftRoutes } from './routes/shifts.js';
 import { templateRoutes } from './routes/templates.js';
 import { vehicleRoutes } from './routes/vehicles.js';
+import { writeRoutes } from './routes/writes.js';
 
 const SUBJECTS = [
   authRoutes,
@@ -31,6 +32,7 @@ const SUBJECTS = [
   defectRoutes,
   photoRoutes,
   shiftRoutes,
+  writeRoutes,
   dashboardRoutes,
   alertRoutes,
 ];

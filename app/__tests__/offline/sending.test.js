@@ -139,7 +139,7 @@ rigTest('what failed while the server was down goes by itself when it is back', 
 });
 
 rigTest(
-  'a refused item holds back only what needs it, and leaves only when discarded',
+  'a refused item holds back only what needs it, never its faults, and leaves only when discarded',
   async ({ rig, phone, list }) => {
     phone.setSignal(false);
     await rig.quiet();
@@ -158,14 +158,18 @@ rigTest(
       failures: 1,
       problem: { message: expect.stringMatching(/^Odometer/) },
     });
-    expect(held.map((item) => item.kind)).toEqual(['photo', 'photo', 'shift_start', 'shift_end']);
+    expect(held.map((item) => item.kind)).toEqual(['shift_start', 'shift_end']);
+    const { photo_paths } = refused.defects[0];
+    expect(await list('/defects')).toMatchObject([
+      { item_label: 'Mirrors', prestart_id: null, photo_paths: photo_paths.map(() => expect.any(String)) },
+    ]);
 
     await phone.app.outbox.discard(head.id);
     expect(phone.state().outbox).toEqual([]);
     expect(recordsOf(phone)).toMatchObject({
       prestarts: [{ odometer: 1000 }],
       shifts: [{ status: 'active' }],
-      defects: [],
+      defects: [{ sync: 'sent' }],
     });
   },
 );

@@ -30,12 +30,12 @@ function pickUp(name, text = textOf(name)) {
   keychain().entries = new Map(Object.entries(stored.keychain));
   for (const [uri, base64] of Object.entries(stored.files)) fileDisk().files.set(uri, Buffer.from(base64, 'base64'));
   sqliteDisk().databases.set('tracking.db', new Sqlite(readFileSync(join(FIXTURES, `${name}.tracking.db`))));
-  setOnline(false);
   return stored;
 }
 
 test.each(phones)('%s opens whole', async (name) => {
   pickUp(name);
+  setOnline(false);
   const { starting, release } = holdRuntime();
   const app = await starting;
   const phone = { app, state: app.store.getState };
