@@ -152,6 +152,10 @@ export const ROUTES = {
   'GET /prestarts/:id/answers/:itemId/photos/:photoId': [ITS_READERS, (s) => ({ path: s.photos.ofAnswer[1] })],
   'POST /defects/:id/photos': [ITS_DRIVER, (s) => ({ id: s.defect.id, body: photoForm() })],
   'GET /defects/:id/photos/:photoId': [ITS_READERS, (s) => ({ path: s.defect.photo_paths[0] })],
+  'POST /writes/missing': [
+    '401 403 200 200 200 200 200 200',
+    (s) => ({ body: { writes: [{ client_id: s.shift.id, record_id: s.shift.id }] } }),
+  ],
   'GET /dashboard': [ADMINS],
   'GET /alerts': [MEMBERS],
   'GET /alerts/stream': [MEMBERS],
