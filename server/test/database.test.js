@@ -5,7 +5,8 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 
 import { openDatabase } from '../src/db/open.js';
-import { insertRows } from '../src/db/prepared.js';
+import { insertRows, isAnyOf, prepared, queueInsert } from '../src/db/prepared.js';
+import { together } from '../src/db/together.js';
 import { scratchDatabase } from './support/database.js';
 
 const OPEN = new URL('../src/db/open.js', import.meta.url);
@@ -58,25 +59,27 @@ test('a transaction that fails leaves nothing, and runs no after-commit hook', a
   assert.deepEqual([rows, heard], [[{ phone: 'kept' }], ['kept']]);
 });
 
-test('a prepared write that fails sinks its transaction with its own error, whatever follows it', async (t) => {
-  const db = await openDatabase(await scratchOptions(t));
-  const add = (tx, phone) => insertRows(tx, 'passcodes', [{ phone }]);
-  await add(db, 'taken');
-  await assert.rejects(add(db, 'taken'));
-  for (const next of [() => {}, (tx) => add(tx, 'after'), (tx) => tx.selectFrom('passcodes').selectAll().execute()]) {
-    const write = db.transact(async (tx) => {
-      tx.afterCommit(() => assert.fail('It was not committed.'));
-      await add(tx, 'before');
-      await add(tx, 'taken');
-      await next(tx);
-    });
-    await assert.rejects(write, { status: 409 });
-  }
-  await db.transact((tx) => add(tx, 'unharmed'));
-  const rows = await db.selectFrom('passcodes').select('phone').orderBy('phone').execute();
-  await db.destroy();
-  assert.deepEqual(rows, [{ phone: 'taken' }, { phone: 'unharmed' }]);
-});
+for (const insert of [insertRows, queueInsert]) {
+  test(`a failed ${insert.name} fails its transaction with its own error, whatever follows it`, async (t) => {
+    const db = await openDatabase(await scratchOptions(t));
+    const add = (tx, phone) => insert(tx, 'passcodes', [{ phone }]);
+    await db.transact(async (tx) => add(tx, 'taken'));
+    await assert.rejects(insertRows(db, 'passcodes', [{ phone: 'taken' }]));
+    for (const next of [() => {}, (tx) => add(tx, 'after'), (tx) => tx.selectFrom('passcodes').selectAll().execute()]) {
+      const write = db.transact(async (tx) => {
+        tx.afterCommit(() => assert.fail('It was not committed.'));
+        await add(tx, 'before');
+        await add(tx, 'taken');
+        await next(tx);
+      });
+      await assert.rejects(write, { status: 409 });
+    }
+    await db.transact((tx) => add(tx, 'unharmed'));
+    const rows = await db.selectFrom('passcodes').select('phone').orderBy('phone').execute();
+    await db.destroy();
+    assert.deepEqual(rows, [{ phone: 'taken' }, { phone: 'unharmed' }]);
+  });
+}
 
 test('a transaction that carries on past a failed statement is either kept or refused, never lost', async (t) => {
   const db = await openDatabase(await scratchOptions(t));
@@ -89,4 +92,44 @@ test('a transaction that carries on past a failed statement is either kept or re
   const rows = await db.selectFrom('passcodes').select('phone').execute();
   await db.destroy();
   assert.equal(rows.length, status === 'fulfilled' ? 1 : 0);
+});
+
+const byPhones = prepared((db, p) =>
+  db
+    .selectFrom('passcodes')
+    .select('phone')
+    .where(isAnyOf(db, 'phone', p.phones))
+    .orderBy('phone'),
+);
+
+async function openScratch(t) {
+  const { env, remove } = await scratchDatabase();
+  const db = await openDatabase({ databaseUrl: env.DATABASE_URL, dataDir: env.DATA_DIR });
+  t.after(() => db.destroy().then(remove));
+  return db;
+}
+
+test('a prepared query refuses a misspelt parameter, rather than sending NULL', async (t) => {
+  const db = await openScratch(t);
+  await assert.rejects(byPhones(db, { phone: ['a'] }), /No value was given for "phones"/);
+});
+
+test('a queued insert is seen by the statements after it', async (t) => {
+  const db = await openScratch(t);
+  const seen = await db.transact((tx) => {
+    queueInsert(tx, 'passcodes', [{ phone: 'a' }, { phone: 'b,"c' }, { phone: 'd' }]);
+    return byPhones(tx, { phones: ['a', 'b,"c'] });
+  });
+  assert.deepEqual(seen, [{ phone: 'a' }, { phone: 'b,"c' }]);
+});
+
+test('when one of two steps started together fails, the other leaves nothing behind', async (t) => {
+  const db = await openScratch(t);
+  const slowly = async (tx) => {
+    for (const phone of ['a', 'b', 'c']) await tx.insertInto('passcodes').values({ phone }).execute();
+  };
+  const failing = db.transact((tx) => together([Promise.reject(new Error('stop')), slowly(tx)]));
+  const beside = db.transact((tx) => insertRows(tx, 'passcodes', [{ phone: 'kept' }]));
+  await Promise.all([assert.rejects(failing, /stop/), beside]);
+  assert.deepEqual(await byPhones(db, { phones: ['a', 'b', 'c', 'kept'] }), [{ phone: 'kept' }]);
 });

@@ -1,7 +1,7 @@
 import { SECOND, oneAtATime } from '#domain';
 
 import { inAlertNumbering, tryAlertNumbering } from '../db/locks.js';
-import { insertRows, isAnyOf, prepared } from '../db/prepared.js';
+import { isAnyOf, prepared, queueInsert } from '../db/prepared.js';
 
 // Numbering makes a company's alerts take turns. So that its submits need not, each stores its events in
 // `pending_alerts` and commits, and one transaction then numbers all that have gathered.
@@ -35,7 +35,7 @@ export function createPendingAlerts({ db, log, jobs }, write) {
   const numberBatch = oneAtATime(() => {
     const companyIds = [...due];
     due.clear();
-    return db.transact(async (tx) => writePending(tx, await tryAlertNumbering(tx, companyIds))).catch(reportFailure);
+    return db.transact(writePending, { read: (tx) => tryAlertNumbering(tx, companyIds) }).catch(reportFailure);
   });
 
   /** Companies that a batch had to skip. All who wait for one share a pass, and so one connection. */
@@ -64,8 +64,8 @@ export function createPendingAlerts({ db, log, jobs }, write) {
 
   return {
     /** The cause is answered once its alerts are numbered, so whoever then reads the list finds them. */
-    async add(tx, cause) {
-      await insertRows(tx, 'pending_alerts', [cause]);
+    add(tx, cause) {
+      queueInsert(tx, 'pending_alerts', [cause]);
       tx.afterCommit(() => number(cause.company_id));
     },
   };

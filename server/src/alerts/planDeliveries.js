@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { SECOND, severityRank, toIso } from '#domain';
 
-import { insertRows, isAnyOf, prepared } from '../db/prepared.js';
+import { isAnyOf, prepared, queueInsert } from '../db/prepared.js';
 
 /** How long an admin's devices have to confirm a fault before it is texted. */
 const TEXT_AFTER = 10 * SECOND;
@@ -60,6 +60,6 @@ export async function planDeliveries(tx, config, written, now) {
       rows.push(...pushesFor(memberId, entries), ...(config.sms ? texts(entries, now) : []));
     }
   }
-  await insertRows(tx, 'alert_deliveries', rows);
+  queueInsert(tx, 'alert_deliveries', rows);
   return rows.filter((row) => row.due_at === toIso(now)).map((row) => row.route);
 }

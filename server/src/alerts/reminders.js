@@ -21,10 +21,10 @@ const schedule = prepared((db, p) => {
 });
 
 /** Starts the reminders for each fault that is new, worse or no longer deferred among `events`, afresh if they were running. */
-export async function startReminders(tx, companyId, events, now) {
+export function startReminders(tx, companyId, events, now) {
   for (const { kind, quiet, root_id, severity } of events) {
     const due_at = ['fault', 'deferral_ended'].includes(kind) && !quiet && nextDue(severity, now, now);
-    if (due_at) await schedule(tx, { root_id, company_id: companyId, severity, started_at: toIso(now), due_at });
+    if (due_at) schedule.queue(tx, { root_id, company_id: companyId, severity, started_at: toIso(now), due_at });
   }
 }
 

@@ -62,12 +62,10 @@ export function createAlerts(deps) {
   async function raise(tx, companyId, events) {
     if (events.length === 0) return void tx.afterCommit(() => announce(companyId, []));
     const cause = { company_id: companyId, events: events.map(withWords) };
+    startReminders(tx, companyId, events, clock.now());
+    if (tx.sharesCompany) return pending.add(tx, cause);
     // Those still pending happened first, so they are numbered first.
-    const writeNow = async () => write(tx, [...(await takePending(tx, [companyId])), cause]);
-    await Promise.all([
-      startReminders(tx, companyId, events, clock.now()),
-      tx.sharesCompany ? pending.add(tx, cause) : writeNow(),
-    ]);
+    await write(tx, [...(await takePending(tx, [companyId])), cause]);
   }
 
   return {

@@ -3,7 +3,8 @@ import { v7 } from 'uuid';
 
 import { toIso } from '#domain';
 
-import { insertRows, isAnyOf, prepared } from '../db/prepared.js';
+import { isAnyOf, prepared, queueInsert } from '../db/prepared.js';
+import { together } from '../db/together.js';
 import { KINDS, reachesAdmin } from './kinds.js';
 
 /**
@@ -41,7 +42,7 @@ const saveLatestNumbers = prepared((db, p) =>
 /** Gives a function that lists who hears of an event, and as what. An admin who is also its driver hears it once. */
 async function findRecipients(tx, causes) {
   const ids = causes.flatMap(({ events }) => events.filter(({ words }) => words.member).map((each) => each.driver_id));
-  const [admins, named] = await Promise.all([
+  const [admins, named] = await together([
     adminsOf(tx, { companyIds: causes.map((cause) => cause.company_id) }),
     ids.length > 0 ? membersById(tx, { ids }) : [],
   ]);
@@ -95,6 +96,7 @@ export async function writeAlerts(tx, causes, now) {
   );
   const alerts = written.flat().map((entry) => entry.alert);
   const ids = [...new Set(alerts.map((alert) => alert.member_id))];
-  if (alerts.length > 0) await Promise.all([insertRows(tx, 'alerts', alerts), saveLatestNumbers(tx, { ids })]);
+  queueInsert(tx, 'alerts', alerts);
+  if (ids.length > 0) saveLatestNumbers.queue(tx, { ids });
   return written;
 }

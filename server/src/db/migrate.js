@@ -42,9 +42,12 @@ async function runPending(tx, migrations) {
  */
 export async function migrate(db, migrations) {
   db.sqlite?.pragma('foreign_keys = OFF');
+  // Building an index over years of records needs more room than a server may have in memory.
+  db.sqlite?.pragma('temp_store = FILE');
   try {
     await db.transact((tx) => runPending(tx, migrations));
   } finally {
     db.sqlite?.pragma('foreign_keys = ON');
+    db.sqlite?.pragma('temp_store = MEMORY');
   }
 }

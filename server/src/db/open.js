@@ -14,15 +14,26 @@ async function connect({ databaseUrl, dataDir, log }) {
 }
 
 function transactionsOn(runTransaction) {
-  /** Deleting a company or an account reaches rows in an order of its own, so PostgreSQL may undo a party to it. */
-  return async function transact(work, { locks, sharesCompany = false, retries = 2 } = {}) {
+  /**
+   * Runs `work(tx, found)` in a transaction. Most writes go through locks.js, which sets the options.
+   *
+   * `work` must query only through `tx`, because SQLite has one connection. Deleting a company or an account reaches
+   * rows in an order of its own, so PostgreSQL may undo a party to it, and `work` is then run again. What it does
+   * outside the database therefore belongs in `tx.afterCommit(hook)`, whose hooks are awaited in turn.
+   * @param {object} [options]
+   * @param {string} [options.locks] SQL that PostgreSQL runs first
+   * @param {(tx: object) => Promise<unknown>} [options.read] gives `found`. It must not write, since it shares a round
+   *   trip with `begin` and the locks.
+   */
+  return async function transact(work, options = {}) {
+    const { locks, read = async () => {}, sharesCompany = false, retries = 2 } = options;
     const hooks = [];
     const extras = { sharesCompany, afterCommit: (hook) => hooks.push(hook) };
     let result;
     try {
-      result = await runTransaction((tx) => work(Object.assign(tx, extras)), locks);
+      result = await runTransaction({ locks, read, write: (tx, found) => work(Object.assign(tx, extras), found) });
     } catch (error) {
-      if (isDeadlock(error) && retries > 0) return transact(work, { locks, sharesCompany, retries: retries - 1 });
+      if (isDeadlock(error) && retries > 0) return transact(work, { ...options, retries: retries - 1 });
       throw asProblem(error);
     }
     for (const hook of hooks) await hook();
@@ -32,10 +43,7 @@ function transactionsOn(runTransaction) {
 
 /**
  * A migrated database: PostgreSQL with a URL, a SQLite file with a folder, else SQLite in memory. It is a Kysely
- * instance with `isPostgres`, the driver's own `pool` or `sqlite`, and `transact(work)`. `work` gets a transaction
- * with `afterCommit(hook)`, and must query only through it, because SQLite has one connection. It may be run
- * again after a deadlock, so what it does outside the database belongs in that hook, which is awaited. Most writes
- * go through locks.js, which sets the options of `transact`.
+ * instance with `isPostgres`, the driver's own `pool` or `sqlite`, and `transact(work)`.
  * @param {{databaseUrl?: string, dataDir?: string, log?: object, migrations?: object[]}} options all migrations by default
  */
 export async function openDatabase(options = {}) {

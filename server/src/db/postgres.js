@@ -1,57 +1,80 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
+import { together } from './together.js';
+
 const { INT8, TIMESTAMPTZ } = pg.types.builtins;
 const READERS = { [INT8]: Number, [TIMESTAMPTZ]: (text) => new Date(text).toISOString() };
 
-/** Kysely on anything with a pool's `connect`. A statement from `prepared` has a name, so it is planned only once. */
-const kyselyOn = (pool) =>
-  Object.assign(new Kysely({ dialect: new PostgresDialect({ pool }) }), {
-    isPostgres: true,
-    runPrepared: async ({ name, sql }, values) => (await pool.query({ name, text: sql, values })).rows,
+const kyselyOn = (pool, extras) =>
+  Object.assign(new Kysely({ dialect: new PostgresDialect({ pool }) }), { isPostgres: true }, extras);
+
+/** A statement from `prepared` has a name, so it is planned only once on each connection. */
+const send = (client, { sql, name }, values) =>
+  new Promise((resolve, reject) => {
+    const query = new pg.Query(sql, values, (error, result) => (error ? reject(error) : resolve(result)));
+    client.query(Object.assign(query, { name }));
   });
 
 /**
- * One transaction's use of a client. Each statement's promise settles with that statement's own result. Statements
- * that are started together, as in `Promise.all`, leave in one packet and run in that order, in one round trip.
+ * One transaction's use of a client. Statements run in the order that they are started, and those started in one turn
+ * of the event loop leave in one packet. Once one has failed, PostgreSQL refuses the rest and turns `commit` into a
+ * rollback, so from then on they all give that first error.
  */
 function sessionOn(client) {
   const { stream } = client.connection;
   let ended = false;
-  const session = {
-    async query(...statement) {
-      // It would otherwise run outside the transaction, or in someone else's.
-      if (ended) throw new Error('The transaction has ended.');
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-      return client.query(...statement);
-    },
-    finish(verb) {
+  let firstFailure;
+
+  function run(statement, values) {
+    // It would otherwise run outside the transaction, or in someone else's.
+    if (ended) throw new Error('The transaction has ended.');
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return send(client, statement, values).catch((error) => Promise.reject((firstFailure ??= error)));
+  }
+
+  const connection = { query: (sql, values) => run({ sql }, values), release() {} };
+  return {
+    run,
+    tx: kyselyOn(
+      { connect: () => connection },
+      {
+        runPrepared: async (statement, values) => (await run(statement, values)).rows,
+        // Its failure is reported by the next statement that is waited for, at the latest by the commit.
+        queuePrepared: (statement, values) => void run(statement, values).catch(() => {}),
+      },
+    ),
+    async commit() {
+      const committing = run({ sql: 'commit' });
       ended = true;
-      return client.query(verb);
+      if ((await committing).command !== 'COMMIT') throw firstFailure;
     },
-    connect: () => ({ query: session.query, release() {} }),
+    rollback() {
+      ended = true;
+      return client.query('rollback');
+    },
   };
-  return session;
 }
 
-const transactionsOn = (pool) => async (work, locks) => {
-  const client = await pool.connect();
-  const session = sessionOn(client);
-  let connectionFault;
-  try {
-    await session.query(locks ? `begin; ${locks}` : 'begin');
-    const result = await work(kyselyOn(session));
-    const { command } = await session.finish('commit');
-    if (command !== 'COMMIT') throw new Error('The transaction was rolled back, since a statement in it had failed.');
-    return result;
-  } catch (error) {
-    await session.finish('rollback').catch((fault) => (connectionFault = fault));
-    throw error;
-  } finally {
-    client.release(connectionFault);
-  }
-};
+const transactionsOn =
+  (pool) =>
+  async ({ locks, read, write }) => {
+    const client = await pool.connect();
+    const session = sessionOn(client);
+    let connectionFault;
+    try {
+      const [, found] = await together([session.run({ sql: locks ? `begin; ${locks}` : 'begin' }), read(session.tx)]);
+      const result = await write(session.tx, found);
+      await session.commit();
+      return result;
+    } catch (error) {
+      await session.rollback().catch((fault) => (connectionFault = fault));
+      throw error;
+    } finally {
+      client.release(connectionFault);
+    }
+  };
 
 export function connectPostgres(connectionString, log) {
   const pool = new pg.Pool({
@@ -63,5 +86,6 @@ export function connectPostgres(connectionString, log) {
   // A connection that drops fails its own query; left unheard, its error event would also end the process.
   const reportLoss = (err) => log?.warn({ err }, 'database connection lost');
   pool.on('error', () => {}).on('connect', (client) => client.on('error', reportLoss));
-  return { db: Object.assign(kyselyOn(pool), { pool }), runTransaction: transactionsOn(pool) };
+  const runPrepared = async ({ name, sql }, values) => (await pool.query({ name, text: sql, values })).rows;
+  return { db: kyselyOn(pool, { pool, runPrepared }), runTransaction: transactionsOn(pool) };
 }

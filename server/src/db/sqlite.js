@@ -4,7 +4,7 @@ import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 import { sharedCommits } from './sharedCommits.js';
 
 const CACHED_STATEMENTS = 400;
-/** A submit changes about 80 pages. At four times SQLite's default, more are copied once for several commits. */
+/** At four times SQLite's default, more pages are copied once for several commits. */
 const CHECKPOINT_PAGES = 4000;
 const READERS = { boolean: Boolean, json: JSON.parse };
 
@@ -64,6 +64,23 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
+/** A transaction has the connection, so its prepared statements run at once, in the order that they are started. */
+function transactionRunner(sqlite, statements) {
+  let lastFailure;
+  return ({ sql }, parameters) => {
+    // On a full disk SQLite ends the transaction itself, and a statement that followed would be committed alone.
+    if (!sqlite.inTransaction) throw lastFailure ?? new Error('The transaction has ended.');
+    try {
+      const statement = statements.prepare(sql);
+      if (statement.reader) return statement.all(parameters);
+      statement.run(parameters);
+      return [];
+    } catch (error) {
+      throw (lastFailure = error);
+    }
+  };
+}
+
 /** Every commit is on the disk before it is acknowledged. */
 export function connectSqlite(file) {
   const sqlite = new Database(file, { timeout: 15_000 });
@@ -71,6 +88,8 @@ export function connectSqlite(file) {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   sqlite.pragma('foreign_keys = ON');
+  // Savepoints copy each page that they change, and would otherwise do so to a file.
+  sqlite.pragma('temp_store = MEMORY');
   const statements = withStatementCache(sqlite);
   const config = { database: statements };
   const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config, sqlite) });
@@ -81,14 +100,9 @@ export function connectSqlite(file) {
     runPrepared: async (statement, parameters) => (await db.executeQuery({ ...statement, parameters })).rows,
   });
 
-  /** A transaction has the connection, so its statements run at once, in the order that they are started. */
-  function runPrepared({ sql }, parameters) {
-    if (!sqlite.inTransaction) throw new Error('The transaction has ended.');
-    const statement = statements.prepare(sql);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
-  }
+  const runPrepared = transactionRunner(sqlite, statements);
   const share = sharedCommits(db);
-  return { db, runTransaction: (work) => share((tx) => work(Object.assign(tx, { isPostgres: false, runPrepared }))) };
+  const extras = { isPostgres: false, runPrepared, queuePrepared: runPrepared };
+  const runTransaction = ({ read, write }) => share(async (tx) => write(Object.assign(tx, extras), await read(tx)));
+  return { db, runTransaction };
 }
