@@ -9,7 +9,7 @@ import { photoForm, smallJpeg } from './support/photos.js';
 
 const TABLES = [
   'prestarts',
-  'answers',
+  'checklist_answers',
   'defects',
   'shifts',
   'attachments',

@@ -1,12 +1,11 @@
 import { PRESTART_STATUSES } from '#domain';
 
-import { prepared } from '../db/prepared.js';
 import { defectsOf } from '../defects/queries.js';
 import { lister } from '../records/listing.js';
 import { selectPrestarts } from '../records/prestarts.js';
 import { companyNameOn, presentRecord } from '../records/queries.js';
 import { shiftsByPrestart } from '../shifts/queries.js';
-import { presentAnswer } from './answers.js';
+import { itemsWithAnswers, presentAnswer } from './answers.js';
 
 /** Drafts stay on the phone. */
 const STORED_STATUSES = PRESTART_STATUSES.filter((status) => status !== 'draft');
@@ -32,17 +31,6 @@ export async function withOutcome(db, row) {
   const shifts = await shiftsByPrestart(db, [row.id]);
   return { prestart: presentPrestart(row, shifts.get(row.id)), defects: await defectsOf(db, 'prestart_id', row.id) };
 }
-
-const itemsWithAnswers = prepared((db, p) =>
-  db
-    .selectFrom('template_items as items')
-    .leftJoin('answers', (join) => join.onRef('item_id', '=', 'items.id').on('prestart_id', '=', p.id))
-    .select(['answers.id', 'prestart_id', 'items.id as item_id', 'section', 'label', 'required', 'value', 'note'])
-    .select(['position', 'photo_count', 'photo_ids'])
-    .where('template_id', '=', p.template_id)
-    .where('version', '=', p.template_version)
-    .orderBy('position'),
-);
 
 export async function describePrestart(db, row) {
   const { prestart, defects } = await withOutcome(db, row);

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
 
 import { problems } from '../core/problems.js';
@@ -13,6 +11,7 @@ import { lateWorkFlags } from '../records/evidence.js';
 import { findPrestart } from '../records/prestarts.js';
 import { recordCheck } from '../records/readings.js';
 import { startWithCheck } from '../shifts/start.js';
+import { insertAnswers } from './answers.js';
 import { readCheck } from './body.js';
 import { presentPrestart, withOutcome } from './queries.js';
 
@@ -52,15 +51,7 @@ async function storeEvidence(tx, caller, { body, template, check, now }) {
     reported_times: times.reported,
   };
   await insertRows(tx, 'prestarts', [row]);
-  const answerRows = answers.map(({ item_id, value, note, photo_count }) => ({
-    prestart_id: id,
-    item_id,
-    id: randomUUID(),
-    value,
-    note,
-    photo_count,
-  }));
-  await insertRows(tx, 'answers', answerRows);
+  insertAnswers(tx, id, answers);
   await notePasses(tx, row, answers);
 
   const { registration, vehicle_name, deactivated_at } = facts;

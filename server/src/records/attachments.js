@@ -14,7 +14,7 @@ import { cleanPhoto } from './images.js';
  * and lists its photos in `photo_ids`.
  * @typedef {object} Holder
  * @property {string} table
- * @property {(row: object) => object} key the columns that find its row
+ * @property {(tx: object, row: object, ids: string[]) => Promise<unknown>} setPhotoIds
  * @property {(db: object, caller: object, params: object) => Promise<object>} toChange its row, or a refusal
  * @property {(db: object, caller: object, params: object) => Promise<object>} toRead its row, or a refusal
  */
@@ -70,11 +70,7 @@ export async function addPhoto({ db, clock, alerts }, holder, request) {
     const place = { company_id, holder: holder.table, holder_id: row.id, id, slot: idsOf(row).length };
     await insertRows(tx, 'attachments', [{ ...place, received_at: toIso(clock.now()), ...images }]);
     const photo_ids = [...idsOf(row), id];
-    await tx
-      .updateTable(holder.table)
-      .set('photo_ids', JSON.stringify(photo_ids))
-      .where((where) => where.and(holder.key(row)))
-      .execute();
+    await holder.setPhotoIds(tx, row, photo_ids);
     tx.afterCommit(() => alerts.changed(company_id));
     return { created: true, record: { ...row, photo_ids } };
   });

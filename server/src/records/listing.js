@@ -23,7 +23,7 @@ function boundsOf({ from, to, cursor }, zone) {
 
 /**
  * Reads pages of pre-starts, shifts or defects, newest first. Each status is read from its own run of one index and
- * the runs are merged, so four indexes serve all eight filter combinations and no page scans history.
+ * the runs are merged, so three indexes serve all eight filter combinations and no page scans a company's history.
  * @param {{table: string, date: string, select: Function, views?: Record<string, Function>}} list `select(db)` gives
  *   the columns and joins of a row. A view can be asked for as if it were a status, and gives its run's condition.
  *   `only` is a condition on every row, and `also` gives that of one more run, which has no lower date.
@@ -33,7 +33,10 @@ export function lister({ table, date, select, views = {}, only = sql`true`, also
   const [id, at] = [sql.ref('id'), sql.ref(date)];
 
   const build = (scope, statuses) => (db, p) => {
-    const conditions = scope.map((column) => sql`${sql.ref(column)} = ${p[column]}`);
+    // The cast keeps the planner on the index of the first column, which for a driver also holds the vehicle.
+    const conditions = scope.map((column, index) =>
+      index === 0 ? sql`${sql.ref(column)} = ${p[column]}` : sql`cast(${sql.ref(column)} as text) = ${p[column]}`,
+    );
     const inScope = sql.join(conditions, sql` and `);
     const run = (condition) => sql`select * from (
       select ${id}, ${at} from ${sql.table(table)}

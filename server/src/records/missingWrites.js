@@ -7,13 +7,11 @@ async function storedIds(db, companyId, recordIds) {
     records('shifts').select('id'),
     records('defects').select(['id', 'photo_ids']),
     records('shifts').innerJoin('shift_facts', 'shift_facts.shift_id', 'shifts.id').select('shift_facts.id'),
-    records('prestarts')
-      .innerJoin('answers', 'answers.prestart_id', 'prestarts.id')
-      .where('answers.photo_ids', 'is not', null)
-      .select('answers.photo_ids'),
+    records('prestarts').innerJoin('checklist_answers', 'prestart_id', 'prestarts.id').select('answers'),
   ];
   const rows = (await Promise.all(queries.map((query) => query.execute()))).flat();
-  return new Set(rows.flatMap(({ id, photo_ids }) => [id, ...(photo_ids ?? [])]));
+  const holders = rows.flatMap((row) => (row.answers ? Object.values(row.answers) : row));
+  return new Set(holders.flatMap(({ id, photo_ids }) => [id, ...(photo_ids ?? [])]));
 }
 
 /**

@@ -11,7 +11,7 @@ import { inOwnCompany, ownRecord, readableRecord } from '../http/access.js';
 import { sendOnce } from '../http/idempotency.js';
 import { isUuid } from '../http/jsonSchemas.js';
 import { route } from '../http/route.js';
-import { findAnswer, presentAnswer } from '../prestarts/answers.js';
+import { findAnswer, presentAnswer, setAnswerPhotos } from '../prestarts/answers.js';
 import { UPLOAD_LIMITS, addPhoto, readPhoto, uploadSchema } from '../records/attachments.js';
 import { shownTo } from '../records/evidence.js';
 import { findPrestart } from '../records/prestarts.js';
@@ -24,8 +24,8 @@ const faultFor =
 const answerFor =
   (access) =>
   async (db, caller, { id, itemId }) => {
-    access(caller, await findPrestart(db, id), 'Pre-start');
-    const answer = isUuid(itemId) && (await findAnswer(db, id, itemId.toLowerCase()));
+    const prestart = access(caller, await findPrestart(db, id), 'Pre-start');
+    const answer = isUuid(itemId) && (await findAnswer(db, prestart, itemId.toLowerCase()));
     if (!answer) throw problems.notFound('Answer');
     return answer;
   };
@@ -42,7 +42,10 @@ const stepFor =
     return { ...fact, member_name: caller.member.display_name };
   };
 
-const byId = ({ id }) => ({ id });
+const photoIdsIn =
+  (table) =>
+  (tx, { id }, ids) =>
+    tx.updateTable(table).set('photo_ids', JSON.stringify(ids)).where('id', '=', id).execute();
 
 /** @type {Record<string, import('../records/attachments.js').Holder>} by path, with what their routes need */
 const HOLDERS = {
@@ -50,7 +53,7 @@ const HOLDERS = {
     name: 'a fault',
     access: 'member',
     table: 'defects',
-    key: byId,
+    setPhotoIds: photoIdsIn('defects'),
     toChange: faultFor(ownRecord),
     toRead: faultFor(readableRecord),
     present: presentReport,
@@ -59,7 +62,7 @@ const HOLDERS = {
     name: 'an answer',
     access: 'member',
     table: 'answers',
-    key: ({ prestart_id, item_id }) => ({ prestart_id, item_id }),
+    setPhotoIds: setAnswerPhotos,
     toChange: answerFor(ownRecord),
     toRead: answerFor(readableRecord),
     present: presentAnswer,
@@ -68,7 +71,7 @@ const HOLDERS = {
     name: "a fault's note or resolution",
     access: 'admin',
     table: 'fault_facts',
-    key: byId,
+    setPhotoIds: photoIdsIn('fault_facts'),
     toChange: stepFor((fact, member) => fact.member_id === member.id),
     toRead: stepFor(() => true),
     present: presentStep,
