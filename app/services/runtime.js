@@ -46,7 +46,7 @@ export async function startRuntime(device) {
   const connection = createConnection({ store, clock, timers, defaultServer, onReachable });
   const clients = createClients({ store, clock, connection, tokens, beforeLeaving });
   const refreshProfile = createProfileRefresh({ store, clock, clients, enterCompany });
-  const finishSignOuts = createSignOutCleanup({ store, clients, tokens, connection, pointStore });
+  const finishSignOuts = createSignOutCleanup({ store, clients, tokens, connection, pointStore, sentLog });
   const session = createSession({
     store,
     save,

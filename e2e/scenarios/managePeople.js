@@ -183,3 +183,39 @@ scenario("an admin signs out a driver's lost phone, and moves them to a new numb
   await phone.tap('Save number');
   await phone.see(/^\+61 499 111 222\sNumber changed by Olive Park/);
 });
+
+scenario('an invite that is replaced while the join screen is open leads on to the new one', async (world) => {
+  const owner = await world.api.company();
+  const number = world.api.newNumber();
+  const invite = (role) => owner.post('/invites', { phone: number, role, display_name: 'Pat New' });
+  await invite('admin');
+  const phone = await world.phone();
+  await phone.signIn(number);
+  await phone.see('Invited you as an admin');
+  await phone.untilIdle();
+  await invite('driver');
+  await phone.tap('Accept invite');
+  await phone.see('Invited you as a driver');
+  await invite('driver');
+  await phone.tap('Accept invite');
+  await phone.see('Start pre-start');
+});
+
+scenario('a deactivated driver is offered only what works, and reaches their other company', async (world) => {
+  const other = await world.api.company({ name: 'Other Freight' });
+  const owner = await world.api.company();
+  const driver = await world.api.signIn(other.phone);
+  const invite = await owner.post('/invites', { phone: driver.phone, role: 'driver' });
+  const member = await driver.post(`/invites/${invite.id}/accept`, { display_name: 'Sam Lee' });
+  const phone = await world.phone();
+  await phone.signIn(driver.phone);
+  await phone.see('Start pre-start');
+  await owner.patch(`/members/${member.id}`, { active: false });
+  await phone.see(/^To use another company/);
+  assert.equal(await phone.count(/^Switch to|^Delete account/), 0);
+
+  await phone.tap('Sign out');
+  await phone.tap('Sign out');
+  await phone.signIn(driver.phone);
+  await phone.see('Other Freight');
+});

@@ -80,6 +80,7 @@ for (const [reason, end] of Object.entries(ENDINGS)) {
     assert.equal(read.error.may_upload, true);
     assertSignedOut(await sam.try.delete('/me'), reason);
     assertSignedOut(await sam.try.post('/prestarts', fleet.check()), reason);
+    await sam.post('/writes/missing', { writes: [] });
     const { defects } = await sam.post('/prestarts', earlier);
     await sam.post(`/defects/${defects[0].id}/photos`, photoForm());
     assert.equal((await fleet.vehicleNow(fleet.truck)).condition, 'unfit');

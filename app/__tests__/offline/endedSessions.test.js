@@ -28,6 +28,7 @@ rigTest(
 );
 
 rigTest("a deleted company's work leaves the phone, which says so", async ({ rig, fleet, phone }) => {
+  await doCheck(phone, { faults: BRAKES });
   phone.setSignal(false);
   await doCheck(phone, { faults: BRAKES });
   await fleet.owner.delete(`/companies/${fleet.owner.member.company_id}`, { name: 'Test Haulage' });

@@ -1,4 +1,4 @@
-import { accountErased } from '../../redux/events';
+import { eraseAccount } from './eraseAccount';
 import { NEWCOMER, selectAccount, selectMe, serverChosen, signedIn, signedOut } from '../../redux/sessionSlice';
 import {
   checkHealth,
@@ -16,6 +16,7 @@ import { acceptInvite } from '../api/invites.service';
 const NOT_OUR_SERVER = "No pre-start server answered at that address. Check it, and this phone's connection.";
 const NO_SERVER = "Set your company's server address first.";
 const SERVER_CHANGED = 'The server address changed while you were signing in. Sign in again.';
+const INVITE_REPLACED = 'That invite was replaced by one with another role. Check it, and accept again.';
 const WORK_PENDING = 'Some records on this phone have not reached the office yet. Let them send first.';
 
 /** Signing in and out, and moving between companies and servers. */
@@ -72,14 +73,21 @@ export function createSession({
   }
 
   /** Takes the account from the caller, since a 401 may have signed it out while its deletion was answered. */
-  async function erase(account) {
-    store.dispatch(accountErased({ account }));
-    await Promise.all([
-      save(),
-      tokens.erase(account),
-      pointStore.forgetAccount(account),
-      sentLog.forgetAccount(account),
-    ]);
+  const erase = (account) => Promise.all([eraseAccount({ store, tokens, pointStore, sentLog }, account), save()]);
+
+  /** An invite that was sent again as it was is accepted in place of the one on screen. */
+  async function join(id, values) {
+    const invites = () => selectMe(state()).invites;
+    const shown = invites().find((invite) => invite.id === id);
+    try {
+      return await acceptInvite(api(), id, values);
+    } catch (failure) {
+      if (failure.code !== 'invite_closed') throw failure;
+      await refreshProfile();
+      const newer = invites().find((invite) => invite.company_id === shown?.company_id);
+      if (newer && newer.role === shown.role) return acceptInvite(api(), newer.id, values);
+      throw newer ? new ApiFailure({ code: failure.code, message: INVITE_REPLACED }) : failure;
+    }
   }
 
   // A code works once. If it was accepted and the next step failed, trying again must not need a new one.
@@ -107,7 +115,7 @@ export function createSession({
     },
 
     async acceptInvite(id, values = {}) {
-      await enterCompany((await acceptInvite(api(), id, values)).id);
+      await enterCompany((await join(id, values)).id);
     },
 
     /** Checks that one of our servers answers at the address, then signs out and moves to it. */

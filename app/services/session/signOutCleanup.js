@@ -8,7 +8,7 @@ import { removeDevice, revokeToken } from '../api/account.service';
  * Finishes sign-outs: alerts to this phone stop at once, and the token is revoked when the last
  * of their work has been sent. A step that fails is tried again on the next call.
  */
-export function createSignOutCleanup({ store, clients, tokens, connection, pointStore }) {
+export function createSignOutCleanup({ store, clients, tokens, connection, pointStore, sentLog }) {
   const accountOf = (account) => store.getState().session.accounts[account];
 
   async function hasWork(account) {
@@ -17,7 +17,7 @@ export function createSignOutCleanup({ store, clients, tokens, connection, point
   }
 
   async function finishSignOut(account) {
-    if (accountOf(account).deleted) return eraseAccount({ store, tokens, pointStore }, account);
+    if (accountOf(account).deleted) return eraseAccount({ store, tokens, pointStore, sentLog }, account);
     const token = await tokens.read(account);
     const busy = await hasWork(account);
     const { state, server, deviceRemoved: quiet } = accountOf(account);

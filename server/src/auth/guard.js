@@ -36,9 +36,11 @@ async function refuseLaterWork({ caller: { ended, member }, body }) {
 
 /** An `onRoute` hook. Every route must say who may call it, and that is checked before its body is read. */
 export const guardRoutes = (deps) => (route) => {
-  const { access, deactivated } = route.config ?? {};
+  const { access, deactivated, readOnly } = route.config ?? {};
   if (access === 'public') return;
   if (!ADMITS[access]) throw new Error(`${route.method} ${route.url} does not say who may call it.`);
+
+  const storesLateWork = deactivated === 'uploads' && !readOnly;
 
   async function admit(db, request) {
     const caller = await findCaller({ db, clock: deps.clock }, request.headers.authorization);
@@ -55,7 +57,7 @@ export const guardRoutes = (deps) => (route) => {
         const { ended, member } = await admit(tx, request);
         request.caller.ended = ended;
         if (request.caller.member) Object.assign(request.caller.member, member);
-        if (deactivated === 'uploads') await refuseLaterWork(request);
+        if (storesLateWork) await refuseLaterWork(request);
       },
     };
 
@@ -65,5 +67,5 @@ export const guardRoutes = (deps) => (route) => {
     params.id = params.id.toLowerCase();
   }
   route.onRequest = [guard, ...[route.onRequest ?? []].flat()];
-  if (deactivated === 'uploads') route.preHandler = [refuseLaterWork, ...[route.preHandler ?? []].flat()];
+  if (storesLateWork) route.preHandler = [refuseLaterWork, ...[route.preHandler ?? []].flat()];
 };

@@ -13,6 +13,7 @@ export function writeRoutes(app, { db }) {
       body,
       bodyLimit: 128 * 1024,
       deactivated: 'uploads',
+      readOnly: true,
     }),
     async ({ caller, body: { writes } }) => ({ missing: await missingWrites(db, caller.company.id, writes) }),
   );

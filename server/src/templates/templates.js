@@ -4,7 +4,7 @@ import { sectionsOf, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { refuseOverCap } from '../db/caps.js';
-import { inCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
@@ -56,7 +56,7 @@ async function writeDraft(tx, id, before, values) {
 
 /** Runs a write to the company's checklists, and has open screens reload them. */
 const changeTemplates = ({ db, alerts }, caller, work) =>
-  inCompany(db, caller.company.id, (tx) => {
+  asCaller(db, caller, (tx) => {
     tx.afterCommit(() => alerts.changed(caller.company.id));
     return work(tx);
   });
