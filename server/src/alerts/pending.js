@@ -32,7 +32,8 @@ export function createPendingAlerts({ db, log, jobs }, write) {
   }
 
   /** It waits for no lock, so one company can't hold up the others. Gives the companies that it numbered. */
-  const numberBatch = oneAtATime(() => {
+  const numberBatch = oneAtATime(async () => {
+    if (due.size === 0) return [];
     const companyIds = [...due];
     due.clear();
     return db.transact(writePending, { read: (tx) => tryAlertNumbering(tx, companyIds) }).catch(reportFailure);
@@ -63,6 +64,8 @@ export function createPendingAlerts({ db, log, jobs }, write) {
   if (db.isPostgres) jobs.add('pending alerts', SECOND, numberLeftovers);
 
   return {
+    start: () => db.isPostgres && numberLeftovers(),
+
     /** The cause is answered once its alerts are numbered, so whoever then reads the list finds them. */
     add(tx, cause) {
       queueInsert(tx, 'pending_alerts', [cause]);

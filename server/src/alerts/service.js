@@ -55,7 +55,7 @@ export function createAlerts(deps) {
   }
 
   /**
-   * Stores some events in the transaction of their cause, from `inCompany` or `inVehicles`, so that a crash loses
+   * Stores some events in the transaction of their cause, from `inCompany` or `inVehicle`, so that a crash loses
    * neither without the other. The faults of one call share a text.
    * @param {import('./kinds.js').AlertEvent[]} events
    */
@@ -86,7 +86,7 @@ export function createAlerts(deps) {
     /** Resolves once no delivery is due or under way. */
     settle: () => Promise.all(workers.map((worker) => worker.settle())),
 
-    start: peers.start,
+    start: () => Promise.all([peers.start(), pending.start()]),
 
     /** Ends the streams, which would otherwise keep the server from closing, and lets deliveries under way finish. */
     async stop() {

@@ -7,24 +7,27 @@ import { HOUR, SPANS, toIso } from '#domain';
 import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
 import { isOutage } from '../db/errors.js';
-import { prepared } from '../db/prepared.js';
+import { batchedLookup } from '../db/lookups.js';
+import { isAnyOf, prepared } from '../db/prepared.js';
 
 /** A token's last use is noted this often at most, so that reads don't each cost a write. */
 const USE_PRECISION = HOUR;
 
 const digest = (token) => hash('sha256', token);
 
-const findToken = prepared((db, p) =>
+const tokensByHash = prepared((db, p) =>
   db
     .selectFrom('tokens')
     .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
     .leftJoin('members', 'members.id', 'tokens.member_id')
     .leftJoin('companies', 'companies.id', 'members.company_id')
-    .select(['tokens.id', 'account_id', 'member_id', 'last_used_at', 'accounts.phone', 'company_id', 'role'])
+    .select(['tokens.id', 'hash', 'account_id', 'member_id', 'last_used_at', 'accounts.phone', 'company_id', 'role'])
     .select(['verified_at', 'ended_at', 'ended_reason'])
     .select(['display_name', 'deactivated_at', 'name', 'timezone', 'companies.created_at'])
-    .where('hash', '=', p.hash),
+    .where(isAnyOf(db, 'hash', p.keys)),
 );
+
+const findToken = batchedLookup('hash', tokensByHash);
 
 /** @param {{verifiedAt: string}} holder `verifiedAt` is when they last proved their number with a passcode */
 export async function issueToken(db, { accountId, memberId, verifiedAt, now }) {
@@ -104,7 +107,7 @@ async function refuseUnknownToken(db, hash) {
 export async function findCaller({ db, clock }, authorization = '') {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
   if (!token) throw problems.notSignedIn();
-  const [row] = await findToken(db, { hash: digest(token) });
+  const row = await findToken(db, digest(token));
   if (!row) await refuseUnknownToken(db, digest(token));
   const unused = clock.now() - Date.parse(row.last_used_at);
   if (unused > SPANS.tokenLife) throw problems.notSignedIn();

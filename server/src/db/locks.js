@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 // SQLite has one writer at a time and needs none of these. On PostgreSQL they are advisory locks, held until the
 // transaction ends. Every transaction takes its locks first and in one order, so they can't deadlock: the company,
-// then a driver, then vehicles by id.
+// then a driver, then a vehicle.
 
 /** A lock's number, which is safe to write into SQL. Two names that share one would only wait for each other. */
 const keyOf = (name) => parseInt(hash('md5', name).slice(0, 13), 16);
@@ -30,13 +30,13 @@ export const asCaller = (db, caller, work) =>
   });
 
 /**
- * Runs `work(tx)` beside other drivers' work on other vehicles, but never beside `inCompany`. It is for the morning's
- * submits. `work` may read anything that only `inCompany` changes, and write only this driver's and these vehicles'
- * records. `tx.sharesCompany` tells alerts that they can't be numbered yet.
+ * Runs `read(tx)` and then `write(tx, found)` beside other drivers' work on other vehicles, but never beside
+ * `inCompany`. It is for the morning's submits. They may read anything that only `inCompany` changes, and write only
+ * this driver's and this vehicle's records. `tx.sharesCompany` tells alerts that they can't be numbered yet.
  */
-export function inVehicles(db, { companyId, driverId, vehicleIds }, work) {
-  const locks = [shared(companyId), ...[driverId, ...vehicleIds.toSorted()].map(exclusive)];
-  return db.transact(work, { locks: `select ${locks}`, sharesCompany: db.isPostgres });
+export function inVehicle(db, { company_id, driver_id, vehicle_id }, { read, write }) {
+  const locks = `select ${shared(company_id)}, ${exclusive(`driver ${driver_id}`)}, ${exclusive(`vehicle ${vehicle_id}`)}`;
+  return db.transact(write, { locks, read, sharesCompany: db.isPostgres });
 }
 
 /** Runs `work(tx)` while nobody else can number the company's alerts. Submits carry on beside it. */
