@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-import { nodeGlobals } from './nodeGlobals.js';
+import { nodeGlobals } from '../../server/test/support/nodeGlobals.js';
 
 const forkHost = (root) =>
   fork(join(root, 'server/test/support/standInProcess.js'), {

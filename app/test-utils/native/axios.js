@@ -1,4 +1,4 @@
-import { nodeGlobals } from '../../../e2e/support/nodeGlobals';
+import { nodeGlobals } from '../../../server/test/support/nodeGlobals';
 import { network } from '../phoneState';
 
 // The real axios over real HTTP, with what a phone's XMLHttpRequest adds: uploads from {uri}, and one error for every

@@ -1,4 +1,4 @@
-import { nodeGlobals } from '../../../e2e/support/nodeGlobals';
+import { nodeGlobals } from '../../../server/test/support/nodeGlobals';
 import { network } from '../phoneState';
 
 /** Node's own fetch, which streams as Expo's does. */

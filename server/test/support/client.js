@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 
+import { nodeGlobals } from './nodeGlobals.js';
+
+const { fetch, FormData } = nodeGlobals;
 const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
 /**
@@ -35,6 +38,12 @@ export function clientOf(server, token) {
     };
   }
   return client;
+}
+
+/** A client for a new token, with the `phone` and the `member` that it acts as. */
+export async function signInWithCode(server, phone, code) {
+  const { token, member } = await clientOf(server).post('/auth/otp/verify', { phone, code });
+  return Object.assign(clientOf(server, token), { phone, member });
 }
 
 /** Checks a refusal's status and code, and that it names a field if one is given. */

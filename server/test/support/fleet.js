@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE, toIso } from '#domain';
 
+import { addMember, createCompany, phoneNumbers, prestartBody, publishTemplate } from './arrange.js';
 import { startServer } from './server.js';
 
 export const ITEMS = [
@@ -12,27 +13,19 @@ export const ITEMS = [
   { section: 'Cab', label: 'Radio', required: false, allow_na: true },
 ];
 
-let phonesUsed = 0;
-export const newPhone = () => `+61412${String((phonesUsed += 1)).padStart(6, '0')}`;
+export const newPhone = phoneNumbers();
 
 /**
  * Test Haulage, in Sydney: Olive Owner, drivers Sam Lee and Kim Wu, a truck ABC123, a van VAN456 and a checklist.
  * People are clients (see client.js) with their `phone` and `member`.
  * @param {{signIn: Function, clock: {now: () => number}}} server
  */
-export async function makeFleet(server, { name = 'Test Haulage', timezone = 'Australia/Sydney' } = {}) {
+export async function makeFleet(server, { name, timezone = 'Australia/Sydney' } = {}) {
   const iso = (fromNow = 0) => toIso(server.clock.now() + fromNow);
   const owner = await server.signIn(newPhone());
-  const company = await owner.post('/companies', { name, timezone, display_name: 'Olive Owner' });
-  owner.member = (await owner.get('/me')).member;
-
-  async function join(role, display_name, phone = newPhone()) {
-    const invite = await owner.post('/invites', { phone, role, display_name });
-    const person = await server.signIn(phone);
-    return Object.assign(person, { member: await person.post(`/invites/${invite.id}/accept`) });
-  }
+  const company = await createCompany(owner, { name, timezone, ownerName: 'Olive Owner' });
+  const join = async (role, name, phone = newPhone()) => addMember(owner, await server.signIn(phone), { role, name });
   const addVehicle = (registration, type = 'Truck') => owner.post('/vehicles', { registration, name: type, type });
-  const draft = await owner.post('/templates', { name: 'Daily check', items: ITEMS });
   const fleet = {
     server,
     company,
@@ -43,34 +36,19 @@ export async function makeFleet(server, { name = 'Test Haulage', timezone = 'Aus
     kim: await join('driver', 'Kim Wu'),
     truck: await addVehicle('ABC123'),
     van: await addVehicle('VAN456', 'Van'),
-    template: await owner.post(`/templates/${draft.id}/publish`),
+    template: await publishTemplate(owner, { items: ITEMS }),
   };
 
-  /**
-   * A body for POST /prestarts: every required item passed on the truck just now, asking for a shift.
-   * `faults` fails items by label, as `{Brakes: 'critical'}` or `{Brakes: {severity, ...}}`. `shift` adds to the
-   * shift's fields, or is null for none. Anything else replaces that field of the body.
-   */
-  fleet.check = ({ vehicle = fleet.truck, template = fleet.template, faults = {}, shift = {}, ...fields } = {}) => ({
-    client_id: randomUUID(),
-    vehicle_id: vehicle.id,
-    template_id: template.id,
-    template_version: template.version,
-    odometer: 1000,
-    started_at: toIso(Date.parse(fields.submitted_at ?? iso()) - 3 * MINUTE),
-    submitted_at: iso(),
-    declared: true,
-    answers: template.items
-      .filter((item) => item.required)
-      .map(({ id, label }) => {
-        if (!faults[label]) return { item_id: id, value: 'pass' };
-        const given = typeof faults[label] === 'string' ? { severity: faults[label] } : faults[label];
-        const fault = { client_id: randomUUID(), description: `${label} damaged`, photo_count: 0, ...given };
-        return { item_id: id, value: 'fail', fault };
-      }),
-    ...(shift && { shift: { client_id: randomUUID(), location_available: true, ...shift } }),
-    ...fields,
-  });
+  /** A `prestartBody` with every required item passed on the truck just now. */
+  fleet.check = ({ template = fleet.template, vehicle = fleet.truck, ...options } = {}) =>
+    prestartBody({
+      vehicle,
+      template,
+      items: template.items.filter((item) => item.required),
+      started_at: toIso(Date.parse(options.submitted_at ?? iso()) - 3 * MINUTE),
+      submitted_at: iso(),
+      ...options,
+    });
 
   fleet.submit = (driver, options) => driver.post('/prestarts', fleet.check(options));
   fleet.ending = (fields) => ({ client_id: randomUUID(), end_at: iso(), end_odometer: 1200, ...fields });

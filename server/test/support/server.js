@@ -4,7 +4,7 @@ import { readConfig } from '../../src/config.js';
 import { STAND_IN_CODE } from '../../src/demo/standIn.js';
 import { createLog } from '../../src/core/logging.js';
 import { createServer } from '../../src/server.js';
-import { clientOf } from './client.js';
+import { clientOf, signInWithCode } from './client.js';
 import { scratchDatabase } from './database.js';
 
 /** 04:30 on 6 January in Sydney. The clock stands still until a test moves it. */
@@ -44,11 +44,7 @@ export async function startServer({ env, onDisk, realCodes, periodicJobs = false
 
   return Object.assign(server, {
     anyone: clientOf(server),
-    /** A client for a new token, with the `phone` and the `member` that it acts as. */
-    async signIn(phone) {
-      const { token, member } = await server.anyone.post('/auth/otp/verify', { phone, code: STAND_IN_CODE });
-      return Object.assign(clientOf(server, token), { phone, member });
-    },
+    signIn: (phone) => signInWithCode(server, phone, STAND_IN_CODE),
     /** @param {() => unknown} [meanwhile] runs while the server is down */
     async restart(meanwhile) {
       await running.close();
