@@ -1,6 +1,6 @@
 // Runs the server's tests on PostgreSQL: the one at TEST_DATABASE_URL, or else a scratch one.
 // Usage: node scripts/test-postgres.js [FILE...]
-import { runNodeTests, testsIn } from './lib/nodeTests.js';
+import { asNamed, inOneProcess, runNodeTests, testsIn } from './lib/nodeTests.js';
 import { startScratchPostgres } from './lib/postgres.js';
 
 const chosen = process.argv.slice(2);
@@ -10,7 +10,9 @@ const env = scratch && { TEST_DATABASE_URL: scratch.url, TEST_DATABASE_RESTART: 
 // Ctrl-C ends the tests, and this process stays to stop the database.
 process.on('SIGINT', () => {});
 try {
-  runNodeTests(chosen.length > 0 ? chosen : [...testsIn('server/test'), ...testsIn('server/test/cluster')], env);
+  if (chosen.length > 0) runNodeTests(asNamed(chosen), env);
+  // Cluster tests restart the database, so they wait until every other server has closed.
+  else for (const folder of ['server/test', 'server/test/cluster']) runNodeTests(inOneProcess(testsIn([folder])), env);
 } finally {
   scratch?.stop();
 }

@@ -12,4 +12,4 @@ global.FormData = require('react-native/Libraries/Network/FormData').default;
 
 // React calls both for every element. The preset's clock is a mock that records each call, and Jest asks for 100 frames.
 performance.now = () => Date.now();
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 15;

@@ -13,8 +13,8 @@ const TOOLS = [
   'react-native-worklets/package.json',
 ];
 
-/** What babel-preset-expo compiles differently for each platform. */
-const PLATFORM_CODE = /Platform|EXPO_OS/;
+/** All that babel-preset-expo compiles differently for each platform, outside a production build. */
+const PLATFORM_CODE = /EXPO_OS/;
 
 const hashOf = (...parts) => createHash('sha1').update(parts.join('\0')).digest('hex');
 const toolsHash = hashOf(...TOOLS.map((file) => readFileSync(require.resolve(file), 'utf8')));

@@ -33,7 +33,7 @@ scenario.everywhere('alerts arrive live, are confirmed, open their records and a
   await phone.back();
   await phone.see('2 unread');
   await phone.openNotification('Sam Lee started shift on ABC123');
-  await phone.see('Shift and route');
+  await phone.see('Start odometer');
   await phone.back();
   await phone.see('1 unread');
   await phone.tap('Mark all as read');

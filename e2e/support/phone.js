@@ -29,7 +29,10 @@ export function createPhone(device, link) {
     } catch (error) {
       // The stack is that of the step, so that it points into the scenario.
       const message = `${error.message}\nOn screen: ${outline(things)}`;
-      throw Object.assign(new Error(message), { stack: caller.stack.replace(/^.*/, () => `Error: ${message}`) });
+      const frames = caller.stack
+        .split('\n')
+        .filter((line) => /^ +at (?!.*(support\/phone\.js|node_modules))/.test(line));
+      throw Object.assign(new Error(message), { stack: [`Error: ${message}`, ...frames].join('\n') });
     }
   }
 

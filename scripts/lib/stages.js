@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
-import { nodeTestArgs, testsIn } from './nodeTests.js';
+import { asNamed, inOneProcess, testsIn } from './nodeTests.js';
 import { ROOT } from './run.js';
 
 /**
@@ -14,16 +14,18 @@ const fromApp = createRequire(join(APP, 'package.json'));
 
 /** The app's unit tests that reach code or fakes which differ between iOS and Android. */
 const PLATFORM_TESTS = '__tests__/(device/|notifications/|onPhones)';
-const ONLY_EVERYWHERE = { E2E_ONLY_EVERYWHERE: '1' };
+const SCENARIOS = testsIn(['e2e/scenarios'], '.js');
 
-const inShards = (count, stageOf) =>
-  Array.from({ length: count }, (_, index) => {
-    const shard = `${index + 1}/${count}`;
-    const { name, env, ...stage } = stageOf(shard);
-    return { ...stage, name: count > 1 ? `${name} ${shard}` : name, env: { ...env, E2E_SHARD: shard } };
+const WEB_BUILD = { name: 'web build', args: ['scripts/build-web.js'] };
+
+/** Deals files among `count` stages. */
+const inShards = (count, files, stageOf) =>
+  Array.from({ length: count }, (_, shard) => {
+    const stage = stageOf(files.filter((__, index) => index % count === shard));
+    return count > 1 ? { ...stage, name: `${stage.name} ${shard + 1}/${count}` } : stage;
   });
 
-const jest = (name, platform, args, env) => ({
+const inJest = (name, platform, args, env) => ({
   name: `${name} on ${platform}`,
   args: [fromApp.resolve('jest/bin/jest'), ...args, '--runInBand', '--selectProjects', platform],
   cwd: APP,
@@ -31,49 +33,54 @@ const jest = (name, platform, args, env) => ({
 });
 
 const scenariosOn = (platform, shards, env) =>
-  inShards(shards, () => jest('scenarios', platform, ['--verbose', '--testMatch=**/allScenarios.js'], env));
+  inShards(shards, SCENARIOS, (files) =>
+    inJest('scenarios', platform, ['--verbose', '--testMatch=**/allScenarios.js'], {
+      E2E_FILES: JSON.stringify(files),
+      ...env,
+    }),
+  );
 
-const inBrowser = (name, folder, shards, env) =>
-  inShards(shards, () => ({
+const inChromium = (name, shards, allFiles, env) =>
+  inShards(shards, allFiles, (files) => ({
     name,
-    args: ['--test-reporter=spec', 'e2e/support/browser/allScenarios.js', folder],
+    args: inOneProcess(files),
     env: { WEB_DIR: join(APP, 'dist'), ...env },
-    needs: 'web build',
+    needs: WEB_BUILD.name,
   }));
 
-const nodeTests = (name, files, stage) => ({ name, args: nodeTestArgs(files), ...stage });
-
 /**
- * Every check, by suite, the longest first.
- * @param {{matrix?: boolean}} options `matrix` runs every test of the app on every platform
+ * Every check, by suite. Stages start in this order.
+ * @param {{matrix?: boolean}} options `matrix` runs every test of the app on every platform, and the long forms
  * @returns {Record<string, Stage[]>}
  */
 export function stagesBySuite({ matrix }) {
-  const [repeatShards, repeatEnv] = matrix ? [3, {}] : [1, ONLY_EVERYWHERE];
-  const webBuild = { name: 'web build', args: ['scripts/build-web.js'] };
+  const [repeatShards, repeatEnv] = matrix ? [3, {}] : [1, { E2E_ONLY_EVERYWHERE: '1' }];
+  const serverEnv = matrix && { KILLS: '50' };
   return {
-    server: [
-      nodeTests('domain and server on SQLite', [...testsIn('domain/test'), ...testsIn('server/test')], {
-        env: { TEST_DATABASE_URL: undefined },
-      }),
+    builds: [
+      WEB_BUILD,
+      { name: 'phone bundles', args: ['scripts/export-phones.js', ...(matrix ? ['--bytecode'] : [])] },
+      { name: 'package', args: asNamed(['e2e/package.test.js']), needs: WEB_BUILD.name },
+      { name: 'native projects', args: asNamed(['e2e/prebuild.test.js']) },
     ],
-    app: [
-      jest('unit tests', 'ios', ['__tests__/']),
-      ...scenariosOn('ios', 3),
-      ...scenariosOn('android', repeatShards, repeatEnv),
-      jest('unit tests', 'android', [matrix ? '__tests__/' : PLATFORM_TESTS]),
+    postgres: [{ name: 'server on PostgreSQL', args: ['scripts/test-postgres.js'], env: serverEnv }],
+    server: [
+      {
+        name: 'domain, and server on SQLite',
+        args: inOneProcess(testsIn(['domain/test', 'server/test'])),
+        env: { TEST_DATABASE_URL: undefined, ...serverEnv },
+      },
     ],
     browser: [
-      webBuild,
-      ...inBrowser('browser tests', 'e2e/browser', 2),
-      ...inBrowser('scenarios in Chromium', 'e2e/scenarios', repeatShards, repeatEnv),
+      WEB_BUILD,
+      ...inChromium('browser tests', 2, testsIn(['e2e/browser'])),
+      ...inChromium('scenarios in Chromium', repeatShards, SCENARIOS, repeatEnv),
     ],
-    postgres: [{ name: 'server on PostgreSQL', args: ['scripts/test-postgres.js'] }],
-    builds: [
-      webBuild,
-      { name: 'phone bundles', args: ['scripts/export-phones.js'] },
-      nodeTests('package', ['e2e/package.test.js'], { needs: 'web build' }),
-      nodeTests('native projects', ['e2e/prebuild.test.js']),
+    app: [
+      inJest('unit tests', 'ios', ['__tests__/']),
+      ...scenariosOn('ios', 3),
+      ...scenariosOn('android', repeatShards, repeatEnv),
+      inJest('unit tests', 'android', [matrix ? '__tests__/' : PLATFORM_TESTS]),
     ],
     lint: [
       { name: 'ESLint', args: ['node_modules/eslint/bin/eslint.js', '.', '--max-warnings', '0'] },

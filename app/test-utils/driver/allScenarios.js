@@ -1,8 +1,6 @@
-import { basename, resolve } from 'node:path';
+import { resolve } from 'node:path';
 
-import { filesOfShard } from '../../../e2e/support/selection';
-
-// The scenarios as one test file, since Jest loads React Native and the app afresh for each file.
-for (const file of filesOfShard(resolve(__dirname, '../../../e2e/scenarios'))) {
-  describe(basename(file), () => void require(file));
+// The scenario files that scripts/lib/stages.js names, as one test file: Jest loads React Native afresh for each file.
+for (const file of JSON.parse(process.env.E2E_FILES)) {
+  describe(file, () => void require(resolve(__dirname, '../../..', file)));
 }

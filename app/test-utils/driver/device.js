@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { moveAppTo } from 'react-native/Libraries/AppState/AppState';
 
 import '../../index';
+import { stretchTimeouts } from '../../../e2e/support/stretchTimeouts';
 import { DEPOT } from '../../../e2e/support/world';
 import App from '../../App';
 import { holdPhone, phoneState } from '../phoneState';
@@ -16,7 +17,6 @@ const { gps, reportFixes } = require('expo-location');
 const { tapNotification, tray } = require('expo-notifications');
 
 const FIX_EVERY_MS = 500;
-const LAST_BREATH_MS = 50;
 const TURNS_TO_WRITE = 10;
 
 /** Jest has one React Native, so one phone's app runs at a time. */
@@ -38,7 +38,7 @@ async function stopRunningApp() {
   console.error = () => {};
   cleanup();
   link.dropConnections();
-  await sleep(LAST_BREATH_MS);
+  await untilWritten();
   cancelTimers();
   console.error = report;
 }
@@ -70,6 +70,7 @@ export async function openNativeDevice(link, { location = 'granted' }) {
     wasKilled = false;
     moveAppTo('active');
     running = { slots, link, cancelTimers: watchTimers() };
+    stretchTimeouts(() => !link.isIdle());
     running.view = render(<App />);
     setInterval(() => reportFixes([place]), FIX_EVERY_MS);
   }

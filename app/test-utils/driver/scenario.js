@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { Platform } from 'react-native';
 
 import { openNativeDevice } from './device';
-import { scenarioOf } from '../../../e2e/support/selection';
+import { scenarioOf } from '../../../e2e/support/scenarioOf';
 import { openWorld } from '../../../e2e/support/world';
 
 /**

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ROOT } from '../../../scripts/lib/run.js';
 import { PHOTO } from '../api.js';
+import { stretchTimeouts } from '../stretchTimeouts.js';
 import { DEPOT } from '../world.js';
 import { readPage } from './readPage.js';
 import { watchPage } from './watchPage.js';
@@ -28,6 +29,8 @@ export async function openBrowserDevice(browser, link, problems, options) {
   await context.grantPermissions(location === 'denied' ? [] : ['geolocation']);
   const told = { problem: problems, printed: [], notified: [] };
   await context.exposeFunction('tellDriver', (kind, detail) => void told[kind].push(detail));
+  await context.exposeFunction('isServerWorking', () => !link.isIdle());
+  await context.addInitScript(`(${stretchTimeouts})(() => window.isServerWorking())`);
   await context.addInitScript(watchPage);
   await context.addInitScript(watchStorage, WRITE_MS);
   context.on('weberror', (event) => problems.push(event.error().stack));

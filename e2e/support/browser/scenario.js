@@ -1,6 +1,6 @@
 import { after, test } from 'node:test';
 
-import { scenarioOf } from '../selection.js';
+import { scenarioOf } from '../scenarioOf.js';
 import { launchChromium } from './chromium.js';
 import { playIn } from './world.js';
 
