@@ -83,7 +83,11 @@ test('failure inside a 200 is seen by either test', async (t) => {
   for (const env of [{ SMS_SUCCESS: '"status":\\s*"queued"' }, { SMS_FAILURE: '"error"' }]) {
     const { mock, send } = await gatewayWith(t, env);
     mock.answer = () => ({ body: `{"error": "no credit for ${TO}"}` });
-    assert.deepEqual(await send(), { problem: 'answered 200, but reported failure', passing: false, retryAfterMs: 0 });
+    assert.deepEqual(await send(), {
+      problem: 'answered 200, but reported failure',
+      retryable: false,
+      retryAfterMs: 0,
+    });
     mock.answer = () => ({ body: '{"status": "queued"}' });
     assert.equal((await send()).problem, null);
   }
@@ -93,7 +97,7 @@ test('Retry-After is read as seconds or as a date, and nonsense is ignored', asy
   const { mock, send } = await gatewayWith(t);
   for (const [header, wait] of Object.entries({ 90: 90_000, 'Wed, 06 Jan 2027 04:32:00 GMT': 120_000, soon: 0 })) {
     mock.answer = () => ({ status: 429, headers: { 'retry-after': header } });
-    assert.deepEqual(await send(), { problem: 'answered 429', passing: true, retryAfterMs: wait });
+    assert.deepEqual(await send(), { problem: 'answered 429', retryable: true, retryAfterMs: wait });
   }
 });
 
@@ -104,21 +108,21 @@ test('a redirect is a failure, so credentials go nowhere else', async (t) => {
   assert.equal(mock.requests.length, 1);
 });
 
-test('a gateway that hangs up or never answers is a passing failure', async (t) => {
+test('a gateway that hangs up or never answers is a retryable failure', async (t) => {
   const { mock, send } = await gatewayWith(t, { SMS_TIMEOUT_MS: '100' });
   for (mock.answer of [() => 'drop', silence]) {
-    const { problem, passing } = await send();
+    const { problem, retryable } = await send();
     assert.match(problem, /^gave no answer/);
-    assert.equal(passing, true);
+    assert.equal(retryable, true);
   }
 });
 
-test('an answer that stops half-way is a passing failure if its body was needed', async (t) => {
+test('an answer that stops half-way is a retryable failure if its body was needed', async (t) => {
   const { mock, send } = await gatewayWith(t, { SMS_SUCCESS: 'queued', SMS_TIMEOUT_MS: '100' });
   mock.answer = () => ({ headers: { 'content-length': 100 }, body: 'queued' });
-  const { problem, passing } = await send();
+  const { problem, retryable } = await send();
   assert.match(problem, /^gave no answer/);
-  assert.equal(passing, true);
+  assert.equal(retryable, true);
 });
 
 test('an answer of no stated length that stalls, or that changes protocol, is not taken for success', async (t) => {

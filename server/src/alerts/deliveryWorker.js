@@ -15,7 +15,7 @@ const CLAIM_MARGIN = 5 * SECOND;
 
 /** When to try again, or null to give up. */
 function retryTime({ attempts }, outcome, raisedAt, now) {
-  if (!outcome.passing && attempts >= TRIES_WHEN_REFUSED) return null;
+  if (!outcome.retryable && attempts >= TRIES_WHEN_REFUSED) return null;
   const at = now + Math.max(backoffMs(attempts - 1, BACKOFF), outcome.retryAfterMs);
   return at - Date.parse(raisedAt) <= GIVE_UP_AFTER ? toIso(at) : null;
 }

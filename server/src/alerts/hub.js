@@ -5,7 +5,7 @@ const REVIEW_BATCH = 500;
 
 /** Whose streams to close. @typedef {{tokenId?: string, memberId?: string, companyId?: string}} Whose */
 
-async function standingOf(db, tokenIds) {
+async function membersByToken(db, tokenIds) {
   const rows = await db
     .selectFrom('tokens')
     .innerJoin('members', 'members.id', 'tokens.member_id')
@@ -38,28 +38,28 @@ export function createHub({ db, log }) {
     for (const old of sameToken.slice(0, -PERSONAL_CAPS.streamsOnAToken)) old.close();
   }
 
-  /** Holds streams against the database: closes those that lost their right, and brings the rest up to date. */
-  async function review(streams, whenNothingNew) {
+  /** Checks streams against the database: closes those that lost their right, and brings the rest up to date. */
+  async function review(streams, onNoNewAlert) {
     for (let from = 0; from < streams.length; from += REVIEW_BATCH) {
       const batch = streams.slice(from, from + REVIEW_BATCH);
       const tokenIds = batch.map((stream) => stream.tokenId);
-      const standings = await standingOf(db, tokenIds);
+      const members = await membersByToken(db, tokenIds);
       for (const stream of batch) {
-        const standing = standings.get(stream.tokenId);
-        if (!standing?.active || standing.role !== stream.member.role) stream.close();
-        else if (!stream.reach(standing.alert_seq)) whenNothingNew?.(stream);
+        const member = members.get(stream.tokenId);
+        if (!member?.active || member.role !== stream.member.role) stream.close();
+        else if (!stream.reach(member.alert_seq)) onNoNewAlert?.(stream);
       }
     }
   }
 
-  const reviewSoon = (streams, whenNothingNew) =>
-    review(streams, whenNothingNew).catch((err) => log.warn({ err }, 'streams could not be reviewed yet'));
+  const reviewSoon = (streams, onNoNewAlert) =>
+    review(streams, onNoNewAlert).catch((err) => log.warn({ err }, 'streams could not be reviewed yet'));
 
   return {
     /** A position beyond the member's last alert, as after a restore, means from now, like none at all. */
     async open(caller, reply, lastEventId) {
-      const standing = (await standingOf(db, [caller.tokenId])).get(caller.tokenId);
-      const position = Math.min(lastEventId ?? Infinity, standing?.alert_seq ?? 0);
+      const member = (await membersByToken(db, [caller.tokenId])).get(caller.tokenId);
+      const position = Math.min(lastEventId ?? Infinity, member?.alert_seq ?? 0);
       reply.hijack();
       if (reply.raw.destroyed) return;
       const stream = new AlertStream({ db, log }, caller, reply.raw, reply.getHeaders(), position);
@@ -81,7 +81,7 @@ export function createHub({ db, log }) {
     /** Another process committed something in these companies. */
     refresh: (companyIds) => reviewSoon(companyIds.flatMap(streamsOf), (stream) => stream.nudge()),
 
-    /** The safety net under every lost wake-up, such as a server killed just after its commit. */
+    /** Catches up after any lost notification, as from a server killed just after its commit. */
     reviewAll: () => review(allStreams()),
 
     /** @param {Whose} whose */

@@ -80,7 +80,7 @@ async function problemWith(response, { success, failure }) {
  * Makes a gateway's request once, and never throws. `problem` is safe to log: a gateway's own answer is not, since
  * it may echo the number and the passcode.
  * @param {import('./settings.js').Gateway} gateway
- * @returns {Promise<{problem: string|null, passing: boolean, retryAfterMs: number}>} `passing` tells an outage from
+ * @returns {Promise<{problem: string|null, retryable: boolean, retryAfterMs: number}>} `retryable` tells an outage from
  *   a refusal
  */
 export async function callGateway(gateway, values, clock) {
@@ -88,11 +88,11 @@ export async function callGateway(gateway, values, clock) {
     const response = await exchange(gateway, requestFor(gateway, values));
     return {
       problem: await problemWith(response, gateway),
-      passing: response.statusCode >= 500 || [408, 429].includes(response.statusCode),
+      retryable: response.statusCode >= 500 || [408, 429].includes(response.statusCode),
       retryAfterMs: retryAfterMs(response, clock.now()),
     };
   } catch (error) {
-    return { problem: `gave no answer (${error.code ?? error.name})`, passing: true, retryAfterMs: 0 };
+    return { problem: `gave no answer (${error.code ?? error.name})`, retryable: true, retryAfterMs: 0 };
   }
 }
 
