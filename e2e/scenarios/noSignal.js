@@ -131,7 +131,10 @@ scenario("on a shared phone, one driver's unsent Critical stops the next, and is
   await phone.goOnline();
   await signInToDrive(phone, kim);
   await phone.see(WORDS.noShifts);
-  await phone.see('All sent');
+  await phone.tap("Someone's work is waiting");
+  await phone.see(/^The office has yet to get 1 item from an earlier sign-in/);
+  await phone.notSee('All sent');
+  await phone.back();
   await cleanCheck(phone);
   await phone.see(WORDS.vehicleUnfit);
   assert.equal((await owner.get('/prestarts')).items.length, 0);

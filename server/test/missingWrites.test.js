@@ -22,15 +22,19 @@ test("the server names the writes that the caller's company lacks", async (t) =>
     { client_id: answerPhoto.get('client_id'), record_id: prestart.id },
     { client_id: endId, record_id: shift.id },
   ];
-  const lost = [own(randomUUID()), ...stored.slice(3).map((write) => ({ ...write, client_id: randomUUID() }))];
+  const lost = [
+    // A trailer is attached under the id of its pre-start.
+    { client_id: prestart.id, record_id: shift.id },
+    own(randomUUID()),
+    ...stored.slice(3).map((write) => ({ ...write, client_id: randomUUID() })),
+  ];
   const missingFor = async (person, writes) => (await person.post('/writes/missing', { writes })).missing;
-  const idsOf = (writes) => writes.map(({ client_id }) => client_id);
 
-  assert.deepEqual(await missingFor(kim, [...stored, ...lost]), idsOf(lost));
-  assert.deepEqual(await missingFor((await makeFleet(server)).owner, stored), idsOf(stored));
+  assert.deepEqual(await missingFor(kim, [...stored, ...lost]), lost);
+  assert.deepEqual(await missingFor((await makeFleet(server)).owner, stored), stored);
   assert.deepEqual(await missingFor(sam, []), []);
 
   const most = Array.from({ length: LIMITS.writesPerCheck }, () => own(randomUUID()));
-  assert.deepEqual(await missingFor(sam, most), idsOf(most));
+  assert.deepEqual(await missingFor(sam, most), most);
   assert.equal((await sam.try.post('/writes/missing', { writes: [...most, most[0]] })).status, 400);
 });

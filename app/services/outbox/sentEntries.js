@@ -36,7 +36,10 @@ function contentsOf(item, { prestarts, shifts, defects }, answer) {
   }
   // The rest are a shift's start and its facts. The server takes a fact that only repeats another without storing it.
   const isStoredFact = answer.shift.facts?.some(({ id }) => id === body.client_id) ?? kind !== 'shift_start';
-  const resent = kind === 'trailer_attach' ? { ...item, body: { ...body, ...HAS_HAPPENED } } : item;
+  const resent =
+    kind === 'trailer_attach'
+      ? { ...item, id: itemId(kind, body.client_id), body: { ...body, ...HAS_HAPPENED } }
+      : item;
   return isStoredFact ? { item: resent, shift: shifts[subject] } : null;
 }
 

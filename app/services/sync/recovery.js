@@ -33,9 +33,9 @@ export function createRecovery({ store, save, clients, outbox, sentLog, photoFil
         api,
         batch.map(({ id, recordId }) => ({ client_id: id, record_id: recordId })),
       );
-      for (const id of answer.missing) missing.add(id);
+      for (const { client_id, record_id } of answer.missing) missing.add(`${record_id} ${client_id}`);
     }
-    return listed.filter(({ id }) => missing.has(id));
+    return listed.filter(({ id, recordId }) => missing.has(`${recordId} ${id}`));
   }
 
   async function requeueMissing(api, companyId, all) {

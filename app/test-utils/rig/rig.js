@@ -97,7 +97,7 @@ async function playOnRig(world, story) {
       for (let cursor = ''; cursor !== null;) {
         const page = await person.get(cursor ? `${path}${path.includes('?') ? '&' : '?'}cursor=${cursor}` : path);
         items.push(...page.items);
-        cursor = page.next_cursor;
+        cursor = page.next_cursor ?? null;
       }
       return items;
     },
