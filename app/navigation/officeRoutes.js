@@ -5,7 +5,7 @@ import DefectDetail from '../screens/DefectDetail';
 import FleetReadiness from '../screens/FleetReadiness';
 import RecordDetail from '../screens/RecordDetail';
 import Records from '../screens/Records';
-import VehicleFaults from '../screens/VehicleFaults';
+import VehicleDetail from '../screens/VehicleDetail';
 
 const recordId = ({ params = {} }) => params.id ?? params.prestartId ?? params.shiftId;
 const knownList = (list) => (Object.hasOwn(RECORD_LISTS, list) ? list : 'shifts');
@@ -16,7 +16,7 @@ export const officeScreens = [
   { name: 'RecordDetail', component: RecordDetail, path: 'record', title: 'Record', getId: recordId },
   { name: 'DefectDetail', component: DefectDetail, path: 'defects/:id', title: 'Defect', getId: recordId },
   { name: 'FleetReadiness', component: FleetReadiness, title: 'Fleet readiness', adminOnly: true },
-  { name: 'VehicleFaults', component: VehicleFaults, path: 'vehicles/:id', title: 'Vehicle', adminOnly: true },
+  { name: 'VehicleDetail', component: VehicleDetail, path: 'vehicles/:id', title: 'Vehicle', adminOnly: true },
 ];
 
 /** @type {import('./routes').Tab[]} */

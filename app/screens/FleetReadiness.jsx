@@ -2,11 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { NothingHere, Page, PagedList, SearchField } from '../components/common';
 import ReadinessRow from '../components/Dashboard/ReadinessRow';
-import { statusLook } from '../constants/statuses';
 import useReadiness from '../hooks/home/useReadiness';
+import { conditionLook } from '../utils/readiness';
 import { matchingVehicles } from '../utils/search';
 
-const conditionOf = (vehicle) => statusLook('condition', vehicle.condition).label;
+const conditionOf = (vehicle) => conditionLook(vehicle).label;
 
 export default function FleetReadiness() {
   const { query, ranked } = useReadiness();

@@ -1,7 +1,7 @@
 import AlertBell from '../components/Alerts/AlertBell';
 import { FilterRow, NothingHere, Page, PagedList, Segments, Stack } from '../components/common';
 import RecordFilters from '../components/RecordLists/RecordFilters';
-import { RECORD_LISTS } from '../components/RecordLists/recordLists';
+import { listLayout, RECORD_LISTS } from '../components/RecordLists/recordLists';
 import useCompanyTime from '../hooks/common/useCompanyTime';
 import useRecords from '../hooks/records/useRecords';
 
@@ -9,7 +9,7 @@ const LISTS = Object.entries(RECORD_LISTS).map(([value, { label }]) => ({ value,
 
 export default function Records({ route }) {
   const { list, filters, isFiltered, query, change, showList, clear } = useRecords(route.params);
-  const { label, statuses, dateField, renderRow, empty } = RECORD_LISTS[list];
+  const { label, statuses, dateField, groupOf, renderRow, empty } = listLayout(list, filters.status);
   const { day } = useCompanyTime();
   const noMatch = {
     icon: 'funnel-outline',
@@ -28,7 +28,7 @@ export default function Records({ route }) {
       <PagedList
         key={list}
         query={query}
-        groupOf={(record) => day(record[dateField])}
+        groupOf={groupOf ?? ((record) => day(record[dateField]))}
         renderRow={renderRow}
         header={
           <Stack gap="sm">

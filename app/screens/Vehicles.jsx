@@ -1,5 +1,6 @@
-import { Button, ListRow, NothingHere, Page, PagedList, Pill, SearchField, StatusPill } from '../components/common';
+import { Button, ListRow, NothingHere, Page, PagedList, Pill, SearchField } from '../components/common';
 import useVehicleList from '../hooks/vehicles/useVehicleList';
+import { conditionLook } from '../utils/readiness';
 
 const SEARCH_FROM = 6;
 
@@ -13,7 +14,7 @@ export default function Vehicles({ navigation }) {
       icon={vehicle.archived ? 'archive-outline' : 'truck'}
       title={vehicle.registration}
       subtitle={[vehicle.name, vehicle.type].filter(Boolean).join(' · ')}
-      trailing={!vehicle.archived && <StatusPill kind="condition" value={vehicle.condition} />}
+      trailing={!vehicle.archived && <Pill {...conditionLook(vehicle)} />}
       chevron={false}
       onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })}
     >

@@ -13,6 +13,9 @@ const BY_KIND = {
   shift_unfit_vehicle: statusLook('flag', 'unfit_vehicle'),
   vehicle_unfit: statusLook('severity', 'critical'),
   fault_acknowledged: statusLook('defect', 'acknowledged'),
+  fault_deferred: look('info', 'calendar'),
+  vehicle_returned: statusLook('condition', 'fit'),
+  vehicle_fit: statusLook('condition', 'fit'),
   fault_resolved: statusLook('defect', 'resolved'),
   text_cap: look('warning', 'chatbubble-ellipses'),
 };

@@ -1,4 +1,4 @@
-import { shownStatus } from '@prestart/domain';
+import { calendarDay, OUTCOME_LABELS, shownStatus } from '@prestart/domain';
 
 import { counted } from './counted';
 import { statusLook } from '../constants/statuses';
@@ -24,12 +24,22 @@ export const shiftMarks = (shift, isAdmin) => [
   ...syncMarks(shift),
 ];
 
-export const WORSENED = { label: 'Got worse', tone: 'error', icon: 'trending-up' };
+/** Why a fault that was acknowledged needs a response again, if it does. */
+export const raisedAgainMarks = ({ worsened, overdue }) => [
+  ...(worsened ? [{ label: 'Got worse', tone: 'error', icon: 'trending-up' }] : []),
+  ...(overdue ? [{ label: 'Deferral ended', tone: 'warning', icon: 'alarm' }] : []),
+];
+
+const decisionMarks = ({ deferred_until, outcome }) => [
+  ...(deferred_until ? [{ label: `Deferred to ${calendarDay(deferred_until)}`, icon: 'calendar' }] : []),
+  ...(outcome && outcome !== 'repaired' ? [{ label: OUTCOME_LABELS[outcome] }] : []),
+];
 
 export const defectMarks = (defect, isAdmin) => [
   statusLook('severity', defect.severity),
   statusLook('defect', defect.status),
-  ...(defect.worsened ? [WORSENED] : []),
+  ...raisedAgainMarks(defect),
+  ...decisionMarks(defect),
   ...(defect.repeat_count > 0 ? [{ label: counted(defect.repeat_count + 1, 'report'), icon: 'repeat' }] : []),
   ...flagMarks(defect, isAdmin),
   ...syncMarks(defect),

@@ -52,9 +52,16 @@ scan('the dashboard and what it opens', async (phone, at) => {
   await at('Mark all as read');
   await phone.tap(/Major: Left mirror cracked/, { index: 0 });
   await at('Acknowledge');
-  await phone.tap('Resolve');
-  await at('Mark resolved');
-  await phone.tap('Close');
+  for (const [action, button] of [
+    ['Resolve', 'Mark resolved'],
+    ['Add note', 'Save note'],
+    ['Change severity', 'Save severity'],
+    ['Defer', 'Defer fault'],
+  ]) {
+    await phone.tap(action);
+    await at(button);
+    await phone.tap('Close');
+  }
   await phone.back();
   await phone.back();
   await phone.tap(/^Vehicle · VAN456/);

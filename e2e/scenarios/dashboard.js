@@ -98,7 +98,8 @@ scenario('among 1,000 vehicles the worst come first, and each opens its unresolv
   await phone.notSee('T1501');
   await phone.tap(/^Vehicle · T1901.*Unfit, Checked today/);
   await phone.see('No brakes');
-  await seeRows(phone, 'Defect', 1);
+  await phone.see(/^Defect · .*Open/, { times: 1 });
+  await phone.see(/^Defect · .*Resolved/, { times: 1 });
   await phone.tap('See its pre-starts');
   await phone.see('Vehicle: T1901');
   await seeRows(phone, 'Pre-start', 2);

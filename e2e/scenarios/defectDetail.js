@@ -2,14 +2,7 @@ import assert from 'node:assert/strict';
 
 import { scenario } from '#scenario';
 
-import { BRAKES, MIRROR, officePhone, openList, reportFault, seeRows } from '../support/office.js';
-
-async function atDefect(world, admin, description) {
-  const phone = await officePhone(world, admin);
-  await openList(phone, 'Defects');
-  await phone.tap(new RegExp(`^Defect · ${description}`));
-  return phone;
-}
+import { atDefect, BRAKES, MIRROR, officePhone, openList, reportFault, seeRows } from '../support/office.js';
 
 scenario('a Critical fault goes from Open to Acknowledged to Resolved, which needs a note', async (world) => {
   const fleet = await world.api.fleet();
@@ -30,7 +23,7 @@ scenario('a Critical fault goes from Open to Acknowledged to Resolved, which nee
   await phone.see('ABC123 is back in service');
   await phone.see('Resolved by Olive Park');
   await phone.see('Replaced the air line');
-  const steps = ['Reported', 'Alerted', 'Acknowledged', 'Resolved'];
+  const steps = ['Reported', 'Alerted', 'Acknowledged', 'Resolved: Repaired'];
   const texts = await phone.texts();
   assert.deepEqual(
     texts.slice(texts.indexOf('Timeline')).filter((text) => steps.includes(text)),
@@ -74,7 +67,7 @@ scenario('a fault and its repeats are one job, and an alert about a repeat opens
     'Chipped',
     'Photo 1 of report 1',
     'Photo 1 of report 2',
-    'Reported again as Major',
+    'Reported worse, as Major',
     'Call Kim Wu',
   ]) {
     await phone.see(text);

@@ -17,6 +17,14 @@ export async function openList(phone, list) {
   await phone.tap(list);
 }
 
+/** A new phone at the fault with this description. */
+export async function atDefect(world, admin, description) {
+  const phone = await officePhone(world, admin);
+  await openList(phone, 'Defects');
+  await phone.tap(new RegExp(`^Defect · ${description}`));
+  return phone;
+}
+
 /** Waits for the list to hold exactly this many rows of a kind: Shift, Pre-start or Defect. */
 export const seeRows = (phone, noun, times) => phone.see(new RegExp(`^${noun} · `), { times });
 

@@ -2,10 +2,10 @@ import { groupDigits } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { statusLook } from '../../constants/statuses';
 import { CORNER, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/common/useTheme';
 import { counted } from '../../utils/counted';
+import { conditionCounts } from '../../utils/readiness';
 import { AppText, Icon, Loaded, NothingHere, Panel, Row, Stack } from '../common';
 import MoreRow from './MoreRow';
 import ReadinessRow from './ReadinessRow';
@@ -15,12 +15,7 @@ const MOST_SHOWN = 5;
 /** The fleet's conditions as one bar, with its numbers in words underneath. */
 function Tally({ vehicles }) {
   const { tones } = useTheme();
-  const shares = ['unfit', 'faulted', 'fit']
-    .map((condition) => ({
-      ...statusLook('condition', condition),
-      count: vehicles.filter((vehicle) => vehicle.condition === condition).length,
-    }))
-    .filter((share) => share.count > 0);
+  const shares = conditionCounts(vehicles);
   return (
     <Stack gap="sm" style={styles.tally}>
       <View style={styles.bar}>

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { statusLook } from '../../constants/statuses';
 import { counted } from '../../utils/counted';
+import { conditionLook } from '../../utils/readiness';
 import RecordRow from '../RecordLists/RecordRow';
 
 const CHECKED = { label: 'Checked today', icon: 'checkmark' };
 const NOT_CHECKED = { label: 'Not checked today', icon: 'time-outline' };
 
-/** A vehicle's condition and whether it was checked today. Unless `still`, it opens the vehicle's unresolved faults. */
-export default function ReadinessRow({ vehicle, still }) {
+/** A vehicle's condition and whether it was checked today. It opens the vehicle's page. */
+export default function ReadinessRow({ vehicle }) {
   const navigation = useNavigation();
-  const condition = statusLook('condition', vehicle.condition);
+  const condition = conditionLook(vehicle);
+  const today = vehicle.checked_today ? CHECKED : NOT_CHECKED;
   return (
     <RecordRow
       noun="Vehicle"
@@ -22,8 +23,8 @@ export default function ReadinessRow({ vehicle, still }) {
         vehicle.faults.length > 0 && counted(vehicle.faults.length, 'fault'),
         vehicle.in_use_by && `with ${vehicle.in_use_by}`,
       ]}
-      marks={[condition, vehicle.checked_today ? CHECKED : NOT_CHECKED]}
-      onPress={still ? undefined : () => navigation.navigate('VehicleFaults', { id: vehicle.id })}
+      marks={[condition, ...(vehicle.last_checked_at || vehicle.faults.length > 0 ? [today] : [])]}
+      onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })}
     />
   );
 }

@@ -10,7 +10,7 @@ import useTheme from '../../hooks/common/useTheme';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
 import { excerpt } from '../../utils/excerpt';
-import { WORSENED } from '../../utils/recordMarks';
+import { raisedAgainMarks } from '../../utils/recordMarks';
 import { AppText, Icon, Panel, Row } from '../common';
 import RecordRow from '../RecordLists/RecordRow';
 
@@ -37,8 +37,8 @@ export default function UnansweredFaults({ faults }) {
             key={fault.id}
             noun="Not acknowledged"
             title={excerpt(fault.description)}
-            details={[fault.registration, fault.item_label, !fault.worsened && ago(fault.created_at, now)]}
-            marks={[statusLook('severity', fault.severity), ...(fault.worsened ? [WORSENED] : [])]}
+            details={[fault.registration, fault.item_label, fault.status === 'open' && ago(fault.created_at, now)]}
+            marks={[statusLook('severity', fault.severity), ...raisedAgainMarks(fault)]}
             onPress={() => navigation.navigate('DefectDetail', { id: fault.id })}
           />
         ))}

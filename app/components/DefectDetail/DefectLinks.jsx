@@ -6,11 +6,34 @@ import useSession from '../../hooks/common/useSession';
 import { useAllMembers } from '../../hooks/setup/useSetupReads';
 import { ListRow, Panel } from '../common';
 
-function Links({ defect: { prestart_id, shift_id }, driver }) {
-  const call = useDialer();
+function Links({ defect: { prestart_id, shift_id }, children }) {
   const navigation = useNavigation();
+  const hasRecord = Boolean(prestart_id ?? shift_id);
+  if (!hasRecord && !children) return null;
   return (
     <Panel rows>
+      {children}
+      {hasRecord && (
+        <ListRow
+          icon={prestart_id ? 'clipboard-outline' : 'speedometer-outline'}
+          title={prestart_id ? 'Open the pre-start' : 'Open the shift'}
+          onPress={() =>
+            navigation.navigate('RecordDetail', prestart_id ? { prestartId: prestart_id } : { shiftId: shift_id })
+          }
+        />
+      )}
+    </Panel>
+  );
+}
+
+function AdminLinks({ defect }) {
+  const { member } = useSession();
+  const call = useDialer();
+  const navigation = useNavigation();
+  const { driver_id } = defect.repeats?.at(-1) ?? defect;
+  const driver = useAllMembers().data?.find(({ id }) => id === driver_id && id !== member.id);
+  return (
+    <Links defect={defect}>
       {Boolean(driver?.phone) && (
         <ListRow
           icon="call-outline"
@@ -20,24 +43,15 @@ function Links({ defect: { prestart_id, shift_id }, driver }) {
         />
       )}
       <ListRow
-        icon={prestart_id ? 'clipboard-outline' : 'speedometer-outline'}
-        title={prestart_id ? 'Open the pre-start' : 'Open the shift'}
-        onPress={() =>
-          navigation.navigate('RecordDetail', prestart_id ? { prestartId: prestart_id } : { shiftId: shift_id })
-        }
+        icon="truck"
+        title="Open the vehicle"
+        onPress={() => navigation.navigate('VehicleDetail', { id: defect.vehicle_id })}
       />
-    </Panel>
+    </Links>
   );
 }
 
-function AdminLinks({ defect }) {
-  const { member } = useSession();
-  const { driver_id } = defect.repeats?.at(-1) ?? defect;
-  const driver = useAllMembers().data?.find(({ id }) => id === driver_id && id !== member.id);
-  return <Links defect={defect} driver={driver} />;
-}
-
-/** The record that a fault came from, and for an admin a call to whoever reported it last. */
+/** The record that a fault came from, and for an admin its vehicle and a call to whoever reported it last. */
 export default function DefectLinks({ defect }) {
   return useSession().isAdmin ? <AdminLinks defect={defect} /> : <Links defect={defect} />;
 }

@@ -5,6 +5,7 @@ import { useWhen } from '../../hooks/common/useCompanyTime';
 import useTheme from '../../hooks/common/useTheme';
 import { timelineLines } from '../../utils/timelineLines';
 import { AppText, IconChip, Panel, Row } from '../common';
+import FaultPhotos from '../RecordDetail/FaultPhotos';
 
 /** Who reported a fault, who was told, how it reached them, and who dealt with it. */
 export default function Timeline({ steps }) {
@@ -14,7 +15,7 @@ export default function Timeline({ steps }) {
   return (
     <Panel icon="time-outline" tone="accent" title="Timeline">
       <View role="list">
-        {lines.map(({ title, who, at, icon, tone }, index) => {
+        {lines.map(({ title, who, at, arrivedAt, note, photo_paths, icon, tone }, index) => {
           const last = index === lines.length - 1;
           return (
             <Row key={index} role="listitem" gap="md" align="stretch">
@@ -24,12 +25,16 @@ export default function Timeline({ steps }) {
               </View>
               <View style={[styles.words, !last && styles.spaced]}>
                 <AppText variant="strong">{title}</AppText>
-                <AppText variant="small" color="soft">
-                  {who}
-                </AppText>
+                {Boolean(note) && <AppText selectable>{note}</AppText>}
+                {Boolean(who) && (
+                  <AppText variant="small" color="soft">
+                    {who}
+                  </AppText>
+                )}
                 <AppText variant="small" color="muted">
-                  {when(at)}
+                  {arrivedAt ? `${when(at)} · arrived ${when(arrivedAt)}` : when(at)}
                 </AppText>
+                <FaultPhotos report={{ photo_paths }} of={`step ${index + 1}`} size={64} />
               </View>
             </Row>
           );
@@ -42,6 +47,6 @@ export default function Timeline({ steps }) {
 const styles = StyleSheet.create({
   rail: { width: 36, alignItems: 'center' },
   thread: { flex: 1, width: 2 },
-  words: { flex: 1, minWidth: 0 },
+  words: { flex: 1, minWidth: 0, gap: 2 },
   spaced: { paddingBottom: SPACE.lg },
 });

@@ -1,11 +1,15 @@
-import { DEFECT_STATUSES, PRESTART_STATUSES, SHIFT_STATUSES } from '@prestart/domain';
+import { DEFECT_STATUSES, PRESTART_STATUSES, SEVERITY_LABELS, SHIFT_STATUSES } from '@prestart/domain';
 
 import DefectRow from './DefectRow';
 import PrestartRow from './PrestartRow';
 import ShiftRow from './ShiftRow';
 import { statusOptions } from '../../constants/statuses';
 
-const chips = (kind, statuses) => [{ value: null, label: 'All' }, ...statusOptions(kind, statuses)];
+const chips = (kind, statuses, ...groups) => [
+  { value: null, label: 'All' },
+  ...groups,
+  ...statusOptions(kind, statuses),
+];
 
 /** What differs between an admin's three lists. */
 export const RECORD_LISTS = {
@@ -37,7 +41,7 @@ export const RECORD_LISTS = {
   },
   defects: {
     label: 'Defects',
-    statuses: chips('defect', DEFECT_STATUSES),
+    statuses: chips('defect', DEFECT_STATUSES, { value: 'unresolved', label: 'Unresolved' }),
     dateField: 'created_at',
     renderRow: (defect) => <DefectRow timeOnly defect={defect} />,
     empty: {
@@ -47,3 +51,12 @@ export const RECORD_LISTS = {
     },
   },
 };
+
+/** The workshop's list runs worst first and then oldest, so its headings are severities and its rows give ages. */
+const UNRESOLVED_DEFECTS = {
+  ...RECORD_LISTS.defects,
+  groupOf: (defect) => SEVERITY_LABELS[defect.severity],
+  renderRow: (defect) => <DefectRow withAge defect={defect} />,
+};
+
+export const listLayout = (list, status) => (status === 'unresolved' ? UNRESOLVED_DEFECTS : RECORD_LISTS[list]);

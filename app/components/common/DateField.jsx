@@ -12,7 +12,16 @@ import useTheme from '../../hooks/common/useTheme';
 const toDate = (day) => (day ? parseISO(day) : undefined);
 
 /** A calendar day as YYYY-MM-DD, or null. The calendar opens under the field on iOS, and as a dialog on Android. */
-export default function DateField({ label, value, onChange, min, max, error }) {
+export default function DateField({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  opensOn = max ?? min,
+  error,
+  placeholder = 'Any day',
+}) {
   const { colors, dark } = useTheme();
   const [open, setOpen] = useState(false);
   // Android's dialog goes back to `value` whenever it is given new handlers, so `onChange` must be stable too.
@@ -33,7 +42,9 @@ export default function DateField({ label, value, onChange, min, max, error }) {
           onPress={() => setOpen(!open)}
           style={{ flex: 1, alignSelf: 'stretch', justifyContent: 'center' }}
         >
-          <AppText color={value ? 'text' : 'muted'}>{value ? format(toDate(value), 'd MMM yyyy') : 'Any day'}</AppText>
+          <AppText color={value ? 'text' : 'muted'}>
+            {value ? format(toDate(value), 'd MMM yyyy') : placeholder}
+          </AppText>
         </Touch>
         {Boolean(value) && (
           <IconButton plain icon="close-circle" color="muted" label={`Clear ${label}`} onPress={() => onChange(null)} />
@@ -43,7 +54,7 @@ export default function DateField({ label, value, onChange, min, max, error }) {
         <DateTimePicker
           mode="date"
           display={Platform.select({ ios: 'inline', default: 'default' })}
-          value={toDate(value ?? max ?? min) ?? new Date()}
+          value={toDate(value ?? opensOn) ?? new Date()}
           minimumDate={toDate(min)}
           maximumDate={toDate(max)}
           accentColor={colors.accent}

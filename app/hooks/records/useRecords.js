@@ -5,7 +5,12 @@ import { listPrestarts } from '../../services/api/prestarts.service';
 import { listShifts } from '../../services/api/shifts.service';
 import useRemotePages from '../common/useRemotePages';
 
-const LOADERS = { shifts: listShifts, prestarts: listPrestarts, defects: listDefects };
+const LOADERS = {
+  shifts: listShifts,
+  prestarts: listPrestarts,
+  defects: (api, filters) =>
+    listDefects(api, { ...filters, order: filters.status === 'unresolved' ? 'worst' : 'newest' }),
+};
 
 /**
  * One of the three lists under its filters. The driver, vehicle and dates carry over from list to list.

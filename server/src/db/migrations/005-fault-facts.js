@@ -91,6 +91,8 @@ function replay(root, repeats) {
   return { fault, facts, changes, critical_spans: spansOf(worst, root.resolved_at) };
 }
 
+const NOT_RECORDED = { note: 'Some time after the report. Who did so, and when, was not recorded.' };
+
 /** 1.0.0 stored nothing of a second acknowledgement but that it cleared `worsened`, so it has no name or time. */
 function lostAcknowledgement(root, facts) {
   const last = facts.findLast(({ kind }) => kind === 'worse' || kind === 'acknowledge');
@@ -100,7 +102,8 @@ function lostAcknowledgement(root, facts) {
 async function convert(db, root, repeats) {
   const { fault, facts, changes, critical_spans } = replay(root, repeats);
   const unanswered = lostAcknowledgement(root, facts);
-  if (unanswered) facts.push({ ...decision('acknowledge', unanswered.received_at, null), revision: fault.revision });
+  if (unanswered)
+    facts.push({ ...decision('acknowledge', unanswered.received_at, null, NOT_RECORDED), revision: fault.revision });
   const update = (change) => db.updateTable('defects').set(change);
   for (const [id, change] of changes) await update(change).where('id', '=', id).execute();
   if (root.worsened) {

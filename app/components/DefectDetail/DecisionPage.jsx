@@ -1,0 +1,51 @@
+import { needsResponse } from '@prestart/domain';
+
+import DecisionSheet from './DecisionSheet';
+import DeferSheet from './DeferSheet';
+import Fault from './Fault';
+import RegradeSheet from './RegradeSheet';
+import ResolveSheet from './ResolveSheet';
+import useFaultDecisions from '../../hooks/faults/useFaultDecisions';
+import { Button, Page, Row } from '../common';
+
+const SHARE = { flexGrow: 1 };
+const NOTE = { name: 'note', label: 'Note', hint: 'Parts ordered, booked in. Only admins see it.' };
+
+function Action(props) {
+  return <Button small kind="outline" style={SHARE} {...props} />;
+}
+
+/** A fault as an admin sees it, with all that they can do about it. */
+export default function DecisionPage({ defect, onRefresh }) {
+  const { acknowledge, isAcknowledging, noting, regrading, deferring, resolving } = useFaultDecisions(defect);
+  const isUnresolved = defect.status !== 'resolved';
+  const isWaiting = needsResponse(defect);
+  const footer = (
+    <Row wrap>
+      <Button kind={isWaiting ? 'outline' : 'filled'} label="Resolve" onPress={resolving.open} style={SHARE} />
+      {isWaiting && <Button label="Acknowledge" busy={isAcknowledging} onPress={acknowledge} style={SHARE} />}
+    </Row>
+  );
+  return (
+    <Page onRefresh={onRefresh} footer={isUnresolved && footer}>
+      <Fault defect={defect}>
+        <Row wrap>
+          <Action label="Add note" onPress={noting.open} />
+          {isUnresolved && <Action label="Change severity" onPress={regrading.open} />}
+          {isUnresolved && defect.severity !== 'critical' && <Action label="Defer" onPress={deferring.open} />}
+        </Row>
+      </Fault>
+      <DecisionSheet
+        withPhotos
+        defect={defect}
+        sheet={noting}
+        title="Add a note"
+        field={NOTE}
+        submitLabel="Save note"
+      />
+      <RegradeSheet defect={defect} sheet={regrading} />
+      <DeferSheet defect={defect} sheet={deferring} />
+      <ResolveSheet defect={defect} sheet={resolving} />
+    </Page>
+  );
+}

@@ -1,0 +1,74 @@
+import { calendarDay, defectStepSchema, faultEventSchema, SEVERITY_LABELS } from '@prestart/domain';
+
+import useDecisionSheet from './useDecisionSheet';
+import { RESOURCE } from '../../constants/resources';
+import { addDefectEvent } from '../../services/api/decisions.service';
+import { stepDefect } from '../../services/api/defects.service';
+import { showFailure, showToast } from '../../utils/toast';
+import { useLatestAlerts, useMarkRead } from '../alerts/useAlerts';
+import useRemoteAction from '../common/useRemoteAction';
+
+const AFFECTED = [RESOURCE.defects, RESOURCE.dashboard, RESOURCE.vehicles, RESOURCE.prestarts, RESOURCE.shifts];
+
+/** An admin who has acted on a fault has no need to read that it was reported, or what their own act led to. */
+function useMarkItsAlertsRead(defect) {
+  const { refetch } = useLatestAlerts();
+  const markRead = useMarkRead();
+  return async () => {
+    const reports = [defect, ...defect.repeats].map((report) => report.id);
+    const alerts = (await refetch()).data?.items ?? [];
+    const ids = alerts.filter((alert) => !alert.read_at && reports.includes(alert.defect_id)).map((alert) => alert.id);
+    if (ids.length > 0) markRead.mutate({ ids });
+  };
+}
+
+/** All that an admin can do about the fault on their screen: `acknowledge`, and a sheet for each other step. */
+export default function useFaultDecisions(defect) {
+  const options = { invalidates: AFFECTED, onSuccess: useMarkItsAlertsRead(defect) };
+  const changeStatus = useRemoteAction((api, body) => stepDefect(api, defect.id, body), options);
+  const addEvent = useRemoteAction((api, body) => addDefectEvent(api, defect.id, body), options);
+
+  const eventSheet = (initialValues, titleOf) => ({
+    defect,
+    initialValues: { ...initialValues, note: '' },
+    schema: faultEventSchema,
+    async send(body) {
+      await addEvent.mutateAsync(body);
+      showToast({ title: titleOf(body) });
+    },
+  });
+
+  return {
+    isAcknowledging: changeStatus.isPending,
+    acknowledge: () =>
+      changeStatus.mutate({ status: 'acknowledged', base_revision: defect.revision }, { onError: showFailure }),
+
+    noting: useDecisionSheet({ ...eventSheet({ kind: 'note' }, () => 'Note added'), decides: false }),
+    regrading: useDecisionSheet(
+      eventSheet({ kind: 'regrade', severity: null }, ({ severity }) => `Changed to ${SEVERITY_LABELS[severity]}`),
+    ),
+    deferring: useDecisionSheet(
+      eventSheet({ kind: 'defer', until: null }, ({ until }) => `Deferred until ${calendarDay(until)}`),
+    ),
+    resolving: useDecisionSheet({
+      defect,
+      initialValues: {
+        status: 'resolved',
+        outcome: 'repaired',
+        duplicate_of: null,
+        resolution_note: '',
+        repaired_by: '',
+        job_ref: '',
+      },
+      schema: defectStepSchema,
+      async send({ repaired_by, job_ref, ...body }) {
+        const work = body.outcome === 'repaired' && { repaired_by, job_ref };
+        const { returns_to_service, current_registration } = await changeStatus.mutateAsync({
+          ...body,
+          ...work,
+        });
+        showToast({ title: returns_to_service ? `${current_registration} is back in service` : 'Fault resolved' });
+      },
+    }),
+  };
+}

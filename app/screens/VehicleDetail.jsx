@@ -1,0 +1,43 @@
+import { NothingHere, Notice, Page, PagedList } from '../components/common';
+import DefectRow from '../components/RecordLists/DefectRow';
+import VehicleHistory from '../components/VehicleDetail/VehicleHistory';
+import VehicleSummary from '../components/VehicleDetail/VehicleSummary';
+import useVehicleDetail from '../hooks/faults/useVehicleDetail';
+
+const unresolved = () => 'Unresolved faults';
+
+/** A vehicle as the office sees it: its condition and last check, what is wrong with it, and its history. */
+export default function VehicleDetail({ route: { params } }) {
+  const { vehicle, faults, checks, repairs } = useVehicleDetail(params.id);
+  return (
+    <Page scroll={false}>
+      <PagedList
+        query={faults}
+        groupOf={unresolved}
+        renderRow={(defect) => <DefectRow withAge hideVehicle defect={defect} />}
+        header={
+          vehicle && (
+            <>
+              <VehicleSummary vehicle={vehicle} lastCheck={checks.data?.items[0]} />
+              {vehicle.condition === 'unfit' && (
+                <Notice
+                  tone="error"
+                  title="Unfit to drive"
+                  message="No shift can start on it until every Critical fault is resolved."
+                />
+              )}
+            </>
+          )
+        }
+        empty={
+          vehicle ? (
+            <NothingHere icon="construct-outline" tone="neutral" title="No unresolved faults" />
+          ) : (
+            <NothingHere icon="truck" tone="neutral" title="Vehicle not found" />
+          )
+        }
+        footer={vehicle && <VehicleHistory vehicle={vehicle} checks={checks} repairs={repairs} />}
+      />
+    </Page>
+  );
+}
