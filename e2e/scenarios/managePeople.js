@@ -13,7 +13,7 @@ async function change(phone, name, label) {
   await phone.tap(label);
 }
 
-const standing = async (owner, person) => {
+const accessOf = async (owner, person) => {
   const { role, active } = (await owner.get('/members')).items.find(({ id }) => id === person.member.id);
   return [role, active];
 };
@@ -64,7 +64,7 @@ scenario('an owner promotes, removes and brings back an admin, and stays the las
   await phone.notSee('Drivers');
   await change(phone, 'Sam Lee', 'Deactivate');
   await phone.see('Deactivated');
-  assert.deepEqual(await standing(owner, driver), ['admin', false]);
+  assert.deepEqual(await accessOf(owner, driver), ['admin', false]);
   await change(phone, 'Sam Lee', 'Reactivate');
   await phone.notSee('Deactivated');
 

@@ -75,7 +75,7 @@ test("another company's ids in a body or a filter reach nothing of it", async ()
   assert.deepEqual(await view(), before);
 });
 
-test('a member cannot raise their own standing through their profile', async () => {
+test('a member cannot change their own role or company through their profile', async () => {
   const { sam, company } = await makeFleet(server);
   const member = await sam.patch('/me', { role: 'owner', active: false, company_id: 'x', phone: '+61400000000' });
   assert.deepEqual(

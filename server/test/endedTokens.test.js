@@ -35,6 +35,8 @@ test("inviting a leaver's number makes a new person, whom none of the leaver's t
   assert.notEqual(pat.member.id, sam.member.id);
   assertRefused(await sam.try.get('/members'), 403, 'deactivated');
   assertRefused(await samElsewhere.try.post('/auth/switch', { member_id: pat.member.id }), 403, 'sign_in_again');
+  assertRefused(await samElsewhere.try.delete('/me'), 403, 'sign_in_again');
+  assertRefused(await samElsewhere.try.post('/auth/sign-out-others'), 403, 'sign_in_again');
 
   const record = await owner.get(`/prestarts/${prestart.id}`);
   assert.deepEqual([record.driver_id, record.driver_name], [sam.member.id, 'Sam Lee']);

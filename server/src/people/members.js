@@ -56,10 +56,12 @@ export async function deactivate(tx, deps, member, cause) {
 }
 
 /** Their old tokens stay ended, so they sign in again. */
-async function reactivate(tx, { clock }, member) {
+async function reactivate(tx, deps, member) {
   const holder = await memberWithPhone(tx, member.company_id, member.phone);
   if (holder.active) throw problems.numberReused(holder.display_name);
-  const accountId = await accountFor(tx, member.phone, toIso(clock.now()));
+  const accountId = await accountFor(tx, member.phone, toIso(deps.clock.now()));
+  // A sign-in that raced the deactivation may have left a token that it missed.
+  await signOutMember(tx, deps, member.id, 'deactivated', member.deactivated_at);
   await detachLeavers(tx, member.company_id, accountId);
   const { signed_out_at } = holder;
   await update(tx, member, { active: true, deactivated_at: null, auth_uid: accountId, signed_out_at });

@@ -7,7 +7,7 @@ import { problems } from '../core/problems.js';
 import { refuseIfInTooManyCompanies } from './capacity.js';
 import { revokeInvites } from './invites.js';
 import { accountFor, detachLeavers, memberWithPhone, readMobile } from './numbers.js';
-import { lockMembersOf, refuseOldSignIn } from './queries.js';
+import { lockMembersOf } from './queries.js';
 
 const MOST_LISTED = 2000;
 
@@ -78,7 +78,6 @@ export async function changeOwnNumber(deps, caller, { phone: typed, code }) {
     if (wrong) return wrong;
     const now = toIso(deps.clock.now());
     for (const member of members.filter(({ active }) => active)) {
-      refuseOldSignIn(caller, member);
       await moveMember(tx, member, { phone, by: member, now });
       tx.afterCommit(() => deps.alerts.changed(member.company_id));
     }

@@ -49,12 +49,17 @@ const activeMemberships = prepared((db, p) =>
 /** The companies that an account can sign in to, in the order that it joined them. */
 export const membershipsOf = (db, accountId) => activeMemberships(db, { accountId });
 
-/** All the members that the caller is, active or not, read with each of their companies locked. */
+/**
+ * All the members that the caller is, active or not, read with each of their companies locked. It is for changes to all
+ * of them, so it refuses a caller who could not switch to each.
+ */
 export async function lockMembersOf(tx, caller) {
   const members = tx.selectFrom('members').selectAll().where('auth_uid', '=', caller.accountId).orderBy('company_id');
   for (const { company_id } of await members.execute()) await lockCompany(tx, company_id);
   await caller.confirm(tx);
-  return members.execute();
+  const locked = await members.execute();
+  for (const member of locked) if (member.active) refuseOldSignIn(caller, member);
+  return locked;
 }
 
 /** Whoever signed in before a member was signed out may no longer hold that number, or that phone. */

@@ -4,7 +4,7 @@ import { tryPasscode } from '../auth/passcodes.js';
 import { endTokens, issueToken, makeRoomForToken } from '../auth/tokens.js';
 import { problems } from '../core/problems.js';
 import { accountFor } from './numbers.js';
-import { findOwnMember, membershipsOf, refuseOldSignIn } from './queries.js';
+import { findOwnMember, lockMembersOf, refuseOldSignIn } from './queries.js';
 
 /** The account's active members that a passcode typed at `verifiedAt` is recent enough for. */
 const membersOpenTo = (db, { accountId, verifiedAt }) =>
@@ -60,12 +60,11 @@ export async function signOut({ db, alerts }, { tokenId }) {
 /** Ends the caller's other tokens, in every company. */
 export const signOutOtherDevices = ({ db, clock, alerts }, caller) =>
   db.transact(async (tx) => {
-    await caller.confirm(tx);
+    const members = await lockMembersOf(tx, caller);
     const { accountId, tokenId } = caller;
     const others = (tokens) => tokens.where('account_id', '=', accountId).where('id', '<>', tokenId);
     await endTokens(tx, others, 'signed_out', toIso(clock.now()));
-    const memberships = await membershipsOf(tx, accountId);
-    tx.afterCommit(() => memberships.forEach(({ member_id }) => alerts.closeStreams({ memberId: member_id })));
+    tx.afterCommit(() => members.forEach(({ id }) => alerts.closeStreams({ memberId: id })));
   });
 
 /** Ends a member's tokens, and keeps those that their devices hold for other companies from switching to this one. */
