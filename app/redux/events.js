@@ -2,7 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 
 // Things that change several slices at once. The store is saved as one value, so each is all or nothing on disk.
 
-/** A driver did something: `{account, items, prestart?, shift?, defects?, closesDraft?, closesForm?}`. */
+/** A driver did something: `{account, items, prestart?, shift?, defects?, closesUnit?, closesForm?}`. */
 export const workRecorded = createAction('workRecorded');
 
 /** The server stored an item: `{item, at, prestart?, shift?, defects?}`, each record as the server gave it. */

@@ -1,3 +1,4 @@
+import { draftsAsRuns } from './draftsMigration';
 import { addShiftFacts } from './shiftFactsMigration';
 
 /** Version 2 renames `journal` to `localRecords`, and a queue item's `problem.passing` to `retryable`. */
@@ -11,6 +12,8 @@ function renameFields({ journal, outbox, ...state }) {
 }
 
 /** By version, what turns the store of the version before into it. __tests__/fixtures holds a store from each. */
-export const MIGRATIONS = { 2: (state) => [renameFields, addShiftFacts].reduce((next, step) => step(next), state) };
+export const MIGRATIONS = {
+  2: (state) => [renameFields, addShiftFacts, draftsAsRuns].reduce((next, step) => step(next), state),
+};
 
 export const STORE_VERSION = Math.max(...Object.keys(MIGRATIONS).map(Number));

@@ -1,13 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { answered, draftDiscarded } from './draftsSlice';
+import { draftDiscarded, faultSaved } from './draftsSlice';
 import { accountErased, itemsDiscarded, workRecorded } from './events';
 import { signedIn, signedOut } from './sessionSlice';
 
 /** What a person relies on once they see it. A Pass or a typed letter is drawn at once, and saved just after. */
 const mustBeSavedFirst = isAnyOf(
   workRecorded,
-  (action) => answered.match(action) && Boolean(action.payload.answer.fault),
+  faultSaved,
   draftDiscarded,
   itemsDiscarded,
   signedIn,

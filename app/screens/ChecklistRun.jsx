@@ -1,18 +1,23 @@
+import { LIMITS } from '@prestart/domain';
+
 import ChecklistDock from '../components/Checklist/ChecklistDock';
 import ChecklistProgress from '../components/Checklist/ChecklistProgress';
 import CheckOpening from '../components/Checklist/CheckOpening';
 import ItemFaultSheet from '../components/Checklist/ItemFaultSheet';
 import SectionList from '../components/Checklist/SectionList';
 import SectionTabs from '../components/Checklist/SectionTabs';
+import { LeftBehindNotice } from '../components/Checklist/TrailerActions';
 import { Page } from '../components/common';
 import useChecklistGuide from '../hooks/checklist/useChecklistGuide';
 import useChecklistRun from '../hooks/checklist/useChecklistRun';
 
 export default function ChecklistRun() {
-  const { template, sections, section, startedAt, vehicle, repairs, isUnfit } = useChecklistRun();
-  const guide = useChecklistGuide(sections);
-  if (section === null) return <Page />;
+  const run = useChecklistRun();
+  const guide = useChecklistGuide();
+  if (!run) return <Page />;
 
+  const { units, sections, section, unit, vehicle, vehicles, startedAt } = run;
+  const { name, items, opens } = sections[section];
   return (
     <Page
       scroll={false}
@@ -22,20 +27,19 @@ export default function ChecklistRun() {
           <SectionTabs sections={sections} current={section} onChoose={guide.showSection} />
         </>
       }
-      footer={
-        <ChecklistDock template={template} sections={sections} section={section} isUnfit={isUnfit} guide={guide} />
-      }
+      footer={<ChecklistDock run={run} guide={guide} />}
     >
       <SectionList
-        key={`${section} ${startedAt}`}
-        items={sections[section].items}
+        key={`${unit.id} ${name} ${startedAt}`}
+        items={items}
         faults={vehicle?.faults}
-        repairs={repairs}
+        repairs={unit.repairs}
         guide={guide}
       >
-        {section === 0 && <CheckOpening template={template} vehicle={vehicle} repairs={repairs} />}
+        <LeftBehindNotice hasRoom={units.filter((each) => each.vehicle.towed).length < LIMITS.trailers} />
+        {opens && <CheckOpening unit={unit} vehicle={vehicle} isArchived={vehicles && !vehicle} guide={guide} />}
       </SectionList>
-      <ItemFaultSheet items={template.items} knownFaults={vehicle?.faults} guide={guide} />
+      <ItemFaultSheet vehicles={vehicles} isCombination={units.length > 1} guide={guide} />
     </Page>
   );
 }

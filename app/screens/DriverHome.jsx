@@ -5,10 +5,10 @@ import DraftCard from '../components/DriverHome/DraftCard';
 import ReadyCard from '../components/DriverHome/ReadyCard';
 import RecentRecords from '../components/DriverHome/RecentRecords';
 import ReportedFaults from '../components/FaultReport/ReportedFaults';
+import ReportFault from '../components/FaultReport/ReportFault';
 import LocationBanner from '../components/Map/LocationBanner';
 import SyncBadge from '../components/Outbox/SyncBadge';
 import ShiftCard from '../components/Shift/ShiftCard';
-import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
 import LastUpdated from '../components/VehiclePicker/LastUpdated';
 import useSession from '../hooks/common/useSession';
@@ -31,11 +31,11 @@ export default function DriverHome({ navigation }) {
             shift={shift}
             action={<Button small kind="tinted" icon="map" label="Open" aria-label="Open shift" onPress={openShift} />}
           >
-            <ShiftFault shift={shift} />
+            <ReportFault shift={shift} />
           </ShiftCard>
         </>
       ) : (
-        <ShiftFault />
+        <ReportFault />
       )}
       {openDraft.draft && <DraftCard {...openDraft} offersResume={Boolean(shift)} />}
       {ready && <ReadyCard prestart={ready} onStart={startReady} />}

@@ -2,36 +2,31 @@ import { groupDigits } from '@prestart/domain';
 
 import { Button, LabelledValue, NothingHere, Page, Panel, StatusPill } from '../components/common';
 import CallAdminButton from '../components/FaultReport/CallAdminButton';
-import FaultSummary from '../components/FaultReport/FaultSummary';
 import ReportedFaults from '../components/FaultReport/ReportedFaults';
 import DeliveryNotice from '../components/Outcome/DeliveryNotice';
+import StillOpen from '../components/Outcome/StillOpen';
 import Verdict from '../components/Outcome/Verdict';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
 import LastUpdated from '../components/VehiclePicker/LastUpdated';
 import useOutcome from '../hooks/checklist/useOutcome';
 import { duration } from '../utils/durations';
 import { isUnsent } from '../utils/isUnsent';
-import { groundingFault, placeOf } from '../utils/vehicleFaults';
 
 export default function Outcome({ navigation, route }) {
-  const { prestart, vehicle, verdict, defects, startAgain, canLeave } = useOutcome(route.params.id);
-  const done = {
-    label: 'Done',
-    disabled: !canLeave,
-    onPress: () => navigation.popTo('Tabs', { screen: 'DriverHome' }),
-  };
-  if (!prestart) {
+  const { checks, shift, verdict, defects, startAgain } = useOutcome(route.params.id);
+  const done = { label: 'Done', onPress: () => navigation.popTo('Tabs', { screen: 'DriverHome' }) };
+  if (!verdict) {
     return (
       <Page centered footer={<Button {...done} />}>
-        <NothingHere icon="trash-outline" title="This check was discarded" />
+        <NothingHere icon="trash-outline" title="This check is not on this phone" />
       </Page>
     );
   }
 
+  const [lead] = checks;
+  const isCombination = checks.length > 1;
   const mustStop = verdict.tone === 'error';
-  const foundUnfit = prestart.status === 'unfit';
-  const earlierFault = mustStop && !foundUnfit && groundingFault(vehicle);
-  const mustCall = foundUnfit && isUnsent(prestart);
+  const mustCall = mustStop && checks.some((check) => check.status === 'unfit' && isUnsent(check));
   return (
     <Page
       footer={
@@ -43,24 +38,23 @@ export default function Outcome({ navigation, route }) {
       }
     >
       <Verdict {...verdict} />
-      {isUnsent(prestart) && !foundUnfit && !prestart.starting && <LastUpdated />}
-      {earlierFault && (
-        <Panel title="Waiting for repair" icon="hand-left" tone="error">
-          <FaultSummary fault={earlierFault} title={placeOf(earlierFault)} />
+      {isUnsent(lead) && lead.status !== 'unfit' && !lead.starting && <LastUpdated />}
+      <StillOpen faults={checks.flatMap((check) => check.stillOpen)} named={isCombination} />
+      {shift && !mustStop && <ShiftWarnings shift={shift} />}
+      <DeliveryNotice prestart={checks.find(({ sync }) => ['unsaved', 'attention'].includes(sync)) ?? lead} />
+      <ReportedFaults title="Faults reported" defects={defects} named={isCombination} callable={!mustStop} />
+      {checks.map((check) => (
+        <Panel
+          key={check.id}
+          icon="clipboard-outline"
+          title={check.registration}
+          subtitle={check.template_name}
+          action={<StatusPill kind="prestart" value={check.status} />}
+        >
+          {check.odometer != null && <LabelledValue label="Odometer" value={groupDigits(check.odometer)} />}
+          <LabelledValue label="Time taken" value={duration(check.duration_ms)} />
         </Panel>
-      )}
-      {prestart.shift && !mustStop && <ShiftWarnings shift={prestart.shift} />}
-      <DeliveryNotice prestart={prestart} />
-      <ReportedFaults title="Faults reported" defects={defects} callable={!mustStop} />
-      <Panel
-        icon="clipboard-outline"
-        title={prestart.registration}
-        subtitle={prestart.template_name}
-        action={<StatusPill kind="prestart" value={prestart.status} />}
-      >
-        <LabelledValue label="Odometer" value={groupDigits(prestart.odometer)} />
-        <LabelledValue label="Time taken" value={duration(prestart.duration_ms)} />
-      </Panel>
+      ))}
     </Page>
   );
 }

@@ -10,6 +10,7 @@ export const WORDS = Object.freeze({
   officeNotTold: 'Saved on this phone, office not told yet',
   officeHasIt: 'Office has it',
   declaration: 'By submitting, I declare that I checked this vehicle myself and that my answers are true.',
+  repairsDeclaration: 'I have reviewed the repairs listed.',
 });
 
 /** Why a shift did not start, by the code that the API gives. */

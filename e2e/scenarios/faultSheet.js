@@ -67,6 +67,32 @@ scenario('nothing removes a fault without a question, saved or half typed', asyn
   await world.eventually(async () => assert.equal((await owner.get('/prestarts')).items[0].status, 'passed'));
 });
 
+scenario('closing the sheet says what is saved and what is not', async (world) => {
+  const { phone, owner } = await atChecklist(world);
+  await pass(phone, 'Brakes', 'Lights', 'Mirrors');
+  await phone.tap('Brakes: Fail');
+  await phone.tap('Critical');
+  await phone.tap('Close');
+  await phone.see('Fault not saved yet');
+
+  await fail(phone, 'Tyres', { severity: 'Major', description: 'Deep cut' });
+  await phone.tap('Tap to edit');
+  await phone.fill('Description', 'Deep cut, and');
+  await phone.tap('Close');
+  await phone.see('Changes not saved yet');
+
+  await phone.tap('Submit');
+  await phone.see('The fault on Brakes is not saved');
+  await phone.tap('Submit without it');
+  await phone.see('The office will get the fault as you last saved it.');
+  await phone.tap('Submit without the changes');
+  await phone.see(WORDS.officeHasIt);
+  assert.deepEqual(
+    (await owner.get('/defects')).items.map(({ description }) => description),
+    ['Deep cut'],
+  );
+});
+
 scenario('Report now files a Critical fault without the rest of the checklist', async (world) => {
   const { phone, owner } = await atChecklist(world);
   await fail(phone, 'Brakes', NO_BRAKES);
@@ -80,7 +106,7 @@ scenario('Report now files a Critical fault without the rest of the checklist', 
   assert.deepEqual([status, shift, unanswered.length], ['unfit', null, ITEMS.length - 1]);
 });
 
-scenario('going back with a Critical fault files it, and keeps a half-typed one as a draft', async (world) => {
+scenario('going back with a Critical fault files it, and keeps a half-typed one to report later', async (world) => {
   const { phone, owner } = await atChecklist(world);
   await fail(phone, 'Brakes', NO_BRAKES);
   await phone.tap('Lights: Fail');
@@ -92,7 +118,11 @@ scenario('going back with a Critical fault files it, and keeps a half-typed one 
   await phone.see(WORDS.officeHasIt);
   assert.equal((await owner.get('/vehicles')).items[0].condition, 'unfit');
   await phone.tap('Done');
-  await phone.see('The fault on Lights is not saved yet');
+  await phone.tap('ABC123, Lights: Finish the fault');
+  await phone.tap('Minor');
+  await phone.tap('Report fault');
+  await phone.see('ABC123 · Lights');
+  await phone.see(WORDS.officeHasIt, { times: 2 });
 });
 
 scenario('a Critical fault left by a dead battery is filed at the next launch', async (world) => {

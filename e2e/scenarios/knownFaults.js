@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { WORDS } from '#domain';
 import { scenario } from '#scenario';
 
-import { beginCheck, cleanCheck, describeFault, driverPhone, fail, ITEMS, pass } from '../support/driving.js';
+import { beginCheck, describeFault, driverPhone, fail, ITEMS, pass } from '../support/driving.js';
 
 const CRACKED = { Mirrors: { severity: 'minor', description: 'Left mirror cracked' } };
 
@@ -52,6 +52,70 @@ scenario('Worse opens the sheet on the known words, and raises the same job', as
   assert.deepEqual(await officeJobs(owner), [{ severity: 'major', repeat_count: 1 }]);
 });
 
+scenario('Worse over a saved fault of your own leaves that one saved', async (world) => {
+  const { owner, driver } = await withCrackedMirror(world);
+  const phone = await driverPhone(world, driver);
+  await beginCheck(phone);
+  await phone.tap('Mirrors: Still there');
+  await fail(phone, 'Mirrors', { severity: 'Major', description: 'Windscreen cracked' });
+  await phone.tap('Mirrors: Worse');
+  assert.equal(await phone.valueOf('Description'), 'Left mirror cracked');
+  await phone.tap('Close');
+  await pass(phone, 'Brakes', 'Lights', 'Tyres');
+  await phone.see('2 faults to report');
+  assert.equal(await phone.count(/not saved/), 0);
+  await phone.tap('Submit');
+
+  await phone.see(WORDS.officeHasIt, { times: 2 });
+  assert.equal((await officeJobs(owner)).length, 2);
+});
+
+scenario('Pass on an item with a known fault asks first, and the outcome lists it as still open', async (world) => {
+  const { driver } = await withCrackedMirror(world);
+  const phone = await driverPhone(world, driver);
+  await beginCheck(phone);
+  await pass(phone, ...ITEMS);
+  await phone.see('Mirrors has 1 known fault');
+  await phone.tap('Look again');
+  assert.equal(await phone.isChecked('Mirrors: Pass'), false);
+  await pass(phone, 'Mirrors');
+  await phone.tap('Pass anyway');
+  await phone.see('1 known fault still open');
+  await phone.tap('Submit');
+
+  await phone.see('ABC123 has 1 known fault still open. Drive with care.');
+  await phone.see('Still open');
+  await phone.see('Left mirror cracked');
+});
+
+scenario('a draft that is resumed after a repair shows the repair, and asks for the item again', async (world) => {
+  const { owner, driver, defect } = await withCrackedMirror(world);
+  const phone = await driverPhone(world, driver);
+  await beginCheck(phone);
+  await phone.tap('Mirrors: Still there');
+  await phone.see('25%');
+  await phone.back();
+  await owner.patch(`/defects/${defect.id}`, { status: 'resolved', resolution_note: 'New glass' });
+
+  await phone.tap('Resume pre-start');
+  await phone.see('New glass');
+  await phone.see('0%');
+  await pass(phone, ...ITEMS);
+  await phone.see('Mirrors: Left mirror cracked · Repaired: New glass');
+  await phone.see(`${WORDS.declaration} ${WORDS.repairsDeclaration}`);
+});
+
+scenario('Home shows a Critical above the Minors that came after it', async (world) => {
+  const fleet = await world.api.fleet();
+  const report = (faults) => world.api.prestart(fleet, { faults, shift: false });
+  await report({ Brakes: { severity: 'critical', description: 'No pedal' } });
+  for (const label of ITEMS.slice(1)) await report({ [label]: { severity: 'minor', description: 'Scuffed' } });
+  const phone = await driverPhone(world, fleet.driver);
+  await phone.see('No pedal');
+  const texts = await phone.texts();
+  assert.ok(texts.indexOf('No pedal') < texts.indexOf('Scuffed'));
+});
+
 scenario('a repair that a cut-short check never reached waits for the next driver', async (world) => {
   const { owner, driver, defect } = await withCrackedMirror(world);
   await owner.patch(`/defects/${defect.id}`, { status: 'resolved', resolution_note: 'New glass' });
@@ -78,7 +142,10 @@ scenario('one fault, from its report through a stopped driver to its repair and 
   await kim.tap('Start pre-start');
   await kim.see('Brakes: Pedal goes to the floor');
   await kim.back();
-  await cleanCheck(kim);
+  await beginCheck(kim);
+  await pass(kim, 'Lights', 'Tyres', 'Mirrors', 'Brakes');
+  await kim.tap('Pass anyway');
+  await kim.tap('Submit');
   await kim.see(WORDS.vehicleUnfit);
   await kim.see('Waiting for repair');
   await kim.tap('Done');

@@ -105,8 +105,9 @@ scenario(
     await phone.see('25%');
     await phone.see('Valve cap missing');
     await phone.back();
-    await phone.tap('Discard draft');
     await phone.see('It holds 1 fault that the office has not been told of.');
+    await phone.tap('Discard draft');
+    await phone.tap('Discard everything');
     await phone.tap('Discard');
     await phone.see('Start pre-start');
   },

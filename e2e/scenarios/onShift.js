@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { WORDS } from '#domain';
 import { scenario } from '#scenario';
 
-import { cleanCheck, describeFault, driverPhone } from '../support/driving.js';
+import { beginCheck, cleanCheck, describeFault, driverPhone, pass } from '../support/driving.js';
 import { fillStorage } from '../support/mishaps.js';
 
 async function onShift(world) {
@@ -102,7 +102,10 @@ scenario('a driver stopped by an unfit vehicle starts from the same check once i
   const { defects } = await world.api.prestart(await asColleague(world, fleet), { faults });
   const phone = await driverPhone(world, fleet.driver);
   await phone.goOffline();
-  await cleanCheck(phone);
+  await beginCheck(phone);
+  await pass(phone, 'Lights', 'Tyres', 'Mirrors', 'Brakes');
+  await phone.tap('Pass anyway');
+  await phone.tap('Submit');
   await phone.see('Waiting for repair');
   await phone.see(/^Vehicles and faults updated/);
   await phone.see('Call Olive Park');

@@ -32,7 +32,7 @@ async function atChecklist(world, items) {
   return { phone, owner };
 }
 
-scenario('an answer draws only its own row and the progress, and gives a haptic', async (world) => {
+scenario('an answer draws only its own button and the progress, and gives a haptic', async (world) => {
   const items = Array.from({ length: 20 }, (_, index) => `Item ${index + 1}`);
   const { phone } = await atChecklist(world, items);
   await phone.see('Item 20');
@@ -42,7 +42,7 @@ scenario('an answer draws only its own row and the progress, and gives a haptic'
   await phone.tap('Item 7: Pass');
   await phone.see('5%');
 
-  const row = ['Item 7', 'Pass'];
+  const row = ['Pass'];
   const progress = ['5%', 'Walk-around · 19', 'Submit', '19 left · Item 1'];
   expect([...mockDrawn].sort()).toEqual([...row, ...progress].sort());
   expect(phoneState('haptics')).toEqual(['heavy']);
@@ -86,7 +86,8 @@ scenario('a question that was open when its check was filed can no longer change
   await phone.tap('Change to Pass');
 
   await phone.tap('Done');
-  await phone.see('The fault on Tyres is not saved yet');
+  await phone.tap('ABC123, Tyres: Finish the fault');
+  expect(await phone.valueOf('Description')).toBe('Cut in the');
 });
 
 scenario('leaving the app for a photo does not file it', async (world) => {

@@ -57,7 +57,7 @@ test.each(phones)('%s opens whole', async (name) => {
     expect(await pointStore.oldest(shifts[0].id, 10)).toHaveLength(3);
 
     const [form] = Object.values(draftsOf(phone).forms);
-    expect([draftsOf(phone).draft.odometer, form.description]).toEqual([1200, 'Left lamp cra']);
+    expect([draftsOf(phone).draft.units[0].odometer, form.description]).toEqual([1200, 'Left lamp cra']);
     for (const photo of [...form.photos, ...prestarts[0].defects[0].photo_paths]) {
       expect(await app.photos.dataUri(photo)).toMatch(/^data:image\/jpeg;base64,\/9j\//);
     }

@@ -1,26 +1,17 @@
-import { groupDigits, odometerWarning, startOdometerSchema } from '@prestart/domain';
-import { useState } from 'react';
+import { groupDigits, odometerWarning } from '@prestart/domain';
+import { useCallback, useState } from 'react';
 
 import RepairNote from './RepairNote';
-import useDraft from '../../hooks/checklist/useDraft';
-import useForm from '../../hooks/common/useForm';
-import useRuntime from '../../hooks/common/useRuntime';
-import { offChecklist } from '../../services/checklist/draftView';
+import TrailerActions from './TrailerActions';
+import { useMeterForm, useUnitOpening } from '../../hooks/checklist/useRunUnits';
 import { placeOf } from '../../utils/vehicleFaults';
 import { Button, Icon, ListRow, Notice, Panel, Sheet } from '../common';
 import FaultSummary from '../FaultReport/FaultSummary';
+import UnfitNotice from '../FaultReport/UnfitNotice';
 import StartReading from '../Shift/StartReading';
 
-function ReadingForm({ odometer, vehicle, onDone }) {
-  const { checklist } = useRuntime();
-  const form = useForm({
-    initialValues: { odometer: String(odometer) },
-    schema: startOdometerSchema,
-    onSubmit(changes) {
-      checklist.change(changes);
-      onDone();
-    },
-  });
+function MeterForm({ unit, vehicle, onDone }) {
+  const form = useMeterForm(unit, onDone);
   return (
     <>
       <StartReading form={form} vehicle={vehicle} />
@@ -29,16 +20,38 @@ function ReadingForm({ odometer, vehicle, onDone }) {
   );
 }
 
-/** What a driver reads before the first item: the reading, and the faults and repairs that belong to no item. */
-export default function CheckOpening({ template, vehicle, repairs }) {
-  const odometer = useDraft(({ draft }) => draft?.odometer);
-  const isAged = useDraft(({ draft }) => draft?.aged);
+function MeterRow({ id, unit, vehicle, guide }) {
   const [editing, setEditing] = useState(false);
-  const reading = `Odometer ${groupDigits(odometer)}`;
-  const doubt = odometerWarning(odometer, vehicle?.last_odometer);
-  const otherFaults = offChecklist(vehicle?.faults ?? [], template.items);
+  const setRow = useCallback((row) => guide.setRow(id, row), [guide, id]);
+  const isMissing = unit.odometer == null;
+  const reading = isMissing ? 'Add the meter reading' : `Odometer ${groupDigits(unit.odometer)}`;
+  const warning = isMissing ? null : odometerWarning(unit.odometer, vehicle?.last_odometer);
   const close = () => setEditing(false);
+  return (
+    <>
+      <Panel rows ref={setRow}>
+        <ListRow
+          icon={warning ? 'warning' : 'speedometer-outline'}
+          tone={warning || isMissing ? 'warning' : undefined}
+          title={reading}
+          aria-label={[reading, warning, !isMissing && 'Change'].filter(Boolean).join(', ')}
+          subtitle={warning}
+          chevron={false}
+          trailing={<Icon name="create-outline" size={22} color="accent" />}
+          onPress={() => setEditing(true)}
+        />
+      </Panel>
+      <Sheet open={editing} title={isMissing ? 'Meter reading' : 'Change the reading'} onClose={close}>
+        <MeterForm unit={unit} vehicle={vehicle} onDone={close} />
+      </Sheet>
+    </>
+  );
+}
 
+/** What a driver reads before a unit's first item: its reading, and the faults and repairs that belong to no item. */
+export default function CheckOpening({ unit, vehicle, isArchived, guide }) {
+  const { isAged, isTruck, meterRow, otherFaults, otherRepairs } = useUnitOpening(unit, vehicle);
+  const { registration, name } = unit.vehicle;
   return (
     <>
       {isAged && (
@@ -49,18 +62,21 @@ export default function CheckOpening({ template, vehicle, repairs }) {
           message="Its faults are kept. Check the reading and the other items again."
         />
       )}
-      <Panel rows>
-        <ListRow
-          icon={doubt ? 'warning' : 'speedometer-outline'}
-          tone={doubt ? 'warning' : undefined}
-          title={reading}
-          aria-label={[reading, doubt, 'Change'].filter(Boolean).join(', ')}
-          subtitle={doubt}
-          chevron={false}
-          trailing={<Icon name="create-outline" size={22} color="accent" />}
-          onPress={() => setEditing(true)}
+      {isArchived && (
+        <Notice
+          tone="warning"
+          icon="archive"
+          title={`${registration} was archived`}
+          message="You can finish and send this check, but it can't go on a shift."
         />
-      </Panel>
+      )}
+      {!isTruck && (
+        <Panel icon="link" title={`Trailer ${registration}`} subtitle={name}>
+          <UnfitNotice vehicle={vehicle} advice="It can't be towed until this is resolved." />
+          <TrailerActions small unit={unit} />
+        </Panel>
+      )}
+      {meterRow && <MeterRow id={meterRow} unit={unit} vehicle={vehicle ?? unit.vehicle} guide={guide} />}
       {otherFaults.length > 0 && (
         <Panel title="Other known faults" icon="warning" tone="warning">
           {otherFaults.map((fault) => (
@@ -68,12 +84,9 @@ export default function CheckOpening({ template, vehicle, repairs }) {
           ))}
         </Panel>
       )}
-      {offChecklist(repairs, template.items).map((repair) => (
+      {otherRepairs.map((repair) => (
         <RepairNote key={repair.id} repair={repair} />
       ))}
-      <Sheet open={editing} title="Change the reading" onClose={close}>
-        <ReadingForm odometer={odometer} vehicle={vehicle} onDone={close} />
-      </Sheet>
     </>
   );
 }

@@ -1,15 +1,12 @@
 import { WORDS } from '@prestart/domain';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
-import { CORNER, SIZE, SPACE } from '../../constants/tokens';
-import useChecklistSubmit from '../../hooks/checklist/useChecklistSubmit';
-import useDraft from '../../hooks/checklist/useDraft';
-import useRuntime from '../../hooks/common/useRuntime';
-import useTheme from '../../hooks/common/useTheme';
-import { stillToAnswer } from '../../services/checklist/draftView';
-import { AppText, Button, Notice, Row, Touch } from '../common';
 import SubmitReview from './SubmitReview';
+import TrailerActions from './TrailerActions';
+import { CORNER, SIZE, SPACE } from '../../constants/tokens';
+import useChecklistDock from '../../hooks/checklist/useChecklistDock';
+import useTheme from '../../hooks/common/useTheme';
+import { AppText, Button, Notice, Row, Touch } from '../common';
 
 /** Submit while it is disabled. It says what is missing, and a second control laid over it leads there. */
 function NotYet({ left, first, onPress }) {
@@ -29,21 +26,28 @@ function NotYet({ left, first, onPress }) {
   );
 }
 
-/** What comes next, under the thumb: the next section, Report now for a Critical fault, or Submit. */
-export default function ChecklistDock({ template, sections, section, isUnfit, guide }) {
-  const { checklist } = useRuntime();
-  const submit = useChecklistSubmit(guide);
-  const { left, first, isSectionDone } = useDraft(({ draft }) => {
-    const missing = sections.flatMap(({ items }) => stillToAnswer(draft, items));
-    const isHere = (item) => item.section === sections[section].name;
-    return { left: missing.length, first: missing.find(isHere) ?? missing[0], isSectionDone: !missing.some(isHere) };
-  }, shallowEqual);
+/**
+ * What comes next, under the thumb: the next section, or Submit. A Critical fault offers Report now, or on a trailer
+ * the ways to go on without it.
+ */
+export default function ChecklistDock({ run: { sections, section, vehicles, unfitUnit }, guide }) {
+  const { left, first, isSectionDone, submit, reportNow } = useChecklistDock(section, guide);
+  const unfitTrailer = unfitUnit?.vehicle.towed ? unfitUnit : null;
 
+  if (unfitTrailer) {
+    const message = `Do not tow ${unfitTrailer.vehicle.registration}.`;
+    return (
+      <>
+        <Notice tone="error" icon="hand-left" title={WORDS.vehicleUnfit} message={message} />
+        <TrailerActions unit={unfitTrailer} />
+      </>
+    );
+  }
   return (
     <>
-      {isUnfit && <Notice tone="error" icon="hand-left" title={WORDS.vehicleUnfit} />}
-      {isUnfit && left > 0 && <Button icon="send" label="Report now" haptic="warning" onPress={checklist.reportNow} />}
-      {left === 0 && <SubmitReview items={template.items} />}
+      {unfitUnit && <Notice tone="error" icon="hand-left" title={WORDS.vehicleUnfit} />}
+      {unfitUnit && left > 0 && <Button icon="send" label="Report now" haptic="warning" onPress={reportNow} />}
+      {left === 0 && <SubmitReview vehicles={vehicles} />}
       <Row align="stretch">
         {left > 0 ? (
           <NotYet left={left} first={first} onPress={() => guide.goTo(first)} />
@@ -55,7 +59,7 @@ export default function ChecklistDock({ template, sections, section, isUnfit, gu
             label="Next"
             aria-label="Next section"
             icon="arrow-forward"
-            kind={isSectionDone && left > 0 && !isUnfit ? 'filled' : 'outline'}
+            kind={isSectionDone && left > 0 && !unfitUnit ? 'filled' : 'outline'}
             onPress={() => guide.showSection(section + 1)}
             style={styles.next}
           />

@@ -1,93 +1,125 @@
-import { ANSWER_VALUES } from '@prestart/domain';
-import { memo, useCallback } from 'react';
+import { ANSWER_VALUES, kindOf } from '@prestart/domain';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AnswerButton from './AnswerButton';
-import Inset from './Inset';
-import KnownFault, { isSameAs } from './KnownFault';
+import { AnswerPhotos, NoteSheet } from './AnswerNote';
+import ItemFaults from './ItemFaults';
+import ReadingField from './ReadingField';
 import RepairNote from './RepairNote';
 import { statusLook } from '../../constants/statuses';
 import { CORNER, SPACE } from '../../constants/tokens';
 import useChecklistItem from '../../hooks/checklist/useChecklistItem';
 import useTheme from '../../hooks/common/useTheme';
 import { counted } from '../../utils/counted';
-import { AppText, Row, Stack, Touch } from '../common';
-import FaultSummary from '../FaultReport/FaultSummary';
-import UnsavedFault from '../FaultReport/UnsavedFault';
+import { AppText, FieldError, IconButton, Notice, Row, Stack } from '../common';
+import AnswerButton from '../FaultReport/AnswerButton';
+import KnownFault from '../FaultReport/KnownFault';
 
-function SavedFault({ item, fault, onPress }) {
-  const { label, tone } = statusLook('severity', fault.severity);
-  const title = 'Your report';
-  const more = [fault.photos.length > 0 && counted(fault.photos.length, 'photo'), 'Tap to edit']
-    .filter(Boolean)
-    .join(' · ');
+/** An item's words, and its note. No answer changes them. */
+const ItemHead = memo(function ItemHead({ item, note, photoCount, onInput }) {
+  const [isNoting, setNoting] = useState(false);
+  const attached = [note?.trim(), photoCount > 0 && counted(photoCount, 'photo')].filter(Boolean).join(' · ');
   return (
-    <Touch aria-label={`${item.label}: ${[title, label, fault.description, more].join(', ')}`} onPress={onPress}>
-      <Inset tone={tone}>
-        <Stack gap="xs">
-          <FaultSummary fault={fault} title={title} lines={3} />
-          <AppText variant="label" color={tone}>
-            {more}
-          </AppText>
-        </Stack>
-      </Inset>
-    </Touch>
-  );
-}
-
-/** One thing to check. `faults` and `repairs` are the whole vehicle's, so that the props outlast an answer. */
-function ChecklistItem({ item, faults, repairs, guide }) {
-  const { colors } = useTheme();
-  const { answer, isPutAside, choose, openFault, stillThere, worse } = useChecklistItem(item, guide);
-  const setRow = useCallback((row) => guide.setRow(item.id, row), [guide, item]);
-  const onItem = ({ item_key }) => item_key === item.key;
-  const knownFaults = faults.filter(onItem);
-  const fault = answer?.fault;
-
-  return (
-    <View ref={setRow} style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
-      <Stack gap="xs" style={styles.words}>
-        <Row wrap spread>
-          <AppText variant="heading" style={styles.label}>
-            {item.label}
-          </AppText>
-          {!item.required && (
-            <AppText variant="small" color="muted">
-              Optional
-            </AppText>
-          )}
-        </Row>
+    <Row align="flex-start" gap="xs">
+      <Stack grow gap="xs" style={styles.words}>
+        <AppText variant="heading">{item.label}</AppText>
         {Boolean(item.hint) && <AppText color="soft">{item.hint}</AppText>}
+        {!item.required && (
+          <AppText variant="small" color="muted">
+            Optional
+          </AppText>
+        )}
+        {Boolean(attached) && (
+          <AppText variant="small" color="accent" numberOfLines={3}>
+            Note: {attached}
+          </AppText>
+        )}
       </Stack>
-      {repairs.filter(onItem).map((repair) => (
-        <RepairNote key={repair.id} repair={repair} />
-      ))}
-      {knownFaults.map((known) => (
-        <KnownFault
-          key={known.id}
-          known={known}
-          about={knownFaults.length > 1 ? `${item.label}, ${known.description}` : item.label}
-          fault={fault}
-          onStillThere={stillThere}
-          onWorse={worse}
+      <IconButton
+        plain
+        icon={attached ? 'chatbox-ellipses' : 'chatbox-ellipses-outline'}
+        color={attached ? 'accent' : 'muted'}
+        label={`${item.label}: ${attached ? 'Edit the note' : 'Add a note'}`}
+        onPress={() => setNoting(true)}
+        style={styles.note}
+      />
+      {isNoting && <NoteSheet item={item} note={note} onChange={onInput} onClose={() => setNoting(false)} />}
+    </Row>
+  );
+});
+
+/** A reading decides a Pass, so an item that takes one has no such button. */
+function Answers({ item, answer, input, actions }) {
+  const { takesReading } = kindOf(item);
+  const isOffered = (value) => ({ pass: !takesReading, fail: true, na: item.allow_na })[value];
+  return (
+    <>
+      {takesReading && (
+        <ReadingField
+          item={item}
+          typed={input?.typed}
+          reading={answer?.reading}
+          onType={actions.input}
+          onEnter={actions.enterReading}
         />
-      ))}
+      )}
       <Row wrap role="radiogroup" aria-label={item.label}>
-        {ANSWER_VALUES.filter((value) => value !== 'na' || item.allow_na).map((value) => (
+        {ANSWER_VALUES.filter(isOffered).map((value) => (
           <AnswerButton
             key={value}
             {...statusLook('answer', value)}
             about={item.label}
             value={value}
             chosen={answer?.value === value}
-            onPress={choose}
+            onPress={actions.choose}
           />
         ))}
       </Row>
-      {fault && !knownFaults.some((known) => isSameAs(fault, known)) && (
-        <SavedFault item={item} fault={fault} onPress={openFault} />
+    </>
+  );
+}
+
+/** One thing to check. `faults` and `repairs` are the whole vehicle's, so that the props outlast an answer. */
+function ChecklistItem({ item, faults, repairs, guide }) {
+  const { colors } = useTheme();
+  const knownFaults = useMemo(() => faults.filter(({ item_key }) => item_key === item.key), [faults, item]);
+  const { lacksPhoto, ...state } = useChecklistItem(item, knownFaults, guide);
+  const { answer, input, unsavedKey, actions } = state;
+  const setRow = useCallback((row) => guide.setRow(item.id, row), [guide, item]);
+
+  return (
+    <View ref={setRow} style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      <ItemHead
+        item={item}
+        note={input?.note}
+        photoCount={item.photo_required ? 0 : input?.photos?.length}
+        onInput={actions.input}
+      />
+      {repairs
+        .filter(({ item_key }) => item_key === item.key)
+        .map((repair) => (
+          <RepairNote key={repair.id} repair={repair} />
+        ))}
+      {knownFaults.map((known) => (
+        <KnownFault
+          key={known.id}
+          known={known}
+          about={knownFaults.length > 1 ? `${item.label}, ${known.description}` : item.label}
+          report={answer?.faults?.find((fault) => fault.repeat_of === known.id)}
+          onStillThere={actions.stillThere}
+          onWorse={actions.worse}
+        />
+      ))}
+      {kindOf(item) ? (
+        <Answers item={item} {...state} />
+      ) : (
+        <Notice tone="warning" icon="download" title="Update the app" message="This version can't ask this item." />
       )}
-      {isPutAside && <UnsavedFault about={item.label} onFinish={openFault} />}
+      {Boolean(answer?.faults || unsavedKey) && <ItemFaults item={item} {...state} />}
+      {item.photo_required && answer?.value !== 'na' && (
+        <AnswerPhotos item={item} label="Photo required" onAdded={() => guide.moveOnFrom(item, knownFaults)} />
+      )}
+      {lacksPhoto && <FieldError message="Add a photo to finish this item." />}
     </View>
   );
 }
@@ -96,6 +128,6 @@ export default memo(ChecklistItem);
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, padding: SPACE.md, borderRadius: CORNER.xl, borderWidth: 1 },
-  words: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs },
-  label: { flexShrink: 1 },
+  words: { paddingStart: SPACE.xs, paddingTop: SPACE.xs },
+  note: { marginTop: -SPACE.sm, marginBottom: -SPACE.sm, marginEnd: -SPACE.xs },
 });

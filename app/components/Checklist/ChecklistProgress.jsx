@@ -1,13 +1,11 @@
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
-import useDraft from '../../hooks/checklist/useDraft';
-import { progressOf } from '../../services/checklist/draftView';
+import { usePercentAnswered } from '../../hooks/checklist/useChecklistRun';
 import { AppText, ProgressBar, Row } from '../common';
 
 /** The share of required items that are answered. */
 export default function ChecklistProgress() {
-  const { percent } = useDraft(({ draft }) => progressOf(draft), shallowEqual);
+  const percent = usePercentAnswered();
   return (
     <Row gap="md">
       <View style={{ flex: 1 }}>

@@ -2,12 +2,11 @@ import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import useDraft from '../../hooks/checklist/useDraft';
-import { stillToAnswer } from '../../services/checklist/draftView';
+import { useLeftIn } from '../../hooks/checklist/useChecklistRun';
 import { FilterButton, Row } from '../common';
 
-function SectionTab({ section: { name, items }, ...props }) {
-  const left = useDraft(({ draft }) => stillToAnswer(draft, items).length);
+function SectionTab({ name, index, ...props }) {
+  const left = useLeftIn(index);
   return (
     <FilterButton
       {...props}
@@ -25,18 +24,20 @@ function SectionTabs({ sections, current, onChoose }) {
   const scroller = useRef(null);
   const row = useRef(null);
   const tab = useRef(null);
+  const isCombination = sections[0].unit !== sections.at(-1).unit;
   useEffect(() => {
     tab.current.measureLayout(row.current, (x) => scroller.current?.scrollTo({ x: Math.max(x - SPACE.huge, 0) }));
-  }, [current]);
+  }, [current, sections]);
 
   return (
     <ScrollView horizontal ref={scroller} showsHorizontalScrollIndicator={false} style={styles.bleed}>
       <Row ref={row} role="tablist" aria-label="Sections" style={styles.margins}>
         {sections.map((section, index) => (
           <SectionTab
-            key={section.name}
+            key={`${section.unit.id} ${section.name}`}
             ref={index === current ? tab : undefined}
-            section={section}
+            index={index}
+            name={isCombination ? `${section.unit.vehicle.registration} ${section.name}` : section.name}
             selected={index === current}
             onPress={() => onChoose(index)}
           />

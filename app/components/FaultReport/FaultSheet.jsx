@@ -1,16 +1,17 @@
+import useDraftPhotos from '../../hooks/checklist/useDraftPhotos';
 import useFaultForm from '../../hooks/faults/useFaultForm';
-import useFaultPhotos from '../../hooks/faults/useFaultPhotos';
 import { Button, FormFailure, Sheet, Stack, TextField } from '../common';
-import FaultPhotos from './FaultPhotos';
+import PhotoField from './PhotoField';
 import SeverityChoice from './SeverityChoice';
 
-function FaultFields({ formKey, saveLabel, isSaved, onSaved }) {
-  const { form, chooseSeverity, noteDescription, discard } = useFaultForm(formKey, onSaved);
-  const photos = useFaultPhotos(formKey);
-  const hasWork = Boolean(form.values.description) || photos.photos.length > 0;
+function FaultFields({ formKey, saveLabel, onSaved }) {
+  const { form, lowest, isSaved, chooseSeverity, noteDescription, discard, remove } = useFaultForm(formKey, onSaved);
+  const photos = useDraftPhotos(formKey);
+  const { severity, description } = form.values;
+  const hasWork = Boolean(severity || description) || photos.photos.length > 0;
   return (
     <>
-      <SeverityChoice value={form.values.severity} error={form.errorOf('severity')} onChange={chooseSeverity} />
+      <SeverityChoice value={severity} lowest={lowest} error={form.errorOf('severity')} onChange={chooseSeverity} />
       <TextField
         multiline
         form={form}
@@ -19,21 +20,23 @@ function FaultFields({ formKey, saveLabel, isSaved, onSaved }) {
         placeholder="What is wrong, and where?"
         onChangeText={noteDescription}
       />
-      <FaultPhotos {...photos} />
+      <PhotoField {...photos} />
       <FormFailure form={form} />
       <Stack gap="xs">
         <Button label={saveLabel} haptic="firm" disabled={photos.adding !== null} onPress={form.submit} />
+        {isSaved && <Button small kind="plain" tone="error" label="Remove this fault" onPress={remove} />}
         {hasWork && !isSaved && <Button small kind="plain" tone="error" label="Discard" onPress={discard} />}
       </Stack>
     </>
   );
 }
 
-/** The one sheet for a fault, on a checklist item or during a shift. No swipe or stray tap closes it. */
-export default function FaultSheet({ title, subtitle, onClose, ...fields }) {
+/** The one sheet for a fault, in a check or outside one. Children go above its fields. No swipe or stray tap closes it. */
+export default function FaultSheet({ title, subtitle, repeatOf, onClose, children, ...fields }) {
   return (
     <Sheet guarded title={title} subtitle={subtitle} onClose={onClose}>
-      <FaultFields key={fields.formKey} {...fields} />
+      {children}
+      <FaultFields key={`${fields.formKey} ${repeatOf}`} {...fields} />
     </Sheet>
   );
 }

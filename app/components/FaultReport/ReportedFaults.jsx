@@ -1,16 +1,10 @@
-import { severityRank } from '@prestart/domain';
-
 import FaultSummary from './FaultSummary';
 import { SPACE } from '../../constants/tokens';
-import { isUnsent } from '../../utils/isUnsent';
-import { placeOf } from '../../utils/vehicleFaults';
+import { mostPressingFirst, placeOf } from '../../utils/vehicleFaults';
 import { AppText, Panel, Stack } from '../common';
 import OfficeStatus from './OfficeStatus';
 
 const isOpen = (defect) => defect.status !== 'resolved';
-
-const mostPressingFirst = (a, b) =>
-  isUnsent(b) - isUnsent(a) || isOpen(b) - isOpen(a) || severityRank(b.severity) - severityRank(a.severity);
 
 /** The driver's own faults, each with whether the office has it. `named` is for a screen about no one vehicle. */
 export default function ReportedFaults({ title, defects, named, callable }) {

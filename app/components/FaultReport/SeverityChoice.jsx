@@ -1,4 +1,4 @@
-import { SEVERITIES } from '@prestart/domain';
+import { severitiesFor, SEVERITY_LABELS } from '@prestart/domain';
 import { StyleSheet } from 'react-native';
 
 import { statusLook } from '../../constants/statuses';
@@ -12,15 +12,15 @@ const MEANINGS = {
   critical: 'Not safe. Nobody may drive it.',
 };
 
-/** The three severities, each explained in a line. None is chosen for the driver. */
-export default function SeverityChoice({ value, error, onChange }) {
+/** The severities from the `lowest` up, each explained in a line. None is chosen for the driver. */
+export default function SeverityChoice({ value, lowest, error, onChange }) {
   const { colors, tones } = useTheme();
   return (
     <Stack gap="sm" role="radiogroup" aria-label="Severity">
       <AppText variant="label" color="soft">
-        How serious is it?
+        How serious is it?{lowest && lowest !== 'minor' && ` This one is at least ${SEVERITY_LABELS[lowest]}.`}
       </AppText>
-      {SEVERITIES.map((severity) => {
+      {severitiesFor({ min_severity: lowest }).map((severity) => {
         const { label, tone, icon } = statusLook('severity', severity);
         const chosen = severity === value;
         const look = chosen

@@ -8,7 +8,7 @@ import { prestartMarks } from '../../utils/recordMarks';
 
 const asRecord = (draft) => ({
   status: 'draft',
-  registration: draft.vehicle.registration,
+  registration: draft.title,
   submitted_at: draft.started_at,
 });
 

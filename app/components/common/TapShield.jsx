@@ -1,9 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { selectIsHeld } from '../../redux/screenHold';
+import useTapShield from '../../hooks/common/useTapShield';
 
-/** Takes the taps while a save holds the screen, whose controls may act on a draft that has just been filed. */
+/** How far a gloved finger drifts between the two halves of a double tap. */
+const DRIFT = 32;
+
+/**
+ * Takes the taps that would hit something unseen: the second half of a double tap, whatever has moved under the finger
+ * since the first, and any tap while a save holds the screen.
+ */
 export default function TapShield() {
-  return useSelector(selectIsHeld) && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  const { isHeld, lastTap } = useTapShield();
+  if (isHeld) return <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return lastTap && <View collapsable={false} style={[styles.spot, { left: lastTap.x, top: lastTap.y }]} />;
 }
+
+const styles = StyleSheet.create({
+  spot: { position: 'absolute', width: 2 * DRIFT, height: 2 * DRIFT, margin: -DRIFT },
+});

@@ -1,8 +1,8 @@
-import { isAnswered } from '@prestart/domain';
 import { useEffect, useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { selectDrafts } from '../../redux/draftsSlice';
+import { isDone, outlineOf, stillToAnswer } from '../../services/checklist/draftView';
 import useRuntime from '../common/useRuntime';
 
 const MARGIN = 8;
@@ -11,14 +11,12 @@ const MARGIN = 8;
  * Keeps the item that needs the driver next in the middle of the screen. It holds no state, so it never causes a
  * render. The list gives it `setScroller`, `setContent` and `onLayout`, and each row its `setRow`.
  */
-export default function useChecklistGuide(sections) {
+export default function useChecklistGuide() {
   const { checklist, store } = useRuntime();
   const still = useReducedMotion();
   const list = useRef({ rows: new Map(), scroller: null, content: null, height: 0, wanted: null });
 
   const guide = useMemo(() => {
-    const draft = () => selectDrafts(store.getState()).draft;
-
     // Measured when needed: rows above grow as faults are added, and the web reports no change of position.
     function reveal(itemId, animated = !still) {
       requestAnimationFrame(() => {
@@ -31,7 +29,7 @@ export default function useChecklistGuide(sections) {
 
     function showSection(section, wanted = null) {
       list.current.wanted = wanted;
-      checklist.change({ section });
+      checklist.showSection(section);
     }
 
     return {
@@ -49,31 +47,36 @@ export default function useChecklistGuide(sections) {
       },
 
       /** Shows an item, in whichever section it is. */
-      goTo(item) {
-        const section = sections.findIndex(({ name }) => name === item.section);
-        if (list.current.rows.has(item.id)) reveal(item.id);
-        else showSection(section, item.id);
+      goTo({ id, sectionIndex }) {
+        if (list.current.rows.has(id)) reveal(id);
+        else showSection(sectionIndex, id);
       },
 
-      /** After an answer: the next unanswered item below it, else a required one that was skipped above. */
-      moveOnFrom(item) {
-        if (!draft()) return;
-        const { answers, section } = draft();
-        const { items } = sections[section];
-        const isOpen = ({ id }) => !isAnswered(answers[id]);
-        const below = items.slice(items.indexOf(item) + 1).find(isOpen);
-        reveal((below ?? items.find((other) => other.required && isOpen(other)) ?? item).id);
+      /**
+       * After an answer: the next unanswered item below it, else a required one that was skipped above. It stays on an
+       * item that lacks a photo, or an answer to one of its `knownFaults`.
+       */
+      moveOnFrom(item, knownFaults = []) {
+        const { draft } = selectDrafts(store.getState());
+        if (!draft) return;
+        const { faults } = draft.answers[item.id] ?? {};
+        const isSkipped = (known) => faults && !faults.some((fault) => fault.repeat_of === known.id);
+        if (!isDone(draft, item) || knownFaults.some(isSkipped)) return reveal(item.id);
+        const { items } = outlineOf(draft.units).sections[draft.section];
+        const below = items.slice(items.findIndex(({ id }) => id === item.id) + 1).find((next) => !isDone(draft, next));
+        const above = () => stillToAnswer(draft).find(({ sectionIndex }) => sectionIndex === draft.section);
+        reveal((below ?? above() ?? item).id);
       },
     };
-  }, [checklist, store, sections, still]);
+  }, [checklist, store, still]);
 
   // A resumed check opens where it was left.
   useEffect(() => {
-    const { answers, section } = selectDrafts(store.getState()).draft;
-    const { items } = sections[section];
-    const next = items.find(({ id }) => !isAnswered(answers[id]));
+    const { draft } = selectDrafts(store.getState());
+    const items = draft ? outlineOf(draft.units).sections[draft.section].items : [];
+    const next = items.find((item) => !isDone(draft, item));
     if (next && next !== items[0]) guide.goTo(next);
-  }, [guide, sections, store]);
+  }, [guide, store]);
 
   return guide;
 }

@@ -1,60 +1,113 @@
-import { ANSWER_LABELS } from '@prestart/domain';
+import { ANSWER_LABELS, asTyped, failedReadingWords, judgeReading } from '@prestart/domain';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import useDraft from './useDraft';
 import { selectDrafts } from '../../redux/draftsSlice';
-import { isHalfTyped } from '../../services/checklist/draftView';
+import { formsPutAside, owesPhoto } from '../../services/checklist/draftView';
+import { counted } from '../../utils/counted';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
 
-/**
- * One item's answer, and the ways to change it. Whatever would replace a fault asks first. The ways outlast an
- * answer, so that only the buttons that change are drawn again.
- */
-export default function useChecklistItem(item, guide) {
-  const { checklist, faults, store } = useRuntime();
-  const confirm = useConfirm();
-  const answer = useDraft(({ draft }) => draft?.answers[item.id]);
-  const isPutAside = useDraft((ownDrafts) => ownDrafts.openForm !== item.id && isHalfTyped(ownDrafts, item.id));
+const formsOn = (item, forms) => forms.filter((form) => form.answer_id === item.id);
 
-  const actions = useMemo(() => {
-    async function replaceWith(label, write) {
-      const ownDrafts = selectDrafts(store.getState());
-      const agreed =
-        !(ownDrafts.draft?.answers[item.id]?.fault || isHalfTyped(ownDrafts, item.id)) ||
-        (await confirm({
-          title: `Remove the fault on ${item.label}?`,
-          message: 'Its description and photos will be deleted, and the office will not hear of it.',
-          confirmLabel: `Change to ${label}`,
-          cancelLabel: 'Keep the fault',
-          destructive: true,
-        }));
-      // The check may have been filed behind the question, if the app was left with a Critical fault in it.
-      if (!agreed || selectDrafts(store.getState()).draft?.id !== ownDrafts.draft?.id) return;
-      write();
-      guide.moveOnFrom(item);
+const removalQuestion = (item, label) => ({
+  title: `Remove the fault on ${item.label}?`,
+  message: 'Its description and photos will be deleted, and the office will not hear of it.',
+  confirmLabel: `Change to ${label}`,
+  cancelLabel: 'Keep the fault',
+  destructive: true,
+});
+
+const knownFaultQuestion = (item, label, knownFaults) => ({
+  title: `${item.label} has ${counted(knownFaults.length, 'known fault')}`,
+  message: [
+    ...knownFaults.map((known) => `“${known.description}”`),
+    'Only the office can resolve a fault. It stays open, and they will see your answer.',
+  ].join('\n'),
+  confirmLabel: `${label} anyway`,
+  cancelLabel: 'Look again',
+});
+
+function itemActions({ checklist, faults, store }, confirm, guide, item, knownFaults) {
+  const drafts = () => selectDrafts(store.getState());
+  const saved = () => drafts().draft?.answers[item.id]?.faults ?? [];
+  // A unit can be filed behind a question, if the app is left with a Critical fault in it.
+  const isFiled = () => !drafts().draft?.units.some(({ vehicle }) => vehicle.id === item.vehicle.id);
+  const moveOn = () => guide.moveOnFrom(item, knownFaults);
+
+  /** A Pass or N/A. Resolves with false if the driver thinks better of it. */
+  async function clear(value, reading) {
+    const { draft, forms } = drafts();
+    const label = ANSWER_LABELS[value];
+    const hasWritten = saved().some((fault) => fault.worse !== false) || formsOn(item, formsPutAside(forms, null))[0];
+    if (hasWritten && !(await confirm(removalQuestion(item, label)))) return false;
+    const isNewAnswer = draft?.answers[item.id]?.value !== value;
+    if (knownFaults.length > 0 && isNewAnswer && !(await confirm(knownFaultQuestion(item, label, knownFaults)))) {
+      return false;
     }
+    if (isFiled()) return true;
+    checklist.answer(item.id, value, reading);
+    moveOn();
+    return true;
+  }
 
-    const openFault = () => faults.open(item.id);
+  /** Opens the driver's own new fault if they have saved one, so that Fail twice is not two faults. */
+  function fail(reading = drafts().draft?.answers[item.id]?.reading) {
+    const mine = saved().find((fault) => !fault.repeat_of);
+    const isOutside = reading !== undefined && judgeReading(item, reading) === 'fail';
+    if (mine) faults.openSaved(item, mine);
+    else faults.open(item.id, isOutside ? { description: failedReadingWords(item, reading) } : {});
+  }
 
+  return {
+    choose: (value) => (value === 'fail' ? fail() : clear(value)),
+    addFault: () => faults.open(item.id),
+    editFault: (fault) => faults.openSaved(item, fault),
+    finishFault: (key) => faults.open(key),
+    worse: (known) => faults.openWorse(item, known),
+    input: (changes) => checklist.input(item.id, changes),
+
+    async stillThere(known) {
+      const isWorse = (report) => report.repeat_of === known.id && report.worse !== false;
+      const hasWritten = [...saved(), ...formsOn(item, formsPutAside(drafts().forms, null))].some(isWorse);
+      if (hasWritten && !(await confirm(removalQuestion(item, 'Still there')))) return;
+      if (isFiled()) return;
+      faults.stillThere(known, { item });
+      moveOn();
+    },
+
+    /** The reading decides. One that passes is still kept on an item whose faults the driver keeps. */
+    async enterReading(reading) {
+      checklist.input(item.id, { typed: asTyped(reading) });
+      const passes = judgeReading(item, reading) === 'pass';
+      if (passes && ((await clear('pass', reading)) || saved().length === 0)) return;
+      checklist.answer(item.id, 'fail', reading);
+      if (saved().length === 0) fail(reading);
+      else moveOn();
+    },
+  };
+}
+
+/**
+ * One item's answer, and the ways to change it. Whatever would remove a fault, or pass over a known one, asks first.
+ * The ways outlast an answer, so that only the buttons that change are drawn again.
+ */
+export default function useChecklistItem(item, knownFaults, guide) {
+  const runtime = useRuntime();
+  const confirm = useConfirm();
+  const { answer, input, unsavedKey, isEdit } = useDraft(({ draft, forms, openForm }) => {
+    const [unsaved] = formsOn(item, formsPutAside(forms, openForm));
     return {
-      openFault,
-
-      choose(value) {
-        if (value === 'fail') openFault();
-        else replaceWith(ANSWER_LABELS[value], () => checklist.answer(item.id, value));
-      },
-
-      stillThere({ id, description, severity }) {
-        replaceWith('Still there', () => faults.save(item.id, { description, severity, repeat_of: id }));
-      },
-
-      worse({ id, description }) {
-        faults.open(item.id, { description });
-        faults.edit(item.id, { repeat_of: id });
-      },
+      answer: draft?.answers[item.id],
+      input: draft?.inputs[item.id],
+      unsavedKey: unsaved?.key,
+      isEdit: Boolean(unsaved?.client_id),
     };
-  }, [checklist, faults, store, confirm, guide, item]);
-
-  return { answer, isPutAside, ...actions };
+  }, shallowEqual);
+  const actions = useMemo(
+    () => itemActions(runtime, confirm, guide, item, knownFaults),
+    [runtime, confirm, guide, item, knownFaults],
+  );
+  return { answer, input, unsavedKey, isEdit, lacksPhoto: owesPhoto(item, answer, input), actions };
 }

@@ -1,36 +1,69 @@
-import { sectionsOf } from '@prestart/domain';
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import useDraft from './useDraft';
-import { selectDrafts } from '../../redux/draftsSlice';
-import { holdsCritical } from '../../services/checklist/draftView';
+import { outlineOf, progressOf, stillToAnswer, unfitUnits } from '../../services/checklist/draftView';
 import useRuntime from '../common/useRuntime';
-import { useVehicle } from '../vehicles/useFleet';
+import useFleet from '../vehicles/useFleet';
 
 /**
- * The parts of a check that an answer doesn't change, so that a tap never draws the whole screen. Leaving with a
- * Critical fault files it, and however the draft comes to be filed, the screen follows it to its outcome.
+ * Follows the draft that the screen opened on: to its outcome once that is filed, by whatever means, and Home if
+ * there is nothing to show. Leaving with a Critical fault files it.
  */
-export default function useChecklistRun() {
+function useLeaving(id, isOver, isUnfit) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { checklist, store } = useRuntime();
-  const [{ id, template, vehicle, repairs }] = useState(() => selectDrafts(store.getState()).draft);
-  const sections = useMemo(() => sectionsOf(template.items), [template]);
-  const section = useDraft(({ draft }) => (draft?.id === id ? draft.section : null));
-  const startedAt = useDraft(({ draft }) => draft?.started_at);
-  const isUnfit = useDraft(({ draft }) => holdsCritical(draft));
-  const isFiled = useSelector((state) => id in state.localRecords.prestarts);
-
-  useEffect(() => navigation.setOptions({ title: vehicle.registration }), [navigation, vehicle]);
+  const { checklist } = useRuntime();
+  const isFiled = useSelector(
+    ({ localRecords }) => isOver && Object.values(localRecords.prestarts).some(({ run_id }) => id && run_id === id),
+  );
 
   usePreventRemove(isUnfit, () => checklist.reportNow());
   useEffect(() => navigation.addListener('blur', () => checklist.reportNow()), [navigation, checklist]);
   useEffect(() => {
-    if (isFiled && isFocused) navigation.replace('Outcome', { id });
-  }, [isFiled, isFocused, navigation, id]);
-
-  return { template, sections, section, startedAt, repairs, isUnfit, vehicle: useVehicle(vehicle.id) };
+    if (!isOver || !isFocused) return;
+    if (isFiled) navigation.replace('Outcome', { id });
+    else navigation.popTo('Tabs', { screen: 'DriverHome' });
+  }, [isOver, isFiled, isFocused, navigation, id]);
 }
+
+/** The parts of a run that an answer doesn't change, so that a tap never draws the whole screen. Null once it is over. */
+export default function useChecklistRun() {
+  const navigation = useNavigation();
+  const { checklist, refresh } = useRuntime();
+  const { data: fleet } = useFleet();
+  const { id, units, section, startedAt, unfitUnit } = useDraft(
+    ({ draft }) => ({
+      id: draft?.id,
+      units: draft?.units,
+      section: draft?.section,
+      startedAt: draft?.started_at,
+      unfitUnit: unfitUnits(draft)[0],
+    }),
+    shallowEqual,
+  );
+  const [openedOn] = useState(id);
+  const isOver = !id || id !== openedOn;
+  useLeaving(openedOn, isOver, Boolean(unfitUnit));
+
+  // The office may have repaired, archived or republished since the draft was begun.
+  useEffect(() => void refresh(), [refresh]);
+  useEffect(() => void (fleet && checklist.update(fleet)), [checklist, fleet, startedAt]);
+
+  const sections = isOver ? null : outlineOf(units).sections;
+  const unit = sections?.[section].unit;
+  const title = unit?.vehicle.registration;
+  useEffect(() => void (title && navigation.setOptions({ title })), [navigation, title]);
+
+  const vehicles = fleet?.vehicles;
+  const vehicle = vehicles?.find((listed) => listed.id === unit?.vehicle.id);
+  return isOver ? null : { units, sections, section, unit, vehicle, vehicles, startedAt, unfitUnit };
+}
+
+/** The share of the run's required items that are answered. */
+export const usePercentAnswered = () => useDraft(({ draft }) => progressOf(draft).percent);
+
+/** How many answers a section lacks. */
+export const useLeftIn = (section) =>
+  useDraft(({ draft }) => stillToAnswer(draft).filter(({ sectionIndex }) => sectionIndex === section).length);

@@ -2,7 +2,7 @@ import { faultSchema } from '@prestart/domain';
 import { useState } from 'react';
 
 import { selectDrafts } from '../../redux/draftsSlice';
-import { isBlankForm } from '../../services/checklist/faultForms';
+import { isEdited } from '../../utils/faultForm';
 import useConfirm from '../common/useConfirm';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
@@ -15,18 +15,30 @@ export default function useFaultForm(formKey, onSaved) {
   const { faults, store } = useRuntime();
   const confirm = useConfirm();
   const stored = () => selectDrafts(store.getState()).forms[formKey];
-  const [initialValues] = useState(() => ({ severity: stored()?.severity, description: stored()?.description }));
+  const [opened] = useState(stored);
 
   const form = useForm({
-    initialValues,
+    initialValues: { severity: opened?.severity, description: opened?.description },
     schema: faultSchema,
     async onSubmit() {
+      if (!stored().vehicle) throw new Error('Say which vehicle the fault is on, at the top of this sheet.');
       onSaved(await faults.save(formKey));
     },
   });
 
+  const agrees = (act) =>
+    confirm({
+      title: `${act} this fault?`,
+      message: 'The office will not hear of it.',
+      confirmLabel: `${act} fault`,
+      cancelLabel: 'Keep it',
+      destructive: true,
+    });
+
   return {
     form,
+    lowest: opened?.min_severity,
+    isSaved: Boolean(opened?.client_id),
     noteDescription: (description) => faults.edit(formKey, { description }),
 
     chooseSeverity(severity) {
@@ -35,17 +47,11 @@ export default function useFaultForm(formKey, onSaved) {
     },
 
     async discard() {
-      const agreed =
-        !stored() ||
-        isBlankForm(stored()) ||
-        (await confirm({
-          title: 'Discard this fault?',
-          message: 'The office will not hear of it.',
-          confirmLabel: 'Discard fault',
-          cancelLabel: 'Keep it',
-          destructive: true,
-        }));
-      if (agreed) faults.discard(formKey);
+      if (!stored() || !isEdited(stored()) || (await agrees('Discard'))) faults.discard(formKey);
+    },
+
+    async remove() {
+      if (await agrees('Remove')) faults.remove(opened);
     },
   };
 }

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useEffect, useRef } from 'react';
 import { isUnsent } from '../../utils/isUnsent';
+import { mostPressingFirst } from '../../utils/vehicleFaults';
 import useOpenDraft from '../checklist/useOpenDraft';
 import useNow from '../common/useNow';
 import useRuntime from '../common/useRuntime';
@@ -16,12 +17,13 @@ const RECENT_RECORDS = 5;
 const SENT_FAULTS = 3;
 const ASKS_FOR_READING = 7 * DAY;
 
-/** Every fault that the office lacks, then the latest few that were reported or answered in the last day. */
+/** Every fault that the office lacks. Of those reported or answered in the last day, the worst few and each Critical. */
 function faultsToShow(defects, now) {
   const isNews = ({ created_at, acknowledged_at, resolved_at }) =>
     now - Date.parse(resolved_at ?? acknowledged_at ?? created_at) < DAY;
-  const sent = defects.filter((defect) => !isUnsent(defect) && isNews(defect));
-  return [...defects.filter(isUnsent), ...sent.slice(0, SENT_FAULTS)];
+  const sent = defects.filter((defect) => !isUnsent(defect) && isNews(defect)).sort(mostPressingFirst);
+  const isShown = ({ severity, status }, at) => at < SENT_FAULTS || (severity === 'critical' && status !== 'resolved');
+  return [...defects.filter(isUnsent), ...sent.filter(isShown)];
 }
 
 /** The latest shift, if it lacks its end reading. An older one can be given its reading from its record. */

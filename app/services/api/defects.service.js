@@ -8,11 +8,12 @@ export const listDefects = (api, params) => api.get('/defects', { params }).then
 export const getDefect = (api, id) => api.get(`/defects/${id}`).then(dataOf);
 export const getPhotoBytes = (api, path) => api.get(path, { responseType: 'arraybuffer' }).then(dataOf);
 
-export function addPhoto(api, defectId, { client_id, photo }) {
+/** @param {string} holder the path of the fault or the answer that it is a photo of */
+export function addPhoto(api, holder, { client_id, photo }) {
   const form = new FormData();
   form.append('client_id', client_id);
   form.append('photo', photo);
   const headers = { 'Content-Type': 'multipart/form-data' };
-  return api.post(`/defects/${defectId}/photos`, form, { headers, timeout: PHOTO_TIMEOUT }).then(dataOf);
+  return api.post(`${holder}/photos`, form, { headers, timeout: PHOTO_TIMEOUT }).then(dataOf);
 }
 export const stepDefect = (api, id, step) => api.patch(`/defects/${id}`, step).then(dataOf);

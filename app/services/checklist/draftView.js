@@ -1,29 +1,99 @@
-import { checklistProgress, isAnswered, prestartStatus } from '@prestart/domain';
+import { checklistProgress, faultsOf, isAnswered, owedBy, sectionsOf } from '@prestart/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { isBlankForm } from './faultForms';
+import { answerId } from '../../redux/draftsSlice';
+import { isEdited } from '../../utils/faultForm';
 
-// What the screens read off a member's drafts: `{draft, forms, openForm}`, as in redux/draftsSlice.js.
+// What is read off a member's drafts: `{draft, forms, openForm}`, as in redux/draftsSlice.js.
 
-export const holdsCritical = (draft) => Boolean(draft) && prestartStatus(Object.values(draft.answers)) === 'unfit';
+/**
+ * A run's sections and items, unit after unit. Here an item's `id` is its answer's, `item_id` is the checklist's own,
+ * and `sectionIndex` counts over the whole run. A section that `opens` its unit is that unit's first.
+ */
+export const outlineOf = weakMapMemoize((units) => {
+  const sections = units
+    .flatMap((unit) => sectionsOf(unit.template.items).map((section, at) => ({ ...section, unit, opens: at === 0 })))
+    .map(({ unit, items, ...section }, sectionIndex) => ({
+      ...section,
+      unit,
+      items: items.map((item) => ({
+        ...item,
+        id: answerId(unit.vehicle.id, item.key),
+        item_id: item.id,
+        vehicle: unit.vehicle,
+        sectionIndex,
+      })),
+    }));
+  return { sections, items: sections.flatMap((section) => section.items) };
+});
 
-export const progressOf = (draft) => checklistProgress(draft?.template.items ?? [], draft?.answers);
+export const itemsOf = (draft, unit) =>
+  draft ? outlineOf(draft.units).items.filter((item) => !unit || item.vehicle.id === unit.vehicle.id) : [];
 
-/** The required items among `items` that still need an answer. */
-export const stillToAnswer = (draft, items) =>
-  items.filter((item) => item.required && !isAnswered(draft?.answers[item.id]));
+/** The saved faults of a run, or of one of its units, each with its vehicle and item. */
+export const savedFaults = (draft, unit) =>
+  itemsOf(draft, unit)
+    .filter(({ id }) => draft.answers[id]?.faults)
+    .flatMap(({ id, key, label, vehicle }) =>
+      draft.answers[id].faults.map((fault) => ({ ...fault, answer_id: id, vehicle, item_key: key, item_label: label })),
+    );
 
-/** Whether an item has a fault with words or photos that were never saved. */
-export const isHalfTyped = ({ forms }, itemId) => Boolean(forms[itemId]) && !isBlankForm(forms[itemId]);
+/** The units that hold a saved Critical fault. */
+export function unfitUnits(draft) {
+  const critical = savedFaults(draft).filter((fault) => fault.severity === 'critical');
+  return (draft?.units ?? []).filter((unit) => critical.some((fault) => fault.vehicle.id === unit.vehicle.id));
+}
 
-export const halfTypedItem = (ownDrafts) =>
-  ownDrafts.draft?.template.items.find((item) => isHalfTyped(ownDrafts, item.id));
+export const hasMeter = (vehicle) => vehicle.meter !== 'none';
 
-/** Faults or repairs that belong to no item of this checklist, such as one reported during a shift. */
+/** Whether an answer lacks the photo that the office asks for. */
+export function owesPhoto(item, answer, input) {
+  if (!item.photo_required || !answer) return false;
+  const photo_count = [input, ...faultsOf(answer)].flatMap((holder) => holder?.photos ?? []).length;
+  return owedBy(item, { value: answer.value, photo_count }).includes('photo');
+}
+
+export function isDone({ answers, inputs }, item) {
+  const [answer, input] = [answers[item.id], inputs[item.id]];
+  const awaitsEnter = Boolean(input?.typed) && answer?.reading === undefined;
+  return isAnswered(answer) && !awaitsEnter && !owesPhoto(item, answer, input);
+}
+
+function isBegun({ answers, inputs }, { id }) {
+  const { note, typed, photos } = inputs[id] ?? {};
+  return Boolean(answers[id] || note?.trim() || typed || photos?.length);
+}
+
+export const meterRowId = (unit) => `${unit.id} meter`;
+
+/** What stands between a draft and Submit: required items, optional ones that were begun, and meter readings. */
+export const stillToAnswer = weakMapMemoize((draft) =>
+  (draft ? outlineOf(draft.units).sections : []).flatMap(({ unit, opens, items }, sectionIndex) => [
+    ...(opens && hasMeter(unit.vehicle) && unit.odometer == null
+      ? [{ id: meterRowId(unit), label: 'Meter reading', sectionIndex }]
+      : []),
+    ...items.filter((item) => (item.required || isBegun(draft, item)) && !isDone(draft, item)),
+  ]),
+);
+
+export const progressOf = (draft) => checklistProgress(itemsOf(draft), draft?.answers);
+
+/** The forms that hold work and are not on screen, each with its `key`. */
+export const formsPutAside = weakMapMemoize((forms, openForm) =>
+  Object.entries(forms)
+    .filter(([key, form]) => key !== openForm && isEdited(form))
+    .map(([key, form]) => ({ ...form, key })),
+);
+
+/** The first of a check's own half-typed faults, if it has one. */
+export const unsavedInRun = ({ forms }) => formsPutAside(forms, null).find((form) => form.answer_id);
+
+/** Faults or repairs that belong to none of these items, such as one reported during a shift. */
 export const offChecklist = (entries, items) =>
   entries.filter((entry) => !items.some((item) => item.key === entry.item_key));
 
 /** A check that is cut short has not shown the repairs on the items it never reached. They wait for the next driver. */
-export function repairsReached({ repairs, template, answers }) {
-  const unreached = template.items.filter((item) => !answers[item.id]);
-  return offChecklist(repairs, unreached);
+export function repairsReached(draft, unit) {
+  const unreached = itemsOf(draft, unit).filter((item) => !draft.answers[item.id]);
+  return offChecklist(unit.repairs, unreached);
 }

@@ -20,7 +20,8 @@ export const SENDERS = {
   async photo(api, { subject, body }, photoFiles) {
     const photo = await photoFiles.formPart(body.name);
     if (!photo) throw new ApiFailure(PHOTO_GONE);
-    await addPhoto(api, subject, { client_id: body.client_id, photo });
+    const holder = body.item_id ? `/prestarts/${subject}/answers/${body.item_id}` : `/defects/${subject}`;
+    await addPhoto(api, holder, { client_id: body.client_id, photo });
     return {};
   },
 };

@@ -1,4 +1,4 @@
-import { isAnswered, prestartStatus, worstSeverity } from '@prestart/domain';
+import { faultsOf, isAnswered, itemFields, prestartStatus, worstSeverity } from '@prestart/domain';
 
 // Turns what a driver did into queue items, and into records in the API's shapes for the local records.
 
@@ -19,6 +19,7 @@ export const makeItem = ({ me, vehicle, at }, kind, subject, body, needs = []) =
 /** The fields that every record has. */
 export const stamp = ({ me, vehicle }) => ({
   company_id: me.company.id,
+  company_name: me.company.name,
   driver_id: me.member.id,
   driver_name: me.member.display_name,
   vehicle_id: vehicle.id,
@@ -27,13 +28,14 @@ export const stamp = ({ me, vehicle }) => ({
   flags: [],
 });
 
-const faultBody = ({ client_id, description, severity, photos, repeat_of, created_at }) => ({
+const faultBody = ({ client_id, description, severity, photos, repeat_of, worse, created_at }) => ({
   client_id,
   description,
   severity,
   photo_count: photos.length,
   created_at,
   ...(repeat_of && { repeat_of }),
+  ...(worse && { worse }),
 });
 
 const defectRecord = (context, fault, origin) => ({
@@ -45,76 +47,119 @@ const defectRecord = (context, fault, origin) => ({
   kept_photos: fault.photos,
 });
 
-/** A kept photo's name is a UUID and `.jpg`, and that UUID is its client_id. */
-const photoItems = (context, fault, parent) =>
-  fault.photos.map((name) => {
+/**
+ * A photo's subject is its fault, or its pre-start if it has the `item_id` of an answer. A kept photo's name is a UUID
+ * and `.jpg`, and that UUID is its client_id.
+ */
+const photoItems = (context, parent, { photos, subject, ...place }) =>
+  photos.map((name) => {
     const client_id = name.replace(/\.jpg$/, '');
     return {
-      ...makeItem(context, 'photo', fault.client_id, { client_id, name }, [parent.id]),
+      ...makeItem(context, 'photo', subject, { client_id, name, ...place }, [parent.id]),
       id: itemId('photo', client_id),
     };
   });
 
-/** @param {{client_id: string, location_available: boolean}|null} shift the start to ask for along with it */
-export function prestartWork(context, draft, shift) {
-  const { template } = draft;
-  const done = template.items.filter((item) => isAnswered(draft.answers[item.id]));
-  const answers = done.map((item) => draft.answers[item.id]);
-  const faulted = done.filter((item) => draft.answers[item.id].fault);
-  const faultOf = (item) => draft.answers[item.id].fault;
+const faultPhotoItems = (context, parent, { client_id, photos }) =>
+  photoItems(context, parent, { subject: client_id, photos });
+
+function answerBody({ item, value, reading, note, photos, faults }) {
+  return {
+    item_id: item.item_id,
+    value,
+    ...(reading !== undefined && { reading }),
+    ...(note && { note }),
+    ...(photos.length > 0 && { photo_count: photos.length }),
+    ...(faults.length > 0 && { faults: faults.map(faultBody) }),
+  };
+}
+
+const lineOf = (item) => ({ ...itemFields(item), item_id: item.item_id, position: item.position });
+
+function answerRecord({ item, value, reading = null, note, photos }) {
+  return { ...lineOf(item), value, reading, note, photo_count: photos.length, photo_paths: photos };
+}
+
+/**
+ * @param {object} check one unit of a draft, with its `items` and the draft's answers
+ * @param {{client_id: string, location_available: boolean}|null} [shift] the start to ask for along with it
+ */
+export function prestartWork(context, check, shift) {
+  const { id, template, items, repairs, declared } = check;
+  const isOnRecord = (item) => isAnswered(check.answers[item.id]);
+  const answers = items.filter(isOnRecord).map((item) => {
+    const { note = '', photos = [] } = check.inputs[item.id] ?? {};
+    const answer = check.answers[item.id];
+    return { ...answer, item, note: note.trim() || null, photos, faults: faultsOf(answer) };
+  });
+  const faults = answers.flatMap((answer) => answer.faults);
 
   const head = {
-    vehicle_id: draft.vehicle.id,
+    vehicle_id: check.vehicle.id,
     template_id: template.id,
     template_version: template.version,
-    odometer: draft.odometer,
-    started_at: draft.started_at,
+    odometer: check.odometer,
+    meter: check.vehicle.meter,
+    started_at: check.started_at,
     submitted_at: context.at,
-    duration_ms: draft.spent_ms,
-    declared: draft.declared === true,
+    duration_ms: check.spent_ms,
+    declared,
+    ...(declared && repairs.length > 0 && { repairs_signed: true }),
   };
-  const item = makeItem(context, 'prestart', draft.id, {
-    client_id: draft.id,
+  const upload = makeItem(context, 'prestart', id, {
+    client_id: id,
     ...head,
-    repairs_seen: draft.repairs.map((repair) => repair.id),
-    answers: answers.map(({ fault, ...answer }) => (fault ? { ...answer, fault: faultBody(fault) } : answer)),
+    repairs_seen: repairs.map((repair) => repair.id),
+    answers: answers.map(answerBody),
     ...(shift && { shift }),
   });
 
-  const line = ({ id, section, label }) => ({ item_id: id, section, label });
   return {
-    items: [item, ...faulted.flatMap((failed) => photoItems(context, faultOf(failed), item))],
+    items: [
+      upload,
+      ...faults.flatMap((fault) => faultPhotoItems(context, upload, fault)),
+      ...answers.flatMap(({ item, photos }) =>
+        photoItems(context, upload, { subject: id, item_id: item.item_id, photos }),
+      ),
+    ],
     prestart: {
       ...stamp(context),
       ...head,
-      id: draft.id,
+      id,
       status: prestartStatus(answers),
       template_name: template.name,
-      fault_count: faulted.length,
-      worst_severity: worstSeverity(faulted.map((failed) => faultOf(failed).severity)),
-      answers: done.map((entry) => ({ ...line(entry), value: draft.answers[entry.id].value, note: null })),
-      unanswered: template.items
-        .filter((entry) => !isAnswered(draft.answers[entry.id]))
-        .map((entry) => ({ ...line(entry), required: entry.required })),
-      repairs_seen: draft.repairs,
+      fault_count: faults.length,
+      worst_severity: worstSeverity(faults.map((fault) => fault.severity)),
+      answers: answers.map(answerRecord),
+      unanswered: items.filter((item) => !isOnRecord(item)).map(lineOf),
+      kept_photos: answers.flatMap((answer) => answer.photos),
+      repairs_seen: repairs,
       shift_refused: null,
     },
-    defects: faulted.map((failed) =>
-      defectRecord(context, faultOf(failed), {
-        prestart_id: draft.id,
-        item_id: failed.id,
-        item_key: failed.key,
-        item_label: failed.label,
-      }),
+    defects: answers.flatMap(({ item, faults: reports }) =>
+      reports.map((fault) =>
+        defectRecord(context, fault, {
+          prestart_id: id,
+          item_id: item.item_id,
+          item_key: item.key,
+          item_label: item.label,
+        }),
+      ),
     ),
   };
 }
 
-export function shiftFaultWork(context, shiftId, fault) {
-  const body = { ...faultBody(fault), shift_id: shiftId };
-  const item = makeItem(context, 'fault', fault.client_id, body, [itemId('shift_start', shiftId)]);
+/** A fault that is part of no pre-start. It may have a `shift_id`, and the `item_key` and `item_label` that it is about. */
+export function faultWork(context, { shift_id = null, item_key = null, item_label = null, ...fault }) {
+  const body = {
+    ...faultBody(fault),
+    vehicle_id: context.vehicle.id,
+    ...(shift_id && { shift_id }),
+    ...(item_key && { item_key, item_label }),
+  };
+  const upload = makeItem(context, 'fault', fault.client_id, body, shift_id ? [itemId('shift_start', shift_id)] : []);
   return {
-    items: [item, ...photoItems(context, fault, item)],
-    defects: [defectRecord(context, fault, { shift_id: shiftId, item_id: null, item_key: null, item_label: null })],
+    items: [upload, ...faultPhotoItems(context, upload, fault)],
+    defects: [defectRecord(context, fault, { shift_id, item_id: null, item_key, item_label })],
   };
 }

@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 
+import { draftPhotos } from '../../redux/draftsSlice';
 import { selectAccount } from '../../redux/sessionSlice';
 import { getPhotoBytes } from '../api/defects.service';
 
@@ -9,13 +10,10 @@ const isOnServer = (photo) => photo.startsWith('/');
 const sized = (path, thumb) => (thumb ? `${path}?size=thumb` : path);
 
 function namesInUse({ drafts, localRecords, outbox }) {
-  const forms = Object.values(drafts).flatMap((ownDrafts) => [
-    ...Object.values(ownDrafts.forms),
-    ...Object.values(ownDrafts.draft?.answers ?? {}).map((answer) => answer.fault),
-  ]);
+  const records = [...Object.values(localRecords.prestarts), ...Object.values(localRecords.defects)];
   return new Set([
-    ...forms.flatMap((form) => form?.photos ?? []),
-    ...Object.values(localRecords.defects).flatMap((defect) => defect.kept_photos ?? []),
+    ...Object.values(drafts).flatMap(draftPhotos),
+    ...records.flatMap((record) => record.kept_photos ?? []),
     ...outbox.map((item) => item.body.name),
   ]);
 }

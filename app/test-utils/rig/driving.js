@@ -3,6 +3,7 @@ import { templateFor } from '@prestart/domain';
 import { selectDrafts, SHIFT_FORM } from '../../redux/draftsSlice';
 import { selectActiveShift, selectLocalRecords } from '../../redux/selectors';
 import { selectAccount } from '../../redux/sessionSlice';
+import { itemsOf } from '../../services/checklist/draftView';
 import { templatesQuery, VEHICLES_KEY } from '../../services/reads/fleetQueries';
 import { fleetView } from '../../services/reads/fleetView';
 
@@ -21,12 +22,21 @@ export function vehiclesOn(phone) {
 
 export const templatesOn = (phone) => phone.app.queryClient.getQueryData(templatesQuery({}).queryKey);
 
-export function beginCheck(phone, { vehicleId, odometer = 1000 } = {}) {
-  const vehicle = vehiclesOn(phone).find(({ id }) => !vehicleId || id === vehicleId);
-  return phone.app.checklist.begin({ vehicle, template: templateFor(templatesOn(phone), vehicle.type), odometer });
+/** A vehicle with its checklist: by default, the first that is no trailer. */
+export function unitOn(phone, vehicleId) {
+  const vehicle = vehiclesOn(phone).find(({ id, towed }) => (vehicleId ? id === vehicleId : !towed));
+  return { vehicle, template: templateFor(templatesOn(phone), vehicle.type) };
 }
 
-export const itemOf = (phone, label) => draftsOf(phone).draft.template.items.find((item) => item.label === label);
+/** With `joins`, a run of only the trailers. */
+export function beginCheck(phone, { vehicleId, odometer = 1000, trailerIds = [], joins } = {}) {
+  const trailers = trailerIds.map((id) => unitOn(phone, id));
+  return phone.app.checklist.begin({ ...unitOn(phone, vehicleId), odometer, trailers, joins });
+}
+
+/** An item of the run. Its `id` is its answer's, and the key of a form for a new fault on it. */
+export const itemOf = (phone, label, vehicleId) =>
+  itemsOf(draftsOf(phone).draft).find((item) => item.label === label && (!vehicleId || item.vehicle.id === vehicleId));
 
 export async function typeFault(phone, key, { photos = 0, ...fields }) {
   const { faults } = phone.app;
@@ -43,7 +53,7 @@ export async function saveFault(phone, key, fault) {
 
 /** Passes every unanswered item but those in `faults`: `{Mirrors: {severity, description, photos}}`. */
 export async function answerAll(phone, faults = {}) {
-  for (const item of draftsOf(phone).draft.template.items) {
+  for (const item of itemsOf(draftsOf(phone).draft)) {
     if (faults[item.label]) await saveFault(phone, item.id, faults[item.label]);
     else if (!draftsOf(phone).draft.answers[item.id]) phone.app.checklist.answer(item.id, 'pass');
   }

@@ -4,17 +4,17 @@ import { Linking, StyleSheet } from 'react-native';
 import { AppText, Button, FieldError, PhotoThumb, Row, Stack } from '../common';
 
 const SOURCES = [
-  { source: 'camera', label: 'Take photo', name: 'Take photo', icon: 'camera' },
-  { source: 'library', label: 'Choose', name: 'Choose photo', icon: 'images' },
+  { source: 'camera', words: 'Take photo', name: 'Take photo', icon: 'camera' },
+  { source: 'library', words: 'Choose', name: 'Choose photo', icon: 'images' },
 ];
 
-/** A fault's photos and the two ways to add one. Takes what `useFaultPhotos` gives. */
-export default function FaultPhotos({ photos, adding, problem, add, remove }) {
+/** Photos and the two ways to add one. Takes what `useDraftPhotos` gives. */
+export default function PhotoField({ label = 'Photos', about, photos, adding, problem, add, remove }) {
   return (
     <Stack gap="sm">
       <Row spread wrap>
         <AppText variant="label" color="soft">
-          Photos
+          {label}
         </AppText>
         <AppText variant="small" color="muted">
           {photos.length === 0 ? `Up to ${LIMITS.photosPerFault}` : `${photos.length} of ${LIMITS.photosPerFault}`}
@@ -29,13 +29,13 @@ export default function FaultPhotos({ photos, adding, problem, add, remove }) {
       )}
       {photos.length < LIMITS.photosPerFault && (
         <Row wrap>
-          {SOURCES.map(({ source, label, name, icon }) => (
+          {SOURCES.map(({ source, words, name, icon }) => (
             <Button
               key={source}
               kind="outline"
               icon={icon}
-              label={label}
-              aria-label={name}
+              label={words}
+              aria-label={about ? `${about}: ${name}` : name}
               busy={adding === source}
               disabled={adding !== null}
               onPress={() => add(source)}

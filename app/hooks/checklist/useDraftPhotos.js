@@ -1,18 +1,23 @@
 import { useState } from 'react';
 
+import useDraft from './useDraft';
 import { pickPhotos, PhotoProblem } from '../../services/device/photoPicker';
-import useDraft from '../checklist/useDraft';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
 
 const NONE = [];
 const NOT_KEPT = { message: 'The photo was not saved. Free up some storage, then try again.' };
 
-/** A fault form's photos. `adding` names the source that is open, and `problem` is why the last one wasn't added. */
-export default function useFaultPhotos(formKey) {
+/**
+ * The photos of a fault form, by its key, or of an answer, by `{answer_id}`. `adding` names the source that is open,
+ * and `problem` is why the last one wasn't added.
+ */
+export default function useDraftPhotos(place) {
   const { faults } = useRuntime();
   const confirm = useConfirm();
-  const photos = useDraft((ownDrafts) => ownDrafts.forms[formKey]?.photos ?? NONE);
+  const photos = useDraft(
+    ({ draft, forms }) => (place.answer_id ? draft?.inputs[place.answer_id] : forms[place])?.photos ?? NONE,
+  );
   const [adding, setAdding] = useState(null);
   const [problem, setProblem] = useState(null);
 
@@ -29,7 +34,7 @@ export default function useFaultPhotos(formKey) {
   async function add(source) {
     setProblem(null);
     setAdding(source);
-    await faults.addPhotos(formKey, (limit) => pick(source, limit)).catch(() => setProblem(NOT_KEPT));
+    await faults.addPhotos(place, (limit) => pick(source, limit)).catch(() => setProblem(NOT_KEPT));
     setAdding(null);
   }
 
@@ -37,7 +42,7 @@ export default function useFaultPhotos(formKey) {
     if (
       await confirm({ title: 'Remove this photo?', confirmLabel: 'Remove', cancelLabel: 'Keep it', destructive: true })
     ) {
-      faults.removePhoto(formKey, name);
+      faults.removePhoto(place, name);
     }
   }
 

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { useLeftBehind, useTrailerChange } from '../../hooks/checklist/useRunUnits';
+import { Button, Notice, Row } from '../common';
+import { VehicleSheet } from '../FaultReport/ReportSheet';
+
+/** Picks a trailer for the run, in place of `unit` if there is one. */
+function TakeTrailer({ unit, ...button }) {
+  const { trailers, take } = useTrailerChange(unit);
+  const [isChoosing, setChoosing] = useState(false);
+  if (trailers.length === 0) return null;
+  return (
+    <>
+      <Button kind="outline" icon="swap-horizontal" {...button} onPress={() => setChoosing(true)} />
+      <VehicleSheet
+        open={isChoosing}
+        title="Which trailer instead?"
+        vehicles={trailers.map(({ vehicle }) => vehicle)}
+        onChoose={(chosen) => take(trailers.find(({ vehicle }) => vehicle === chosen))}
+        onClose={() => setChoosing(false)}
+      />
+    </>
+  );
+}
+
+/** The two ways on without one of a run's trailers. The other units' answers stay. */
+export default function TrailerActions({ unit, small }) {
+  const { leave } = useTrailerChange(unit);
+  const shared = { small, style: { flexGrow: 1 } };
+  return (
+    <Row wrap>
+      <Button {...shared} kind={small ? 'outline' : 'filled'} label="Leave behind" haptic="warning" onPress={leave} />
+      <TakeTrailer {...shared} unit={unit} label="Swap" aria-label="Swap trailer" />
+    </Row>
+  );
+}
+
+/** Says which trailers have been reported unfit and taken out of the run. */
+export function LeftBehindNotice({ hasRoom }) {
+  const registrations = useLeftBehind();
+  if (!registrations?.length) return null;
+  return (
+    <Notice
+      tone="error"
+      icon="hand-left"
+      title={`Leave ${registrations.join(' and ')} behind`}
+      message="Reported as unfit, and no longer part of this check."
+    >
+      {hasRoom && <TakeTrailer small label="Take another trailer" />}
+    </Notice>
+  );
+}
