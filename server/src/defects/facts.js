@@ -59,9 +59,9 @@ export function cachedColumns(facts) {
 /**
  * Adds a fact to a fault, and brings the cache up to date. Needs the company's lock.
  * @param {object} given a fact as domain/ describes it, with its `received_at`, and its `id` if its maker chose one
- * @returns {Promise<object>} the fault's first report, as it now stands
+ * @returns {Promise<{shared: object, own: object}>} as from cachedColumns
  */
-export async function appendFact(tx, root, given) {
+export async function storeFact(tx, root, given) {
   const defined = Object.entries(given).filter(([, value]) => value !== undefined);
   const fact = { id: randomUUID(), ...BLANK_FACT, ...Object.fromEntries(defined) };
   const earlier = await factsOf(tx, root);
@@ -77,5 +77,11 @@ export async function appendFact(tx, root, given) {
   if (Object.entries(shared).some(([column, value]) => root[column] !== value)) {
     await tx.updateTable('defects').set(shared).where('repeat_of', '=', root.id).execute();
   }
+  return { shared, own };
+}
+
+/** The same, giving the fault's first report as it now stands. */
+export async function appendFact(tx, root, fact) {
+  const { shared, own } = await storeFact(tx, root, fact);
   return { ...root, ...shared, ...own };
 }

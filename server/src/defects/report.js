@@ -5,7 +5,7 @@ import { readForm } from '../http/forms.js';
 import { timesReceivedAt } from '../records/evidence.js';
 import { reflagShiftsOn } from '../shifts/review.js';
 import { adminEvent, driverEvents } from './events.js';
-import { appendFact, cachedColumns, firstFact } from './facts.js';
+import { cachedColumns, firstFact, storeFact } from './facts.js';
 import { findDefect, findRoot, presentReport } from './queries.js';
 
 /**
@@ -69,14 +69,16 @@ function newFault(report, { worse, follows }) {
 
 /** A repeat carries its fault's state, but counts as acknowledged only if an admin has seen the fault as it now is. */
 async function joinFault(tx, report, root, kind) {
-  const fault = await appendFact(tx, root, { ...firstFact(report), kind });
-  const status = joiningStatus(fault);
-  const seen = status === 'open' ? {} : fault;
-  const sharedColumns = Object.keys(cachedColumns([firstFact(report)]).shared);
+  const { shared, own } = await storeFact(tx, root, { ...firstFact(report), kind });
+  const status = joiningStatus({ ...shared, ...own });
+  const seen = status === 'open' ? {} : own;
   return {
-    ...newFault(report, { worse: kind === 'worse', follows: null }),
-    ...Object.fromEntries(sharedColumns.map((column) => [column, fault[column]])),
+    ...report,
+    ...shared,
     repeat_of: root.id,
+    worse: kind === 'worse',
+    follows: null,
+    repeat_count: 0,
     status,
     acknowledged_at: seen.acknowledged_at ?? null,
     acknowledged_by: seen.acknowledged_by ?? null,

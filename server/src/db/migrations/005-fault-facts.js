@@ -30,6 +30,8 @@ const SCHEMA = `
   update defects set outcome = 'repaired' where status = 'resolved';
   drop index defects_critical;
   create index defects_critical on defects (vehicle_id, resolved_at) where critical_spans is not null;
+  drop index defects_repeated_by;
+  create index defects_repeated_by on defects (driver_id, status, created_at, repeat_of) where repeat_of is not null;
   create index defects_repeated_on on defects (company_id, created_at) where repeat_of is not null;
   create index defects_following on defects (follows) where follows is not null;
   create index defects_deferred on defects (deferred_until) where deferred_until is not null and repeat_of is null`;
