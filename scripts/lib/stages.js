@@ -13,7 +13,7 @@ const APP = join(ROOT, 'app');
 const fromApp = createRequire(join(APP, 'package.json'));
 
 /** The app's unit tests that reach code or fakes which differ between iOS and Android. */
-const PLATFORM_TESTS = '__tests__/(device/|notifications/|onPhones)';
+const PLATFORM_TESTS = '__tests__/(device/|notifications/(pushGateway|receiving)|onPhones)';
 const SCENARIOS = testsIn(['e2e/scenarios'], '.js');
 
 const WEB_BUILD = { name: 'web build', args: ['scripts/build-web.js'] };
