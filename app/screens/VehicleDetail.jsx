@@ -1,4 +1,5 @@
 import { NothingHere, Notice, Page, PagedList } from '../components/common';
+import ReportFault from '../components/FaultReport/ReportFault';
 import DefectRow from '../components/RecordLists/DefectRow';
 import VehicleHistory from '../components/VehicleDetail/VehicleHistory';
 import VehicleSummary from '../components/VehicleDetail/VehicleSummary';
@@ -26,6 +27,7 @@ export default function VehicleDetail({ route: { params } }) {
                   message="No shift can start on it until every Critical fault is resolved."
                 />
               )}
+              <ReportFault vehicle={vehicle} />
             </>
           )
         }

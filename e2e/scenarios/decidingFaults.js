@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { scenario } from '#scenario';
 
-import { beginCheck, driverPhone } from '../support/driving.js';
+import { beginCheck, describeFault, driverPhone } from '../support/driving.js';
 import { atDefect, BRAKES, officePhone, reportFault } from '../support/office.js';
 
 const TYRE = { Tyres: { severity: 'minor', description: 'Tread looks low' } };
@@ -25,8 +25,10 @@ scenario.everywhere("a Minor goes through regrade, note and repair to the next d
 
   await office.tap('Add note');
   await office.fill('Note', 'Tyre ordered');
+  await office.pickPhoto('Choose photo');
+  await office.see('Photo 1');
   await office.tap('Save note');
-  await office.see('Note added');
+  await office.see(/^Photo 1 of step/);
 
   await office.tap('Resolve');
   await office.fill('Resolution note', 'Fitted a new tyre');
@@ -119,8 +121,31 @@ scenario(
       (await office.texts()).filter((text) => rows.includes(text)),
       rows,
     );
+
+    const driver = await driverPhone(world, fleet.driver);
+    await beginCheck(driver);
+    await driver.see(/Deferred until .*: Booked in/);
+    await driver.see(/^No repair needed · /);
+    await driver.notSee(/Repaired/);
   },
 );
+
+scenario('photos that could not be sent with a note wait on the page until they are', async (world) => {
+  const fleet = await world.api.fleet();
+  await reportFault(world, fleet, TYRE);
+  const office = await atDefect(world, fleet.owner, 'Tread looks low');
+  await office.tap('Add note');
+  await office.fill('Note', 'See the wear');
+  await office.pickPhoto('Choose photo');
+  await office.see('Photo 1');
+  office.link.refuse(/^POST .*photos$/, { status: 503, message: 'Busy' });
+  await office.tap('Save note');
+  await office.see('1 photo not sent');
+  office.link.refuse(null);
+  await office.tap('Send photos again');
+  await office.see(/^Photo 1 of step/);
+  await office.notSee('1 photo not sent');
+});
 
 scenario('a vehicle’s page has its condition, last check and history, or says that it has none', async (world) => {
   const fleet = await world.api.fleet();
@@ -134,6 +159,10 @@ scenario('a vehicle’s page has its condition, last check and history, or says 
   await office.tap(/^Vehicle · VAN456.*Never checked/);
   await office.see('None yet');
   await office.notSee('Fit');
+  await office.tap('Report a fault');
+  await describeFault(office, { severity: 'Major', description: 'Door will not lock' });
+  await office.tap('Report fault');
+  await office.see(/^Defect · Door will not lock/);
   await office.back();
   await office.tap(/^Vehicle · ABC123/);
   for (const text of ['Unfit to drive', 'Checked by', 'Sam Lee', /^Defect · No brakes/, /^Defect · Tread.*Resolved/]) {

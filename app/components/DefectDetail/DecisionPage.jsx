@@ -6,10 +6,21 @@ import Fault from './Fault';
 import RegradeSheet from './RegradeSheet';
 import ResolveSheet from './ResolveSheet';
 import useFaultDecisions from '../../hooks/faults/useFaultDecisions';
-import { Button, Page, Row } from '../common';
+import { counted } from '../../utils/counted';
+import { Button, Notice, Page, Row } from '../common';
 
 const SHARE = { flexGrow: 1 };
 const NOTE = { name: 'note', label: 'Note', hint: 'Parts ordered, booked in. Only admins see it.' };
+
+function UnsentPhotos({ count, isSending, error, retry }) {
+  if (count === 0) return null;
+  if (isSending) return <Notice icon="cloud-upload-outline" title={`Sending ${counted(count, 'photo')}`} />;
+  return (
+    <Notice tone="error" title={`${counted(count, 'photo')} not sent`} message={error?.message}>
+      <Button small kind="outline" label="Send photos again" onPress={retry} />
+    </Notice>
+  );
+}
 
 function Action(props) {
   return <Button small kind="outline" style={SHARE} {...props} />;
@@ -17,7 +28,7 @@ function Action(props) {
 
 /** A fault as an admin sees it, with all that they can do about it. */
 export default function DecisionPage({ defect, onRefresh }) {
-  const { acknowledge, isAcknowledging, noting, regrading, deferring, resolving } = useFaultDecisions(defect);
+  const { acknowledge, isAcknowledging, noting, regrading, deferring, resolving, uploads } = useFaultDecisions(defect);
   const isUnresolved = defect.status !== 'resolved';
   const isWaiting = needsResponse(defect);
   const footer = (
@@ -29,6 +40,7 @@ export default function DecisionPage({ defect, onRefresh }) {
   return (
     <Page onRefresh={onRefresh} footer={isUnresolved && footer}>
       <Fault defect={defect}>
+        <UnsentPhotos {...uploads} />
         <Row wrap>
           <Action label="Add note" onPress={noting.open} />
           {isUnresolved && <Action label="Change severity" onPress={regrading.open} />}

@@ -3,6 +3,7 @@ import { SEVERITY_LABELS } from '@prestart/domain';
 import { excerpt } from '../../utils/excerpt';
 import { stepTitle } from '../../utils/timelineLines';
 import { AppText, Button, FormFailure, Notice, Sheet, Stack, TextField } from '../common';
+import PhotoField from '../FaultReport/PhotoField';
 
 function Changes({ changes, onAccept }) {
   return (
@@ -23,7 +24,17 @@ function Changes({ changes, onAccept }) {
  * and `extras` below it. If the fault changes or is resolved meanwhile, it says so by the button and keeps what was
  * typed.
  */
-export default function DecisionSheet({ defect, sheet, title, field, extras, submitLabel, disabled, children }) {
+export default function DecisionSheet({
+  defect,
+  sheet,
+  title,
+  field,
+  extras,
+  withPhotos,
+  submitLabel,
+  disabled,
+  children,
+}) {
   const { form, beaten, changes } = sheet;
   const isBarred = beaten || changes.length > 0 || disabled;
   const subtitle = `${SEVERITY_LABELS[defect.severity]}: ${excerpt(defect.worst_description)}`;
@@ -32,6 +43,7 @@ export default function DecisionSheet({ defect, sheet, title, field, extras, sub
       {children}
       <TextField multiline form={form} {...field} />
       {extras}
+      {withPhotos && <PhotoField {...sheet.photos} />}
       {beaten && (
         <Notice
           tone="warning"

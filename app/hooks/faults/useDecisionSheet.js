@@ -1,7 +1,9 @@
 import { changesSince } from '@prestart/domain';
 import { useRef, useState } from 'react';
 
+import usePickedPhotos from './usePickedPhotos';
 import { newId } from '../../services/device/ids';
+import useLeaveGuard from '../common/useLeaveGuard';
 import useSession from '../common/useSession';
 import { useNoteSheet } from '../common/useSheetForm';
 
@@ -30,19 +32,22 @@ export default function useDecisionSheet({ defect, send, decides = true, ...form
   const { member } = useSession();
   const [seen, setSeen] = useState(defect.revision);
   const attemptId = useAttemptId();
+  const photos = usePickedPhotos();
   const isMoot = decides && defect.status === 'resolved';
 
   const sheet = useNoteSheet({
     ...formOptions,
     needed: !isMoot,
     async onSubmit(values) {
-      await send({ ...values, client_id: attemptId.of(values), base_revision: seen });
+      await send({ ...values, client_id: attemptId.of(values), base_revision: seen }, photos.photos);
       attemptId.forget();
+      photos.handOver();
       sheet.form.resetForm();
     },
   });
 
   const { form } = sheet;
+  useLeaveGuard(photos.photos.length > 0 && !form.dirty && !isMoot);
   const isSettled = !form.isSubmitting;
   // Its own resolution, whose answer was lost, may be sent again to finish with its photos.
   const isOwn = defect.resolved_by === member.id && defect.resolution_note === form.values.resolution_note?.trim();
@@ -52,6 +57,7 @@ export default function useDecisionSheet({ defect, send, decides = true, ...form
   }
   return {
     ...sheet,
+    photos,
     beaten: isSettled && isMoot && !isOwn,
     changes: isSettled && decides && !isMoot ? changesSince(defect.timeline, seen) : [],
     acceptChanges,

@@ -1,9 +1,9 @@
 import { calendarDay, defectStepSchema, faultEventSchema, SEVERITY_LABELS } from '@prestart/domain';
 
 import useDecisionSheet from './useDecisionSheet';
+import useStepPhotoUploads from './useStepPhotoUploads';
 import { RESOURCE } from '../../constants/resources';
-import { addDefectEvent } from '../../services/api/decisions.service';
-import { stepDefect } from '../../services/api/defects.service';
+import { addDefectEvent, stepDefect } from '../../services/api/defects.service';
 import { showFailure, showToast } from '../../utils/toast';
 import { useLatestAlerts, useMarkRead } from '../alerts/useAlerts';
 import useRemoteAction from '../common/useRemoteAction';
@@ -27,18 +27,21 @@ export default function useFaultDecisions(defect) {
   const options = { invalidates: AFFECTED, onSuccess: useMarkItsAlertsRead(defect) };
   const changeStatus = useRemoteAction((api, body) => stepDefect(api, defect.id, body), options);
   const addEvent = useRemoteAction((api, body) => addDefectEvent(api, defect.id, body), options);
+  const uploads = useStepPhotoUploads(defect.id);
 
   const eventSheet = (initialValues, titleOf) => ({
     defect,
     initialValues: { ...initialValues, note: '' },
     schema: faultEventSchema,
-    async send(body) {
+    async send(body, photos) {
       await addEvent.mutateAsync(body);
       showToast({ title: titleOf(body) });
+      uploads.send(body.client_id, photos);
     },
   });
 
   return {
+    uploads,
     isAcknowledging: changeStatus.isPending,
     acknowledge: () =>
       changeStatus.mutate({ status: 'acknowledged', base_revision: defect.revision }, { onError: showFailure }),
@@ -61,13 +64,14 @@ export default function useFaultDecisions(defect) {
         job_ref: '',
       },
       schema: defectStepSchema,
-      async send({ repaired_by, job_ref, ...body }) {
+      async send({ repaired_by, job_ref, ...body }, photos) {
         const work = body.outcome === 'repaired' && { repaired_by, job_ref };
-        const { returns_to_service, current_registration } = await changeStatus.mutateAsync({
+        const { returns_to_service, current_registration, timeline } = await changeStatus.mutateAsync({
           ...body,
           ...work,
         });
         showToast({ title: returns_to_service ? `${current_registration} is back in service` : 'Fault resolved' });
+        uploads.send(timeline.find(({ step }) => step === 'resolved').id, photos);
       },
     }),
   };

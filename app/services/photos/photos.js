@@ -2,7 +2,7 @@ import { fromByteArray } from 'base64-js';
 
 import { draftPhotos } from '../../redux/draftsSlice';
 import { selectAccount } from '../../redux/sessionSlice';
-import { getPhotoBytes } from '../api/defects.service';
+import { addPhoto, getPhotoBytes } from '../api/defects.service';
 
 const NOT_SAVED = "Photo not saved: this phone's storage is full or failing. Free some space and try again.";
 
@@ -21,6 +21,7 @@ function namesInUse({ drafts, localRecords, outbox }) {
 /** Photos wherever they are. Each is named by its path on the server, or by the name it is kept under here. */
 export function createPhotos({ store, save, clients, tokens, photoFiles, sentLog }) {
   const account = () => selectAccount(store.getState());
+  const held = new Set();
   let keeping = 0;
 
   return {
@@ -34,6 +35,21 @@ export function createPhotos({ store, save, clients, tokens, photoFiles, sentLog
       } finally {
         keeping -= 1;
       }
+    },
+
+    /** Keeps a picked photo that no stored form names, until it is released or sent, or the app is closed. */
+    async hold(uri) {
+      let name;
+      await this.keep(uri, (kept) => held.add((name = kept)));
+      return name;
+    },
+
+    release: (name) => held.delete(name),
+
+    /** Sends a held photo now, not by the queue. A kept name is a UUID and `.jpg`, and that UUID is its client_id. */
+    async sendHeld(api, holder, name) {
+      await addPhoto(api, holder, { client_id: name.replace(/\.jpg$/, ''), photo: await photoFiles.formPart(name) });
+      held.delete(name);
     },
 
     /** A source for expo-image. */
@@ -55,7 +71,7 @@ export function createPhotos({ store, save, clients, tokens, photoFiles, sentLog
       const [names, sent] = await Promise.all([photoFiles.names(), sentLog.photoNames()]);
       if (keeping > 0) return;
       const used = namesInUse(store.getState());
-      const unused = names.filter((name) => !used.has(name) && !sent.includes(name));
+      const unused = names.filter((name) => !used.has(name) && !held.has(name) && !sent.includes(name));
       if (unused.length > 0 && (await save())) await Promise.all(unused.map(photoFiles.remove));
     },
   };
