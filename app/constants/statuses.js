@@ -42,6 +42,7 @@ export const STATUS_LOOKS = Object.freeze({
     clock: look('Phone clock wrong', 'warning', 'time'),
     conflict: look('Shifts clash', 'error', 'git-compare'),
     unfit_vehicle: look('Unfit vehicle driven', 'error', 'hand-left'),
+    archived_vehicle: look('Archived vehicle driven', 'warning', 'archive'),
     after_deactivation: look('Sent after deactivation', 'warning', 'person-remove'),
     location_unavailable: look(WORDS.locationUnavailable, 'warning', 'location-outline'),
   },

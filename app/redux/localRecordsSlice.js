@@ -45,7 +45,7 @@ function forgetFact(state, { subject, body }) {
 function storeRefusal(state, prestartId, reason) {
   put(
     state.prestarts,
-    { id: prestartId, shift_refused: reason },
+    { id: prestartId, shift_refused: reason, refused_here: false },
     reason === 'vehicle_unfit' && { unfit_seq: state.seq },
   );
 }
@@ -74,7 +74,7 @@ const localRecords = createSlice({
       storeRefusal(state, prestartId, reason);
     },
     startRefused(state, { payload: { prestartId, reason } }) {
-      state.prestarts[prestartId].shift_refused = reason;
+      put(state.prestarts, { id: prestartId, shift_refused: reason, refused_here: true });
     },
     localRecordsPruned(state, { payload: { now, busyIds } }) {
       removeWhere(

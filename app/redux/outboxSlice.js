@@ -6,7 +6,7 @@ import { accountErased, faultsDetached, itemsDiscarded, itemSent, workRecorded, 
  * @typedef {object} OutboxItem one write that waits to be sent; the slice holds them in the order they happened
  * @property {string} id
  * @property {string} account
- * @property {'prestart'|'shift_start'|'shift_end'|'shift_correction'|'fault'|'photo'} kind
+ * @property {'prestart'|'shift_start'|'shift_end'|'shift_correction'|'trailer_attach'|'trailer_detach'|'fault'|'photo'} kind
  * @property {string} subject the id of the pre-start, shift or defect that it makes or adds to
  * @property {string[]} needs ids of the items that must be stored first
  * @property {object} body

@@ -1,4 +1,4 @@
-import { groupDigits } from '@prestart/domain';
+import { formatReading, meterName } from '@prestart/domain';
 
 import { Button, LabelledValue, Page } from '../components/common';
 import ReportedFaults from '../components/FaultReport/ReportedFaults';
@@ -7,7 +7,9 @@ import OwnTrack from '../components/Shift/OwnTrack';
 import ShiftCard from '../components/Shift/ShiftCard';
 import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftOver from '../components/Shift/ShiftOver';
+import ShiftTrailers from '../components/Shift/ShiftTrailers';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
+import StartCorrection from '../components/Shift/StartCorrection';
 import useMyShift from '../hooks/shifts/useMyShift';
 
 export default function ActiveShift({ navigation, route }) {
@@ -21,8 +23,17 @@ export default function ActiveShift({ navigation, route }) {
       <LocationBanner />
       <ShiftCard shift={shift}>
         <OwnTrack shift={shift} />
-        <LabelledValue label="Start odometer" value={groupDigits(shift.start_odometer)} />
+        {shift.start_odometer !== null && (
+          <>
+            <LabelledValue
+              label={meterName(shift.meter, 'Start')}
+              value={formatReading(shift.start_odometer, shift.meter)}
+            />
+            <StartCorrection shift={shift} />
+          </>
+        )}
       </ShiftCard>
+      <ShiftTrailers shift={shift} />
       <ShiftFault shift={shift} />
       <ReportedFaults title="Faults this shift" defects={defects} />
     </Page>

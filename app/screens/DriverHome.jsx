@@ -9,6 +9,7 @@ import ReportFault from '../components/FaultReport/ReportFault';
 import LocationBanner from '../components/Map/LocationBanner';
 import SyncBadge from '../components/Outbox/SyncBadge';
 import ShiftCard from '../components/Shift/ShiftCard';
+import ShiftTrailers from '../components/Shift/ShiftTrailers';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
 import LastUpdated from '../components/VehiclePicker/LastUpdated';
 import useSession from '../hooks/common/useSession';
@@ -33,6 +34,7 @@ export default function DriverHome({ navigation }) {
           >
             <ReportFault shift={shift} />
           </ShiftCard>
+          <ShiftTrailers shift={shift} />
         </>
       ) : (
         <ReportFault />

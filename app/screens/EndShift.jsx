@@ -1,3 +1,5 @@
+import { shiftCombination } from '@prestart/domain';
+
 import { Button, Page, Panel } from '../components/common';
 import ReportedFaults from '../components/FaultReport/ReportedFaults';
 import EndReading from '../components/Shift/EndReading';
@@ -10,8 +12,8 @@ export default function EndShift({ route }) {
   if (isOver) return <ShiftOver />;
   return (
     <Page footer={<Button label="End shift" icon="flag" onPress={form.submit} />}>
-      <Panel icon="truck" title={shift.registration} subtitle={shift.vehicle_name}>
-        <EndReading autoFocus form={form} shift={shift} />
+      <Panel icon="truck" title={shiftCombination(shift)} subtitle={shift.vehicle_name}>
+        {shift.start_odometer !== null && <EndReading autoFocus form={form} shift={shift} />}
       </Panel>
       <Panel
         icon="construct-outline"

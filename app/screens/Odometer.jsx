@@ -1,9 +1,17 @@
-import { WORDS } from '@prestart/domain';
+import { hasMeter, WORDS } from '@prestart/domain';
 
 import { Button, FormFailure, NothingHere, Notice, Page, Panel, StatusPill } from '../components/common';
 import UnfitNotice from '../components/FaultReport/UnfitNotice';
 import StartReading from '../components/Shift/StartReading';
+import ChosenTrailers from '../components/VehiclePicker/ChosenTrailers';
+import useConnection from '../hooks/common/useConnection';
 import useOdometer from '../hooks/shifts/useOdometer';
+
+const IN_USE = { message: 'You can check it now, and start once their shift has ended.' };
+const IN_USE_OFFLINE = {
+  tone: 'warning',
+  message: 'That was so when this phone last had signal. You can check it now, and will be asked if it is free.',
+};
 
 function cannotCheck(vehicle) {
   if (!vehicle) return { title: 'This vehicle was archived', message: 'Go back and pick another.' };
@@ -12,7 +20,8 @@ function cannotCheck(vehicle) {
 }
 
 export default function Odometer({ route }) {
-  const { vehicle, template, form, refresh } = useOdometer(route.params.vehicleId);
+  const { vehicle, template, form, trailers, refresh } = useOdometer(route.params);
+  const { offline } = useConnection();
   if (!template) {
     return (
       <Page centered>
@@ -30,18 +39,17 @@ export default function Odometer({ route }) {
   return (
     <Page footer={<Button label="Continue" onPress={form.submit} />}>
       <UnfitNotice vehicle={vehicle} advice="You can still check it, but no shift starts until this is resolved." />
-      {vehicle.in_use && !isUnfit && (
-        <Notice title={WORDS.vehicleInUse} message="You can check it now, and start once their shift has ended." />
-      )}
+      {vehicle.in_use && !isUnfit && <Notice title={WORDS.vehicleInUse} {...(offline ? IN_USE_OFFLINE : IN_USE)} />}
       <Panel
         icon="truck"
         title={vehicle.registration}
         subtitle={vehicle.name}
         action={<StatusPill kind="condition" value={vehicle.condition} />}
       >
-        <StartReading form={form} vehicle={vehicle} autoFocus={!isUnfit} />
-        <FormFailure form={form} />
+        {hasMeter(vehicle.meter) && <StartReading form={form} vehicle={vehicle} autoFocus={!isUnfit} />}
       </Panel>
+      <ChosenTrailers {...trailers} />
+      <FormFailure form={form} />
     </Page>
   );
 }

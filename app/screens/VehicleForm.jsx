@@ -1,4 +1,4 @@
-import { Button, FormFailure, Notice, Page, Panel, TextField } from '../components/common';
+import { Button, FormFailure, Notice, Page, Panel, Segments, SwitchRow, TextField } from '../components/common';
 import Opened from '../components/Setup/Opened';
 import VehicleTypeField from '../components/Setup/VehicleTypeField';
 import { useAllVehicles } from '../hooks/setup/useSetupReads';
@@ -6,8 +6,22 @@ import useVehicleForm from '../hooks/vehicles/useVehicleForm';
 
 const MISSING = { title: 'Vehicle not found', message: 'Go back and pick one from the list.' };
 
+const METER_OPTIONS = [
+  { value: 'km', label: 'Km' },
+  { value: 'mi', label: 'Miles' },
+  { value: 'hours', label: 'Hours' },
+  { value: 'none', label: 'None' },
+];
+
+function meterHint(meter, vehicle) {
+  if (meter === null) return 'Until you choose, readings show no unit.';
+  if (meter === 'none') return 'Drivers are asked for no reading.';
+  const isChange = vehicle?.meter && vehicle.meter !== meter && vehicle.last_odometer !== null;
+  return isChange ? 'Earlier records keep their own unit.' : 'Drivers give a reading at each check.';
+}
+
 function Form({ vehicle }) {
-  const { form, checklist, setArchived, archiving } = useVehicleForm(vehicle);
+  const { form, checklist, setTowed, setArchived, archiving } = useVehicleForm(vehicle);
   return (
     <Page
       footer={
@@ -28,6 +42,23 @@ function Form({ vehicle }) {
         />
         <TextField optional form={form} name="name" label="Name" placeholder="Make and model" autoCapitalize="words" />
         <VehicleTypeField form={form} name="type" label="Type" placeholder="Pick below, or type your own" />
+      </Panel>
+      <Panel rows>
+        <SwitchRow
+          icon="truck-trailer"
+          title="Towed"
+          subtitle="A trailer is checked with its truck, and joins that shift."
+          value={form.values.towed}
+          onChange={setTowed}
+        />
+      </Panel>
+      <Panel icon="speedometer-outline" title="Meter" subtitle={meterHint(form.values.meter, vehicle)}>
+        <Segments
+          label="Meter"
+          options={METER_OPTIONS}
+          value={form.values.meter}
+          onChange={(meter) => form.setFieldValue('meter', meter)}
+        />
       </Panel>
       <Notice
         tone={checklist ? 'accent' : 'neutral'}

@@ -6,12 +6,17 @@ const SEARCH_FROM = 6;
 
 const groupOf = (vehicle) => (vehicle.archived ? 'Archived' : 'Active');
 
+function iconOf({ archived, towed }) {
+  if (archived) return 'archive-outline';
+  return towed ? 'truck-trailer' : 'truck';
+}
+
 export default function Vehicles({ navigation }) {
   const { query, vehicles, total, setSearch, lacksChecklist } = useVehicleList();
 
   const renderRow = (vehicle) => (
     <ListRow
-      icon={vehicle.archived ? 'archive-outline' : 'truck'}
+      icon={iconOf(vehicle)}
       title={vehicle.registration}
       subtitle={[vehicle.name, vehicle.type].filter(Boolean).join(' · ')}
       trailing={!vehicle.archived && <Pill {...conditionLook(vehicle)} />}

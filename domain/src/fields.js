@@ -2,7 +2,7 @@ import { boolean, number, string } from 'yup';
 
 import { LIMITS } from './limits.js';
 import { asTyped, numbersMeant } from './numbers.js';
-import { groupDigits, readOdometer } from './odometer.js';
+import { groupDigits } from './odometer.js';
 import { toE164 } from './phone.js';
 import { plainDigits, tidyLine, tidyText } from './text.js';
 
@@ -85,19 +85,4 @@ export function decimalField(label) {
     })
     .min(-LIMITS.reading, range)
     .max(LIMITS.reading, range);
-}
-
-export function odometerField(label) {
-  const whole = `${label} must be a whole number, with no decimal point.`;
-  const range = `${label} must be between 0 and ${groupDigits(LIMITS.odometer)}.`;
-  return number()
-    .transform((_, typed) => {
-      if (typeof typed !== 'string') return typeof typed === 'number' || typed === null ? typed : NaN;
-      return typed.trim() === '' ? undefined : readOdometer(typed);
-    })
-    .typeError(whole)
-    .required(`${label} is required.`)
-    .integer(whole)
-    .min(0, range)
-    .max(LIMITS.odometer, range);
 }

@@ -46,7 +46,7 @@ function deriveEnd(shift) {
 function deriveReadings(shift) {
   const corrections = factsOf(shift, 'correction');
   const corrected = (field) => corrections.findLast((fact) => fact[field] != null)?.[field];
-  const given_start_odometer = shift.given_start_odometer ?? shift.start_odometer;
+  const given_start_odometer = shift.given_start_odometer ?? shift.start_odometer ?? null;
   return {
     corrections,
     given_start_odometer,

@@ -1,4 +1,4 @@
-import { groupDigits } from './odometer.js';
+import { formatReading } from './odometer.js';
 import { endsOf, trailersOn, withShiftFacts } from './shiftFacts.js';
 
 /** A vehicle and its trailers, as "ABC123 + TRL1 + TRL2". */
@@ -44,12 +44,15 @@ export function shiftAlertWords(event) {
   return { title, body: body(event) };
 }
 
+/** An end dated at the shift's own, and given afterwards, is only its reading. */
+const isOnlyReading = (shift, end) => end.kind === 'driver_end' && end.at === shift.end_at && end.end_odometer != null;
+
 function laterEndInWords(shift, end) {
-  const reading = end.end_odometer == null ? '' : `, reading ${groupDigits(end.end_odometer)}`;
-  const name = end.by_name ?? shift.driver_name;
   if (end.kind === 'admin_end') return `${end.by_name ?? 'The office'} also ended this shift: ${end.reason}`;
-  if (end.at === shift.end_at) return `${name} gave the end reading later${reading.replace(', reading', ':')}`;
-  return `${name} ended this shift on their phone${reading}`;
+  const name = end.by_name ?? shift.driver_name;
+  const reading = end.end_odometer != null && formatReading(end.end_odometer, shift.meter);
+  if (isOnlyReading(shift, end)) return `${name} gave the end reading later: ${reading}`;
+  return `${name} ended this shift on their phone${reading ? `, reading ${reading}` : ''}`;
 }
 
 function correctionInWords(shift, correction, index) {
@@ -58,13 +61,11 @@ function correctionInWords(shift, correction, index) {
     ...shift,
     facts: shift.facts.filter((f) => f.kind !== 'correction' || earlier.has(f)),
   });
+  const shown = (reading) => formatReading(reading, shift.meter);
   const changes = ['start', 'end']
     .map((which) => [which, before[`${which}_odometer`], correction[`${which}_odometer`]])
     .filter(([, , to]) => to != null)
-    .map(
-      ([which, from, to]) =>
-        `the ${which} reading${from == null ? '' : ` from ${groupDigits(from)}`} to ${groupDigits(to)}`,
-    );
+    .map(([which, from, to]) => `the ${which} reading${from == null ? '' : ` from ${shown(from)}`} to ${shown(to)}`);
   return `${correction.by_name} corrected ${changes.join(' and ')}: ${correction.reason}`;
 }
 
@@ -75,13 +76,12 @@ function correctionInWords(shift, correction, index) {
 export function shiftNotes(stored) {
   const shift = withShiftFacts(stored);
   const uncounted = endsOf(shift).slice(shift.status === 'auto_closed' ? 0 : 1);
-  const isReading = (end) => end.kind === 'driver_end' && end.at === shift.end_at;
   return [
     ...uncounted
       .filter((end) => end.kind !== 'auto_close')
       .map((end) => ({
         id: end.id,
-        at: (isReading(end) && end.received_at) || end.at,
+        at: (isOnlyReading(shift, end) && end.received_at) || end.at,
         text: laterEndInWords(shift, end),
       })),
     ...shift.corrections.map((fact, index) => ({

@@ -19,7 +19,10 @@ export const latestEnd = (shift) => shift.end_at ?? autoCloseTime(shift.start_at
 
 /** Closed by an admin or the 16-hour rule, and recent enough for its driver to know the end reading. */
 export const awaitsReading = (shift, now) =>
-  !isUnderWay(shift) && shift.end_odometer == null && now - ms(shift.end_at) < SPANS.lateReading;
+  !isUnderWay(shift) &&
+  shift.start_odometer != null &&
+  shift.end_odometer == null &&
+  now - ms(shift.end_at) < SPANS.lateReading;
 
 /**
  * Why a pre-start can't put its vehicle on the road at a time, or null: a key of SHIFT_REFUSALS.

@@ -13,7 +13,7 @@ export const WORDS = Object.freeze({
   repairsDeclaration: 'I have reviewed the repairs listed.',
 });
 
-/** Why a shift did not start, by the code that the API gives. */
+/** Why a shift did not start or a trailer did not join one, by the code that the API gives. */
 export const SHIFT_REFUSALS = Object.freeze({
   vehicle_unfit: WORDS.vehicleUnfit,
   vehicle_archived: 'This vehicle has been archived. Choose another, or contact admin.',
@@ -23,6 +23,10 @@ export const SHIFT_REFUSALS = Object.freeze({
   prestart_used: 'This pre-start has already started a shift. Do a new pre-start.',
   prestart_expired: 'This pre-start is more than 12 hours old. Do a new pre-start.',
   prestart_superseded: 'The vehicle has been driven since this pre-start. Do a new pre-start.',
+  not_a_trailer: 'This vehicle is not a trailer, so it can’t be towed.',
+  trailer_attached: 'This trailer is already on your shift.',
+  too_many_trailers: 'A shift can tow at most 4 trailers. Drop one first.',
+  shift_ended: 'This shift has ended, so it can take no trailer.',
 });
 
 export const SEVERITY_LABELS = Object.freeze({ minor: 'Minor', major: 'Major', critical: 'Critical' });

@@ -5,21 +5,22 @@ import fc from 'fast-check';
 
 import {
   defectStepSchema,
-  endOdometerSchema,
+  endReadingSchema,
   faultSchema,
   groupDigits,
+  hasTenths,
   LIMITS,
   odometerWarning,
   passcodeSchema,
   phoneSchema,
   searchKey,
-  startOdometerSchema,
+  startReadingSchema,
   tidyText,
   vehicleSchema,
 } from '../src/index.js';
 import { holds, messageOf } from './support.js';
 
-const reading = (odometer) => startOdometerSchema.validateSync({ odometer }).odometer;
+const reading = (odometer) => startReadingSchema(null).validateSync({ odometer }).odometer;
 
 test('a phone number is the same however it is typed', () => {
   for (const phone of [
@@ -72,7 +73,7 @@ test('an odometer reading is the same however it is typed', () => {
 });
 
 test('an ambiguous or impossible reading is refused with its cause', () => {
-  const problem = (odometer) => messageOf(startOdometerSchema, { odometer });
+  const problem = (odometer) => messageOf(startReadingSchema(null), { odometer });
   for (const typed of [12.5, '12.5', '1.200', '12,5', '1e3', '0x10', 'abc', true, [5]]) {
     assert.match(problem(typed), /^Odometer must be a whole number/, String(typed));
   }
@@ -80,9 +81,27 @@ test('an ambiguous or impossible reading is refused with its cause', () => {
   for (const typed of ['', ' ', null, undefined]) assert.equal(problem(typed), 'Odometer is required.');
 });
 
+test("a reading is in its meter's unit, and only an hour meter's tenths are dropped", () => {
+  const onMeter = (meter, odometer) => startReadingSchema(meter).validateSync({ odometer }).odometer;
+  for (const typed of ['1234.5', '1234,5', '1,234.56 h']) {
+    assert.deepEqual([onMeter('hours', typed), hasTenths(typed, 'hours')], [1234, true]);
+  }
+  assert.deepEqual([onMeter('hours', '1,234'), hasTenths('1,234', 'hours')], [1234, false]);
+  assert.equal(onMeter('mi', '1,200 miles'), 1200);
+  for (const odometer of ['1234.5', '1200 mi']) {
+    assert.match(messageOf(startReadingSchema('km'), { odometer }), /^Odometer must be a whole number of km/);
+  }
+  assert.equal(messageOf(startReadingSchema('hours'), {}), 'Hour meter is required.');
+  assert.equal(messageOf(startReadingSchema('none'), {}), null);
+  assert.equal(odometerWarning(1101, 1000, 'hours'), 'This is 101 h more than the last recorded reading, 1,000 h.');
+});
+
 test('the end reading is at least the start reading', () => {
-  assert.match(messageOf(endOdometerSchema(1000), { end_odometer: '900' }), /at least the start reading, 1,000/);
-  assert.equal(messageOf(endOdometerSchema(1000), { end_odometer: '1,000' }), null);
+  assert.match(
+    messageOf(endReadingSchema({ start_odometer: 1000 }), { end_odometer: '900' }),
+    /at least the start reading, 1,000/,
+  );
+  assert.equal(messageOf(endReadingSchema({ start_odometer: 1000 }), { end_odometer: '1,000' }), null);
 });
 
 test('a lower reading or a jump over 2,000 warns', () => {

@@ -1,3 +1,4 @@
+import { combinationName } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -55,7 +56,7 @@ export default function LiveDrivers({ drivers }) {
           noun="Shift"
           leading={<Initials name={driver.driver_name} size={36} />}
           title={driver.driver_name}
-          details={[driver.registration, `since ${time(driver.start_at)}`]}
+          details={[combinationName([driver, ...driver.trailers]), `since ${time(driver.start_at)}`]}
           marks={[whereabouts(driver, now), ...driver.flags.map((flag) => statusLook('flag', flag))]}
           onPress={() => open(driver)}
         />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { whoHas } from '../../utils/combination';
 import { counted } from '../../utils/counted';
 import { conditionLook } from '../../utils/readiness';
 import RecordRow from '../RecordLists/RecordRow';
@@ -15,14 +16,10 @@ export default function ReadinessRow({ vehicle }) {
   return (
     <RecordRow
       noun="Vehicle"
-      icon="truck"
+      icon={vehicle.towed ? 'truck-trailer' : 'truck'}
       tone={condition.tone}
       title={vehicle.registration}
-      details={[
-        vehicle.name,
-        vehicle.faults.length > 0 && counted(vehicle.faults.length, 'fault'),
-        vehicle.in_use_by && `with ${vehicle.in_use_by}`,
-      ]}
+      details={[vehicle.name, vehicle.faults.length > 0 && counted(vehicle.faults.length, 'fault'), ...whoHas(vehicle)]}
       marks={[condition, ...(vehicle.last_checked_at || vehicle.faults.length > 0 ? [today] : [])]}
       onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })}
     />

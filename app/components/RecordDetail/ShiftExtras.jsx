@@ -7,6 +7,7 @@ import useRoutePoints from '../../hooks/location/useRoutePoints';
 import useAdminEndShift from '../../hooks/shifts/useAdminEndShift';
 import { Button, Loaded } from '../common';
 import RouteMap from '../Map/RouteMap';
+import AdminCorrection from '../Shift/AdminCorrection';
 import LateReading from '../Shift/LateReading';
 
 const REASON = { name: 'reason', label: 'Reason', hint: 'The driver sees this, and it stays on the record.' };
@@ -59,6 +60,7 @@ export default function ShiftExtras({ shift }) {
     <>
       {shift.driver_id === member.id && awaitsReading(shift, now) && <LateReading shift={shift} />}
       <Route shift={shift} />
+      {isAdmin && Boolean(shift.received_at) && <AdminCorrection shift={shift} />}
       {isAdmin && Boolean(shift.received_at) && <AdminEnd shift={shift} />}
     </>
   );

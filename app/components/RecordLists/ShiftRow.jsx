@@ -1,3 +1,4 @@
+import { combinationName, everyTrailerOf } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import RecordRow from './RecordRow';
@@ -11,12 +12,13 @@ export default function ShiftRow({ shift, hideDriver, timeOnly }) {
   const navigation = useNavigation();
   const when = useWhen(timeOnly);
   const marks = shiftMarks(shift, useSession().isAdmin);
+  const combination = combinationName([shift, ...everyTrailerOf(shift)]);
   return (
     <RecordRow
       noun="Shift"
       icon="speedometer-outline"
       tone={marks[0].tone}
-      title={hideDriver ? `Shift · ${shift.registration}` : shift.registration}
+      title={hideDriver ? `Shift · ${combination}` : combination}
       details={[
         !hideDriver && shift.driver_name,
         when(shift.start_at),

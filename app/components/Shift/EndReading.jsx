@@ -1,21 +1,29 @@
-import { groupDigits } from '@prestart/domain';
+import { formatReading, meterName, odometerWarning, readOdometer } from '@prestart/domain';
+import { useEffect } from 'react';
 
-import { FormFailure, TextField } from '../common';
-import { READING_INPUT } from './readingInput';
+import ReadingField from './ReadingField';
+import StartCorrection from './StartCorrection';
+import { FormFailure } from '../common';
 
-/** The field for a shift's end odometer, and why its form failed. */
+/** The field for a shift's end reading. One that is refused, or far off, may mean that the start reading was wrong. */
 export default function EndReading({ form, shift, autoFocus }) {
+  const { start_odometer: start, meter } = shift;
+  const { validateForm } = form;
+  useEffect(() => void validateForm(), [start, validateForm]);
+
+  const reading = readOdometer(form.values.end_odometer, meter);
+  const doubtsStart = form.submitCount > 0 && Boolean(odometerWarning(reading, start, meter));
   return (
     <>
-      <TextField
-        {...READING_INPUT}
+      <ReadingField
         autoFocus={autoFocus}
         form={form}
         name="end_odometer"
-        label="End odometer"
-        hint={`Start reading: ${groupDigits(shift.start_odometer)}`}
-        onSubmitEditing={form.submit}
+        meter={meter}
+        label={meterName(meter, 'End')}
+        hint={`Start reading: ${formatReading(start, meter)}`}
       />
+      <StartCorrection shift={shift} offered={doubtsStart} />
       <FormFailure form={form} />
     </>
   );

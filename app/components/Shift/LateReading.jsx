@@ -1,3 +1,4 @@
+import { meterName } from '@prestart/domain';
 import { useState } from 'react';
 
 import useLateReading from '../../hooks/shifts/useLateReading';
@@ -9,7 +10,7 @@ function ReadingSheet({ shift, onClose }) {
   return (
     <Sheet
       title={`End reading for ${shift.registration}`}
-      subtitle="What the odometer showed when you finished."
+      subtitle={`What the ${meterName(shift.meter).toLowerCase()} showed when you finished.`}
       {...sheet}
     >
       <EndReading form={form} shift={shift} />

@@ -1,4 +1,4 @@
-import { SECOND } from '@prestart/domain';
+import { SECOND, shiftCombination } from '@prestart/domain';
 
 import useCompanyTime from '../../hooks/common/useCompanyTime';
 import useNow from '../../hooks/common/useNow';
@@ -19,7 +19,7 @@ function Elapsed({ since }) {
 export default function ShiftCard({ shift, action, children }) {
   const { time } = useCompanyTime();
   return (
-    <Panel icon="truck" tone="accent" title={shift.registration} subtitle={shift.vehicle_name} action={action}>
+    <Panel icon="truck" tone="accent" title={shiftCombination(shift)} subtitle={shift.vehicle_name} action={action}>
       <Stack gap="xs">
         <AppText variant="small" color="muted">
           On shift since {time(shift.start_at)}

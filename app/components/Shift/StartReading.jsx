@@ -1,23 +1,23 @@
-import { groupDigits } from '@prestart/domain';
+import { formatReading, meterName, meterUnit } from '@prestart/domain';
 
+import ReadingField from './ReadingField';
 import { useOdometerDoubt } from '../../hooks/shifts/useOdometer';
-import { Notice, TextField } from '../common';
-import { READING_INPUT } from './readingInput';
+import { Notice } from '../common';
 
 /** The reading before a check, beside the vehicle's last one. One far from that gets a warning, which never blocks. */
 export default function StartReading({ form, vehicle, autoFocus }) {
-  const last = vehicle?.last_odometer;
-  const doubt = useOdometerDoubt(form.values.odometer, last);
+  const { last_odometer: last, meter } = vehicle ?? {};
+  const doubt = useOdometerDoubt(form.values.odometer, last, meter);
+  const first = `No reading${meterUnit(meter) ? ` in ${meterUnit(meter)}` : ''} has been recorded yet.`;
   return (
     <>
-      <TextField
-        {...READING_INPUT}
+      <ReadingField
         autoFocus={autoFocus}
         form={form}
         name="odometer"
-        label="Odometer"
-        hint={last == null ? 'No reading has been recorded yet.' : `Last reading: ${groupDigits(last)}`}
-        onSubmitEditing={form.submit}
+        meter={meter}
+        label={meterName(meter)}
+        hint={last == null ? first : `Last reading: ${formatReading(last, meter)}`}
       />
       {doubt && !form.errorOf('odometer') && <Notice tone="warning" title="Check the reading" message={doubt} />}
     </>

@@ -1,5 +1,6 @@
 import { statusLook } from '../../constants/statuses';
 import { SPACE } from '../../constants/tokens';
+import { whoHas } from '../../utils/combination';
 import { counted } from '../../utils/counted';
 import { faultLine, groundingFault } from '../../utils/vehicleFaults';
 import { AppText, Icon, Row, Stack, StatusPill, Touch } from '../common';
@@ -13,7 +14,7 @@ function troubleOf(vehicle) {
 /** A vehicle in the picker, with its registration large enough to match against the plate in the dark. */
 export default function VehicleChoice({ vehicle, onPress }) {
   const { registration, name, type, condition, in_use } = vehicle;
-  const details = [name, type].filter(Boolean).join(' · ');
+  const details = [name, type, ...whoHas(vehicle)].filter(Boolean).join(' · ');
   const trouble = troubleOf(vehicle);
   const { label, tone } = statusLook('condition', condition);
   const spoken = [registration, in_use && statusLook('condition', 'in_use').label, label, details, trouble];

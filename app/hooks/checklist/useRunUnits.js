@@ -1,4 +1,4 @@
-import { startOdometerSchema, templateFor } from '@prestart/domain';
+import { startReadingSchema, templateFor } from '@prestart/domain';
 import { shallowEqual } from 'react-redux';
 
 import useDraft from './useDraft';
@@ -29,7 +29,7 @@ export function useMeterForm(unit, onSaved) {
   const { checklist } = useRuntime();
   return useForm({
     initialValues: { odometer: String(unit.odometer ?? '') },
-    schema: startOdometerSchema,
+    schema: startReadingSchema(unit.vehicle.meter),
     onSubmit({ odometer }) {
       checklist.setOdometer(unit.id, odometer);
       onSaved();

@@ -13,6 +13,8 @@ const KINDS = {
   shift_start: { noun: 'Shift start', icon: 'play-outline' },
   shift_end: { noun: 'Shift end', icon: 'flag-outline' },
   shift_correction: { noun: 'Corrected reading', icon: 'create-outline' },
+  trailer_attach: { noun: 'Trailer attached', icon: 'link-outline' },
+  trailer_detach: { noun: 'Trailer dropped', icon: 'unlink-outline' },
   fault: { noun: 'Fault', icon: 'construct-outline' },
   photo: { noun: 'Photo', icon: 'image-outline' },
   points: { noun: 'Route', icon: 'navigate-outline' },

@@ -1,10 +1,12 @@
-import { adminEndSchema, isUnderWay } from '@prestart/domain';
+import { adminEndSchema, endsOf, isUnderWay } from '@prestart/domain';
 
 import { endShift } from '../../services/api/shifts.service';
 import { showToast } from '../../utils/toast';
 import useRemoteAction, { useClientId } from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
 import { useNoteSheet } from '../common/useSheetForm';
+
+const TOO_LATE = { tone: 'info', title: 'This shift had already ended', message: 'Your reason is kept on its record.' };
 
 /** The sheet in which an admin ends a shift that its driver forgot. */
 export default function useAdminEndShift(shift) {
@@ -19,8 +21,9 @@ export default function useAdminEndShift(shift) {
     initialValues: { reason: '' },
     schema: adminEndSchema,
     async onSubmit(values) {
-      await end.mutateAsync(values);
-      showToast({ title: `${shift.registration} is free for the next driver` });
+      const ended = await end.mutateAsync(values);
+      const hasCounted = ended.status === 'ended' && endsOf(ended)[0].id === client_id;
+      showToast(hasCounted ? { title: `${shift.registration} is free for the next driver` } : TOO_LATE);
     },
   });
 }

@@ -1,4 +1,4 @@
-import { endOdometerSchema, groupDigits, odometerWarning } from '@prestart/domain';
+import { endReadingSchema, endsOf, formatReading, meterName, odometerWarning, trailersOn } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -12,6 +12,28 @@ import useShiftFault from '../faults/useShiftFault';
 
 const NOT_SAVED = { tone: 'error', title: 'The end of your shift is not saved', message: 'Keep the app open.' };
 
+function summaryOf(shift, reading, now) {
+  const { start_at, start_odometer: start, meter } = shift;
+  const used =
+    start === null ? '' : `, and ${formatReading(reading - start, meter)} on the ${meterName(meter).toLowerCase()}`;
+  const isDoubtful = start !== null && odometerWarning(reading, start, meter);
+  const doubt = `That is a ${meter === 'hours' ? 'lot' : 'long way'}: check the reading.`;
+  const trailers = trailersOn(shift).map((trailer) => trailer.registration);
+  return [
+    `${elapsed(start_at, now)} on shift${used}.`,
+    isDoubtful ? doubt : 'Tracking will stop.',
+    ...(trailers.length > 0 ? [`This also drops ${trailers.join(' and ')}.`] : []),
+  ].join(' ');
+}
+
+/** The driver's end is the shift's last fact, and may have come too late to set its time. */
+function outcomeOf(shift) {
+  if (shift.status === 'ended' && endsOf(shift)[0].id === shift.facts.at(-1).id) return { title: 'Shift ended' };
+  const title =
+    shift.status === 'auto_closed' ? 'This shift was closed after 16 hours' : 'This shift had already ended';
+  return { tone: 'info', title, message: 'Your end is kept on its record.' };
+}
+
 /** The end reading and its confirmation. A half-typed fault is asked about first. */
 export default function useEndShift(id) {
   const navigation = useNavigation();
@@ -20,7 +42,6 @@ export default function useEndShift(id) {
   const { shift, defects, isRunning } = useMyShift(id);
   const fault = useShiftFault();
   const [isLeaving, setLeaving] = useState(false);
-  const start = shift?.start_odometer ?? 0;
 
   const dropsFault = () =>
     confirm({
@@ -34,17 +55,14 @@ export default function useEndShift(id) {
   const agrees = (reading) =>
     confirm({
       title: `End your shift on ${shift.registration}?`,
-      message: [
-        `${elapsed(shift.start_at, clock.now())} on shift, and ${groupDigits(reading - start)} on the odometer.`,
-        odometerWarning(reading, start) ? 'That is a long way: check the reading.' : 'Tracking will stop.',
-      ].join(' '),
+      message: summaryOf(shift, reading, clock.now()),
       confirmLabel: 'End shift now',
       cancelLabel: 'Not yet',
     });
 
   const form = useForm({
     initialValues: { end_odometer: '' },
-    schema: endOdometerSchema(start),
+    schema: endReadingSchema(shift ?? {}),
     async onSubmit({ end_odometer }) {
       if (fault.isPutAside && !(await dropsFault())) return fault.open(shift);
       if (!(await agrees(end_odometer))) return undefined;
@@ -54,7 +72,7 @@ export default function useEndShift(id) {
       const ended = await shifts.end(end_odometer, shift);
       navigation.popToTop();
       if (!ended) return showToast({ tone: 'info', title: 'This shift had already ended' });
-      return showToast(ended.saved ? { title: 'Shift ended' } : NOT_SAVED);
+      return showToast(ended.saved ? outcomeOf(ended.shift) : NOT_SAVED);
     },
   });
 

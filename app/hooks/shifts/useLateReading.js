@@ -1,4 +1,4 @@
-import { endOdometerSchema, groupDigits, odometerWarning } from '@prestart/domain';
+import { endReadingSchema, formatReading, odometerWarning } from '@prestart/domain';
 
 import { showToast } from '../../utils/toast';
 import useConfirm from '../common/useConfirm';
@@ -15,18 +15,18 @@ export default function useLateReading(shift, onClose) {
 
   const meansIt = (reading) =>
     confirm({
-      title: `${groupDigits(reading - start)} in one shift?`,
-      message: 'That is a long way. The reading can’t be changed once it is saved.',
+      title: `${formatReading(reading - start, shift.meter)} in one shift?`,
+      message: `That is a ${shift.meter === 'hours' ? 'lot' : 'long way'}. Once it is saved, only an admin can correct it.`,
       confirmLabel: 'Save it',
       cancelLabel: 'Change it',
     });
 
   return useSheetForm({
     initialValues: { end_odometer: '' },
-    schema: endOdometerSchema(start),
+    schema: endReadingSchema(shift),
     onClose,
     async onSubmit({ end_odometer }) {
-      if (odometerWarning(end_odometer, start) && !(await meansIt(end_odometer))) return;
+      if (odometerWarning(end_odometer, start, shift.meter) && !(await meansIt(end_odometer))) return;
       const added = await shifts.addReading(shift, end_odometer);
       onClose();
       if (!added) showToast({ tone: 'info', title: 'This shift already has its reading' });

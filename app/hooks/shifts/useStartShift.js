@@ -1,6 +1,7 @@
 import { startRefusal, toIso } from '@prestart/domain';
 
 import useActiveShift from './useActiveShift';
+import useInUseWarning from './useInUseWarning';
 import useNow from '../common/useNow';
 import useRuntime from '../common/useRuntime';
 import useLocationAccess from '../location/useLocationAccess';
@@ -12,12 +13,22 @@ export default function useStartShift() {
   const { shifts } = useRuntime();
   const { isAvailable } = useLocationAccess();
   const { shift } = useActiveShift();
+  const tryWithWarning = useInUseWarning();
   const at = toIso(useNow());
   return {
     canStart: (prestart) =>
       !FINAL_REFUSALS.includes(prestart.shift_refused) &&
       prestart.sync !== 'attention' &&
-      !startRefusal({ at, prestart, driverBusy: !!shift, prestartUsed: !!prestart.shift }),
-    start: (prestart) => shifts.start(prestart, { locationAvailable: isAvailable }),
+      !startRefusal({
+        at,
+        prestart,
+        vehicleTowed: prestart.towed,
+        driverBusy: !!shift,
+        prestartUsed: !!prestart.shift,
+      }),
+    start: (prestart) =>
+      tryWithWarning(prestart, (evenIfInUse) =>
+        shifts.start(prestart, { locationAvailable: isAvailable, evenIfInUse }),
+      ),
   };
 }

@@ -15,8 +15,14 @@ const RELOADS = { invalidates: [RESOURCE.vehicles, RESOURCE.dashboard] };
 async function addVehicle(api, client_id, values) {
   const stored = await createVehicle(api, { ...values, client_id });
   // A retry gets back what the first try stored, which misses anything corrected since.
-  const current = Object.keys(values).every((field) => (stored[field] ?? '') === values[field]);
+  const current = Object.keys(values).every((field) => stored[field] === values[field]);
   return current ? stored : changeVehicle(api, stored.id, values);
+}
+
+/** What the fleet's other driven vehicles read, if they agree. Otherwise no unit is chosen for the admin. */
+function usualMeterOf(vehicles) {
+  const meters = new Set(vehicles.filter(({ towed, meter }) => !towed && meter).map(({ meter }) => meter));
+  return meters.size === 1 ? [...meters][0] : null;
 }
 
 /** Adds a vehicle, or edits, archives and restores the one given, which may be reloaded meanwhile. */
@@ -24,10 +30,13 @@ export default function useVehicleForm(vehicle) {
   const clientId = useClientId();
   const confirm = useConfirm();
   const templates = useAllTemplates().data;
+  const usualMeter = usualMeterOf(useAllVehicles().data ?? []);
   const [initialValues] = useState({
     registration: vehicle?.registration ?? '',
     name: vehicle?.name ?? '',
     type: vehicle?.type ?? '',
+    towed: vehicle?.towed ?? false,
+    meter: vehicle ? vehicle.meter : usualMeter,
   });
   // Only edited fields are sent, so that another admin's edits to the rest hold. One that was sent once always is,
   // since a save with no answer may have landed.
@@ -70,6 +79,12 @@ export default function useVehicleForm(vehicle) {
   return {
     form,
     checklist: templates && templateFor(templates, form.values.type),
+    /** A trailer seldom has a meter. */
+    setTowed(towed) {
+      const drivenMeter = initialValues.towed ? usualMeter : initialValues.meter;
+      const towedMeter = initialValues.towed ? initialValues.meter : 'none';
+      form.setValues({ ...form.values, towed, meter: towed ? towedMeter : drivenMeter });
+    },
     setArchived,
     archiving: archiving.isPending,
   };

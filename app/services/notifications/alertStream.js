@@ -12,8 +12,8 @@ const BACKOFF = { first: SECOND, longest: 20 * SECOND, jitter: 0.5 };
  * @param {string} options.server
  * @param {() => Promise<string|null>} options.getToken
  * @param {number|null} options.position the last alert already had; null means from now
- * @param {(event: {type: 'ready'|'alert'|'changed', data: object, position: number, openedAt: number}) => void}
- *   options.onEvent `openedAt` is the server's time when this connection began
+ * @param {(event: {type: 'ready'|'alert'|'changed'|'fleet', data: object, position: number, openedAt: number})
+ *   => void} options.onEvent `openedAt` is the server's time when this connection began
  * @param {(status?: number) => void} options.onDrop
  * @returns {{reopen: () => void, close: () => void}}
  */

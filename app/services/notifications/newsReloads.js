@@ -30,6 +30,7 @@ export function createNewsReloads({ reload, session, store }, isInFront) {
     records: paced(PROMPTLY, short(ofResources(...RECORDS))),
     fitness: paced(PROMPTLY, ofResources(RESOURCE.vehicles)),
     setup: paced(PROMPTLY, ofResources(RESOURCE.templates, RESOURCE.members, RESOURCE.invites)),
+    fleet: paced(3 * SECOND, ofResources(RESOURCE.vehicles, RESOURCE.templates)),
     longLists: paced(SELDOM, (query) => isList(query) && isLong(query)),
     usage: paced(SELDOM, ofResources(RESOURCE.vehicles)),
     routes: paced(SELDOM, ofResources(RESOURCE.points)),
@@ -49,6 +50,11 @@ export function createNewsReloads({ reload, session, store }, isInFront) {
     /** Something changed that raised no alert for this admin. */
     changed() {
       if (isInFront()) run('records', 'fitness', 'setup', 'longLists', 'routes');
+    },
+
+    /** The same for a driver, who may be picking a vehicle. One on shift is alerted to what concerns them. */
+    fleetChanged() {
+      if (isInFront() && !selectActiveShift(store.getState())) run('fleet');
     },
 
     stop: () => Object.values(jobs).forEach((job) => job.cancel()),

@@ -105,6 +105,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
         // Changes that raised no alert are not replayed, so a stream that opens may have missed some.
         if (event.type === 'ready') [register, sendReceipts, runtime.refresh].forEach(tryNow);
         if (event.type === 'changed') news.changed();
+        if (event.type === 'fleet') news.fleetChanged();
         if (!connection.isReachable(server)) connection.probe(server);
         if (event.type === 'alert') take(event.data, Date.parse(event.data.created_at) < event.openedAt);
         if (announcer.isIdle()) memory.moveTo(position);

@@ -91,7 +91,11 @@ export function createOutbox({
   }
 
   async function noteFailure(entry, failure) {
-    if (entry.kind === 'shift_start' && !entry.body.started_offline && failure.code in SHIFT_REFUSALS) {
+    if (
+      ['shift_start', 'trailer_attach'].includes(entry.kind) &&
+      !entry.body.started_offline &&
+      failure.code in SHIFT_REFUSALS
+    ) {
       store.dispatch(refusalReceived({ prestartId: entry.body.prestart_id, reason: failure.code }));
       store.dispatch(itemWithdrawn({ id: entry.id }));
       return;

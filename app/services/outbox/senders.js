@@ -1,7 +1,7 @@
 import { addPhoto, reportDefect } from '../api/defects.service';
 import { ApiFailure } from '../api/failure';
 import { submitPrestart } from '../api/prestarts.service';
-import { correctShift, endShift, startShift } from '../api/shifts.service';
+import { attachTrailer, correctShift, detachTrailer, endShift, startShift } from '../api/shifts.service';
 
 const PHOTO_GONE = { status: 410, code: 'photo_gone', message: 'This photo is no longer on the phone.' };
 
@@ -16,6 +16,8 @@ export const SENDERS = {
   shift_start: async (api, { body }) => ({ shift: await startShift(api, body) }),
   shift_end: async (api, { subject, body }) => ({ shift: await endShift(api, subject, body) }),
   shift_correction: async (api, { subject, body }) => ({ shift: await correctShift(api, subject, body) }),
+  trailer_attach: async (api, { subject, body }) => ({ shift: await attachTrailer(api, subject, body) }),
+  trailer_detach: async (api, { subject, body }) => ({ shift: await detachTrailer(api, subject, body) }),
   fault: async (api, { body }) => ({ defects: [await reportDefect(api, body)] }),
   async photo(api, { subject, body }, photoFiles) {
     const photo = await photoFiles.formPart(body.name);

@@ -1,10 +1,15 @@
-import { faultsWithReports, isUnderWay, latestReading, vehicleCondition } from '@prestart/domain';
+import { faultsWithReports, latestReading, trailersOn, vehicleCondition } from '@prestart/domain';
+
+/** A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news. */
+const isOldNews = (endAt, vehicle) => Date.parse(endAt) < Date.parse(vehicle.last_checked_at);
 
 function readingsOf(prestarts, shifts) {
   return [
     ...prestarts.map(({ submitted_at, odometer }) => [submitted_at, odometer]),
     ...shifts.map(latestReading).map(({ at, odometer }) => [at, odometer]),
-  ].sort(([a], [b]) => Date.parse(a) - Date.parse(b));
+  ]
+    .filter(([, odometer]) => odometer != null)
+    .sort(([a], [b]) => Date.parse(a) - Date.parse(b));
 }
 
 /** The vehicles that the server has called unfit since its list was asked for. */
@@ -13,12 +18,25 @@ const refusedSince = (seq, localRecords) =>
     .filter((prestart) => prestart.unfit_seq > seq)
     .map((prestart) => prestart.vehicle_id);
 
+/** Whether a vehicle is in use and what it is coupled to, if this phone's shifts know better than the list. */
+function usageOf(vehicle, shifts) {
+  const spells = shifts.flatMap((shift) => [
+    ...(shift.vehicle_id === vehicle.id ? [{ until: shift.end_at, towing: trailersOn(shift) }] : []),
+    ...shift.trailers
+      .filter((trailer) => trailer.vehicle_id === vehicle.id)
+      .map((trailer) => ({ until: trailer.detached_at, towed_by: shift })),
+  ]);
+  const latest = spells.filter(({ until }) => !isOldNews(until, vehicle));
+  if (latest.length === 0) return {};
+  const { until, ...coupling } = latest.find((spell) => spell.until === null) ?? { in_use_by: null };
+  return { in_use: until === null, towing: [], towed_by: null, ...coupling };
+}
+
 /** One of the server's vehicles with the records laid over it that it doesn't reflect yet. */
 function mergeVehicle(vehicle, { defects, prestarts, shifts }, wasRefused) {
   const reports = [...defects].sort((a, b) => Date.parse(a.created_at) - Date.parse(b.created_at));
   const faults = faultsWithReports(vehicle, reports);
-  // A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news.
-  const latest = shifts.filter(({ end_at }) => !(Date.parse(end_at) < Date.parse(vehicle.last_checked_at)));
+  const latest = shifts.filter((shift) => shift.vehicle_id === vehicle.id && !isOldNews(shift.end_at, vehicle));
   const seen = prestarts.flatMap((prestart) => (prestart.repairs_seen ?? []).map((repair) => repair.id));
   return {
     ...vehicle,
@@ -26,7 +44,7 @@ function mergeVehicle(vehicle, { defects, prestarts, shifts }, wasRefused) {
     condition: wasRefused ? 'unfit' : vehicleCondition(faults.map((fault) => fault.severity)),
     repairs: vehicle.repairs.filter((repair) => !seen.includes(repair.id)),
     last_odometer: readingsOf(prestarts, latest).at(-1)?.[1] ?? vehicle.last_odometer,
-    in_use: latest.length > 0 ? latest.some(isUnderWay) : vehicle.in_use,
+    ...usageOf(vehicle, shifts),
   };
 }
 
@@ -45,12 +63,13 @@ export function fleetView(snapshot, localRecords, account) {
   const prestarts = news(localRecords.prestarts).filter(isMine);
   const shifts = news(localRecords.shifts).filter(isMine);
   const refused = refusedSince(snapshot.seq, localRecords);
-  const touched = new Set([...refused, ...[...defects, ...prestarts, ...shifts].map((entry) => entry.vehicle_id)]);
+  const units = shifts.flatMap((shift) => [shift, ...shift.trailers]);
+  const touched = new Set([...refused, ...[...defects, ...prestarts, ...units].map((entry) => entry.vehicle_id)]);
 
   return snapshot.items.map((vehicle) => {
     if (!touched.has(vehicle.id)) return vehicle;
     const its = (entries) => entries.filter((entry) => entry.vehicle_id === vehicle.id);
-    const records = { defects: its(defects), prestarts: its(prestarts), shifts: its(shifts) };
+    const records = { defects: its(defects), prestarts: its(prestarts), shifts };
     return mergeVehicle(vehicle, records, refused.includes(vehicle.id));
   });
 }
@@ -71,3 +90,7 @@ export function isKnownUnfit(snapshot, localRecords, vehicleId) {
 /** Whether the vehicle has been archived since it was picked. A driver's list leaves archived ones out. */
 export const isKnownArchived = (snapshot, vehicleId) =>
   Boolean(snapshot) && !snapshot.items.some(({ id, archived }) => id === vehicleId && !archived);
+
+/** Whether the vehicle was on a shift when this phone last heard, and the member has not ended that shift since. */
+export const isKnownInUse = (snapshot, localRecords, account, vehicleId) =>
+  Boolean(snapshot) && fleetView(snapshot, localRecords, account).some(({ id, in_use }) => id === vehicleId && in_use);

@@ -1,4 +1,4 @@
-import { awaitsReading, correctionSchema, endOdometerSchema } from '@prestart/domain';
+import { awaitsReading, correctionSchema, endReadingSchema } from '@prestart/domain';
 
 import { factWork } from './shiftWork';
 import { workRecorded } from '../../redux/events';
@@ -26,7 +26,10 @@ export function createReadings({ store, save, clock, outbox, newId }) {
   }
 
   function recordEnd(shift, typedOdometer, at) {
-    const { end_odometer } = endOdometerSchema(shift.start_odometer).validateSync({ end_odometer: typedOdometer });
+    const { end_odometer } = endReadingSchema(shift).validateSync(
+      { end_odometer: typedOdometer },
+      { stripUnknown: true },
+    );
     const body = { client_id: newId(), end_at: at, end_odometer };
     const needs = shift.corrections.map(({ id }) => itemId('shift_correction', id));
 

@@ -1,4 +1,4 @@
-import { isAdminRole } from '#domain';
+import { SECOND, isAdminRole } from '#domain';
 
 import { prepared } from '../db/prepared.js';
 import { maySee, showAlert } from './inbox.js';
@@ -7,6 +7,7 @@ import { maySee, showAlert } from './inbox.js';
 const PADDING = `:${' '.repeat(2048)}\n\n`;
 const BACKLOG_BATCH = 100;
 const STALLED_HEARTBEATS = 4;
+const FLEET_NEWS_DELAY = SECOND;
 
 const HEADERS = {
   'content-type': 'text/event-stream; charset=utf-8',
@@ -35,6 +36,7 @@ export class AlertStream {
   #latest;
   #reading = false;
   #missedHeartbeats = 0;
+  #fleetTimer = null;
 
   /** @param {import('node:http').ServerResponse} response */
   constructor(deps, { tokenId, member }, response, headers, position) {
@@ -98,8 +100,14 @@ export class AlertStream {
     this.reach(alert.seq);
   }
 
+  /** Admins hear of every change at once. Drivers need only the vehicles and checklists, and hear once for a rush. */
   nudge() {
-    if (this.#ready && isAdminRole(this.member.role)) this.#response.write('event: changed\ndata: {}\n\n');
+    const write = (event) => this.#ready && this.#response.write(`event: ${event}\ndata: {}\n\n`);
+    if (isAdminRole(this.member.role)) return void write('changed');
+    this.#fleetTimer ??= setTimeout(() => {
+      this.#fleetTimer = null;
+      write('fleet');
+    }, FLEET_NEWS_DELAY).unref();
   }
 
   heartbeat() {

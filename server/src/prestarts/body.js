@@ -1,6 +1,6 @@
 import { object } from 'yup';
 
-import { ANSWER_VALUES, DAY, LIMITS, answerProblems, paragraphField, startOdometerSchema } from '#domain';
+import { ANSWER_VALUES, DAY, LIMITS, answerProblems, paragraphField, METERS, startReadingSchema } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { checklistFault, photoCount } from '../defects/bodies.js';
@@ -11,6 +11,8 @@ import { timesReceivedAt } from '../records/evidence.js';
 import { shiftRequest } from '../shifts/bodies.js';
 
 const LONGEST_CHECK = 7 * DAY;
+
+const readingSchema = startReadingSchema(null);
 
 const answer = objectOf(
   { item_id: uuid, value: { type: 'string', enum: ANSWER_VALUES } },
@@ -28,12 +30,13 @@ export const prestartBody = objectOf(
     vehicle_id: uuid,
     template_id: uuid,
     template_version: { type: 'integer', minimum: 1, maximum: 1_000_000 },
-    odometer,
     started_at: time,
     submitted_at: time,
     answers: listOf(answer, LIMITS.templateItems),
   },
   {
+    odometer,
+    meter: { type: 'string', enum: [...METERS, null] },
     duration_ms: { type: 'number' },
     declared: flag,
     repairs_seen: listOf(uuid, LIMITS.templateItems),
@@ -89,7 +92,8 @@ export function readCheck(body, template, now) {
   const times = timesReceivedAt(now);
   const [startedAt, submittedAt] = ['started_at', 'submitted_at'].map((field) => times.take(field, body[field]));
   return {
-    odometer: readForm(startOdometerSchema, { odometer: body.odometer }).odometer,
+    odometer: body.odometer == null ? null : readForm(readingSchema, { odometer: body.odometer }).odometer,
+    meter: body.meter ?? null,
     answers: readAnswers(body, template, now),
     started_at: startedAt < submittedAt ? startedAt : submittedAt,
     submitted_at: submittedAt,

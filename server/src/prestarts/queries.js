@@ -16,6 +16,8 @@ export const presentPrestart = (row, shift = null) =>
     template_version: row.template_version,
     template_name: row.template_name,
     odometer: row.odometer,
+    meter: row.meter,
+    towed: row.towed,
     status: row.status,
     fault_count: row.fault_count,
     worst_severity: row.worst_severity,

@@ -2,28 +2,24 @@ import { isRushed, prestartStatus, toIso, worstSeverity } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { inCompany } from '../db/locks.js';
-import { insertRows, prepared } from '../db/prepared.js';
+import { insertRows } from '../db/prepared.js';
 import { notePasses } from '../defects/passes.js';
 import { markRepairsSeen } from '../defects/repairs.js';
 import { reportFaults } from '../defects/report.js';
 import { createOnce } from '../http/idempotency.js';
 import { lateWorkFlags } from '../records/evidence.js';
-import { findPrestart } from '../records/prestarts.js';
-import { recordCheck } from '../records/readings.js';
+import { findPrestart, noteRefusal } from '../records/prestarts.js';
+import { meterOfCheck, recordCheck } from '../records/readings.js';
 import { startWithCheck } from '../shifts/start.js';
 import { insertAnswers } from './answers.js';
 import { readCheck } from './body.js';
 import { presentPrestart, withOutcome } from './queries.js';
 
-const noteRefusal = prepared((db, p) =>
-  db.updateTable('prestarts').set({ shift_refused: p.shift_refused }).where('id', '=', p.id),
-);
-
 /** Stores the pre-start, its answers and its faults. Gives the pre-start with the names that go with it. */
 async function storeEvidence(tx, caller, { body, template, check, now }) {
   const [id, vehicle_id] = [body.client_id.toLowerCase(), body.vehicle_id.toLowerCase()];
   const { answers, odometer, submitted_at, duration_ms, times } = check;
-  const facts = await recordCheck(tx, caller, { id: vehicle_id, odometer, at: submitted_at });
+  const facts = await recordCheck(tx, caller, { id: vehicle_id, odometer, meter: check.meter, at: submitted_at });
   const late = lateWorkFlags(facts.deactivated_at, submitted_at);
   const faults = answers.flatMap((answer) => answer.faults);
   const status = prestartStatus(answers);
@@ -37,6 +33,7 @@ async function storeEvidence(tx, caller, { body, template, check, now }) {
     template_id: template.id,
     template_version: template.version,
     odometer,
+    meter: meterOfCheck(check, facts, status),
     status,
     started_at: check.started_at,
     submitted_at,
@@ -68,7 +65,7 @@ async function storeEvidence(tx, caller, { body, template, check, now }) {
   };
   faults.sort((a, b) => a.item.position - b.item.position);
   return {
-    prestart: Object.assign(row, names, { template_name: template.name, deactivated_at }),
+    prestart: Object.assign(row, names, { template_name: template.name, towed: facts.towed, deactivated_at }),
     ...(await reportFaults(tx, source, faults)),
   };
 }

@@ -6,8 +6,13 @@ export const selectPrestarts = (db) =>
     .innerJoin('template_versions as template', (join) =>
       join.onRef('template.template_id', '=', 'prestarts.template_id').onRef('version', '=', 'template_version'),
     )
-    .select('template.name as template_name');
+    .select(['template.name as template_name', 'vehicles.towed']);
 
 const prestartById = prepared((db, p) => selectPrestarts(db).where('prestarts.id', '=', p.id));
 
 export const findPrestart = async (db, id) => (await prestartById(db, { id }))[0];
+
+/** Notes on a pre-start, as `{id, shift_refused}`, why it started no shift. */
+export const noteRefusal = prepared((db, p) =>
+  db.updateTable('prestarts').set({ shift_refused: p.shift_refused }).where('id', '=', p.id),
+);

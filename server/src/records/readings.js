@@ -1,16 +1,21 @@
 import { sql } from 'kysely';
 
+import { hasMeter, meterName } from '#domain';
+
 import { problems } from '../core/problems.js';
 import { prepared } from '../db/prepared.js';
 
-/** Readings arrive in any order, and the one that counts is the latest by when it was read. */
+/**
+ * Readings arrive in any order, and the one that counts is the latest by when it was read. One in a unit that the
+ * vehicle no longer uses does not count.
+ */
 function readingChange(p) {
-  const ifLatest = (value, column) =>
-    sql`case when last_odometer_at > ${p.at} then ${sql.ref(column)} else ${value} end`;
+  const isStale = sql`cast(${p.odometer} as integer) is null or meter <> ${p.meter} or last_odometer_at > ${p.at}`;
+  const ifLatest = (value, column) => sql`case when ${isStale} then ${sql.ref(column)} else ${value} end`;
   return { last_odometer: ifLatest(p.odometer, 'last_odometer'), last_odometer_at: ifLatest(p.at, 'last_odometer_at') };
 }
 
-/** Notes `{id, odometer, at}`, a reading of a vehicle's meter. */
+/** Notes `{id, odometer, meter, at}`, a reading of a vehicle's meter. */
 export const recordReading = prepared((db, p) =>
   db.updateTable('vehicles').set(readingChange(p)).where('id', '=', p.id),
 );
@@ -22,16 +27,27 @@ const markChecked = prepared((db, p) =>
     .set('last_checked_at', sql`case when last_checked_at > ${p.at} then last_checked_at else ${p.at} end`)
     .where('id', '=', p.id)
     .where('company_id', '=', p.companyId)
-    .returning(['registration', 'name as vehicle_name'])
+    .returning(['registration', 'name as vehicle_name', 'meter', 'towed'])
     .returning(sql`(select deactivated_at from members where members.id = ${p.driverId})`.as('deactivated_at')),
 );
 
 /**
  * Notes a pre-start on its vehicle, archived or not. To spare a submit a round trip, the same statement reads
- * what it needs under the lock: the vehicle's names, and whether the driver was deactivated.
+ * what it needs under the lock: the vehicle's names and kind, and whether the driver was deactivated.
  */
-export async function recordCheck(tx, caller, { id, odometer, at }) {
-  const [facts] = await markChecked(tx, { id, odometer, at, companyId: caller.company.id, driverId: caller.member.id });
+export async function recordCheck(tx, caller, reading) {
+  const [facts] = await markChecked(tx, { ...reading, companyId: caller.company.id, driverId: caller.member.id });
   if (!facts) throw problems.notFound('Vehicle');
   return facts;
+}
+
+/**
+ * The meter that a check was made with: the one that its driver saw, or else the vehicle's. It owes a reading, unless a
+ * Critical fault cut it short.
+ */
+export function meterOfCheck(check, vehicle, status) {
+  const meter = check.meter ?? vehicle.meter;
+  if (check.odometer !== null) return hasMeter(meter) ? meter : null;
+  if (hasMeter(meter) && status !== 'unfit') throw problems.invalid({ odometer: `${meterName(meter)} is required.` });
+  return meter;
 }

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { trailersOn } from '#domain';
+
 import { todayBounds } from '../core/zones.js';
 import { prepared } from '../db/prepared.js';
 import { route } from '../http/route.js';
@@ -26,6 +28,7 @@ const presentDriver = (shift) => ({
   driver_name: shift.current_driver_name,
   vehicle_id: shift.vehicle_id,
   registration: shift.current_registration,
+  trailers: trailersOn(shift),
   start_at: shift.start_at,
   location_available: shift.location_available,
   flags: shift.flags,

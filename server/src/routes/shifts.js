@@ -6,14 +6,17 @@ import { sendOnce } from '../http/idempotency.js';
 import { listFilters, statusFilter } from '../http/listFilters.js';
 import { route } from '../http/route.js';
 import { shownTo } from '../records/evidence.js';
-import { correctionBody, endBody, pointsBody, startBody } from '../shifts/bodies.js';
+import { attachBody, correctionBody, detachBody, endBody, pointsBody, startBody } from '../shifts/bodies.js';
 import { correctShift } from '../shifts/corrections.js';
 import { endShift } from '../shifts/end.js';
 import { addPoints, readTrack } from '../shifts/points.js';
 import { describeClashes, findShift, listShifts, presentShift } from '../shifts/queries.js';
 import { startFromSavedPrestart } from '../shifts/start.js';
+import { attachTrailer, detachTrailer } from '../shifts/trailers.js';
 
 const shiftFilters = listFilters(SHIFT_STATUSES).shape({ shown_as: statusFilter('shown_as', SHIFT_STATUSES) });
+
+const sendShift = (reply, caller, { created, record }) => sendOnce(reply, { created, record: shownTo(caller, record) });
 
 export function shiftRoutes(app, deps) {
   const { db } = deps;
@@ -35,10 +38,7 @@ export function shiftRoutes(app, deps) {
   app.post(
     '/shifts',
     route('member', 'Start a shift from a saved pre-start', { body: startBody, deactivated: 'uploads' }),
-    async ({ caller, body }, reply) => {
-      const { created, record } = await startFromSavedPrestart(deps, caller, body);
-      return sendOnce(reply, { created, record: shownTo(caller, record) });
-    },
+    async ({ caller, body }, reply) => sendShift(reply, caller, await startFromSavedPrestart(deps, caller, body)),
   );
 
   app.post(
@@ -50,10 +50,21 @@ export function shiftRoutes(app, deps) {
   app.post(
     '/shifts/:id/corrections',
     route('member', "Correct a shift's readings", { body: correctionBody, deactivated: 'uploads' }),
-    async ({ caller, params, body }, reply) => {
-      const { created, record } = await correctShift(deps, caller, params.id, body);
-      return sendOnce(reply, { created, record: shownTo(caller, record) });
-    },
+    async ({ caller, params, body }, reply) =>
+      sendShift(reply, caller, await correctShift(deps, caller, params.id, body)),
+  );
+
+  app.post(
+    '/shifts/:id/trailers',
+    route('member', 'Attach a checked trailer', { body: attachBody, deactivated: 'uploads' }),
+    async ({ caller, params, body }, reply) =>
+      sendShift(reply, caller, await attachTrailer(deps, caller, params.id, body)),
+  );
+
+  app.post(
+    '/shifts/:id/trailers/:vehicle_id/detach',
+    route('member', 'Drop a trailer', { body: detachBody, deactivated: 'uploads' }),
+    async ({ caller, params, body }) => shownTo(caller, (await detachTrailer(deps, caller, params, body)).record),
   );
 
   app.get('/shifts/:id/points', route('member', "A shift's track, oldest first"), async (request) => ({

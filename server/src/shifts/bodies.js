@@ -1,4 +1,4 @@
-import { LIMITS } from '#domain';
+import { LIMITS, MOST_TRAILERS } from '#domain';
 
 import { flag, listOf, objectOf, odometer, time, typed, uuid, writeId } from '../http/jsonSchemas.js';
 
@@ -7,7 +7,8 @@ const between = (minimum, maximum) => ({ type: 'number', minimum, maximum });
 const startOptions = {
   location_available: flag,
   started_offline: flag,
-  end: objectOf({ end_at: time, end_odometer: odometer }, { client_id: writeId }),
+  end: objectOf({ end_at: time }, { client_id: writeId, end_odometer: odometer }),
+  trailers: listOf(objectOf({ client_id: writeId, prestart_id: uuid }), MOST_TRAILERS),
 };
 
 /** The shift that a pre-start asks for. */
@@ -24,6 +25,13 @@ export const correctionBody = objectOf(
   { client_id: writeId, reason: typed('Why the reading was wrong') },
   { start_odometer: odometer, end_odometer: odometer, corrected_at: time },
 );
+
+export const attachBody = objectOf(
+  { client_id: writeId, prestart_id: uuid },
+  { attached_at: time, started_offline: flag },
+);
+
+export const detachBody = objectOf({ client_id: writeId }, { detached_at: time });
 
 const point = objectOf(
   { client_id: writeId, lat: between(-90, 90), lng: between(-180, 180), recorded_at: time },

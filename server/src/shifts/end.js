@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { adminEndSchema, endOdometerSchema, isUnderWay, withShiftFacts } from '#domain';
+import { adminEndSchema, endReadingSchema, isUnderWay, withShiftFacts } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { isAdmin } from '../http/access.js';
@@ -16,6 +16,7 @@ import { addFacts } from './review.js';
  * afterwards. An end that comes after the driver's first is only shown beside it, so it may read anything.
  */
 function lowestReading(shift, at) {
+  if (shift.start_odometer === null) return null;
   if (shift.facts.some((fact) => fact.kind === 'driver_end' && fact.at <= at)) return 0;
   const asItStood = withShiftFacts({ ...shift, facts: shift.facts.filter((fact) => fact.at <= at) });
   return Math.min(asItStood.start_odometer, shift.start_odometer);
@@ -25,7 +26,7 @@ function driverEnd(shift, member, body, now) {
   const times = timesReceivedAt(now);
   const at = times.take('end_at', body.end_at ?? now);
   const late = lateWorkFlags(shift.deactivated_at, at);
-  const { end_odometer } = readForm(endOdometerSchema(lowestReading(shift, at)), body);
+  const { end_odometer } = readForm(endReadingSchema({ ...shift, start_odometer: lowestReading(shift, at) }), body);
   // An end that has no client_id, or was stored by 1.0.0 without it, is known again by what it says.
   const isSame = (end) => end.end_odometer === end_odometer && (end.at === at || !body.end_at || times.reported);
   if (shift.facts.some((fact) => fact.kind === 'driver_end' && isSame(fact))) return null;

@@ -3,14 +3,8 @@ import { withShiftFacts } from '#domain';
 import { insertRows, isAnyOf, prepared } from '../db/prepared.js';
 
 const DETAILS = [
-  'received_at',
-  'by_id',
-  'by_name',
-  'reason',
-  'start_odometer',
-  'end_odometer',
-  'flags',
-  'reported_times',
+  ...['received_at', 'by_id', 'by_name', 'reason', 'start_odometer', 'end_odometer', 'flags', 'reported_times'],
+  ...['vehicle_id', 'registration', 'vehicle_name', 'prestart_id', 'started_offline'],
 ];
 
 const factsOf = prepared((db, p) =>

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import { SHIFT_STATUSES, SPANS, isUnderWay, latestEnd, shiftsClash, shiftsCompete, toIso } from '#domain';
+import { SHIFT_STATUSES, SPANS, isUnderWay, latestEnd, shiftsClash, shiftsCompete, toIso, unitsOf } from '#domain';
 
-import { prepared } from '../db/prepared.js';
+import { isAnyOf, prepared } from '../db/prepared.js';
 import { withFacts } from './facts.js';
 import { selectShifts } from './queries.js';
 
@@ -14,29 +14,32 @@ export const ANY_STATUS = sql`status in (${sql.join(SHIFT_STATUSES.map((status) 
 export const earliestStart = (at) => toIso(Date.parse(at) - SPANS.longestShift);
 
 /** SQL for the ids of a driver's or a vehicle's shifts that ran at some time from `p.from` to `p.until`. */
-export const ranDuring = (column, p) => sql`select id from shifts where ${sql.ref(column)} = ${p[column]}
+export const ranDuring = (whose, p) => sql`select id from shifts where ${whose}
   and ${ANY_STATUS} and start_at > ${p.earliest} and start_at < ${p.until} and (end_at is null or end_at > ${p.from})`;
 
 /** The casts keep the planner on the few shifts under way. */
 const underWayWith = (p) => sql`select id from shifts where company_id = ${p.company_id} and end_at is null
-  and (cast(driver_id as text) = ${p.driver_text} or cast(vehicle_id as text) = ${p.vehicle_text})`;
+  and (cast(driver_id as text) = ${p.driver_id} or cast(vehicle_id as text) = ${p.vehicle_id})`;
+
+/** SQL for the ids of the shifts that attached one of some trailers, between two times. */
+const attachedBetween = (db, p) => sql`select shift_id from shift_facts
+  where ${isAnyOf(db, 'vehicle_id', p.unit_ids)} and at >= ${p.earliest} and at < ${p.until}`;
 
 const rowsNear = prepared((db, p) => {
-  const ids = sql`(${ranDuring('driver_id', p)} union ${ranDuring('vehicle_id', p)} union ${underWayWith(p)})`;
-  return selectShifts(db).where('shifts.id', 'in', ids);
+  const runs = [
+    ranDuring(sql`driver_id = ${p.driver_id}`, p),
+    ranDuring(isAnyOf(db, 'vehicle_id', p.unit_ids), p),
+    attachedBetween(db, p),
+    underWayWith(p),
+  ];
+  return selectShifts(db).where('shifts.id', 'in', sql`(${sql.join(runs, sql` union `)})`);
 });
 
-async function candidatesNear(tx, shift) {
+function candidatesNear(tx, shift) {
   const { company_id, driver_id, vehicle_id, start_at: from } = shift;
   const hours = { from, earliest: earliestStart(from), until: latestEnd(shift) };
-  return rowsNear(tx, {
-    company_id,
-    driver_id,
-    vehicle_id,
-    driver_text: driver_id,
-    vehicle_text: vehicle_id,
-    ...hours,
-  });
+  const unit_ids = unitsOf(shift).map((unit) => unit.vehicle_id);
+  return rowsNear(tx, { company_id, driver_id, vehicle_id, unit_ids, ...hours });
 }
 
 const dependsOn = (shift, other) =>
@@ -60,10 +63,19 @@ export async function shiftsLinkedTo(tx, versions) {
   return [...found.values()];
 }
 
-const rowsOnVehicle = prepared((db, p) =>
-  selectShifts(db).where('shifts.vehicle_id', '=', p.vehicleId).where(ANY_STATUS).where('start_at', '>=', p.since),
-);
+const towedSince = (p) => sql`select shift_id from shift_facts where vehicle_id = ${p.vehicleId} and at >= ${p.since}`;
 
-/** The shifts that set off with a vehicle at or after a time. */
+const rowsThatTowed = prepared((db, p) => selectShifts(db).where('shifts.id', 'in', sql`(${towedSince(p)})`));
+
+/** The shifts that may have had a trailer at or after a time. */
+export const shiftsThatTowed = async (db, vehicleId, at) =>
+  withFacts(db, await rowsThatTowed(db, { vehicleId, since: earliestStart(at) }));
+
+const rowsSetOffSince = prepared((db, p) => {
+  const driven = sql`select id from shifts where vehicle_id = ${p.vehicleId} and ${ANY_STATUS} and start_at >= ${p.since}`;
+  return selectShifts(db).where('shifts.id', 'in', sql`(${driven} union ${towedSince(p)})`);
+});
+
+/** The shifts that set off with a vehicle or a trailer at or after a time. */
 export const shiftsSetOffSince = async (db, vehicleId, since) =>
-  withFacts(db, await rowsOnVehicle(db, { vehicleId, since }));
+  withFacts(db, await rowsSetOffSince(db, { vehicleId, since }));

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { SHIFT_STATUSES } from '#domain';
+import { SHIFT_STATUSES, isTowing } from '#domain';
 
 import { isAnyOf, prepared, preparedByShape } from '../db/prepared.js';
 import { lister } from '../records/listing.js';
@@ -16,6 +16,7 @@ export const presentShift = (row) =>
     status: row.status,
     start_at: row.start_at,
     end_at: row.end_at,
+    meter: row.meter,
     start_odometer: row.start_odometer,
     end_odometer: row.end_odometer,
     location_available: row.location_available,
@@ -50,14 +51,15 @@ export async function describeClashes(db, { clashes_with }) {
 /** The casts keep the planner on the few shifts under way, and off a driver's or a vehicle's whole history. */
 const NARROWINGS = {
   driverId: (p) => sql`cast(driver_id as text) = ${p.driverId}`,
-  vehicleId: (p) => sql`cast(vehicle_id as text) = ${p.vehicleId}`,
+  vehicleId: (p) => sql`(cast(shifts.vehicle_id as text) = ${p.vehicleId} or exists (select 1 from shift_facts
+    where shift_id = shifts.id and cast(shift_facts.vehicle_id as text) = ${p.vehicleId}))`,
 };
 
 const underWayOfShape = preparedByShape();
 
 /**
  * Shifts with no end yet, oldest first: the active ones, and those waiting behind a clash.
- * @param {{driverId: string}|{vehicleId: string}} [only]
+ * @param {{driverId: string}|{vehicleId: string}} [only] a vehicle may be driven or towed
  */
 export async function shiftsUnderWay(db, companyId, only = {}) {
   const [narrowing] = Object.keys(only);
@@ -68,19 +70,23 @@ export async function shiftsUnderWay(db, companyId, only = {}) {
       .$if(narrowing !== undefined, (shifts) => shifts.where(NARROWINGS[narrowing](p)))
       .orderBy('start_at'),
   );
-  return withFacts(db, await query(db, { companyId, ...only }));
+  const shifts = await withFacts(db, await query(db, { companyId, ...only }));
+  const { vehicleId } = only;
+  return vehicleId ? shifts.filter((shift) => shift.vehicle_id === vehicleId || isTowing(shift, vehicleId)) : shifts;
 }
 
-const shiftsOfPrestarts = prepared((db, p) =>
-  selectShifts(db)
-    .where(isAnyOf(db, 'prestart_id', p.ids))
-    .orderBy('start_at', 'desc'),
-);
+const shiftsOfPrestarts = prepared((db, p) => {
+  const of = (column, table) =>
+    sql`select ${sql.ref(column)} from ${sql.table(table)} where ${isAnyOf(db, 'prestart_id', p.ids)}`;
+  return selectShifts(db)
+    .where('shifts.id', 'in', sql`(${of('id', 'shifts')} union ${of('shift_id', 'shift_facts')})`)
+    .orderBy('start_at', 'desc');
+});
 
-/** The first shift of each of some pre-starts, by pre-start id. */
+/** By pre-start id, the first shift that each of some pre-starts started, or joined as a trailer. */
 export async function shiftsByPrestart(db, prestartIds) {
   const rows = await withFacts(db, await shiftsOfPrestarts(db, { ids: prestartIds }));
-  return new Map(rows.map((row) => [row.prestart_id, presentShift(row)]));
+  return new Map(rows.flatMap((row) => [row, ...row.trailers].map((unit) => [unit.prestart_id, presentShift(row)])));
 }
 
 /** Domain's shownStatus in SQL. The cast keeps the planner on the few shifts under way, as in NARROWINGS. */
@@ -94,10 +100,32 @@ const VIEWS = {
 };
 const SHOWN_AS = { active: 'under_way', ended: 'finished', auto_closed: 'auto_closed' };
 
-const readPage = lister({ table: 'shifts', date: 'start_at', select: selectShifts, views: VIEWS });
+/** The shifts of a status or a view that towed the vehicle in the filter. They are few enough to read whole. */
+const towedView =
+  (status) =>
+  ({ scope, p }) => {
+    const ofStatus = {
+      under_way: sql`end_at is null`,
+      finished: sql`status = 'ended' and end_at is not null`,
+    };
+    const byDriver = scope.includes('driver_id') ? sql`and cast(driver_id as text) = ${p.driver_id}` : sql``;
+    return sql`id in (select shift_id from shift_facts where vehicle_id = ${p.vehicle_id})
+      and ${ofStatus[status] ?? sql`status = ${sql.lit(status)}`} ${byDriver}`;
+  };
+
+const TOWED_VIEWS = [...SHIFT_STATUSES, ...Object.keys(VIEWS)].map((status) => [`towed_${status}`, towedView(status)]);
+
+const readPage = lister({
+  table: 'shifts',
+  date: 'start_at',
+  select: selectShifts,
+  views: { ...VIEWS, ...Object.fromEntries(TOWED_VIEWS) },
+});
 
 export async function listShifts(db, caller, filters) {
   const status = SHOWN_AS[filters.shown_as] ?? filters.status;
-  const page = await readPage(db, caller, filters, { statuses: status ? [status] : SHIFT_STATUSES });
+  const driven = status ? [status] : SHIFT_STATUSES;
+  const towed = filters.vehicle_id ? driven.map((each) => `towed_${each}`) : [];
+  const page = await readPage(db, caller, filters, { statuses: [...driven, ...towed] });
   return { ...page, items: (await withFacts(db, page.items)).map(presentShift) };
 }

@@ -15,7 +15,7 @@ import { dropLaterPoints } from './points.js';
 
 const START = [
   ...['id', 'company_id', 'driver_id', 'vehicle_id', 'prestart_id'],
-  ...['start_at', 'received_at', 'given_start_odometer', 'location_available'],
+  ...['start_at', 'received_at', 'given_start_odometer', 'location_available', 'meter'],
 ];
 const STATE = ['status', 'end_at', 'start_odometer', 'end_odometer', 'started_offline'];
 const JSON_STATE = ['flags', 'reported_times', 'clashes_with', 'unfit_vehicle_ids'];
@@ -37,7 +37,7 @@ async function storeState(tx, before, after) {
 async function storeReading(tx, before, after) {
   const { odometer, at } = latestReading(after);
   const known = before ? latestReading(before).odometer : after.given_start_odometer;
-  if (odometer !== known) await recordReading(tx, { id: after.vehicle_id, odometer, at });
+  if (odometer !== known) await recordReading(tx, { id: after.vehicle_id, odometer, meter: after.meter, at });
 }
 
 async function readSurroundings(tx, before, changed) {

@@ -15,6 +15,7 @@ const isBusy = (column, p) => sql`(exists (${shiftsWith(column, p)} and status =
 const CHECKS = {
   vehicleUnfit: (p) => isUnfit(p.vehicle_id),
   vehicleArchived: () => sql`archived`,
+  vehicleTowed: () => sql`towed`,
   driverBusy: (p) => isBusy('driver_id', p),
   vehicleBusy: (p) => isBusy('vehicle_id', p),
   prestartUsed: (p) => sql`exists (${shiftsWith('prestart_id', p)})`,
@@ -24,7 +25,9 @@ const CHECKS = {
   archivedThen: (p) => sql`case when archived then coalesce(archived_at <= ${p.from}, true)
     else archived_at <= ${p.from} and restored_at > ${p.from} end`,
   // It is dated before now, and another shift ran or a Critical was cleared in between.
-  meetsOthers: (p) => sql`(exists (${ranDuring('driver_id', p)}) or exists (${ranDuring('vehicle_id', p)})
+  meetsOthers: (
+    p,
+  ) => sql`(exists (${ranDuring(sql`driver_id = ${p.driver_id}`, p)}) or exists (${ranDuring(sql`vehicle_id = ${p.vehicle_id}`, p)})
     or ${mayHaveBeenUnfit(p.vehicle_id, p.from)})`,
 };
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { vehicleCondition } from '#domain';
+import { trailersOn, vehicleCondition } from '#domain';
 
 import { todayBounds } from '../core/zones.js';
 import { prepared } from '../db/prepared.js';
@@ -10,7 +10,8 @@ import { shiftsUnderWay } from '../shifts/queries.js';
 const selectVehicles = (db, p) =>
   db
     .selectFrom('vehicles')
-    .select(['id', 'company_id', 'registration', 'name', 'type', 'archived', 'last_odometer', 'last_checked_at'])
+    .select(['id', 'company_id', 'registration', 'name', 'type', 'towed', 'meter', 'archived'])
+    .select(['last_odometer', 'last_checked_at'])
     .where('company_id', '=', p.companyId);
 
 const wholeFleet = prepared((db, p) => selectVehicles(db, p).orderBy('registration_key'));
@@ -34,7 +35,24 @@ function addDefect(vehicle, { vehicle_id: _, resolution_note, resolved_at, outco
   else vehicle.repairs.push({ id, item_key, item_label, severity, description, resolution_note, resolved_at, outcome });
 }
 
-/** The vehicles that the caller may see, or just one, each with its condition. Three queries for any fleet. */
+const FREE = Object.freeze({ in_use: false, in_use_by: null, towed_by: null, towing: [] });
+
+/** Only admins are told who is driving. Where two shifts have one vehicle, the active one is named. */
+function markInUse(vehicles, shift, admin) {
+  const named = ({ vehicle_id, registration }) => ({
+    vehicle_id,
+    registration: vehicles.get(vehicle_id)?.registration ?? registration,
+  });
+  const trailers = trailersOn(shift);
+  for (const unit of [shift, ...trailers]) {
+    const vehicle = vehicles.get(unit.vehicle_id);
+    if (!vehicle || (vehicle.in_use && shift.status !== 'active')) continue;
+    const coupling = unit === shift ? { towing: trailers.map(named) } : { towed_by: named(shift) };
+    Object.assign(vehicle, coupling, { in_use: true, in_use_by: admin ? shift.current_driver_name : null });
+  }
+}
+
+/** The vehicles that the caller may see, or just one, each with its condition. Four queries for any fleet. */
 export async function describeVehicles(db, caller, now, id) {
   const companyId = caller.company.id;
   const admin = isAdmin(caller);
@@ -43,18 +61,13 @@ export async function describeVehicles(db, caller, now, id) {
   for (const row of await (id ? oneVehicle : wholeFleet)(db, { companyId, id })) {
     if (row.archived && !admin) continue;
     const checked_today = row.last_checked_at !== null && row.last_checked_at >= today.start;
-    vehicles.set(
-      row.id,
-      Object.assign(row, { checked_today, in_use: false, in_use_by: null, faults: [], repairs: [] }),
-    );
+    vehicles.set(row.id, Object.assign(row, { checked_today, ...FREE, faults: [], repairs: [] }));
   }
   for (const defect of await standingDefects(db, { companyId })) {
     if (vehicles.has(defect.vehicle_id)) addDefect(vehicles.get(defect.vehicle_id), defect);
   }
   for (const shift of await shiftsUnderWay(db, companyId)) {
-    const vehicle = vehicles.get(shift.vehicle_id);
-    if (!vehicle || (vehicle.in_use && shift.status !== 'active')) continue;
-    Object.assign(vehicle, { in_use: true, in_use_by: admin ? shift.driver_name : null });
+    markInUse(vehicles, shift, admin);
   }
   return [...vehicles.values()].map((vehicle) =>
     Object.assign(vehicle, { condition: vehicleCondition(vehicle.faults.map((fault) => fault.severity)) }),

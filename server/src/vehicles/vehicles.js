@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { searchKey, toIso } from '#domain';
 
 import { refuseOverCap } from '../db/caps.js';
-import { inCompany } from '../db/locks.js';
+import { asCaller } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
 import { keepFormerNames } from '../records/names.js';
@@ -15,7 +15,7 @@ const keyOf = (registration) => searchKey(registration) || registration;
 
 /** Runs a write to one vehicle, and answers with the vehicle as it then is. */
 const saveVehicle = ({ db, clock, alerts }, caller, id, write) =>
-  inCompany(db, caller.company.id, async (tx) => {
+  asCaller(db, caller, async (tx) => {
     await write(tx);
     const fleet = tx.selectFrom('vehicles').where('company_id', '=', caller.company.id);
     await refuseOverCap('vehicles, counting archived ones', fleet);
@@ -24,10 +24,22 @@ const saveVehicle = ({ db, clock, alerts }, caller, id, write) =>
     return (await describeVehicles(tx, caller, clock.now(), id))[0];
   });
 
-export function addVehicle(deps, caller, { client_id, registration, name = '', type = '', archived = false }) {
+export function addVehicle(deps, caller, { client_id, registration, name = '', type = '', archived = false, ...kind }) {
+  const { towed = false } = kind;
+  const meter = kind.meter ?? (towed ? 'none' : null);
   const id = client_id ?? randomUUID();
   const company_id = caller.company.id;
-  const row = { id, company_id, registration, registration_key: keyOf(registration), name, type, archived };
+  const row = {
+    id,
+    company_id,
+    registration,
+    registration_key: keyOf(registration),
+    name,
+    type,
+    towed,
+    meter,
+    archived,
+  };
   return createOnce({
     create: () => saveVehicle(deps, caller, id, (tx) => tx.insertInto('vehicles').values(row).execute()),
     find: () => findVehicle(deps.db, id),
@@ -42,6 +54,13 @@ function archiveDates(vehicle, { archived = vehicle.archived }, now) {
   return archived ? { archived_at: now } : { restored_at: now };
 }
 
+/** Naming the unit that the readings were in all along keeps the last of them. Changing to another unit does not. */
+function meterChange(vehicle, change) {
+  const meter = change.meter ?? vehicle.meter ?? (change.towed ? 'none' : null);
+  const keepsReading = meter === vehicle.meter || (vehicle.meter === null && meter !== 'none');
+  return { meter, ...(!keepsReading && { last_odometer: null, last_odometer_at: null }) };
+}
+
 export const changeVehicle = (deps, caller, id, change) =>
   saveVehicle(deps, caller, id, async (tx) => {
     const vehicle = inOwnCompany(caller, await findVehicle(tx, id), 'Vehicle');
@@ -50,7 +69,7 @@ export const changeVehicle = (deps, caller, id, change) =>
     await keepFormerNames(tx, 'vehicles', id, change, now);
     await tx
       .updateTable('vehicles')
-      .set({ ...change, ...archiveDates(vehicle, change, now), registration_key })
+      .set({ ...change, ...meterChange(vehicle, change), ...archiveDates(vehicle, change, now), registration_key })
       .where('id', '=', id)
       .execute();
   });

@@ -18,10 +18,13 @@ export async function makeScene(server) {
     ofNote: [notePhotos, ...(await fleet.owner.post(notePhotos, photoForm())).photo_paths],
     ofAnswer: [answerPhotos, ...(await fleet.sam.post(answerPhotos, photoForm())).photo_paths],
   };
+  const trailer = await fleet.owner.post('/vehicles', { registration: 'TRL789', towed: true });
+  const trailerCheck = (await fleet.submit(fleet.sam, { vehicle: trailer, shift: null })).prestart;
+  await fleet.sam.post(`/shifts/${shift.id}/trailers`, { client_id: randomUUID(), prestart_id: trailerCheck.id });
   const invite = await fleet.owner.post('/invites', { phone: newPhone(), role: 'driver' });
   const [alert] = (await fleet.owner.get('/alerts')).items;
   server.clock.advance(1000);
-  return { ...fleet, admin, deactivated, prestart, shift, defect, photos, invite, alert };
+  return { ...fleet, admin, deactivated, prestart, shift, trailerCheck, defect, photos, invite, alert };
 }
 
 const CALLERS = ['nobody', 'newcomer', 'driver', 'colleague', 'admin', 'owner', 'deactivated', 'outsider'];
@@ -120,6 +123,25 @@ export const ROUTES = {
   'POST /shifts/:id/corrections': [
     '401 403 201 403 201 201 403 404',
     (s) => ({ id: s.shift.id, body: { client_id: randomUUID(), start_odometer: 900, reason: 'Typo' } }),
+  ],
+  'POST /shifts/:id/trailers': [
+    ITS_DRIVER,
+    (s) => ({
+      id: s.shift.id,
+      body: {
+        client_id: randomUUID(),
+        prestart_id: s.trailerCheck.id,
+        attached_at: s.shift.start_at,
+        started_offline: true,
+      },
+    }),
+  ],
+  'POST /shifts/:id/trailers/:vehicle_id/detach': [
+    '401 403 200 403 403 403 403 404',
+    (s) => ({
+      path: `/shifts/${s.shift.id}/trailers/${s.trailerCheck.vehicle_id}/detach`,
+      body: { client_id: randomUUID() },
+    }),
   ],
   'GET /shifts/:id/points': [ITS_READERS, (s) => ({ id: s.shift.id })],
   'POST /shifts/:id/points': [

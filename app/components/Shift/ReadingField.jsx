@@ -1,0 +1,24 @@
+import { formatReading, hasTenths, readOdometer } from '@prestart/domain';
+
+import { Notice, TextField } from '../common';
+
+/** A TextField for a reading of a `meter`: large digits and a number pad. It says when it drops an hour's tenths. */
+export default function ReadingField({ form, name, meter, ...props }) {
+  const typed = form.values[name];
+  const whole = hasTenths(typed, meter) ? readOdometer(typed, meter) : NaN;
+  return (
+    <>
+      <TextField
+        large
+        icon="speedometer-outline"
+        inputMode={meter === 'hours' ? 'decimal' : 'numeric'}
+        autoComplete="off"
+        onSubmitEditing={form.submit}
+        form={form}
+        name={name}
+        {...props}
+      />
+      {whole >= 0 && <Notice tone="info" message={`Recorded as ${formatReading(whole, meter)}: tenths are dropped.`} />}
+    </>
+  );
+}
