@@ -100,7 +100,7 @@ export function createOutbox({
       store.dispatch(itemWithdrawn({ id: entry.id }));
       return;
     }
-    if (failure.status === 401) return;
+    if (failure.status === 401 && !failure.mayUpload) return;
     // Time with no network costs no retries.
     if (failure.offline && !(await connection.probe(serverOf(entry)))) return;
     const { waitMs, ...retryState } = afterFailure(entry, failure);
