@@ -39,6 +39,7 @@ export const STATUS_LOOKS = Object.freeze({
   },
   flag: {
     rushed: look('Rushed', 'warning', 'flash'),
+    incomplete: look('Incomplete', 'warning', 'help-circle'),
     clock: look('Phone clock wrong', 'warning', 'time'),
     conflict: look('Shifts clash', 'error', 'git-compare'),
     unfit_vehicle: look('Unfit vehicle driven', 'error', 'hand-left'),

@@ -99,6 +99,12 @@ export function answerProblems(items, answers) {
 
 export const isRushed = (durationMs, answerCount) => durationMs < answerCount * SPANS.rushedPerItem;
 
+/** The flags that a check earns by how it was done. Each of its answers has its `item`. */
+export const checkFlags = ({ duration_ms, answers }) => [
+  ...(isRushed(duration_ms, answers.length) ? ['rushed'] : []),
+  ...(answers.some((answer) => owedBy(answer.item, answer).length > 0) ? ['incomplete'] : []),
+];
+
 /** The latest published checklist for a vehicle's type, else the latest for any vehicle, else null. */
 export function templateFor(templates, vehicleType) {
   const newestFirst = templates

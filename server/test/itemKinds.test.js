@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { assertRefused } from './support/client.js';
@@ -50,4 +51,54 @@ test('a bad range or kind is refused by the name of its field', async (t) => {
     const answer = await owner.try.put(path, { name: 'Measured', items: [{ ...ITEMS[0], ...change }] });
     assertRefused(answer, 400, 'invalid', `items[0].${field}`);
   }
+});
+
+/** Submits a check whose answers are all that the items ask for, but for the changes given by label. */
+function submitter({ sam, check, template }) {
+  const whole = { Tread: { reading: 6.25 }, Coupling: { photo_count: 1 } };
+  return (changes, fields) => {
+    const body = check({ template, ...fields });
+    const answers = template.items.map(({ label }, at) => ({
+      ...body.answers[at],
+      ...whole[label],
+      ...changes[label],
+    }));
+    return sam.try.post('/prestarts', { ...body, answers });
+  };
+}
+
+test('a reading is kept with the range that it was judged by, and a Pass outside it is refused', async (t) => {
+  const fleet = await fleetWithKinds(t);
+  const submit = submitter(fleet);
+  assertRefused(await submit({ Tread: { reading: 1.4 } }), 400, 'invalid', 'answers[0].reading');
+  assertRefused(await submit({ Tread: { reading: 'deep' } }), 400, 'invalid', 'answers[0].reading');
+  assertRefused(await submit({ Brakes: { reading: 2 } }), 400, 'invalid', 'answers[2].reading');
+
+  const { prestart } = (await submit({ Tread: { reading: 0 } }, { faults: { Tread: 'major' } })).body;
+  await fleet.owner.put(fleet.path, { name: 'Measured', items: [{ ...ITEMS[0], unit: 'in', min: 0 }] });
+  await fleet.owner.post(`${fleet.path}/publish`);
+  const [{ value, reading, unit, min }] = (await fleet.owner.get(`/prestarts/${prestart.id}`)).answers;
+  assert.deepEqual([value, reading, unit, min], ['fail', 0, 'mm', 1.5]);
+});
+
+test('a severity below its item’s lowest is raised, but Still there keeps the office’s grading', async (t) => {
+  const fleet = await fleetWithKinds(t);
+  const submit = async (fault) =>
+    (await submitter(fleet)({}, { faults: { Brakes: { severity: 'minor', ...fault } } })).body;
+  const first = await submit();
+  assert.deepEqual(
+    [first.prestart.status, first.defects[0].severity, first.shift_refused],
+    ['unfit', 'critical', 'vehicle_unfit'],
+  );
+
+  const [{ id }] = first.defects;
+  await fleet.owner.post(`/defects/${id}/events`, {
+    client_id: randomUUID(),
+    kind: 'regrade',
+    severity: 'minor',
+    note: 'A squeal',
+  });
+  assert.equal((await submit({ repeat_of: id })).prestart.status, 'failed');
+  assert.equal((await fleet.vehicleNow(fleet.truck)).condition, 'faulted');
+  assert.equal((await submit({ repeat_of: id, worse: true })).prestart.status, 'unfit');
 });

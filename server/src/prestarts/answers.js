@@ -2,6 +2,7 @@ import { v5 } from 'uuid';
 
 import { queueInsert } from '../db/prepared.js';
 import { photoPaths } from '../records/attachments.js';
+import { ITEM_COLUMNS, presentItem } from '../templates/items.js';
 
 // A pre-start's answers are always read together, so they are one row: a JSON object, keyed by each item's position in
 // the checklist's version, which never changes.
@@ -37,14 +38,15 @@ async function storedAnswers(db, prestartId) {
 /** Every item of a pre-start's checklist, in order. One that was answered has its answer's `id`, `value` and the rest. */
 export async function itemsWithAnswers(db, { id: prestart_id, template_id, template_version }) {
   const answers = await storedAnswers(db, prestart_id);
-  const items = await db
+  const rows = await db
     .selectFrom('template_items')
-    .select(['id as item_id', 'position', 'section', 'label', 'required'])
+    .select(['id as item_id', ...ITEM_COLUMNS])
     .where('template_id', '=', template_id)
     .where('version', '=', template_version)
     .orderBy('position')
     .execute();
-  return items.map((item) => {
+  return rows.map((row) => {
+    const item = { item_id: row.item_id, ...presentItem(row) };
     const answer = answers[item.position];
     return answer
       ? { id: v5(prestart_id + item.item_id, ID_NAMESPACE), prestart_id, ...item, ...OPTIONAL, ...answer }

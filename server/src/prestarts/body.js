@@ -1,6 +1,15 @@
 import { object } from 'yup';
 
-import { ANSWER_VALUES, DAY, LIMITS, answerProblems, paragraphField, METERS, startReadingSchema } from '#domain';
+import {
+  ANSWER_VALUES,
+  DAY,
+  LIMITS,
+  answerProblems,
+  paragraphField,
+  raisedSeverity,
+  METERS,
+  startReadingSchema,
+} from '#domain';
 
 import { problems } from '../core/problems.js';
 import { checklistFault, photoCount } from '../defects/bodies.js';
@@ -18,6 +27,7 @@ const answer = objectOf(
   { item_id: uuid, value: { type: 'string', enum: ANSWER_VALUES } },
   {
     note: typed(`Text of up to ${LIMITS.note} characters`),
+    reading: { type: 'number', minimum: -LIMITS.reading, maximum: LIMITS.reading },
     photo_count: photoCount,
     fault: checklistFault,
     faults: listOf(checklistFault, LIMITS.faultsPerAnswer),
@@ -39,6 +49,7 @@ export const prestartBody = objectOf(
     meter: { type: 'string', enum: [...METERS, null] },
     duration_ms: { type: 'number' },
     declared: flag,
+    repairs_signed: flag,
     repairs_seen: listOf(uuid, LIMITS.templateItems),
     shift: shiftRequest,
   },
@@ -56,7 +67,9 @@ function readFaults({ fault, faults }, path, { item, ids, at, now }) {
       if (ids.has(read.id))
         throw problems.invalid({ [`${faultPath}client_id`]: 'Each fault needs its own client_id.' });
       ids.add(read.id);
-      return { ...read, item };
+      // Still there repeats the office's own grading, which may be below the item's lowest.
+      const isStillThere = read.repeat_of && !read.worse;
+      return { ...read, item, severity: isStillThere ? read.severity : raisedSeverity(item, read.severity) };
     });
 }
 
@@ -70,6 +83,7 @@ function readAnswers(body, template, now) {
       item_id,
       item,
       value: given.value,
+      reading: given.reading ?? null,
       note: given.note == null ? null : readForm(noteSchema, { note: given.note }, path).note || null,
       photo_count: given.photo_count ?? 0,
       faults: readFaults(given, path, { item, ids, at: body.submitted_at, now }),

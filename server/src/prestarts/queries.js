@@ -42,11 +42,10 @@ export async function describePrestart(db, row) {
     company_name: await companyNameOn(db, 'prestarts', row.id),
     declared: row.declared,
     answers: items.filter((item) => item.value).map(presentAnswer),
-    unanswered: items
-      .filter((item) => !item.value)
-      .map(({ item_id, position, section, label, required }) => ({ item_id, position, section, label, required })),
+    unanswered: items.filter((item) => !item.value),
     defects,
     repairs_seen: row.repairs_seen,
+    repairs_signed: row.repairs_signed,
   };
 }
 
