@@ -24,8 +24,15 @@ export const companySchema = object({
   display_name: personName().nullable(),
 });
 
+/** A number that a member types, which may be in the company's national form. `toE164` and `mobileProblem` read it. */
+const memberPhone = () => requiredLine('Phone number', LIMITS.name);
+
+export const numberSchema = object({ phone: memberPhone() });
+
+export const newNumberSchema = object({ phone: memberPhone(), code: codeField() });
+
 export const inviteSchema = object({
-  phone: phoneField(),
+  phone: memberPhone(),
   role: choiceField('Role', ['admin', 'driver']).required('Role is required.'),
   display_name: personName().nullable(),
 });

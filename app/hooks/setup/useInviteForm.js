@@ -1,4 +1,4 @@
-import { homeCountry, newInviteSchema, spacedPhone, toE164 } from '@prestart/domain';
+import { homeCountry, inviteSchema, spacedPhone, toE164 } from '@prestart/domain';
 
 import { useAllMembers } from './useSetupReads';
 import { RESOURCE } from '../../constants/resources';
@@ -32,7 +32,7 @@ export default function useInviteForm() {
   const inviting = useRemoteAction((api, values) => invite(api, clientId, values), { invalidates: [RESOURCE.invites] });
   const form = useForm({
     initialValues: { phone: '', display_name: '', role: 'driver' },
-    schema: newInviteSchema,
+    schema: inviteSchema,
     async onSubmit(values) {
       const phone = toE164(values.phone, homeCountry(me.company, me.phone)) ?? values.phone;
       const holders = members.filter((member) => member.phone === phone);

@@ -4,7 +4,7 @@ import {
   choiceField,
   companySchema,
   flagField,
-  newInviteSchema,
+  inviteSchema,
   memberChangeSchema,
   nameSchema,
   newNumberSchema,
@@ -136,7 +136,7 @@ function inviteRoutes(app, deps) {
 
   app.post(
     '/invites',
-    route('admin', 'Invite a phone number', { body: withClientId(newInviteSchema) }),
+    route('admin', 'Invite a phone number', { body: withClientId(inviteSchema) }),
     async ({ caller, body }, reply) => sendOnce(reply, await createInvite(deps, caller, body)),
   );
 
@@ -146,7 +146,7 @@ function inviteRoutes(app, deps) {
 
   app.post(
     '/invites/:id/accept',
-    route('account', 'Join a company', { body: newInviteSchema.pick(['display_name']) }),
+    route('account', 'Join a company', { body: inviteSchema.pick(['display_name']) }),
     async ({ caller, params, body }, reply) => sendOnce(reply, await acceptInvite(deps, caller, params.id, body)),
   );
 }
