@@ -10,6 +10,9 @@ for (const file of readdirSync(folder)) {
 // A phone's FormData takes {uri, name, type} parts, which Node's would turn into text.
 global.FormData = require('react-native/Libraries/Network/FormData').default;
 
-// React calls both for every element. The preset's clock is a mock that records each call, and Jest asks for 100 frames.
-performance.now = () => Date.now();
-Error.stackTraceLimit = 15;
+// React reads the clock for every component, and the preset's is a mock that records each call.
+performance.now = Date.now;
+
+// React records a stack for each element until it has made 10,000 in a second, which is a third of a render's time.
+const reactInternals = require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE;
+Object.defineProperty(reactInternals, 'recentlyCreatedOwnerStacks', { get: () => Infinity, set() {} });

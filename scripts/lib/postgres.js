@@ -17,10 +17,11 @@ function programPath(name) {
 const quoted = (word) => `'${word.replaceAll("'", "'\\''")}'`;
 
 /**
- * Starts an empty PostgreSQL in a temporary folder, on loopback, with its default durability.
+ * Starts an empty PostgreSQL in a temporary folder, on loopback.
+ * @param {{fsync?: boolean}} options only a power cut or a benchmark can tell that `fsync` is off
  * @returns {Promise<{url: string, restartCommand: string, stop: () => void}>}
  */
-export async function startScratchPostgres() {
+export async function startScratchPostgres({ fsync = true } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'prestart-postgres-'));
   // PostgreSQL refuses to run as root.
   const isRoot = process.getuid() === 0;
@@ -34,7 +35,7 @@ export async function startScratchPostgres() {
 
   const port = await freePort();
   execute(shellCommand('initdb', '-U', 'postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync'));
-  execute(control('start', '-o', `-h 127.0.0.1 -p ${port} -k '' -N 300`));
+  execute(control('start', '-o', `-h 127.0.0.1 -p ${port} -k '' -N 300 -c fsync=${fsync}`));
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     restartCommand: control('restart', '-m', 'fast'),

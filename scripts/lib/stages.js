@@ -55,15 +55,17 @@ const inChromium = (name, shards, allFiles, env) =>
  */
 export function stagesBySuite({ matrix }) {
   const [repeatShards, repeatEnv] = matrix ? [3, {}] : [1, { E2E_ONLY_EVERYWHERE: '1' }];
+  // To install from a git URL, npm first installs every development package again.
+  const packageTests = [...(matrix ? [] : ['--test-name-pattern=tarball']), 'e2e/package.test.js'];
   const serverEnv = matrix && { KILLS: '50' };
   return {
+    postgres: [{ name: 'server on PostgreSQL', args: ['scripts/test-postgres.js'], env: serverEnv }],
     builds: [
       WEB_BUILD,
       { name: 'phone bundles', args: ['scripts/export-phones.js', ...(matrix ? ['--bytecode'] : [])] },
-      { name: 'package', args: asNamed(['e2e/package.test.js']), needs: WEB_BUILD.name },
+      { name: 'package', args: asNamed(packageTests), needs: WEB_BUILD.name },
       { name: 'native projects', args: asNamed(['e2e/prebuild.test.js']) },
     ],
-    postgres: [{ name: 'server on PostgreSQL', args: ['scripts/test-postgres.js'], env: serverEnv }],
     server: [
       {
         name: 'domain, and server on SQLite',
