@@ -1,6 +1,6 @@
 import { faultSchema, joiningStatus, placeReport } from '#domain';
 
-import { insertRows } from '../db/prepared.js';
+import { queueInsert } from '../db/prepared.js';
 import { readForm } from '../http/forms.js';
 import { timesReceivedAt } from '../records/evidence.js';
 import { reflagShiftsOn } from '../shifts/review.js';
@@ -64,7 +64,7 @@ const rowOf = (source, fault, named) => ({
 
 function newFault(report, { worse, follows }) {
   const { shared, own } = cachedColumns([firstFact(report)]);
-  return { ...report, ...shared, ...own, repeat_of: null, worse, follows };
+  return { repeat_of: null, worse, follows, ...report, ...shared, ...own };
 }
 
 /** A repeat carries its fault's state, but counts as acknowledged only if an admin has seen the fault as it now is. */
@@ -102,8 +102,8 @@ async function storeReport(tx, source, fault) {
     kind === 'report'
       ? newFault(report, { worse: fault.worse, follows: named.id })
       : await joinFault(tx, report, named.root, kind);
-  await insertRows(tx, 'defects', [row]);
-  return { kind, row: row.repeat_of ? await findDefect(tx, row.id) : { ...row, ...source.names } };
+  queueInsert(tx, 'defects', [row]);
+  return { kind, row: row.repeat_of ? await findDefect(tx, row.id) : Object.assign(row, source.names) };
 }
 
 /** Anyone else who is driving the vehicle is told that it is unfit. Their shift is theirs to end. */
@@ -115,7 +115,7 @@ async function warnDrivers(tx, source, rows) {
 }
 
 /**
- * Stores the faults of one pre-start, or one that was reported on its own. Needs the company's lock.
+ * Stores the faults of one pre-start, or one that was reported on its own. Needs the company's lock, or with no Critical the vehicle's.
  * @param {object} source where they were found: its ids, `flags` and `received_at`, and `names` of driver and vehicle
  * @param {object[]} faults from readFault, each with its checklist `item` if it has one
  * @returns {Promise<{defects: object[], events: object[]}>}

@@ -20,26 +20,14 @@ export const recordReading = prepared((db, p) =>
   db.updateTable('vehicles').set(readingChange(p)).where('id', '=', p.id),
 );
 
-const markChecked = prepared((db, p) =>
+/** Notes a pre-start and its reading, `{id, odometer, meter, at}`, on its vehicle. */
+export const recordCheck = prepared((db, p) =>
   db
     .updateTable('vehicles')
     .set(readingChange(p))
     .set('last_checked_at', sql`case when last_checked_at > ${p.at} then last_checked_at else ${p.at} end`)
-    .where('id', '=', p.id)
-    .where('company_id', '=', p.companyId)
-    .returning(['registration', 'name as vehicle_name', 'meter', 'towed'])
-    .returning(sql`(select deactivated_at from members where members.id = ${p.driverId})`.as('deactivated_at')),
+    .where('id', '=', p.id),
 );
-
-/**
- * Notes a pre-start on its vehicle, archived or not. To spare a submit a round trip, the same statement reads
- * what it needs under the lock: the vehicle's names and kind, and whether the driver was deactivated.
- */
-export async function recordCheck(tx, caller, reading) {
-  const [facts] = await markChecked(tx, { ...reading, companyId: caller.company.id, driverId: caller.member.id });
-  if (!facts) throw problems.notFound('Vehicle');
-  return facts;
-}
 
 /**
  * The meter that a check was made with: the one that its driver saw, or else the vehicle's. It owes a reading, unless a

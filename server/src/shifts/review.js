@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { deriveShifts, latestReading, unitsOf, withShiftFacts } from '#domain';
 
-import { insertRows, prepared } from '../db/prepared.js';
+import { prepared, queueInsert } from '../db/prepared.js';
 import { unfitSpans as readUnfitSpans } from '../records/criticals.js';
 import { recordReading } from '../records/readings.js';
 import { eventsOfChange } from './events.js';
@@ -26,7 +26,7 @@ const pick = (source, columns) => Object.fromEntries(columns.map((column) => [co
 const setState = prepared((db, p) => db.updateTable('shifts').set(pick(p, DERIVED)).where('id', '=', p.id));
 
 async function storeState(tx, before, after) {
-  if (!before) return insertRows(tx, 'shifts', [pick(after, [...START, ...DERIVED])]);
+  if (!before) return queueInsert(tx, 'shifts', [pick(after, [...START, ...DERIVED])]);
   if (isDeepStrictEqual(pick(before, DERIVED), pick(after, DERIVED))) return;
   const asJson = JSON_STATE.map((column) => [column, after[column] && JSON.stringify(after[column])]);
   await setState(tx, { ...pick(after, ['id', ...STATE]), ...Object.fromEntries(asJson) });
@@ -64,7 +64,7 @@ async function store(tx, before, changed, { others, unfitSpans }) {
  * @returns {Promise<{shift: object, events: object[]}>}
  */
 export async function addShift(tx, start, { isAlone }) {
-  const shift = withShiftFacts({ ...start, status: 'ended' });
+  const shift = withShiftFacts({ status: 'ended', ...start });
   return store(tx, null, shift, isAlone ? { others: [], unfitSpans: [] } : await readSurroundings(tx, null, shift));
 }
 

@@ -39,9 +39,10 @@ function endsWith(prestart, { end, path }, now) {
  * Starts a shift from a stored pre-start, or says why not. Needs the company's lock.
  * @param {object} prestart with the names of its driver and vehicle, and the driver's `deactivated_at`
  * @param {object} request the API's shift fields, the `path` to them in the body, and `isWithCheck` if they came in one
+ * @param {object} [knownChecks] from readStartChecks, if the caller has them
  * @returns {Promise<{shift?: object, refused?: string, wasUsed?: boolean, events: object[]}>}
  */
-async function startShift(tx, prestart, request, now) {
+async function startShift(tx, prestart, request, now, knownChecks) {
   const hasHappened = Boolean(request.started_offline || request.end);
   if (prestart.deactivated_at && !hasHappened) return { events: [] };
   const times = timesReceivedAt(now);
@@ -49,15 +50,15 @@ async function startShift(tx, prestart, request, now) {
   const ends = endsWith(prestart, request, now);
   const late = lateWorkFlags(prestart.deactivated_at, at);
 
-  const checks = await readStartChecks(tx, prestart, at);
+  const checks = knownChecks ?? (await readStartChecks(tx, prestart, at));
   const vehicleDrivenSince = checks.vehicleDrivenSince && !request.isWithCheck;
-  const refused = startRefusal({ ...checks, vehicleDrivenSince, hasHappened, at, prestart });
+  const refused = startRefusal({ hasHappened, at, prestart, ...checks, vehicleDrivenSince });
   if (refused) return { refused, wasUsed: checks.prestartUsed, events: [] };
 
   const { company_id, driver_id, driver_name, vehicle_id, registration, vehicle_name } = prestart;
   const start = {
-    ...{ company_id, driver_id, driver_name, vehicle_id, registration, vehicle_name },
     id: request.client_id.toLowerCase(),
+    ...{ company_id, driver_id, driver_name, vehicle_id, registration, vehicle_name },
     prestart_id: prestart.id,
     start_at: at,
     received_at: now,
@@ -72,21 +73,17 @@ async function startShift(tx, prestart, request, now) {
   };
   const trailers = request.trailers ? await attachAtStart(tx, start, request.trailers, { hasHappened, now }) : [];
   const isAlone = !hasHappened && !checks.meetsOthers && trailers.length === 0;
-  const { shift, events } = await addShift(tx, { ...start, facts: [...trailers, ...ends] }, { isAlone });
+  const { shift, events } = await addShift(tx, { facts: [...trailers, ...ends], ...start }, { isAlone });
   return { shift: presentShift(shift), events };
 }
 
 /** The shift that a submitted check asks for. One that asks for none only learns whether its vehicle is unfit. */
-export async function startWithCheck(tx, prestart, body, now) {
+export async function startWithCheck(tx, prestart, body, now, knownChecks) {
   if (body.shift) {
-    return startShift(
-      tx,
-      prestart,
-      { ...body.shift, start_at: body.submitted_at, path: 'shift.', isWithCheck: true },
-      now,
-    );
+    const request = Object.assign({}, body.shift, { start_at: body.submitted_at, path: 'shift.', isWithCheck: true });
+    return startShift(tx, prestart, request, now, knownChecks);
   }
-  const { vehicleUnfit } = await readStartChecks(tx, prestart, prestart.submitted_at);
+  const { vehicleUnfit } = knownChecks ?? (await readStartChecks(tx, prestart, prestart.submitted_at));
   return { refused: (vehicleUnfit || prestart.status === 'unfit') && 'vehicle_unfit', events: [] };
 }
 

@@ -49,5 +49,5 @@ export async function readStartChecks(tx, prestart, at) {
     earliest: earliestStart(at),
     until: autoCloseTime(at),
   });
-  return Object.fromEntries(Object.entries(checks).map(([name, value]) => [name, Boolean(value)]));
+  return Object.fromEntries(Object.entries(checks ?? {}).map(([name, value]) => [name, Boolean(value)]));
 }

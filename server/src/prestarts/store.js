@@ -1,0 +1,98 @@
+import { isRushed, prestartStatus, worstSeverity } from '#domain';
+
+import { problems } from '../core/problems.js';
+import { prepared, queueInsert } from '../db/prepared.js';
+import { together } from '../db/together.js';
+import { knownFaults, notePasses } from '../defects/passes.js';
+import { markRepairsSeen } from '../defects/repairs.js';
+import { reportFaults } from '../defects/report.js';
+import { lateWorkFlags } from '../records/evidence.js';
+import { noteRefusal } from '../records/prestarts.js';
+import { meterOfCheck, recordCheck } from '../records/readings.js';
+import { startWithCheck } from '../shifts/start.js';
+import { insertAnswers } from './answers.js';
+import { presentPrestart } from './queries.js';
+
+const vehicleAndDriver = prepared((db, p) =>
+  db
+    .selectFrom('vehicles')
+    .innerJoin('members', (join) => join.on('members.id', '=', p.driver_id))
+    .select(['registration', 'name as vehicle_name', 'meter', 'towed', 'display_name as driver_name', 'deactivated_at'])
+    .where('vehicles.id', '=', p.vehicle_id)
+    .where('vehicles.company_id', '=', p.company_id),
+);
+
+/** What a submit must read under its lock. An archived vehicle is found too, since evidence is never refused. */
+export async function readContext(tx, { ids, check }) {
+  const [[subjects], known] = await together([
+    vehicleAndDriver(tx, ids),
+    knownFaults(tx, { vehicleId: ids.vehicle_id, at: check.submitted_at }),
+  ]);
+  if (!subjects) throw problems.notFound('Vehicle');
+  return { subjects, known };
+}
+
+function prestartRow({ ids, body, template, check, faults, now }, { vehicle, late, repairs_seen }) {
+  const { answers, duration_ms, times } = check;
+  const status = prestartStatus(answers);
+  return {
+    id: ids.id,
+    company_id: ids.company_id,
+    driver_id: ids.driver_id,
+    vehicle_id: ids.vehicle_id,
+    template_id: template.id,
+    template_version: template.version,
+    odometer: check.odometer,
+    meter: meterOfCheck(check, vehicle, status),
+    status,
+    started_at: check.started_at,
+    submitted_at: check.submitted_at,
+    received_at: now,
+    duration_ms,
+    declared: body.declared ?? false,
+    fault_count: faults.length,
+    worst_severity: worstSeverity(faults.map((fault) => fault.severity)),
+    shift_refused: null,
+    repairs_seen,
+    flags: [...times.flags, ...late, ...(isRushed(duration_ms, answers.length) ? ['rushed'] : [])],
+    reported_times: times.reported,
+  };
+}
+
+/** Where a pre-start's faults were found, for reportFaults. */
+const sourceOf = ({ id, company_id, driver_id, vehicle_id, received_at }, names, flags) => ({
+  company_id,
+  driver_id,
+  vehicle_id,
+  prestart_id: id,
+  shift_id: null,
+  received_at,
+  flags,
+  names,
+});
+
+/**
+ * Stores the pre-start, its answers and its faults whatever else is true. Whether a shift starts is decided on its own.
+ * @param {object} context from readContext
+ * @param {object} [startChecks] if they have been read, and this check's faults can't change them
+ */
+export async function storeSubmit(tx, alerts, submission, { subjects, known }, startChecks) {
+  const { ids, body, template, check, faults, now } = submission;
+  const { driver_name, registration, vehicle_name, towed, deactivated_at } = subjects;
+  const names = { driver_name, registration, vehicle_name };
+  const late = lateWorkFlags(deactivated_at, check.submitted_at);
+  const repairs_seen = await markRepairsSeen(tx, ids.vehicle_id, body.repairs_seen ?? []);
+  const row = prestartRow(submission, { vehicle: subjects, late, repairs_seen });
+
+  queueInsert(tx, 'prestarts', [row]);
+  insertAnswers(tx, row.id, check.answers);
+  recordCheck.queue(tx, { id: row.vehicle_id, odometer: row.odometer, meter: check.meter, at: row.submitted_at });
+  await notePasses(tx, row, check.answers, known);
+  const { defects, events } = await reportFaults(tx, sourceOf(row, names, late), faults);
+
+  const prestart = Object.assign(row, names, { template_name: template.name, towed, deactivated_at });
+  const start = await startWithCheck(tx, prestart, body, now, startChecks);
+  if (start.refused) await noteRefusal(tx, Object.assign(prestart, { shift_refused: start.refused }));
+  await alerts.raise(tx, row.company_id, [...events, ...start.events]);
+  return { prestart: presentPrestart(prestart, start.shift), defects };
+}
