@@ -1,4 +1,4 @@
-import { isRushed, prestartStatus, worstSeverity } from '#domain';
+import { checkFlags, prestartStatus, worstSeverity } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { prepared, queueInsert } from '../db/prepared.js';
@@ -54,7 +54,8 @@ function prestartRow({ ids, body, template, check, faults, now }, { vehicle, lat
     worst_severity: worstSeverity(faults.map((fault) => fault.severity)),
     shift_refused: null,
     repairs_seen,
-    flags: [...times.flags, ...late, ...(isRushed(duration_ms, answers.length) ? ['rushed'] : [])],
+    repairs_signed: Boolean(body.repairs_signed && body.declared) && repairs_seen.length > 0,
+    flags: [...times.flags, ...late, ...checkFlags(check)],
     reported_times: times.reported,
   };
 }

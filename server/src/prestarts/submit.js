@@ -1,4 +1,4 @@
-import { toIso } from '#domain';
+import { isDelayed, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { inCompany, inVehicle } from '../db/locks.js';
@@ -47,8 +47,10 @@ async function submit(deps, caller, body) {
     vehicle_id: body.vehicle_id.toLowerCase(),
   };
   const submission = { ids, body, template, check, faults, now };
-  const stored = mayAffectOthers(submission) ? null : await submitBesideOthers(deps, submission);
-  return stored ?? submitAlone(deps, submission);
+  const besideOthers = mayAffectOthers(submission) ? null : await submitBesideOthers(deps, submission);
+  const outcome = besideOthers ?? (await submitAlone(deps, submission));
+  // A name may have changed while it waited on the phone, and a record keeps those that it was made under.
+  return isDelayed(check.submitted_at, now) ? withOutcome(deps.db, await findPrestart(deps.db, ids.id)) : outcome;
 }
 
 /** @param {object} deps with `findVersion` from publishedVersions */
