@@ -81,7 +81,7 @@ scenario('two drivers of one name are told apart by their numbers', async (world
   await seeRows(phone, 'Pre-start', 1);
 });
 
-scenario('a long list comes 30 at a time', async (world) => {
+scenario.everywhere('a long list comes 30 at a time', async (world) => {
   const fleet = await world.api.fleet();
   for (let count = 1; count <= 35; count += 1) {
     await reportFault(world, fleet, { Lights: { severity: 'minor', description: `Lamp ${count}` } });
