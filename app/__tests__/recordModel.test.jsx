@@ -34,6 +34,7 @@ test('every word of a record’s model is on its screen and in its PDF', () => {
   expect(new Set(model.blocks.map(({ type }) => type))).toEqual(
     new Set(['notice', 'summary', 'faults', 'answers', 'statement']),
   );
+  expect(words.join()).not.toMatch(/undefined|null|NaN/);
   for (const text of drawBoth(model)) expect(words.filter((word) => !text.includes(word))).toEqual([]);
 });
 
@@ -41,7 +42,15 @@ test('the model holds all that happened', () => {
   expect(wordsIn(eventfulRecord().blocks)).toEqual(
     expect.arrayContaining([
       'ABC123 is now XYZ789.',
-      '3 faults',
+      '4 faults',
+      '184,220 km',
+      '411 km',
+      'Trailer TRL1',
+      '4 Mar 2026, 06:01 to 4 Mar 2026, 12:00',
+      'Answers: TRL1',
+      'Since graded Minor',
+      'Deferred to 20 Mar 2026',
+      'Parts on order',
       'Second crack, on the right',
       'Brake pedal went to the floor',
       'Resolved 4 Mar 2026, 14:00 by Pat Owner: No repair needed',
@@ -56,7 +65,8 @@ test('the model holds all that happened', () => {
       'No reading was given',
       'No photo was taken',
       'Wiped them down',
-      'Repairs the driver signed for',
+      'Repairs the driver signed for: ABC123',
+      'I have reviewed the repairs listed.',
     ]),
   );
 });

@@ -20,7 +20,9 @@ export default function RecordDetail({ navigation, route: { params = {} } }) {
             <RecordHead
               record={model.head}
               at={model.head.at}
-              caption={model.head.driver_name}
+              caption={[model.head.driver_name, model.head.towing && `with ${model.head.towing}`]
+                .filter(Boolean)
+                .join(' · ')}
               icon={ofShift ? 'speedometer-outline' : 'clipboard-outline'}
               marks={model.head.marks}
             />

@@ -24,6 +24,7 @@ function eventfulCheck() {
   return {
     ...prestart,
     flags: ['incomplete'],
+    meter: 'km',
     current_registration: 'XYZ789',
     repairs_signed: true,
     repairs_seen: [
@@ -38,6 +39,7 @@ export function eventfulRecord() {
   const onTheRoad = { item_id: null, item_label: null, prestart_id: null, shift_id: 'shift', created_at: at('11:00') };
   Object.assign(prestart.shift, {
     flags: ['conflict'],
+    meter: 'km',
     clashes: [{ id: 'other', driver_name: 'Kim Wu', registration: 'ABC123', start_at: at('15:00'), end_at: null }],
     defects: [
       {
@@ -50,10 +52,32 @@ export function eventfulRecord() {
     ],
   });
   const byPat = { by_id: 'pat', by_name: 'Pat Owner' };
+  const trailer = { vehicle_id: 'trailer', registration: 'TRL1', prestart_id: 'trailer check' };
   const shift = withShiftFacts(prestart.shift, [
+    { id: 'on', kind: 'attach', at: at('06:01'), ...trailer },
+    { id: 'off', kind: 'detach', at: at('12:00'), ...trailer },
     { id: 'a', kind: 'admin_end', at: at('15:30'), ...byPat, reason: 'Left it running' },
     { id: 'b', kind: 'driver_end', at: at('16:10'), by_name: 'Sam Lee', end_odometer: 1846310 },
     { id: 'c', kind: 'correction', at: at('17:00'), ...byPat, end_odometer: 184631, reason: 'One digit too many' },
   ]);
-  return modelOf({ ...prestart, shift });
+  const ofTrailer = {
+    ...samplePrestart({ items: 5 }),
+    ...trailer,
+    id: trailer.prestart_id,
+    meter: 'none',
+    odometer: null,
+  };
+  Object.assign(ofTrailer.defects[0], {
+    ...trailer,
+    id: 'legs',
+    photo_count: 0,
+    photo_paths: [],
+    current_severity: 'minor',
+  });
+  Object.assign(ofTrailer.defects[0], {
+    status: 'acknowledged',
+    deferred_until: '2026-03-20',
+    deferral_note: 'Parts on order',
+  });
+  return modelOf({ ...prestart, shift }, { otherChecks: [ofTrailer] });
 }

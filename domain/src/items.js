@@ -3,7 +3,6 @@ import { array, object } from 'yup';
 import { SEVERITIES, severityRank, worstSeverity } from './faults.js';
 import { choiceField, decimalField, flagField, optionalLine, requiredLine } from './fields.js';
 import { LIMITS } from './limits.js';
-import { SEVERITY_LABELS } from './words.js';
 
 // What a checklist item is. The editor, the API, the database and a checklist's revision all take its fields from here.
 
@@ -111,7 +110,7 @@ export const itemTraits = (item) =>
     !item.required && 'Optional',
     item.allow_na && 'N/A allowed',
     item.photo_required && 'Photo required',
-    severityRank(item.min_severity) > 0 && `At least ${SEVERITY_LABELS[item.min_severity]}`,
+    { major: 'Major or Critical', critical: 'Always Critical' }[item.min_severity],
   ].filter(Boolean);
 
 /** The severities that a driver may give a fault on an item, least serious first. */

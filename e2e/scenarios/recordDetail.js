@@ -105,3 +105,28 @@ scenario('a driver opens a record that is still queued, and sees when the office
   await seeAll(phone, 'Tyres', 'Office has it');
   await phone.notSee('End this shift');
 });
+
+scenario('a record and its PDF hold each trailer’s check, and a fault from the road', async (world) => {
+  const fleet = await world.api.fleet();
+  const { owner, driver } = fleet;
+  const vehicle = await world.api.vehicle(owner, { registration: 'TRL1', type: 'Trailer', towed: true });
+  const template = await world.api.template(owner, { vehicle_type: 'Trailer', items: ['Kingpin', 'Landing legs'] });
+  const { shift } = await world.api.prestart(fleet);
+  const faults = { 'Landing legs': { severity: 'minor', description: 'Handle is bent' } };
+  const { prestart } = await world.api.prestart({ ...fleet, vehicle, template }, { faults, shift: false });
+  await driver.post(`/shifts/${shift.id}/trailers`, { client_id: randomUUID(), prestart_id: prestart.id });
+  await driver.post('/defects', { client_id: randomUUID(), shift_id: shift.id, ...BRAKES.Brakes });
+
+  const phone = await officePhone(world, owner);
+  await openList(phone, 'Pre-starts');
+  await phone.tap(/^Pre-start · ABC123/);
+  const shown = ['2 faults', 'No brakes', 'Handle is bent', 'Trailer TRL1', 'Answers: TRL1', 'Kingpin'];
+  await seeAll(phone, ...shown);
+  await phone.tap('Export PDF');
+  await world.eventually(async () => assert.equal((await phone.sharedFiles()).length, 1));
+  const [{ html }] = await phone.sharedFiles();
+  assert.deepEqual(
+    shown.filter((text) => !html.includes(text)),
+    [],
+  );
+});

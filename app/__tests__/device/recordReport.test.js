@@ -107,6 +107,14 @@ test('a fault reported during the shift is there, and it never says that there w
   expect(textOf(report(prestart))).not.toContain('No faults');
 });
 
+test('a trailer whose check could not be loaded is not passed off as having no faults', () => {
+  const prestart = samplePrestart({ faults: 0 });
+  prestart.shift.trailers = [{ registration: 'TRL1', prestart_id: 'other', attached_at: prestart.submitted_at }];
+  const text = textOf(report(prestart));
+  expect(text).toContain('it may have faults that are not shown');
+  expect(text).not.toContain('No faults');
+});
+
 test('says when the office does not have the record or a photo yet', () => {
   const prestart = { ...samplePrestart(), received_at: null };
   prestart.defects[0].photo_paths.pop();

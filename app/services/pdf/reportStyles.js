@@ -42,12 +42,13 @@ dd { font-weight: 600; }
 .title { display: flex; flex-wrap: wrap; align-items: center; gap: 5pt; margin: 16pt 0 6pt; break-after: avoid; }
 .card .title { margin: 0; }
 .photos { display: flex; gap: 2%; padding-top: 3pt; }
-.photos > * { width: 23.5%; height: 86pt; border-radius: 4pt; background: ${colors.well}; object-fit: contain; }
+.photos > * { width: 116pt; height: 86pt; border-radius: 4pt; background: ${colors.well}; object-fit: contain; }
 .photos p { padding: 32pt 6pt 0; text-align: center; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: 3pt 6pt; border-bottom: 0.5pt solid ${colors.border}; text-align: left; vertical-align: top; }
 thead th { font-weight: 400; }
+td .typed { color: ${colors.soft}; font-size: 9pt; font-style: italic; }
 .section { break-after: avoid; }
 .section th { background: ${colors.well}; }
 .reading { text-align: right; white-space: nowrap; font-weight: 600; }

@@ -1,7 +1,8 @@
 import {
   ANSWER_LABELS,
-  groupDigits,
+  formatReading,
   isDelayed,
+  meterName,
   owedBy,
   rangeWords,
   readingWords,
@@ -14,19 +15,21 @@ import { statusLook } from '../../constants/statuses';
 import { duration } from '../durations';
 import { prestartMarks } from '../recordMarks';
 import { notice, photosOf, present } from './blocks';
+import { titleFor } from './context';
 import { repairsBlock } from './faults';
 
 const NOT_CHECKED = { label: 'Not checked', tone: 'neutral' };
 const LACKS = { reading: 'No reading was given', photo: 'No photo was taken' };
 
 /** When and how a check was done. */
-export function checkSummary(prestart, { when, isAdmin, ofUnit }) {
-  const { submitted_at, received_at, shift_refused, status } = prestart;
+export function checkSummary(prestart, context) {
+  const { when, isAdmin } = context;
+  const { submitted_at, received_at, shift_refused, status, odometer, meter } = prestart;
   return {
     type: 'summary',
     id: prestart.id,
     icon: 'clipboard-outline',
-    title: ofUnit('Pre-start check'),
+    title: titleFor('Pre-start check', prestart, context),
     subtitle: `${prestart.template_name}, version ${prestart.template_version}`,
     marks: prestartMarks(prestart, isAdmin),
     values: present([
@@ -34,7 +37,7 @@ export function checkSummary(prestart, { when, isAdmin, ofUnit }) {
       ['Submitted', when(submitted_at)],
       received_at && isDelayed(submitted_at, received_at) && ['Reached the office', when(received_at)],
       ['Time taken', duration(prestart.duration_ms)],
-      ['Odometer', groupDigits(prestart.odometer)],
+      odometer != null && [meterName(meter), formatReading(odometer, meter)],
       !prestart.declared && ['Driver’s declaration', 'Not made'],
     ]),
     notices: present([
@@ -42,7 +45,7 @@ export function checkSummary(prestart, { when, isAdmin, ofUnit }) {
         notice('unfit', 'error', { message: 'A Critical fault was found, so the vehicle was unfit to drive.' }),
       !prestart.shift &&
         notice('no shift', shift_refused && status !== 'unfit' ? 'warning' : 'neutral', {
-          title: 'No shift started',
+          title: prestart.towed ? 'Not towed on a shift' : 'No shift started',
           message: status === 'unfit' ? undefined : SHIFT_REFUSALS[shift_refused],
         }),
     ]),
@@ -66,7 +69,7 @@ function answerEntry(answer, defects) {
 }
 
 /** Every item of the checklist as it was that day, in its order. */
-function answersBlock(prestart, { when, ofUnit }) {
+function answersBlock(prestart, context) {
   const { answers, unanswered = [], defects } = prestart;
   const counts = Object.entries(ANSWER_LABELS).map(
     ([value, label]) => `${answers.filter((answer) => answer.value === value).length} ${label}`,
@@ -75,9 +78,9 @@ function answersBlock(prestart, { when, ofUnit }) {
   return {
     type: 'answers',
     id: `answers ${prestart.id}`,
-    title: ofUnit('Answers'),
+    title: titleFor('Answers', prestart, context),
     subtitle: present([...counts, unanswered.length > 0 && `${unanswered.length} not checked`]).join(' · '),
-    reference: `${prestart.registration}, ${when(prestart.submitted_at)}`,
+    reference: `${prestart.registration}, ${context.when(prestart.submitted_at)}`,
     sections: sectionsOf(inOrder).map(({ name, items }) => ({
       name,
       answers: items.map((answer) => answerEntry(answer, defects)),
@@ -85,13 +88,13 @@ function answersBlock(prestart, { when, ofUnit }) {
   };
 }
 
-const declarationBlock = (prestart, { when, ofUnit }) =>
+const declarationBlock = (prestart, context) =>
   prestart.declared && {
     type: 'statement',
     id: `declaration ${prestart.id}`,
-    title: ofUnit('Driver’s declaration'),
+    title: titleFor('Driver’s declaration', prestart, context),
     sentences: present([WORDS.declaration, prestart.repairs_signed && WORDS.repairsDeclaration]),
-    signature: `${prestart.driver_name}, ${when(prestart.submitted_at)}`,
+    signature: `${prestart.driver_name}, ${context.when(prestart.submitted_at)}`,
   };
 
 /** What the driver was shown, answered and declared. */

@@ -1,11 +1,9 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
 import { companyTime } from '../companyTime';
 
 /**
  * What every block is worded with: the reader, and the company's zone as it was at the time `at`.
- * @param {{company: object, isAdmin: boolean, now: number}} reader
+ * @param {{company: object, isAdmin: boolean, now: number, namesUnits?: boolean}} reader `namesUnits` is for a record of
+ *   several vehicles
  */
 export function wordingContext(reader, at) {
   const { dateTime, zoneLabel } = companyTime(reader.company);
@@ -15,9 +13,8 @@ export function wordingContext(reader, at) {
     zone,
     /** A time on the other side of a clock change carries its own offset. */
     when: (time) => (zoneLabel(time) === zone ? dateTime(time) : `${dateTime(time)} ${zoneLabel(time)}`),
-    /** A company date, given as YYYY-MM-DD. */
-    date: (day) => format(parseISO(day), 'd MMM yyyy'),
-    /** A block's title, which names its unit where a record has several. */
-    ofUnit: (title) => title,
   };
 }
+
+/** The title of a block about one check or shift, with its vehicle if the record has several. */
+export const titleFor = (title, record, { namesUnits }) => (namesUnits ? `${title}: ${record.registration}` : title);

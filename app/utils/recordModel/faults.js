@@ -1,8 +1,9 @@
-import { OUTCOME_LABELS } from '@prestart/domain';
+import { calendarDay, OUTCOME_LABELS, SEVERITY_LABELS } from '@prestart/domain';
 
 import { counted } from '../counted';
 import { defectMarks } from '../recordMarks';
 import { photosOf, present } from './blocks';
+import { titleFor } from './context';
 
 const by = (name) => (name ? ` by ${name}` : '');
 
@@ -11,21 +12,22 @@ function origin({ worse, repeat_of, follows }) {
   return follows && 'Follows an earlier fault';
 }
 
-const stepsOf = (defect, { when, date }) =>
-  present([
+function resolution({ resolved_at, resolved_by_name, outcome, repaired_by, job_ref, resolution_note }, when) {
+  const work = present([OUTCOME_LABELS[outcome], repaired_by && `work by ${repaired_by}`, job_ref && `job ${job_ref}`]);
+  const text = present([`Resolved ${when(resolved_at)}${by(resolved_by_name)}`, work.join(', ')]).join(': ');
+  return { text, note: resolution_note };
+}
+
+function stepsOf(defect, { when }) {
+  const { severity, current_severity = severity, acknowledged_at, deferred_until } = defect;
+  return present([
     { text: `Reported ${when(defect.created_at)}${by(defect.driver_name)}` },
-    defect.acknowledged_at && {
-      text: `Acknowledged ${when(defect.acknowledged_at)}${by(defect.acknowledged_by_name)}`,
-    },
-    defect.deferred_until && { text: `Deferred until ${date(defect.deferred_until)}`, note: defect.deferral_note },
-    defect.resolved_at && {
-      text: present([
-        `Resolved ${when(defect.resolved_at)}${by(defect.resolved_by_name)}`,
-        OUTCOME_LABELS[defect.outcome],
-      ]).join(': '),
-      note: defect.resolution_note,
-    },
+    acknowledged_at && { text: `Acknowledged ${when(acknowledged_at)}${by(defect.acknowledged_by_name)}` },
+    current_severity !== severity && { text: `Since graded ${SEVERITY_LABELS[current_severity]}` },
+    deferred_until && { text: `Deferred to ${calendarDay(deferred_until)}`, note: defect.deferral_note },
+    defect.resolved_at && resolution(defect, when),
   ]);
+}
 
 /** One report as its driver made it, and what the office did. With `context.namesUnits` it says which unit it is on. */
 export const faultEntry = (defect, context) => ({
@@ -53,13 +55,13 @@ export const faultsBlock = (defects, context) => ({
 });
 
 /** The resolved faults that a check's driver was shown, as they were worded then. */
-export const repairsBlock = ({ id, repairs_seen = [], repairs_signed }, { ofUnit }) =>
+export const repairsBlock = ({ id, repairs_seen = [], repairs_signed, ...check }, context) =>
   repairs_seen.length > 0 && {
     type: 'faults',
     id: `repairs ${id}`,
     icon: 'build-outline',
     tone: 'neutral',
-    title: ofUnit(repairs_signed ? 'Repairs the driver signed for' : 'Repairs the driver was shown'),
+    title: titleFor(repairs_signed ? 'Repairs the driver signed for' : 'Repairs the driver was shown', check, context),
     faults: repairs_seen.map((repair) => ({
       id: repair.id,
       title: repair.item_label ?? 'Reported outside a check',
