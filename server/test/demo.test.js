@@ -48,6 +48,16 @@ test('the demo says who to sign in as, has a fleet to explore, and ignores setti
   assert.ok(vehicles.some(({ repairs }) => repairs.length > 0));
   const defects = (await owner.get('/defects')).items;
   assert.ok(defects.some(({ repeat_count, photo_paths }) => repeat_count > 0 && photo_paths.length > 0));
+  assert.ok(defects.some(({ prestart_id, shift_id }) => !prestart_id && !shift_id));
+  assert.deepEqual(new Set(vehicles.map(({ meter }) => meter)), new Set(['km', 'hours', 'none']));
+  const trailer = vehicles.find(({ registration }) => registration === 'YN22TB');
+  const { items } = await owner.get(`/prestarts?vehicle_id=${trailer.id}`);
+  const checks = await Promise.all(items.map(({ id }) => owner.get(`/prestarts/${id}`)));
+  assert.ok(checks.every(({ flags, shift }) => flags.length === 0 && shift.trailers.length === 2));
+  assert.ok(checks.some(({ repairs_signed }) => repairs_signed));
+  const answers = checks.flatMap((check) => check.answers);
+  assert.ok(answers.some(({ value, reading }) => value === 'fail' && reading === 1.2));
+  assert.ok(answers.some(({ value, photo_paths }) => value === 'pass' && photo_paths.length > 0));
   const starts = (await driver.get('/shifts')).items.map(({ start_at }) => inSydney(start_at).slice(0, 2));
   assert.deepEqual(starts, Array(7).fill('05'));
   assert.equal((await driver.get('/me')).shift, null);
