@@ -152,7 +152,7 @@ scenario('a check made on another phone starts a shift with no signal, and its r
   assert.equal(await phone.count('Export PDF'), 0);
   await phone.goOnline();
   await phone.tap('Export PDF');
-  await world.eventually(async () => assert.match((await phone.sharedFiles())[0].html, /Shift started[^]*Chipped/));
+  await world.eventually(async () => assert.match((await phone.sharedFiles())[0].html, /Chipped[^]*Running for/));
 });
 
 scenario('a fault that the phone could not store says so', async (world) => {

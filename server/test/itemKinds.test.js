@@ -102,3 +102,26 @@ test('a severity below its item’s lowest is raised, but Still there keeps the 
   assert.equal((await fleet.vehicleNow(fleet.truck)).condition, 'faulted');
   assert.equal((await submit({ repeat_of: id, worse: true })).prestart.status, 'unfit');
 });
+
+test('a check without a reading or a photo that it owes is stored, and flagged', async (t) => {
+  const submit = submitter(await fleetWithKinds(t));
+  const flagsOf = async (changes) => (await submit(changes, { shift: null })).body.prestart.flags;
+  assert.deepEqual(await flagsOf({}), []);
+  assert.deepEqual(await flagsOf({ Tread: { value: 'na', reading: null } }), []);
+  assert.deepEqual(await flagsOf({ Tread: { reading: null } }), ['incomplete']);
+  assert.deepEqual(await flagsOf({ Coupling: { photo_count: 0 } }), ['incomplete']);
+});
+
+test('a record says that its driver signed for repairs only if they declared it', async (t) => {
+  const { owner, sam, submit, resolve } = await startFleet(t);
+  const [fault] = (await submit(sam, { faults: { Mirrors: 'minor' }, shift: null })).defects;
+  await resolve(fault);
+  async function signed(fields) {
+    const { prestart } = await submit(sam, { repairs_seen: [fault.id], repairs_signed: true, shift: null, ...fields });
+    return (await owner.get(`/prestarts/${prestart.id}`)).repairs_signed;
+  }
+  assert.equal(await signed({}), true);
+  for (const fields of [{ repairs_signed: undefined }, { declared: false }, { repairs_seen: [] }]) {
+    assert.equal(await signed(fields), false);
+  }
+});

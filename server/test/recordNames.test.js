@@ -49,7 +49,9 @@ test('a record that waited on a phone through a rename has the earlier names', a
   const body = fleet.check({ faults: { Mirrors: 'minor' }, shift: { started_offline: true } });
   await rename(fleet, ['XYZ789', 'Spare', 'Sam Wu']);
   fleet.clock.advance(HOUR);
-  const records = await readAll(fleet, await fleet.sam.post('/prestarts', body));
+  const answer = await fleet.sam.post('/prestarts', body);
+  assert.deepEqual(namesOn(answer.prestart), FIRST);
+  const records = await readAll(fleet, answer);
   assert.deepEqual(records.map(namesOn), [FIRST, FIRST, FIRST]);
   assert.equal(records[0].company_name, 'Test Haulage');
 
@@ -65,4 +67,19 @@ test('a record from a phone whose clock runs ahead is not changed by a rename ju
   });
   await rename(fleet, ['XYZ789', 'Spare', 'Sam Wu']);
   assert.deepEqual((await readAll(fleet, made)).map(namesOn), [FIRST, FIRST, FIRST]);
+});
+
+test('an admin who acted is named as they were then', async (t) => {
+  const fleet = await startFleet(t);
+  const { owner, sam, clock } = fleet;
+  const made = await fleet.submit(sam, { faults: { Mirrors: 'minor' } });
+  await fleet.resolve(made.defects[0]);
+  await owner.post(`/shifts/${made.shift.id}/end`, { reason: 'Went home' });
+  clock.advance(MINUTE);
+  await owner.patch('/me', { display_name: 'Olive Park' });
+
+  const [, shift, defect] = await readAll(fleet, made);
+  const onTimeline = defect.timeline.filter(({ step }) => step === 'resolved').map(({ who }) => who);
+  const names = [shift.ended_by_name, defect.acknowledged_by_name, defect.resolved_by_name, ...onTimeline];
+  assert.deepEqual([...new Set(names)], ['Olive Owner']);
 });

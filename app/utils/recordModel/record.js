@@ -1,3 +1,5 @@
+import { everyTrailerOf } from '@prestart/domain';
+
 import { companyTime } from '../companyTime';
 import { notice, present } from './blocks';
 import { checkDetail, checkSummary } from './check';
@@ -48,7 +50,7 @@ export const checkIdsOf = (shift) =>
 export function recordModel({ prestart, otherChecks = [], shift, lead = 'prestart', isLoading }, reader) {
   const first = lead === 'shift' ? shift : prestart;
   const at = first.submitted_at ?? first.start_at;
-  const trailers = shift?.trailers ?? [];
+  const trailers = shift ? everyTrailerOf(shift) : [];
   const context = wordingContext({ ...reader, namesUnits: trailers.length > 0 }, at);
   const checks = present([prestart, ...otherChecks]);
   const parts = present([...checks, shift]);
@@ -66,10 +68,7 @@ export function recordModel({ prestart, otherChecks = [], shift, lead = 'prestar
       company_name: prestart?.company_name ?? reader.company.name,
       registration: first.registration,
       vehicle_name: first.vehicle_name,
-      towing:
-        first.vehicle_id === shift?.vehicle_id
-          ? [...new Set(trailers.map((spell) => spell.registration))].join(', ')
-          : '',
+      towing: first.vehicle_id === shift?.vehicle_id ? trailers.map((trailer) => trailer.registration).join(', ') : '',
       driver_name: first.driver_name,
       marks: (lead === 'shift' ? ofShift : ofCheck).marks,
       at,
