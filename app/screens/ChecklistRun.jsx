@@ -1,11 +1,10 @@
 import { LIMITS } from '@prestart/domain';
 
 import ChecklistDock from '../components/Checklist/ChecklistDock';
-import ChecklistProgress from '../components/Checklist/ChecklistProgress';
 import CheckOpening from '../components/Checklist/CheckOpening';
 import ItemFaultSheet from '../components/Checklist/ItemFaultSheet';
+import RunHeader from '../components/Checklist/RunHeader';
 import SectionList from '../components/Checklist/SectionList';
-import SectionTabs from '../components/Checklist/SectionTabs';
 import { LeftBehindNotice } from '../components/Checklist/TrailerActions';
 import { Page } from '../components/common';
 import useChecklistGuide from '../hooks/checklist/useChecklistGuide';
@@ -21,12 +20,7 @@ export default function ChecklistRun() {
   return (
     <Page
       scroll={false}
-      header={
-        <>
-          <ChecklistProgress />
-          <SectionTabs sections={sections} current={section} onChoose={guide.showSection} />
-        </>
-      }
+      header={<RunHeader sections={sections} current={section} onChoose={guide.showSection} />}
       footer={<ChecklistDock run={run} guide={guide} />}
     >
       <SectionList

@@ -1,10 +1,12 @@
 import { WORDS } from '@prestart/domain';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import SubmitReview from './SubmitReview';
 import TrailerActions from './TrailerActions';
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
 import useChecklistDock from '../../hooks/checklist/useChecklistDock';
+import { useRunTally } from '../../hooks/checklist/useChecklistRun';
 import useTheme from '../../hooks/common/useTheme';
 import { AppText, Button, Notice, Row, Touch } from '../common';
 
@@ -26,12 +28,11 @@ function NotYet({ left, first, onPress }) {
   );
 }
 
-/**
- * What comes next, under the thumb: the next section, or Submit. A Critical fault offers Report now, or on a trailer
- * the ways to go on without it.
- */
-export default function ChecklistDock({ run: { sections, section, vehicles, unfitUnit }, guide }) {
-  const { left, first, isSectionDone, submit, reportNow } = useChecklistDock(section, guide);
+const Actions = memo(function Actions({ run: { sections, section, vehicles, unfitUnit }, missing, guide }) {
+  const { submit, reportNow } = useChecklistDock(guide);
+  const left = missing.length;
+  const here = missing.find(({ sectionIndex }) => sectionIndex === section);
+  const first = here ?? missing[0];
   const unfitTrailer = unfitUnit?.vehicle.towed ? unfitUnit : null;
 
   if (unfitTrailer) {
@@ -59,7 +60,7 @@ export default function ChecklistDock({ run: { sections, section, vehicles, unfi
             label="Next"
             aria-label="Next section"
             icon="arrow-forward"
-            kind={isSectionDone && left > 0 && !unfitUnit ? 'filled' : 'outline'}
+            kind={!here && left > 0 && !unfitUnit ? 'filled' : 'outline'}
             onPress={() => guide.showSection(section + 1)}
             style={styles.next}
           />
@@ -67,6 +68,14 @@ export default function ChecklistDock({ run: { sections, section, vehicles, unfi
       </Row>
     </>
   );
+});
+
+/**
+ * What comes next, under the thumb: the next section, or Submit. A Critical fault offers Report now, or on a trailer
+ * the ways to go on without it.
+ */
+export default function ChecklistDock(props) {
+  return <Actions {...props} missing={useRunTally().missing} />;
 }
 
 const styles = StyleSheet.create({

@@ -80,11 +80,11 @@ function Answers({ item, answer, input, actions }) {
 }
 
 /** One thing to check. `faults` and `repairs` are the whole vehicle's, so that the props outlast an answer. */
-function ChecklistItem({ item, faults, repairs, guide }) {
+function ChecklistItem(props) {
+  const { item, answer, input, unsaved, faults, repairs, guide } = props;
   const { colors } = useTheme();
   const knownFaults = useMemo(() => faults.filter(({ item_key }) => item_key === item.key), [faults, item]);
-  const { lacksPhoto, ...state } = useChecklistItem(item, knownFaults, guide);
-  const { answer, input, unsavedKey, actions } = state;
+  const { actions, lacksPhoto } = useChecklistItem(props, knownFaults);
   const setRow = useCallback((row) => guide.setRow(item.id, row), [guide, item]);
 
   return (
@@ -111,11 +111,13 @@ function ChecklistItem({ item, faults, repairs, guide }) {
         />
       ))}
       {kindOf(item) ? (
-        <Answers item={item} {...state} />
+        <Answers item={item} answer={answer} input={input} actions={actions} />
       ) : (
         <Notice tone="warning" icon="download" title="Update the app" message="This version can't ask this item." />
       )}
-      {Boolean(answer?.faults || unsavedKey) && <ItemFaults item={item} {...state} />}
+      {Boolean(answer?.faults || unsaved) && (
+        <ItemFaults item={item} answer={answer} unsaved={unsaved} actions={actions} />
+      )}
       {item.photo_required && answer?.value !== 'na' && (
         <AnswerPhotos item={item} label="Photo required" onAdded={() => guide.moveOnFrom(item, knownFaults)} />
       )}

@@ -26,7 +26,7 @@ function SavedFault({ item, fault, onPress }) {
 }
 
 /** The faults that the driver has written on an item, and what is still to be saved. */
-export default function ItemFaults({ item, answer, unsavedKey, isEdit, actions }) {
+export default function ItemFaults({ item, answer, unsaved, actions }) {
   const faults = answer?.faults;
   return (
     <>
@@ -35,10 +35,14 @@ export default function ItemFaults({ item, answer, unsavedKey, isEdit, actions }
         .map((fault) => (
           <SavedFault key={fault.client_id} item={item} fault={fault} onPress={() => actions.editFault(fault)} />
         ))}
-      {unsavedKey && (
-        <UnsavedFault about={item.label} isEdit={isEdit} onFinish={() => actions.finishFault(unsavedKey)} />
+      {unsaved && (
+        <UnsavedFault
+          about={item.label}
+          isEdit={Boolean(unsaved.client_id)}
+          onFinish={() => actions.finishFault(unsaved.key)}
+        />
       )}
-      {!unsavedKey && faults?.length === 0 && (
+      {!unsaved && faults?.length === 0 && (
         <Notice tone="warning" icon="create" title="This reading fails" message="Save a fault, or change the reading.">
           <Button
             kind="outline"
@@ -48,7 +52,7 @@ export default function ItemFaults({ item, answer, unsavedKey, isEdit, actions }
           />
         </Notice>
       )}
-      {faults?.length > 0 && unsavedKey !== item.id && (
+      {faults?.length > 0 && unsaved?.key !== item.id && (
         <Button
           small
           kind="plain"

@@ -2,11 +2,9 @@ import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/tokens';
-import { useLeftIn } from '../../hooks/checklist/useChecklistRun';
 import { FilterButton, Row } from '../common';
 
-function SectionTab({ name, index, ...props }) {
-  const left = useLeftIn(index);
+const SectionTab = memo(function SectionTab({ name, index, left, onChoose, ...props }) {
   return (
     <FilterButton
       {...props}
@@ -15,12 +13,13 @@ function SectionTab({ name, index, ...props }) {
       aria-label={`${name}, ${left > 0 ? `${left} left` : 'done'}`}
       icon={left > 0 ? undefined : 'checkmark-circle'}
       label={left > 0 ? `${name} · ${left}` : name}
+      onPress={() => onChoose(index)}
     />
   );
-}
+});
 
 /** Every section with how many answers it lacks. Any of them can be opened at any time. */
-function SectionTabs({ sections, current, onChoose }) {
+function SectionTabs({ sections, current, missing, onChoose }) {
   const scroller = useRef(null);
   const row = useRef(null);
   const tab = useRef(null);
@@ -39,7 +38,8 @@ function SectionTabs({ sections, current, onChoose }) {
             index={index}
             name={isCombination ? `${section.unit.vehicle.registration} ${section.name}` : section.name}
             selected={index === current}
-            onPress={() => onChoose(index)}
+            left={missing.filter(({ sectionIndex }) => sectionIndex === index).length}
+            onChoose={onChoose}
           />
         ))}
       </Row>

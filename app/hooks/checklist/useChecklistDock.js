@@ -1,9 +1,8 @@
 import { worstFirst } from '@prestart/domain';
-import { shallowEqual } from 'react-redux';
 
 import useDraft from './useDraft';
 import { selectDrafts } from '../../redux/draftsSlice';
-import { itemsOf, savedFaults, stillToAnswer, unsavedInRun } from '../../services/checklist/draftView';
+import { itemsOf, savedFaults, unsavedInRun } from '../../services/checklist/draftView';
 import { unansweredFaults } from '../../utils/vehicleFaults';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
@@ -24,18 +23,12 @@ function unsavedQuestion({ item_label, client_id }) {
   return { ...words, cancelLabel: 'Finish the fault', destructive: true };
 }
 
-/** What is left, and Submit, which never drops a half-typed fault without asking. */
-export default function useChecklistDock(section, guide) {
+/** Report now, and Submit, which never drops a half-typed fault without asking. */
+export default function useChecklistDock(guide) {
   const { checklist, faults, store } = useRuntime();
   const { isAvailable } = useLocationAccess();
   const confirm = useConfirm();
   const drafts = () => selectDrafts(store.getState());
-
-  const left = useDraft(({ draft }) => {
-    const missing = stillToAnswer(draft);
-    const here = missing.find(({ sectionIndex }) => sectionIndex === section);
-    return { left: missing.length, first: here ?? missing[0], isSectionDone: !here };
-  }, shallowEqual);
 
   async function submit() {
     for (let form = unsavedInRun(drafts()); form; form = unsavedInRun(drafts())) {
@@ -52,7 +45,7 @@ export default function useChecklistDock(section, guide) {
     await checklist.submit({ locationAvailable: isAvailable });
   }
 
-  return { ...left, submit, reportNow: checklist.reportNow };
+  return { submit, reportNow: checklist.reportNow };
 }
 
 /** What the driver signs for: their faults, worst first, the known ones that they did not repeat, and the repairs. */

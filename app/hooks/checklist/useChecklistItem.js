@@ -9,6 +9,10 @@ import { counted } from '../../utils/counted';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
 
+const NONE = {};
+
+const keysOf = (forms) => forms.map(({ key }) => key);
+const isSameForms = (before, after) => shallowEqual(keysOf(before), keysOf(after));
 const formsOn = (item, forms) => forms.filter((form) => form.answer_id === item.id);
 
 const removalQuestion = (item, label) => ({
@@ -89,25 +93,26 @@ function itemActions({ checklist, faults, store }, confirm, guide, item, knownFa
   };
 }
 
+/** The run's `answers` and `inputs`, and its `unsaved` fault forms, for a list to hand to its rows. */
+export function useItemStates() {
+  const { answers, inputs } = useDraft(
+    ({ draft }) => ({ answers: draft?.answers, inputs: draft?.inputs }),
+    shallowEqual,
+  );
+  const unsaved = useDraft(({ forms, openForm }) => formsPutAside(forms, openForm), isSameForms);
+  return { answers: answers ?? NONE, inputs: inputs ?? NONE, unsaved };
+}
+
 /**
- * One item's answer, and the ways to change it. Whatever would remove a fault, or pass over a known one, asks first.
- * The ways outlast an answer, so that only the buttons that change are drawn again.
+ * The ways to change an item's answer. Whatever would remove a fault, or pass over a known one, asks first. They
+ * outlast an answer, so that only the buttons that change are drawn again.
  */
-export default function useChecklistItem(item, knownFaults, guide) {
+export default function useChecklistItem({ item, answer, input, guide }, knownFaults) {
   const runtime = useRuntime();
   const confirm = useConfirm();
-  const { answer, input, unsavedKey, isEdit } = useDraft(({ draft, forms, openForm }) => {
-    const [unsaved] = formsOn(item, formsPutAside(forms, openForm));
-    return {
-      answer: draft?.answers[item.id],
-      input: draft?.inputs[item.id],
-      unsavedKey: unsaved?.key,
-      isEdit: Boolean(unsaved?.client_id),
-    };
-  }, shallowEqual);
   const actions = useMemo(
     () => itemActions(runtime, confirm, guide, item, knownFaults),
     [runtime, confirm, guide, item, knownFaults],
   );
-  return { answer, input, unsavedKey, isEdit, lacksPhoto: owesPhoto(item, answer, input), actions };
+  return { actions, lacksPhoto: owesPhoto(item, answer, input) };
 }

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import useDraft from './useDraft';
@@ -61,9 +61,8 @@ export default function useChecklistRun() {
   return isOver ? null : { units, sections, section, unit, vehicle, vehicles, startedAt, unfitUnit };
 }
 
-/** The share of the run's required items that are answered. */
-export const usePercentAnswered = () => useDraft(({ draft }) => progressOf(draft).percent);
-
-/** How many answers a section lacks. */
-export const useLeftIn = (section) =>
-  useDraft(({ draft }) => stillToAnswer(draft).filter(({ sectionIndex }) => sectionIndex === section).length);
+/** The run's `percent` and what is `missing`. They follow an answer in the background, so that it is painted first. */
+export function useRunTally() {
+  const draft = useDeferredValue(useDraft());
+  return useMemo(() => ({ percent: progressOf(draft).percent, missing: stillToAnswer(draft) }), [draft]);
+}
