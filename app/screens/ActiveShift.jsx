@@ -2,10 +2,10 @@ import { formatReading, meterName } from '@prestart/domain';
 
 import { Button, LabelledValue, Page } from '../components/common';
 import ReportedFaults from '../components/FaultReport/ReportedFaults';
+import ReportFault from '../components/FaultReport/ReportFault';
 import LocationBanner from '../components/Map/LocationBanner';
 import OwnTrack from '../components/Shift/OwnTrack';
 import ShiftCard from '../components/Shift/ShiftCard';
-import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftOver from '../components/Shift/ShiftOver';
 import ShiftTrailers from '../components/Shift/ShiftTrailers';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
@@ -34,7 +34,7 @@ export default function ActiveShift({ navigation, route }) {
         )}
       </ShiftCard>
       <ShiftTrailers shift={shift} />
-      <ShiftFault shift={shift} />
+      <ReportFault shift={shift} />
       <ReportedFaults title="Faults this shift" defects={defects} />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { LIMITS } from '@prestart/domain';
+import { MOST_TRAILERS } from '@prestart/domain';
 
 import ChecklistDock from '../components/Checklist/ChecklistDock';
 import CheckOpening from '../components/Checklist/CheckOpening';
@@ -30,7 +30,7 @@ export default function ChecklistRun() {
         repairs={unit.repairs}
         guide={guide}
       >
-        <LeftBehindNotice hasRoom={units.filter((each) => each.vehicle.towed).length < LIMITS.trailers} />
+        <LeftBehindNotice hasRoom={units.filter((each) => each.vehicle.towed).length < MOST_TRAILERS} />
         {opens && <CheckOpening unit={unit} vehicle={vehicle} isArchived={vehicles && !vehicle} guide={guide} />}
       </SectionList>
       <ItemFaultSheet vehicles={vehicles} isCombination={units.length > 1} guide={guide} />

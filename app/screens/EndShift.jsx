@@ -2,8 +2,8 @@ import { shiftCombination } from '@prestart/domain';
 
 import { Button, Page, Panel } from '../components/common';
 import ReportedFaults from '../components/FaultReport/ReportedFaults';
+import ReportFault from '../components/FaultReport/ReportFault';
 import EndReading from '../components/Shift/EndReading';
-import ShiftFault from '../components/Shift/ShiftFault';
 import ShiftOver from '../components/Shift/ShiftOver';
 import useEndShift from '../hooks/shifts/useEndShift';
 
@@ -20,7 +20,7 @@ export default function EndShift({ route }) {
         title="Anything wrong with it?"
         subtitle="Tell the office before the next driver."
       >
-        <ShiftFault shift={shift} />
+        <ReportFault shift={shift} />
       </Panel>
       <ReportedFaults title="Faults this shift" defects={defects} />
     </Page>

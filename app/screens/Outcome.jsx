@@ -1,4 +1,4 @@
-import { groupDigits } from '@prestart/domain';
+import { formatReading, meterName } from '@prestart/domain';
 
 import { Button, LabelledValue, NothingHere, Page, Panel, StatusPill } from '../components/common';
 import CallAdminButton from '../components/FaultReport/CallAdminButton';
@@ -51,7 +51,9 @@ export default function Outcome({ navigation, route }) {
           subtitle={check.template_name}
           action={<StatusPill kind="prestart" value={check.status} />}
         >
-          {check.odometer != null && <LabelledValue label="Odometer" value={groupDigits(check.odometer)} />}
+          {check.odometer != null && (
+            <LabelledValue label={meterName(check.meter)} value={formatReading(check.odometer, check.meter)} />
+          )}
           <LabelledValue label="Time taken" value={duration(check.duration_ms)} />
         </Panel>
       ))}

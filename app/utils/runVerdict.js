@@ -41,7 +41,7 @@ function trailerStopped(trailers, truck) {
   if (unfit.length > 0) return stop(WORDS.vehicleUnfit, `Do not tow ${names(unfit)}.`, started, notTold(unfit));
   const apart = trailers.filter(({ isOnShift }) => !isOnShift);
   if (apart.length === 0) return null;
-  if (apart.some(({ starting }) => starting)) return waiting(`Attaching ${names(apart)}…`);
+  if ([truck, ...apart].some((check) => check?.starting)) return waiting(`Attaching ${names(apart)}…`);
   const title = SHIFT_REFUSALS[apart[0].shift_refused] ?? 'Trailer not attached';
   return { tone: 'warning', icon: 'pause', title, message: lines(`${names(apart)} is not on your shift.`, started) };
 }

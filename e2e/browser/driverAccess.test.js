@@ -3,90 +3,10 @@ import assert from 'node:assert/strict';
 import { scenario } from '#scenario';
 
 import { axeFindings } from '../support/browser/axe.js';
-import { beginCheck, describeFault, driverPhone, fail, pass } from '../support/driving.js';
+import { DRIVER_TOURS } from '../support/browser/driverTours.js';
+import { beginCheck, driverPhone, pass } from '../support/driving.js';
 
 const GLOVE = 56;
-
-const ITEMS = [
-  { section: 'Walk-around', label: 'Tyres and wheel nuts', hint: 'No cuts, bulges or missing nuts.', allow_na: true },
-  { section: 'Walk-around', label: 'Mirrors' },
-  { section: 'Walk-around', label: 'Lights' },
-  { section: 'In the cab', label: 'Brakes' },
-];
-
-/** Takes a driver through every screen and sheet, calling `inspect(name)` on each. */
-async function tour(world, options, inspect) {
-  const fleet = await world.api.fleet({ items: ITEMS });
-  const faults = {
-    Mirrors: { severity: 'minor', description: 'Left mirror cracked' },
-    Lights: { severity: 'major', description: 'Tail lamp out' },
-  };
-  const { defects, shift } = await world.api.prestart(fleet, { faults });
-  await world.api.endShift(fleet.driver, shift);
-  const lamp = defects.find(({ severity }) => severity === 'major');
-  await fleet.owner.patch(`/defects/${lamp.id}`, { status: 'resolved', resolution_note: 'New globe' });
-
-  const phone = await driverPhone(world, fleet.driver, options);
-  const at = async (text, name) => {
-    await phone.see(text);
-    await inspect(phone, name);
-  };
-  await at('Resolved by Olive Park', 'Home');
-  await phone.tap('Start pre-start');
-  await at('Your last vehicle', 'Vehicle picker');
-  await phone.tap('ABC123');
-  await phone.fill('Odometer', 1000);
-  await at('Check the reading', 'Odometer');
-  await phone.tap('Continue');
-  await at('Known fault', 'Checklist');
-  await phone.tap('Tyres and wheel nuts: Fail');
-  await describeFault(phone, { severity: 'Major', description: 'Deep cut in the rear left tyre', photos: 1 });
-  await at('Save fault', 'Fault sheet');
-  await phone.tap('Save fault');
-  await phone.tap('Mirrors: Still there');
-  await pass(phone, 'Lights');
-  await at('75%', 'Checklist with faults');
-  await phone.back();
-  await at('Discard draft', 'Home with a draft');
-  await phone.tap('Resume pre-start');
-  await phone.tap('Next section');
-  await pass(phone, 'Brakes');
-  await at('2 faults to report', 'Declaration');
-  await phone.goOffline();
-  await phone.tap('Submit');
-  await at('Started on this phone', 'Outcome');
-  await phone.tap('Done');
-  await at('End shift', 'Home on shift');
-  await phone.tap(/^\d pending$/);
-  await at('Send now', 'Pending items');
-  await phone.back();
-  await phone.tap('Open shift');
-  await at('Start odometer', 'Active shift');
-  await phone.tap('End shift');
-  await phone.fill('End odometer', 900);
-  await phone.tap('End shift');
-  await at(/^End odometer must be/, 'End shift');
-  await phone.fill('End odometer', 1200);
-  await phone.tap('End shift');
-  await at('End shift now', 'Confirmation');
-  await phone.tap('End shift now');
-  await phone.tap('History');
-  await at('Today', 'History');
-  await phone.tap('Home');
-  await beginCheck(phone, { odometer: 1200 });
-  await fail(phone, 'Tyres and wheel nuts', { severity: 'Critical', description: 'Flat' });
-  await at('Report now', 'Checklist with a Critical');
-  await phone.tap('Report now');
-  await at(/^Do not drive/, 'Unfit');
-}
-
-scenario("axe finds nothing serious on the driver's screens, light or dark", async (world) => {
-  const found = [];
-  await tour(world, {}, async (phone, name) => {
-    found.push(...(await axeFindings(phone)).map((line) => `${name}, ${line}`));
-  });
-  assert.deepEqual(found, []);
-});
 
 /** Runs in the page. Doubles all text, now and as it appears, as a phone's largest setting does. Icons stay. */
 function doubleText() {
@@ -122,14 +42,24 @@ function misfits(least) {
   return [...cutOff, ...small].map((part) => part.textContent);
 }
 
-scenario('every step works at 320 points wide with text at 200%, and nothing runs off the screen', async (world) => {
-  const found = [];
-  await tour(world, { viewport: { width: 320, height: 640 } }, async (phone, name) => {
-    if (name === 'Home') await phone.page().evaluate(doubleText);
-    found.push(...(await phone.page().evaluate(misfits, GLOVE)).map((text) => `${name}: ${text}`));
+for (const [rig, tour] of Object.entries(DRIVER_TOURS)) {
+  scenario(`axe finds nothing serious on the driver's screens for ${rig}, light or dark`, async (world) => {
+    const found = [];
+    await tour(world, {}, async (phone, name) => {
+      found.push(...(await axeFindings(phone)).map((line) => `${name}, ${line}`));
+    });
+    assert.deepEqual(found, []);
   });
-  assert.deepEqual(found, []);
-});
+
+  scenario(`each step for ${rig} works, and fits, at 320 points wide with text at 200%`, async (world) => {
+    const found = [];
+    await tour(world, { viewport: { width: 320, height: 640 } }, async (phone, name) => {
+      if (name === 'Home') await phone.page().evaluate(doubleText);
+      found.push(...(await phone.page().evaluate(misfits, GLOVE)).map((text) => `${name}: ${text}`));
+    });
+    assert.deepEqual(found, []);
+  });
+}
 
 scenario('answers fit a glove, the next item scrolls into view, and so does one that was skipped', async (world) => {
   const items = Array.from({ length: 30 }, (_, index) => `Item ${index + 1}`);
@@ -153,4 +83,21 @@ scenario('answers fit a glove, the next item scrolls into view, and so does one 
   await isUnderThumb('Item 26');
   await phone.tap('21 left. Go to Item 1');
   await isUnderThumb('Item 1');
+});
+
+scenario('an item of a kind that the app does not know asks for an update, and holds back Submit', async (world) => {
+  const phone = await driverPhone(world, (await world.api.fleet({ items: ['Brakes', 'Signature'] })).driver);
+  await phone.page().route(/\/templates(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.items[0].items[1].kind = 'signature';
+    await route.fulfill({ response, json });
+  });
+  await phone.page().reload();
+  await phone.untilIdle();
+  await beginCheck(phone);
+  await phone.see('Update the app');
+  await pass(phone, 'Brakes');
+  await phone.see('1 left · Signature');
+  assert.equal(await phone.count('Signature: Pass'), 0);
 });

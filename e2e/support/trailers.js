@@ -34,3 +34,16 @@ export async function startTowing(api, fleet, trailers) {
 }
 
 export const passTrailer = (phone) => pass(phone, ...TRAILER_ITEMS);
+
+/** From Driver Home to the first section of a run over ABC123 and some trailers. */
+export async function beginWithTrailers(phone, ...registrations) {
+  await phone.tap('Start pre-start');
+  await phone.tap('ABC123');
+  await phone.fill('Odometer', 1000);
+  for (const registration of registrations) {
+    await phone.tap('Add trailer');
+    await phone.tap(new RegExp(`^${registration}`));
+  }
+  await phone.tap('Continue');
+  await phone.see('Progress');
+}

@@ -80,7 +80,7 @@ rigTest('a resumed draft drops Still there on a fault that was repaired, and kee
   await update(phone);
 
   const record = await fleet.owner.get(`/prestarts/${await finish(test)}`);
-  expect([record.fault_count, record.repairs_seen.length]).toEqual([1, 2]);
+  expect([record.fault_count, record.repairs_seen.length, record.repairs_signed]).toEqual([1, 2, true]);
   expect(await list('/defects?status=open')).toMatchObject([{ description: 'Hangs by its wire' }]);
 });
 

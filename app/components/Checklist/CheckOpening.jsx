@@ -1,4 +1,4 @@
-import { groupDigits, odometerWarning } from '@prestart/domain';
+import { formatReading, meterName, odometerWarning } from '@prestart/domain';
 import { useCallback, useState } from 'react';
 
 import RepairNote from './RepairNote';
@@ -23,9 +23,10 @@ function MeterForm({ unit, vehicle, onDone }) {
 function MeterRow({ id, unit, vehicle, guide }) {
   const [editing, setEditing] = useState(false);
   const setRow = useCallback((row) => guide.setRow(id, row), [guide, id]);
+  const { meter } = unit.vehicle;
   const isMissing = unit.odometer == null;
-  const reading = isMissing ? 'Add the meter reading' : `Odometer ${groupDigits(unit.odometer)}`;
-  const warning = isMissing ? null : odometerWarning(unit.odometer, vehicle?.last_odometer);
+  const reading = `${meterName(meter)} ${isMissing ? 'not read yet' : formatReading(unit.odometer, meter)}`;
+  const warning = odometerWarning(unit.odometer, vehicle?.last_odometer, meter);
   const close = () => setEditing(false);
   return (
     <>
@@ -41,7 +42,7 @@ function MeterRow({ id, unit, vehicle, guide }) {
           onPress={() => setEditing(true)}
         />
       </Panel>
-      <Sheet open={editing} title={isMissing ? 'Meter reading' : 'Change the reading'} onClose={close}>
+      <Sheet open={editing} title={isMissing ? 'Add the reading' : 'Change the reading'} onClose={close}>
         <MeterForm unit={unit} vehicle={vehicle} onDone={close} />
       </Sheet>
     </>
@@ -71,12 +72,12 @@ export default function CheckOpening({ unit, vehicle, isArchived, guide }) {
         />
       )}
       {!isTruck && (
-        <Panel icon="link" title={`Trailer ${registration}`} subtitle={name}>
+        <Panel icon="truck-trailer" title={`Trailer ${registration}`} subtitle={name}>
           <UnfitNotice vehicle={vehicle} advice="It can't be towed until this is resolved." />
           <TrailerActions small unit={unit} />
         </Panel>
       )}
-      {meterRow && <MeterRow id={meterRow} unit={unit} vehicle={vehicle ?? unit.vehicle} guide={guide} />}
+      {meterRow && <MeterRow id={meterRow} unit={unit} vehicle={{ ...vehicle, ...unit.vehicle }} guide={guide} />}
       {otherFaults.length > 0 && (
         <Panel title="Other known faults" icon="warning" tone="warning">
           {otherFaults.map((fault) => (

@@ -2,23 +2,24 @@ import { useState } from 'react';
 
 import { useLeftBehind, useTrailerChange } from '../../hooks/checklist/useRunUnits';
 import { Button, Notice, Row } from '../common';
-import { VehicleSheet } from '../FaultReport/ReportSheet';
+import TrailerSheet from '../VehiclePicker/TrailerSheet';
 
 /** Picks a trailer for the run, in place of `unit` if there is one. */
 function TakeTrailer({ unit, ...button }) {
-  const { trailers, take } = useTrailerChange(unit);
+  const { choices, take } = useTrailerChange(unit);
   const [isChoosing, setChoosing] = useState(false);
-  if (trailers.length === 0) return null;
+  if (choices.length === 0) return null;
   return (
     <>
       <Button kind="outline" icon="swap-horizontal" {...button} onPress={() => setChoosing(true)} />
-      <VehicleSheet
-        open={isChoosing}
-        title="Which trailer instead?"
-        vehicles={trailers.map(({ vehicle }) => vehicle)}
-        onChoose={(chosen) => take(trailers.find(({ vehicle }) => vehicle === chosen))}
-        onClose={() => setChoosing(false)}
-      />
+      {isChoosing && (
+        <TrailerSheet
+          title="Which trailer instead?"
+          choices={choices}
+          onChoose={take}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }

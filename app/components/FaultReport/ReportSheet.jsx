@@ -6,15 +6,15 @@ import { useReportSheet } from '../../hooks/faults/useReportFault';
 import { AppText, Button, ChoiceSheet, Row, Stack } from '../common';
 import AnswerButton from './AnswerButton';
 
-export function VehicleSheet({ vehicles, title = 'Which vehicle?', ...sheet }) {
+export function VehicleSheet({ vehicles, ...sheet }) {
   const options = vehicles.map((vehicle) => ({
     value: vehicle.id,
     label: vehicle.registration,
     subtitle: [vehicle.name, vehicle.in_use && 'In use'].filter(Boolean).join(' · '),
-    icon: 'truck',
+    icon: vehicle.towed ? 'truck-trailer' : 'truck',
   }));
   const choose = (id) => sheet.onChoose(vehicles.find((vehicle) => vehicle.id === id));
-  return <ChoiceSheet {...sheet} title={title} options={options} onChoose={choose} />;
+  return <ChoiceSheet {...sheet} title="Which vehicle?" options={options} onChoose={choose} />;
 }
 
 function UnitChoice({ units, chosen, onChoose }) {
@@ -29,7 +29,7 @@ function UnitChoice({ units, chosen, onChoose }) {
             key={unit.id}
             about="Fault on"
             label={unit.registration}
-            icon={at === 0 ? 'truck' : 'link'}
+            icon={at === 0 ? 'truck' : 'truck-trailer'}
             tone="accent"
             value={unit}
             chosen={unit.id === chosen?.id}

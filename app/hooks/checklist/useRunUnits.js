@@ -1,14 +1,15 @@
-import { startReadingSchema, templateFor } from '@prestart/domain';
-import { shallowEqual } from 'react-redux';
+import { hasMeter, isTowing, startReadingSchema } from '@prestart/domain';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import useDraft from './useDraft';
 import { selectDrafts } from '../../redux/draftsSlice';
-import { hasMeter, meterRowId, offChecklist, savedFaults, unfitUnits } from '../../services/checklist/draftView';
+import { selectActiveShift } from '../../redux/selectors';
+import { meterRowId, offChecklist, savedFaults, unfitUnits } from '../../services/checklist/draftView';
 import { counted } from '../../utils/counted';
 import useConfirm from '../common/useConfirm';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
-import useFleet from '../vehicles/useFleet';
+import useTrailerChoices from '../vehicles/useTrailerChoices';
 
 /** What a driver reads before a unit's first item. `vehicle` is the fleet's, and undefined once it is archived. */
 export function useUnitOpening(unit, vehicle) {
@@ -19,7 +20,7 @@ export function useUnitOpening(unit, vehicle) {
   return {
     isAged,
     isTruck,
-    meterRow: hasMeter(unit.vehicle) && meterRowId(unit),
+    meterRow: hasMeter(unit.vehicle.meter) && meterRowId(unit),
     otherFaults: offChecklist(vehicle?.faults ?? [], unit.template.items),
     otherRepairs: offChecklist(unit.repairs, unit.template.items),
   };
@@ -42,9 +43,11 @@ export const useLeftBehind = () => useDraft(({ draft }) => draft?.left_behind);
 /** Leaving a run's trailer behind, and taking another. A trailer's faults go to the office either way. */
 export function useTrailerChange(unit) {
   const { checklist, store } = useRuntime();
-  const { data: fleet } = useFleet();
+  const choices = useTrailerChoices();
   const confirm = useConfirm();
   const units = useDraft(({ draft }) => draft?.units) ?? [];
+  const onShift = useSelector((state) => selectDrafts(state).draft?.joins && selectActiveShift(state));
+  const isTaken = (id) => units.some(({ vehicle }) => vehicle.id === id) || (onShift && isTowing(onShift, id));
 
   async function agrees(confirmLabel) {
     const { draft } = selectDrafts(store.getState());
@@ -58,13 +61,8 @@ export function useTrailerChange(unit) {
     });
   }
 
-  const trailers = (fleet?.vehicles ?? [])
-    .filter(({ id, towed }) => towed && !units.some(({ vehicle }) => vehicle.id === id))
-    .map((vehicle) => ({ vehicle, template: templateFor(fleet.templates, vehicle.type) }))
-    .filter(({ vehicle, template }) => template && vehicle.condition !== 'unfit');
-
   return {
-    trailers,
+    choices: choices.filter(({ vehicle }) => !isTaken(vehicle.id)),
     leave: async () => (await agrees('Leave it behind')) && checklist.leaveBehind(unit.id),
     take: async (trailer) =>
       (await agrees(`Take ${trailer.vehicle.registration}`)) && checklist.addTrailer(trailer, unit?.id),

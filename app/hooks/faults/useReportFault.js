@@ -1,4 +1,4 @@
-import { raisedSeverity, WORDS } from '@prestart/domain';
+import { raisedSeverity, trailersOn, WORDS } from '@prestart/domain';
 import { useIsFocused } from '@react-navigation/native';
 
 import { SHIFT_FORM } from '../../redux/draftsSlice';
@@ -17,7 +17,7 @@ const brief = ({ id, registration, name }) => ({ id, registration, name });
 
 /** A shift's vehicle, and the trailers that are on it. */
 const unitsOf = (shift, vehicles) =>
-  [shift, ...(shift.trailers ?? []).filter((trailer) => !trailer.detached_at)].map((part) =>
+  [shift, ...trailersOn(shift)].map((part) =>
     brief(
       vehicles.find(({ id }) => id === part.vehicle_id) ?? { ...part, id: part.vehicle_id, name: part.vehicle_name },
     ),

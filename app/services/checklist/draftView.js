@@ -1,4 +1,4 @@
-import { checklistProgress, faultsOf, isAnswered, owedBy, sectionsOf } from '@prestart/domain';
+import { checklistProgress, faultsOf, hasMeter, isAnswered, meterName, owedBy, sectionsOf } from '@prestart/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { answerId } from '../../redux/draftsSlice';
@@ -44,8 +44,6 @@ export function unfitUnits(draft) {
   return (draft?.units ?? []).filter((unit) => critical.some((fault) => fault.vehicle.id === unit.vehicle.id));
 }
 
-export const hasMeter = (vehicle) => vehicle.meter !== 'none';
-
 /** Whether an answer lacks the photo that the office asks for. */
 export function owesPhoto(item, answer, input) {
   if (!item.photo_required || !answer) return false;
@@ -69,8 +67,8 @@ export const meterRowId = (unit) => `${unit.id} meter`;
 /** What stands between a draft and Submit: required items, optional ones that were begun, and meter readings. */
 export const stillToAnswer = weakMapMemoize((draft) =>
   (draft ? outlineOf(draft.units).sections : []).flatMap(({ unit, opens, items }, sectionIndex) => [
-    ...(opens && hasMeter(unit.vehicle) && unit.odometer == null
-      ? [{ id: meterRowId(unit), label: 'Meter reading', sectionIndex }]
+    ...(opens && hasMeter(unit.vehicle.meter) && unit.odometer == null
+      ? [{ id: meterRowId(unit), label: meterName(unit.vehicle.meter), sectionIndex }]
       : []),
     ...items.filter((item) => (item.required || isBegun(draft, item)) && !isDone(draft, item)),
   ]),
