@@ -10,3 +10,5 @@ async function importInOrder(files) {
 // Node ends the run whenever no test is waiting, so none starts until all are declared.
 const declared = importInOrder(process.argv.slice(2));
 before(() => declared);
+// A file that cannot load fails the run, even if no test has been declared by then.
+await declared;
