@@ -130,7 +130,7 @@ test('an offline start that clashes, on an unfit vehicle, warns both sides, and 
   assert.deepEqual((await alertKinds(owner)).slice(5), ['shift_start', 'shift_conflict', 'shift_unfit_vehicle']);
 });
 
-test('the list pages newest first by when things happened, with no gap among equal times', async (t) => {
+test('the list pages by arrival, whenever things happened, with no gap', async (t) => {
   const { owner, report, clock } = await startAlerting(t);
   const faults = { Mirrors: 'minor', Tyres: 'minor', Brakes: 'minor', 'Trailer lines': 'minor' };
   for (let n = 0; n < 9; n += 1) await report(faults, { submitted_at: clock.iso(-n * MINUTE) });
@@ -140,7 +140,7 @@ test('the list pages newest first by when things happened, with no gap among equ
   assert.deepEqual([first.items.length, first.unread_count, first.last_seq, second.next_cursor], [30, 36, 36, null]);
   assert.deepEqual(
     [...first.items, ...second.items].map(({ seq }) => seq),
-    Array.from({ length: 9 }, (_, n) => [4, 3, 2, 1].map((nth) => n * 4 + nth)).flat(),
+    Array.from({ length: 36 }, (_, n) => 36 - n),
   );
   assertRefused(await owner.try.get('/alerts?cursor=nonsense'), 400, 'invalid', 'cursor');
 });
@@ -172,10 +172,4 @@ test('an admin who is made a driver no longer sees the alerts that they had', as
   await owner.patch(`/members/${admin.member.id}`, { role: 'driver' });
   const { items, unread_count } = await admin.get('/alerts');
   assert.deepEqual([items, unread_count], [[], 0]);
-});
-
-test('with no gateway, Settings is told that only the stream is on', async (t) => {
-  const { owner } = await startFleet(t);
-  const routes = { stream: true, push: false, text: false, text_capped: false, fault_recipients: 1 };
-  assert.deepEqual(await owner.get('/alerts/routes'), routes);
 });

@@ -57,7 +57,7 @@ test('a note decides nothing, can follow the repair, and stays in the office', a
   assert.doesNotMatch(JSON.stringify(await faultNow(root, sam)), /Parts ordered/);
 });
 
-test('a deferred fault is quiet until its date starts, and is then raised again once', async (t) => {
+test('a deferred fault is quiet until 7 am on its date, and is then raised again once', async (t) => {
   const fleet = withReporting(await startAlerting(t));
   const { clock, owner, sam, kim, truck, texts, pass, report, step, addEvent, faultNow, vehicleNow } = fleet;
   const root = await report(sam, 'major');
@@ -69,7 +69,7 @@ test('a deferred fault is quiet until its date starts, and is then raised again 
   assert.deepEqual([known.deferred_until, known.deferral_note], ['2027-01-10', 'Booked in']);
 
   await report(kim, { severity: 'major', repeat_of: root.id });
-  await pass(Date.parse('2027-01-10T00:00:00+11:00') - MINUTE - clock.now());
+  await pass(Date.parse('2027-01-10T07:00:00+11:00') - MINUTE - clock.now());
   assert.deepEqual([await alertKinds(owner), texts.requests.length], [['fault'], 1]);
 
   for (const wait of [MINUTE, MINUTE]) await pass(wait);

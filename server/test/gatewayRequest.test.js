@@ -87,6 +87,9 @@ test('failure inside a 200 is seen by either test', async (t) => {
       problem: 'answered 200, but reported failure',
       retryable: false,
       retryAfterMs: 0,
+      affectsAll: false,
+      timedOut: false,
+      mayHaveSent: true,
     });
     mock.answer = () => ({ body: '{"status": "queued"}' });
     assert.equal((await send()).problem, null);
@@ -97,7 +100,14 @@ test('Retry-After is read as seconds or as a date, and nonsense is ignored', asy
   const { mock, send } = await gatewayWith(t);
   for (const [header, wait] of Object.entries({ 90: 90_000, 'Wed, 06 Jan 2027 04:32:00 GMT': 120_000, soon: 0 })) {
     mock.answer = () => ({ status: 429, headers: { 'retry-after': header } });
-    assert.deepEqual(await send(), { problem: 'answered 429', retryable: true, retryAfterMs: wait });
+    assert.deepEqual(await send(), {
+      problem: 'answered 429',
+      retryable: true,
+      retryAfterMs: wait,
+      affectsAll: true,
+      timedOut: false,
+      mayHaveSent: false,
+    });
   }
 });
 

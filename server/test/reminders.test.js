@@ -7,7 +7,7 @@ import { alertsOf, registerPhone, startAlerting } from './support/alerting.js';
 
 const remindersOf = async (person) => (await alertsOf(person)).filter(({ kind }) => kind === 'fault_reminder');
 
-/** Checks that the next reminders come exactly these waits apart, and that none follows. */
+/** Checks that the next reminders come exactly these waits apart, or with no waits that none comes. */
 async function assertReminded({ owner, pass }, waits) {
   let count = (await remindersOf(owner)).length;
   for (const wait of waits) {
@@ -16,14 +16,19 @@ async function assertReminded({ owner, pass }, waits) {
     await pass(1);
     assert.equal((await remindersOf(owner)).length, (count += 1));
   }
+  if (waits.length > 0) return;
   await pass(DAY);
   assert.equal((await remindersOf(owner)).length, count);
 }
 
-const CRITICAL_WAITS = [10 * MINUTE, 20 * MINUTE, 90 * MINUTE];
+const CRITICAL_WAITS = [10 * MINUTE, 20 * MINUTE, 90 * MINUTE, ...Array(14).fill(2 * HOUR)];
 
-for (const [severity, waits] of Object.entries({ critical: CRITICAL_WAITS, major: [2 * HOUR], minor: [] })) {
-  test(`an unacknowledged ${severity} fault is raised again ${waits.length} times, counting from its arrival`, async (t) => {
+for (const [severity, waits] of Object.entries({
+  critical: CRITICAL_WAITS,
+  major: [2 * HOUR, DAY, DAY, DAY],
+  minor: [],
+})) {
+  test(`an unacknowledged ${severity} fault is raised again on time, counting from its arrival`, async (t) => {
     const fleet = await startAlerting(t);
     await fleet.report({ Brakes: severity }, { submitted_at: fleet.clock.iso(-5 * HOUR) });
     await assertReminded(fleet, waits);
@@ -31,7 +36,7 @@ for (const [severity, waits] of Object.entries({ critical: CRITICAL_WAITS, major
 }
 
 test('a reminder names the fault, opens it, and is texted like one', async (t) => {
-  const { owner, report, texts, pass } = await startAlerting(t);
+  const { owner, sam, report, texts, pass } = await startAlerting(t);
   const [defect] = (await report({ Brakes: 'critical' })).defects;
   await owner.post('/alerts/read', { all: true });
   await pass(10 * MINUTE);
@@ -41,7 +46,9 @@ test('a reminder names the fault, opens it, and is texted like one', async (t) =
     [title, body, defect_id],
     ['Fault: ABC123 (not acknowledged)', 'Critical: Brakes damaged', defect.id],
   );
-  assert.deepEqual(texts.bodies(), [{ to: owner.phone, text: `${title}\n${body}` }]);
+  assert.deepEqual(texts.bodies(), [
+    { to: owner.phone, text: `${title}\n${body}\nSam Lee ${sam.phone}\nReported 10 min ago` },
+  ]);
 });
 
 for (const status of ['acknowledged', 'resolved']) {
@@ -60,7 +67,7 @@ test('reminders missed during downtime come as one, and the rest keep their time
   await fleet.server.restart(() => fleet.clock.advance(HOUR));
   await fleet.pass();
   assert.equal((await remindersOf(fleet.owner)).length, 1);
-  await assertReminded(fleet, [HOUR]);
+  await assertReminded(fleet, [HOUR, 2 * HOUR]);
 });
 
 test('Still there alerts, but causes no text and moves no reminder', async (t) => {
@@ -81,8 +88,9 @@ test('Worse is texted, and starts the reminders afresh even on an acknowledged f
   await owner.patch(`/defects/${defect.id}`, { status: 'acknowledged' });
   await pass(HOUR);
   await report({ Brakes: { severity: 'critical', description: 'No brakes now', repeat_of: defect.id } });
-  await assertReminded(fleet, CRITICAL_WAITS);
-  assert.match(texts.bodies()[1].text, /^Fault: ABC123\nCritical: No brakes now/);
+  await pass(10 * SECOND);
+  assert.match(texts.bodies().at(-1).text, /^Fault: ABC123\nCritical: No brakes now/);
+  await assertReminded(fleet, CRITICAL_WAITS.with(0, 10 * MINUTE - 10 * SECOND));
   assert.equal((await remindersOf(owner))[0].body, 'Critical: No brakes now');
 });
 

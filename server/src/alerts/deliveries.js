@@ -1,10 +1,23 @@
-import { toIso } from '#domain';
+import { SECOND, toIso } from '#domain';
 import { sql } from 'kysely';
 
 import { prepared } from '../db/prepared.js';
-import { maySee, updateAlerts } from './inbox.js';
+import { updateAlerts } from './inbox.js';
+import { ROUTE_COLUMNS } from './routes.js';
 
-/** @typedef {{delivery: object, delivered?: boolean, retryAt?: string|null}} Attempt without `retryAt`, the last */
+/**
+ * @typedef {object} Attempt
+ * @property {object} delivery
+ * @property {object[]} alerts those that it was to carry
+ * @property {import('./routes.js').Outcome|null} outcome null if there was nothing to send
+ * @property {string|null} [retryAt] without one, this attempt was the last
+ */
+
+const CLAIM_MARGIN = 5 * SECOND;
+
+export const claimedUntil = (route, now) => now + route.timeoutMs + CLAIM_MARGIN;
+
+export const timeoutsAfter = ({ delivery, outcome }) => (delivery.timeouts ?? 0) + (outcome.timedOut ? 1 : 0);
 
 const claim = prepared((db, p) => {
   const due = db
@@ -22,38 +35,37 @@ const claim = prepared((db, p) => {
     .returningAll();
 });
 
-export const claimDue = (tx, route, { now, count, until }) =>
-  claim(tx, { route, count, now: toIso(now), until: toIso(until) });
+export const claimDue = (tx, route, { now, count }) =>
+  claim(tx, { route: route.name, count, now: toIso(now), until: toIso(claimedUntil(route, now)) });
 
-const alertWithRecipient = prepared((db, p) =>
-  db
-    .selectFrom('alerts')
-    .innerJoin('members', 'members.id', 'alerts.member_id')
-    .selectAll('alerts')
-    .select(['company_id', 'role', 'active', 'phone'])
-    .where('alerts.id', '=', p.id),
+const postpone = prepared((db, p) =>
+  db.updateTable('alert_deliveries').set({ due_at: p.at, timeouts: p.timeouts }).where('id', '=', p.id),
 );
-
-/** A delivery's alerts that its member may still be told, each with that member's company and phone number. */
-export async function alertsToDeliver(db, { alert_ids }) {
-  const alerts = [];
-  for (const id of alert_ids) alerts.push(...(await alertWithRecipient(db, { id })));
-  return alerts.filter((alert) => alert.active && maySee({ role: alert.role }, alert));
-}
-
-const postpone = prepared((db, p) => db.updateTable('alert_deliveries').set({ due_at: p.at }).where('id', '=', p.id));
 const remove = prepared((db, p) => db.deleteFrom('alert_deliveries').where('id', '=', p.id));
 
-/**
- * @param {Attempt[]} attempts
- * @param {string} deliveredColumn where an alert keeps the time that this route first took it
- */
-export async function recordAttempts(tx, attempts, deliveredColumn, now) {
-  const alertIds = attempts.flatMap(({ delivery, delivered }) => (delivered ? delivery.alert_ids : []));
-  if (alertIds.length > 0) {
-    const unstamped = (alerts) => alerts.where('id', 'in', alertIds).where(deliveredColumn, 'is', null);
-    await updateAlerts(tx, unstamped, { [deliveredColumn]: toIso(now) });
+/** Notes on each alert when it first went, or first failed to. One statement, so its rows are locked in order. */
+async function stampAlerts(tx, route, attempts, now) {
+  const ids = { delivered: [], failed: [] };
+  for (const { alerts, outcome } of attempts.filter((attempt) => attempt.outcome)) {
+    ids[outcome.problem ? 'failed' : 'delivered'].push(...(outcome.carried ?? alerts).map((alert) => alert.id));
   }
-  for (const { delivery, retryAt } of attempts)
-    await (retryAt ? postpone : remove)(tx, { id: delivery.id, at: retryAt });
+  const change = {};
+  for (const [result, column] of Object.entries(ROUTE_COLUMNS[route.shownAs])) {
+    if (ids[result].length === 0) continue;
+    const isDue = sql`${sql.ref(column)} is null and id in (${sql.join(ids[result])})`;
+    change[column] = sql`case when ${isDue} then ${toIso(now)} else ${sql.ref(column)} end`;
+  }
+  const all = [...ids.delivered, ...ids.failed];
+  if (all.length > 0) await updateAlerts(tx, (alerts) => alerts.where('id', 'in', all), change);
+}
+
+/** @param {Attempt[]} attempts */
+export async function recordAttempts(tx, route, attempts, now) {
+  await stampAlerts(tx, route, attempts, now);
+  for (const attempt of attempts) {
+    const { id } = attempt.delivery;
+    await (attempt.retryAt
+      ? postpone(tx, { id, at: attempt.retryAt, timeouts: timeoutsAfter(attempt) })
+      : remove(tx, { id }));
+  }
 }

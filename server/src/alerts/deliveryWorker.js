@@ -2,7 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { backoffMs, DAY, MINUTE, SECOND, toIso } from '#domain';
 
-import { alertsToDeliver, claimDue, recordAttempts } from './deliveries.js';
+import { noteResults } from '../gateways/failures.js';
+import { currentAlerts } from './current.js';
+import { claimDue, recordAttempts, timeoutsAfter } from './deliveries.js';
+import { scopeOf } from './routeStatus.js';
 
 const AT_ONCE = 64;
 /** A busy worker's passes are this far apart, so that its commits are few and leave the disk to submits. */
@@ -11,42 +14,45 @@ const BACKOFF = { first: 2 * SECOND, longest: 5 * MINUTE };
 const GIVE_UP_AFTER = DAY;
 /** A refusal won't mend itself, and a wrong success test means that each try sends a real text. */
 const TRIES_WHEN_REFUSED = 5;
-const CLAIM_MARGIN = 5 * SECOND;
 
 /** When to try again, or null to give up. */
-function retryTime({ attempts }, outcome, raisedAt, now) {
-  if (!outcome.retryable && attempts >= TRIES_WHEN_REFUSED) return null;
-  const at = now + Math.max(backoffMs(attempts - 1, BACKOFF), outcome.retryAfterMs);
-  return at - Date.parse(raisedAt) <= GIVE_UP_AFTER ? toIso(at) : null;
+function retryTime(route, attempt, now) {
+  const { delivery, alerts, outcome } = attempt;
+  if (outcome.isCapped || timeoutsAfter(attempt) >= route.mostTimeouts) return null;
+  if (!outcome.retryable && delivery.attempts >= TRIES_WHEN_REFUSED) return null;
+  const at = now + Math.max(backoffMs(delivery.attempts - 1, BACKOFF), outcome.retryAfterMs);
+  return at - Date.parse(alerts[0].created_at) <= GIVE_UP_AFTER ? toIso(at) : null;
 }
 
 /**
  * Works through one route's stored deliveries. Claiming one only moves its due time past the gateway's time-out, so
  * no other server takes it meanwhile, and if this one dies it simply falls due again. Delivery is thus at least once.
- * @param sender see senders.js
+ * @param {import('./routes.js').Route} route
+ * @param {(companyId: string) => void} onChange the route has started or stopped failing for a company
  */
-export function createDeliveryWorker({ db, clock, log, jobs }, sender) {
+export function createDeliveryWorker({ db, clock, log, jobs }, route, onChange) {
   const underWay = new Set();
   /** @type {import('./deliveries.js').Attempt[]} */
   const unrecorded = [];
   let wasBusy = false;
 
   async function attempt(delivery) {
-    const alerts = await alertsToDeliver(db, delivery);
-    const outcome = alerts.length > 0 && (await sender.send(delivery, alerts));
-    if (!outcome?.problem) return { delivery, delivered: Boolean(outcome) };
+    const alerts = await currentAlerts(db, delivery, clock.now() - (route.delayMs ?? 0));
+    const made = { delivery, alerts, outcome: alerts.length > 0 ? await route.send(delivery, alerts) : null };
+    if (!made.outcome?.problem) return made;
 
-    const [{ id, created_at }] = alerts;
-    const retryAt = retryTime(delivery, outcome, created_at, clock.now());
-    const facts = { gateway: sender.setting, problem: outcome.problem, alert_id: id, attempts: delivery.attempts };
+    const retryAt = retryTime(route, made, clock.now());
+    const { attempts } = delivery;
+    const facts = { route: route.name, problem: made.outcome.problem, alert_id: alerts[0].id, attempts };
     if (retryAt) log.warn({ ...facts, due_at: retryAt }, 'delivery will be retried');
-    else log.error(facts, 'delivery abandoned');
-    return { delivery, retryAt };
+    else if (!made.outcome.isCapped) log.error(facts, 'delivery abandoned');
+    return { ...made, retryAt };
   }
 
   /** Attempts are not awaited by the pass that starts them, so one slow answer holds up no other delivery. */
   function start(delivery) {
-    const task = attempt(delivery)
+    const made = attempt(delivery);
+    const task = made
       .then((result) => unrecorded.push(result))
       .catch((err) => log.error({ err }, 'delivery interrupted'))
       .then(() => {
@@ -54,28 +60,44 @@ export function createDeliveryWorker({ db, clock, log, jobs }, sender) {
         wake();
       });
     underWay.add(task);
+    return made;
+  }
+
+  async function record(tx, attempts, now) {
+    await recordAttempts(tx, route, attempts, now);
+    const tried = attempts.filter(({ outcome }) => outcome && !outcome.isCapped);
+    const results = tried.map(({ delivery, outcome }) => ({ scope: scopeOf(delivery), outcome }));
+    if (!(await noteResults(tx, route.name, results, now))) return;
+    tx.afterCommit(() => new Set(tried.map(({ alerts }) => alerts[0].company_id)).forEach((id) => onChange(id)));
   }
 
   async function recordAndClaim(count) {
     const attempts = [...unrecorded];
     const now = clock.now();
     const claimed = await db.transact(async (tx) => {
-      await recordAttempts(tx, attempts, sender.deliveredColumn, now);
-      return claimDue(tx, sender.route, { now, count, until: now + sender.gateway.timeoutMs + CLAIM_MARGIN });
+      await record(tx, attempts, now);
+      return claimDue(tx, route, { now, count });
     });
     unrecorded.splice(0, attempts.length);
     wasBusy = attempts.length + claimed.length > 0;
     return claimed;
   }
 
-  const wake = jobs.add(`${sender.route} deliveries`, SECOND, async () => {
+  const wake = jobs.add(`${route.name} deliveries`, SECOND, async () => {
     if (wasBusy) await sleep(GATHER_MS);
-    for (const delivery of await recordAndClaim(AT_ONCE - underWay.size)) start(delivery);
+    for (const delivery of await recordAndClaim(Math.max(0, AT_ONCE - underWay.size))) start(delivery);
   });
 
   return {
-    route: sender.route,
+    route,
     wake,
+
+    /** Attempts deliveries that were stored as claimed, and gives how each went once that is recorded. */
+    async attemptNow(deliveries) {
+      const attempts = await Promise.all(deliveries.map(start));
+      await wake();
+      return { route, attempts };
+    },
 
     async settle() {
       do {

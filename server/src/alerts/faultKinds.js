@@ -19,6 +19,10 @@ const backInService = ({ registration, by_name }) => ({
   body: `${by_name} cleared its last Critical fault.`,
 });
 
+/** Whether an event or alert is one that is texted, and that waits for an admin to answer its fault. */
+export const asksForResponse = ({ kind, quiet }) =>
+  ['fault', 'fault_reminder', 'deferral_ended'].includes(kind) && !quiet;
+
 /** The entries of kinds.js that are about faults. */
 export const FAULT_KINDS = {
   fault: toAdmins(faultAlertWords),

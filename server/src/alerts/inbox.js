@@ -1,4 +1,6 @@
-import { isAdminRole, LIMITS, toIso } from '#domain';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { ALERT_KINDS, alertKind, isAdminRole, LIMITS, toIso } from '#domain';
 import { sql } from 'kysely';
 
 import { problems } from '../core/problems.js';
@@ -6,11 +8,16 @@ import { pageOf, readCursor } from '../http/cursor.js';
 
 /** Counting stops here, so the list stays quick for someone who never marks anything read. */
 const MOST_UNREAD = 9999;
+/** Alerts are marked read so many at a time, so that a year of them holds up nobody's write. */
+const READ_AT_ONCE = 1000;
+
+const BELL_KINDS = Object.keys(ALERT_KINDS).filter((kind) => !ALERT_KINDS[kind].routine);
 
 export const showAlert = (row) => ({
   id: row.id,
   seq: row.seq,
   kind: row.kind,
+  group: alertKind(row).group,
   title: row.title,
   body: row.body,
   severity: row.severity,
@@ -29,34 +36,42 @@ export const maySee = (member, alert) => !alert.admins_only || isAdminRole(membe
 
 function visibleTo(query, member) {
   const own = query.where('member_id', '=', member.id);
-  return isAdminRole(member.role) ? own : own.where('admins_only', '=', false);
+  return isAdminRole(member.role) ? own : own.where(sql`not admins_only`);
 }
 
+function unreadOf(query, member) {
+  // SQLite would otherwise prefer the index of unread alerts, which for a former admin is mostly hidden ones.
+  const isUnread = isAdminRole(member.role) ? sql`read_at is null` : sql`(read_at is not null) = false`;
+  return visibleTo(query, member).where(isUnread);
+}
+
+const inGroup = (query, group) => (group ? query.where('alert_group', '=', group) : query);
+
 async function inboxState(db, member) {
-  const unread = visibleTo(db.selectFrom('alerts'), member).where('read_at', 'is', null).select('member_id');
-  const count = db.selectFrom(unread.limit(MOST_UNREAD).as('unread')).select(db.fn.countAll().as('count'));
+  const unread = unreadOf(db.selectFrom('alerts'), member).select('member_id').limit(MOST_UNREAD);
+  const count = (rows, name) => db.selectFrom(rows.as('unread')).select(db.fn.countAll().as('count')).as(name);
   return db
     .selectFrom('members')
     .where('id', '=', member.id)
-    .select([count.as('unread_count'), 'alert_seq as last_seq'])
+    .select([count(unread, 'unread_count'), count(unread.where('kind', 'in', BELL_KINDS), 'bell_count')])
+    .select('alert_seq as last_seq')
     .executeTakeFirst();
 }
 
-/** `last_seq` is read first, so a stream resumed from it misses nothing that the page lacks. */
-export async function listAlerts(db, member, cursor) {
+/** The latest to arrive first. `last_seq` is read first, so a stream resumed from it misses nothing that the page lacks. */
+export async function listAlerts(db, member, { cursor, group, limit }) {
   const state = await inboxState(db, member);
-  let query = visibleTo(db.selectFrom('alerts'), member).selectAll();
+  const size = Number(limit ?? LIMITS.pageSize);
+  let query = inGroup(visibleTo(db.selectFrom('alerts'), member), group).selectAll();
   if (cursor) {
-    const { at, id } = readCursor(cursor);
-    const seq = visibleTo(db.selectFrom('alerts'), member).where('id', '=', id).select('seq');
-    query = query.where(sql`(occurred_at, seq) < (${at}, ${seq})`);
+    const before = db.selectFrom('alerts').select('seq').where('id', '=', readCursor(cursor).id);
+    query = query.where('seq', '<', before.where('member_id', '=', member.id));
   }
   const rows = await query
-    .orderBy('occurred_at', 'desc')
     .orderBy('seq', 'desc')
-    .limit(LIMITS.pageSize + 1)
+    .limit(size + 1)
     .execute();
-  return { ...pageOf(rows.map(showAlert), 'occurred_at'), ...state };
+  return { ...pageOf(rows.map(showAlert), 'created_at', size), ...state };
 }
 
 /** Changes the alerts that `narrow` selects. They are locked in id order, so two such changes can't deadlock. */
@@ -79,19 +94,32 @@ export async function confirmReceipt({ db, clock }, member, id) {
   if (!confirmed) throw problems.notFound('Alert');
 }
 
-/** Reading an alert also confirms that it arrived. Ids that are not the member's own are passed over. */
-export async function markRead({ db, clock }, member, { ids, all }) {
+async function readAll(db, member, { group, through_seq }, change) {
+  const last = through_seq ?? (await inboxState(db, member)).last_seq;
+  // The sum keeps the search on unread alerts, and off the index of all of them by number.
+  const unread = unreadOf(db.selectFrom('alerts'), member).where(sql`seq + 0`, '<=', last);
+  const kinds = Object.keys(ALERT_KINDS).filter((kind) => ALERT_KINDS[kind].group === group);
+  const batch = (group ? unread.where('kind', 'in', kinds) : unread).select('id').limit(READ_AT_ONCE);
+  for (;;) {
+    const ids = (await batch.execute()).map((alert) => alert.id);
+    if (ids.length > 0) await db.transact((tx) => updateAlerts(tx, (all) => all.where('id', 'in', ids), change));
+    if (ids.length < READ_AT_ONCE) return;
+    await nextTurn();
+  }
+}
+
+/**
+ * Reading an alert also confirms that it arrived, which cancels its text. So `through_seq` keeps "all" to those that
+ * the person could see. Ids that are not the member's own are passed over.
+ */
+export async function markRead({ db, clock }, member, { ids, all, ...which }) {
   if (!all && !ids) throw problems.invalid({ ids: 'Give the ids of the alerts that were read, or all: true.' });
   const now = toIso(clock.now());
-  if (all || ids.length > 0) {
-    const unread = (alerts) => visibleTo(alerts, member).where('read_at', 'is', null);
-    const chosen = (alerts) =>
-      unread(alerts).where(
-        'id',
-        'in',
-        ids.map((id) => id.toLowerCase()),
-      );
-    await updateAlerts(db, all ? unread : chosen, { read_at: now, confirmed_at: firstTime('confirmed_at', now) });
+  const change = { read_at: firstTime('read_at', now), confirmed_at: firstTime('confirmed_at', now) };
+  if (all) await readAll(db, member, which, change);
+  else if (ids.length > 0) {
+    const chosen = ids.map((id) => id.toLowerCase());
+    await updateAlerts(db, (alerts) => visibleTo(alerts, member).where('id', 'in', chosen), change);
   }
   return inboxState(db, member);
 }

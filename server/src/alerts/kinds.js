@@ -1,3 +1,5 @@
+import { isRoutineAlert } from '#domain';
+
 import { FAULT_KINDS } from './faultKinds.js';
 import { SHIFT_KINDS } from './shiftKinds.js';
 
@@ -22,11 +24,13 @@ import { SHIFT_KINDS } from './shiftKinds.js';
  * @property {string} [outcome] how a fault was resolved
  * @property {string} [until] the date that a fault was deferred to
  * @property {string} [reason]
+ * @property {string[]} [missing] the registrations with no check by `time`, out of `due_count`
  */
 
 /**
  * For each kind: `admins` words it for owners and admins who have any of `toggles` on (all of them, if it names no
- * toggles), and `member` words it for the event's `driver_id`.
+ * toggles), and `member` words it for the event's `driver_id`. Its group, look and priority are in domain's
+ * ALERT_KINDS.
  */
 export const KINDS = {
   ...FAULT_KINDS,
@@ -37,11 +41,12 @@ export const KINDS = {
       body: 'Some fault texts were not sent today. Alerts still arrive in the app. The limit resets at midnight UTC.',
     }),
   },
-  test: { member: () => ({ title: 'Test alert', body: 'Fault and shift alerts will reach you this way.' }) },
+  test: { member: () => ({ title: 'Test alert', body: 'This is the test that you asked for in Settings.' }) },
 };
 
-/** @param {{notify_fault: boolean, notify_shift: boolean}} toggles */
-export function reachesAdmin(toggles, { kind }) {
-  const rule = KINDS[kind];
-  return Boolean(rule.admins) && (rule.toggles?.some((toggle) => toggles[toggle]) ?? true);
+/** @param {{notify_fault: boolean, notify_shift: boolean, shift_exceptions_only: boolean}} admin */
+export function reachesAdmin(admin, event) {
+  const rule = KINDS[event.kind];
+  if (!rule.admins || (admin.shift_exceptions_only && isRoutineAlert(event))) return false;
+  return rule.toggles?.some((toggle) => admin[toggle]) ?? true;
 }

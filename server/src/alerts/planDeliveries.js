@@ -1,65 +1,44 @@
 import { randomUUID } from 'node:crypto';
 
-import { SECOND, severityRank, toIso } from '#domain';
+import { toIso } from '#domain';
 
-import { isAnyOf, prepared, queueInsert } from '../db/prepared.js';
+import { queueInsert } from '../db/prepared.js';
+import { together } from '../db/together.js';
+import { claimedUntil } from './deliveries.js';
 
-/** How long an admin's devices have to confirm a fault before it is texted. */
-const TEXT_AFTER = 10 * SECOND;
+/** A test is stored as claimed, since the request that asks for it makes the first attempt. */
+const timing = (route, [{ kind }], now) =>
+  kind === 'test'
+    ? { attempts: 1, due_at: toIso(claimedUntil(route, now)) }
+    : { attempts: 0, due_at: toIso(now + (route.delayMs ?? 0)) };
 
-const devicesOf = prepared((db, p) =>
-  db
-    .selectFrom('tokens')
-    .select(['id', 'member_id'])
-    .where(isAnyOf(db, 'member_id', p.memberIds))
-    .where('push_token', 'is not', null),
-);
-
-const delivery = (route, alerts, dueAt, tokenId = null) => ({
-  id: randomUUID(),
-  member_id: alerts[0].member_id,
-  route,
-  token_id: tokenId,
-  alert_ids: JSON.stringify(alerts.map((alert) => alert.id)),
-  due_at: toIso(dueAt),
-});
-
-const recipientsOf = (entries) => [...new Set(entries.map(({ alert }) => alert.member_id))];
-
-async function pushPlanner(tx, allEntries, now) {
-  const devices = await devicesOf(tx, { memberIds: recipientsOf(allEntries) });
-  return (memberId, entries) =>
-    devices
-      .filter((device) => device.member_id === memberId)
-      .flatMap(({ id }) => entries.map(({ alert }) => delivery('push', [alert], now, id)));
-}
-
-const isTexted = ({ kind, quiet }) => ['fault', 'fault_reminder', 'deferral_ended', 'test'].includes(kind) && !quiet;
-
-function texts(entries, now) {
-  const worstFirst = entries
-    .filter(({ event }) => isTexted(event))
-    .map(({ alert }) => alert)
-    .sort((a, b) => severityRank(b.severity) - severityRank(a.severity));
-  if (worstFirst.length === 0) return [];
-  return [delivery('text', worstFirst, worstFirst[0].kind === 'test' ? now : now + TEXT_AFTER)];
+function deliveriesBy(route, targets, written, now) {
+  const rows = [];
+  for (const ofCause of written) {
+    for (const member_id of new Set(ofCause.map((alert) => alert.member_id))) {
+      const batches = route.batches(ofCause.filter((alert) => alert.member_id === member_id));
+      for (const { token_id } of targets.filter((target) => target.member_id === member_id)) {
+        for (const batch of batches) {
+          const row = { id: randomUUID(), member_id, route: route.name, token_id };
+          rows.push({ ...row, alert_ids: batch.map((alert) => alert.id), ...timing(route, batch, now) });
+        }
+      }
+    }
+  }
+  return rows;
 }
 
 /**
- * Stores what the gateways must be sent for some new alerts, in their transaction: a push for each alert and
- * device, and for each cause at most one text for each admin.
+ * Stores what each route must send for some new alerts, in their transaction.
+ * @param {import('./routes.js').Route[]} routes
  * @param {object[][]} written from writeAlerts
- * @returns {Promise<string[]>} the routes that have one due at once
+ * @returns {Promise<object[]>} the deliveries
  */
-export async function planDeliveries(tx, config, written, now) {
-  const rows = [];
-  const pushesFor = config.push ? await pushPlanner(tx, written.flat(), now) : () => [];
-  for (const ofCause of written) {
-    for (const memberId of recipientsOf(ofCause)) {
-      const entries = ofCause.filter(({ alert }) => alert.member_id === memberId);
-      rows.push(...pushesFor(memberId, entries), ...(config.sms ? texts(entries, now) : []));
-    }
-  }
+export async function planDeliveries(tx, routes, written, now) {
+  const memberIds = [...new Set(written.flat().map((alert) => alert.member_id))];
+  if (routes.length === 0 || memberIds.length === 0) return [];
+  const targets = await together(routes.map((route) => route.targets(tx, memberIds)));
+  const rows = routes.flatMap((route, index) => deliveriesBy(route, targets[index], written, now));
   queueInsert(tx, 'alert_deliveries', rows);
-  return rows.filter((row) => row.due_at === toIso(now)).map((row) => row.route);
+  return rows;
 }

@@ -1,15 +1,20 @@
-import { HOUR, MINUTE, toIso } from '#domain';
+import { DAY, HOUR, MINUTE, toIso } from '#domain';
 
 import { inCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
 
-/** How long after the server got a fault it is raised again, until someone acknowledges it. */
-const REMIND_AFTER = { critical: [10 * MINUTE, 30 * MINUTE, 2 * HOUR], major: [2 * HOUR], minor: [] };
+/** How long after the server got a fault it is raised again, and how often after that, until someone responds. */
+const REMIND = {
+  critical: { after: [10 * MINUTE, 30 * MINUTE, 2 * HOUR], thenEvery: 2 * HOUR },
+  major: { after: [2 * HOUR], thenEvery: DAY },
+};
 
 /** Reminders that fell due while the server was down count as one. */
 function nextDue(severity, startedAt, now) {
-  const wait = REMIND_AFTER[severity].find((span) => startedAt + span > now);
-  return wait ? toIso(startedAt + wait) : null;
+  const { after, thenEvery } = REMIND[severity];
+  const age = now - startedAt;
+  const repeats = Math.floor((age - after.at(-1)) / thenEvery) + 1;
+  return toIso(startedAt + (after.find((span) => span > age) ?? after.at(-1) + repeats * thenEvery));
 }
 
 const schedule = prepared((db, p) => {
@@ -23,8 +28,9 @@ const schedule = prepared((db, p) => {
 /** Starts the reminders for each fault that is new, worse or no longer deferred among `events`, afresh if they were running. */
 export function startReminders(tx, companyId, events, now) {
   for (const { kind, quiet, root_id, severity } of events) {
-    const due_at = ['fault', 'deferral_ended'].includes(kind) && !quiet && nextDue(severity, now, now);
-    if (due_at) schedule.queue(tx, { root_id, company_id: companyId, severity, started_at: toIso(now), due_at });
+    if (!['fault', 'deferral_ended'].includes(kind) || quiet || !REMIND[severity]) continue;
+    const due_at = nextDue(severity, now, now);
+    schedule.queue(tx, { root_id, company_id: companyId, severity, started_at: toIso(now), due_at });
   }
 }
 
@@ -46,8 +52,7 @@ async function remindCompany(tx, companyId, now, raise) {
 
   for (const { id, severity, started_at } of due) {
     const due_at = nextDue(severity, Date.parse(started_at), now);
-    if (due_at) await tx.updateTable('fault_reminders').set({ due_at }).where('root_defect_id', '=', id).execute();
-    else await stopReminders(tx, id);
+    await tx.updateTable('fault_reminders').set({ due_at }).where('root_defect_id', '=', id).execute();
   }
   const events = due.map((fault) => ({
     ...fault,

@@ -1,5 +1,6 @@
-import { HOUR, SECOND } from '#domain';
+import { HOUR, SECOND, toIso } from '#domain';
 
+import { asCaller } from '../db/locks.js';
 import { forgetOldCounts } from '../gateways/caps.js';
 import { createDeliveryWorker } from './deliveryWorker.js';
 import { createHub } from './hub.js';
@@ -7,13 +8,15 @@ import { createPeers, NO_PEERS } from './peers.js';
 import { createPendingAlerts, takePending } from './pending.js';
 import { planDeliveries } from './planDeliveries.js';
 import { sendReminders, startReminders, stopReminders } from './reminders.js';
-import { pushSender, textSender } from './senders.js';
-import { alertTimeline } from './timeline.js';
+import { openRoutes } from './routes.js';
+import { describeRoutes, testResults } from './routeStatus.js';
 import { withWords, writeAlerts } from './write.js';
+
+const ofRoute = (route, deliveries) => deliveries.filter((delivery) => delivery.route === route.name);
 
 /** What the rest of the server asks of alerts. docs/alerts.md follows one from its cause to a phone. */
 export function createAlerts(deps) {
-  const { db, clock, config, log, jobs } = deps;
+  const { db, clock, log, jobs } = deps;
   const hub = createHub(deps);
   const pending = createPendingAlerts(deps, write);
 
@@ -22,9 +25,8 @@ export function createAlerts(deps) {
   jobs.add('daily counts', HOUR, () => forgetOldCounts(deps));
   const reviewStreams = jobs.add('stream review', 5 * SECOND, hub.reviewAll);
 
-  const workers = [pushSender(deps), textSender(deps, raise)]
-    .filter((sender) => sender.gateway)
-    .map((sender) => createDeliveryWorker(deps, sender));
+  const routes = openRoutes(deps, raise);
+  const workers = routes.map((route) => createDeliveryWorker(deps, route, (companyId) => announce(companyId, [])));
 
   function onNotes(notes) {
     for (const { close } of notes) if (close) hub.close(close);
@@ -39,19 +41,15 @@ export function createAlerts(deps) {
 
   /** Numbers and stores the alerts of some causes, with their deliveries. Nothing leaves the server until the commit. */
   async function write(tx, causes) {
-    if (causes.length === 0) return;
+    if (causes.length === 0) return [];
     const now = clock.now();
     const written = await writeAlerts(tx, causes, now);
-    const dueNow = workers.length > 0 ? await planDeliveries(tx, config, written, now) : [];
+    const deliveries = await planDeliveries(tx, routes, written, now);
     tx.afterCommit(() => {
-      causes.forEach(({ company_id }, index) =>
-        announce(
-          company_id,
-          written[index].map((entry) => entry.alert),
-        ),
-      );
-      for (const worker of workers) if (dueNow.includes(worker.route)) worker.wake();
+      causes.forEach(({ company_id }, index) => announce(company_id, written[index]));
+      for (const { route, wake } of workers) if (!route.delayMs && ofRoute(route, deliveries).length > 0) wake();
     });
+    return deliveries;
   }
 
   /**
@@ -68,10 +66,22 @@ export function createAlerts(deps) {
     await write(tx, [...(await takePending(tx, [companyId])), cause]);
   }
 
+  /** Sends the caller a test alert by every route, and gives each one's first result. Retries go on as usual. */
+  async function sendTest(caller) {
+    const event = withWords({ kind: 'test', occurred_at: toIso(clock.now()), driver_id: caller.member.id });
+    const deliveries = await asCaller(db, caller, (tx) =>
+      write(tx, [{ company_id: caller.company.id, events: [event] }]),
+    );
+    return testResults(
+      await Promise.all(workers.map(({ route, attemptNow }) => attemptNow(ofRoute(route, deliveries)))),
+    );
+  }
+
   return {
     raise,
+    sendTest,
+    describeRoutes: (companyId) => describeRoutes(deps, routes, companyId),
     stopReminders,
-    timeline: (rootId) => alertTimeline(db, rootId),
     openStream: hub.open,
 
     /** Tells a company's admins to reload, after a commit that raised no alert. */

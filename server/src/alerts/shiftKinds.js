@@ -31,6 +31,17 @@ const setOffUnfit = ({ registration, still_driving }) => ({
     : 'It had a Critical fault when you set off with it. The office has been told.',
 });
 
+const MOST_LISTED = 60;
+
+function checksMissing({ missing, due_count, time }) {
+  const others = missing.length - MOST_LISTED;
+  const listed = `${missing.slice(0, MOST_LISTED).join(', ')}${others > 0 ? ` and ${others} more` : ''}`;
+  return {
+    title: `Not checked: ${missing.length} of ${due_count} due`,
+    body: `No pre-start received by ${time}: ${listed}`,
+  };
+}
+
 /** The kinds of alert that shifts cause, as kinds.js describes them. Admins hear of a clash once, from one side. */
 export const SHIFT_KINDS = {
   shift_start: toAdmins,
@@ -43,4 +54,5 @@ export const SHIFT_KINDS = {
   shift_conflict_cleared_other_side: { member: clashCleared },
   shift_unfit_vehicle: { ...toAdmins, toggles: ['notify_shift', 'notify_fault'], member: setOffUnfit },
   shift_archived_vehicle: toAdmins,
+  checks_missing: { toggles: ['notify_shift', 'notify_fault'], admins: checksMissing },
 };

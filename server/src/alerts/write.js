@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { v7 } from 'uuid';
 
-import { toIso } from '#domain';
+import { alertKind, toIso } from '#domain';
 
 import { isAnyOf, prepared, queueInsert } from '../db/prepared.js';
 import { together } from '../db/together.js';
@@ -21,7 +21,7 @@ export function withWords(event) {
 const selectRecipients = (db) =>
   db
     .selectFrom('members')
-    .select(['id', 'company_id', 'alert_seq', 'notify_fault', 'notify_shift'])
+    .select(['id', 'company_id', 'alert_seq', 'notify_fault', 'notify_shift', 'shift_exceptions_only'])
     .where(sql`active`);
 
 const adminsOf = prepared((db, p) =>
@@ -58,6 +58,7 @@ async function findRecipients(tx, causes) {
 
 function alertRow(event, { member, audience }, createdAt) {
   const words = event.words[audience];
+  const kind = words.kind ?? event.kind;
   const forAdmins = audience === 'admins';
   return {
     // Version 7 starts with the time, so a commit's alerts share one page of the index.
@@ -65,7 +66,9 @@ function alertRow(event, { member, audience }, createdAt) {
     member_id: member.id,
     seq: (member.alert_seq += 1),
     admins_only: forAdmins,
-    kind: words.kind ?? event.kind,
+    kind,
+    alert_group: alertKind({ kind }).group,
+    quiet: Boolean(event.quiet),
     title: words.title,
     body: words.body,
     severity: event.severity ?? null,
@@ -84,17 +87,17 @@ function alertRow(event, { member, audience }, createdAt) {
  * A member's `alert_seq` is the number of their latest alert, and moves in the transaction that writes the alert, so
  * the numbers have no gaps and become visible in order.
  * @param {Cause[]} causes
- * @returns {Promise<{event: object, alert: object}[][]>} what was written for each cause
+ * @returns {Promise<object[][]>} the alerts that were written for each cause
  */
 export async function writeAlerts(tx, causes, now) {
   const recipientsOf = await findRecipients(tx, causes);
   const createdAt = toIso(now);
   const written = causes.map(({ company_id, events }) =>
     events.flatMap((event) =>
-      recipientsOf(company_id, event).map((recipient) => ({ event, alert: alertRow(event, recipient, createdAt) })),
+      recipientsOf(company_id, event).map((recipient) => alertRow(event, recipient, createdAt)),
     ),
   );
-  const alerts = written.flat().map((entry) => entry.alert);
+  const alerts = written.flat();
   const ids = [...new Set(alerts.map((alert) => alert.member_id))];
   queueInsert(tx, 'alerts', alerts);
   if (ids.length > 0) saveLatestNumbers.queue(tx, { ids });

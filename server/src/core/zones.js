@@ -62,7 +62,7 @@ export function dayBounds(zone, date) {
   return { start: startOf(day), end: startOf(day + 1) };
 }
 
-export const todayBounds = (zone, now) => dayBounds(zone, toIso(now + offsetOf(zone, now) * MINUTE).slice(0, 10));
+export const todayBounds = (zone, now) => dayBounds(zone, clockReading(zone, now).slice(0, 10));
 
 /** The first minute after `early` with another offset, given that `late` has one. */
 function momentOfChange(zone, early, late) {
@@ -96,3 +96,6 @@ export function utcOffsets({ timezone, created_at }, now) {
   }
   return offsets;
 }
+
+/** What a zone's clocks show, as YYYY-MM-DDTHH:MM. Such readings sort in order, whatever daylight saving does. */
+export const clockReading = (zone, now) => toIso(now + offsetOf(zone, now) * MINUTE).slice(0, 16);

@@ -1,12 +1,15 @@
 import { DAY, toIso } from '#domain';
 
-import { dayBounds } from '../core/zones.js';
+import { clockReading } from '../core/zones.js';
 import { inCompany } from '../db/locks.js';
 import { adminEvent } from './events.js';
 import { appendFact } from './facts.js';
 import { findDefect } from './queries.js';
 
-/** Raises each deferred fault again when its date starts. Each is read again under the lock, so it is raised once. */
+/** By the company's clocks. It is texted, so it waits for the working day. */
+const ENDS_AT = '07:00';
+
+/** Raises each deferred fault again on its date. Each is read again under the lock, so it is raised once. */
 export async function endDeferrals({ db, clock, alerts }) {
   const now = toIso(clock.now());
   const nearlyDue = await db
@@ -18,7 +21,7 @@ export async function endDeferrals({ db, clock, alerts }) {
     .execute();
 
   for (const { id, company_id, deferred_until: until, timezone } of nearlyDue) {
-    if (dayBounds(timezone, until).start > now) continue;
+    if (clockReading(timezone, clock.now()) < `${until}T${ENDS_AT}`) continue;
     await inCompany(db, company_id, async (tx) => {
       const root = await findDefect(tx, id);
       if (root?.deferred_until !== until) return;

@@ -1,4 +1,5 @@
 import { isAdmin, readableRecord } from '../http/access.js';
+import { alertSteps } from './alertSteps.js';
 import { factsOf } from './facts.js';
 import { defectsOf, findDefect, findRoot, hasOtherCritical, presentDefect } from './queries.js';
 import { adminTimeline, driverTimeline } from './timeline.js';
@@ -37,7 +38,7 @@ async function linkedFaults(db, root) {
 }
 
 /** A defect in full. Admins get its whole group and how it was delivered; a driver gets only their own report. */
-export async function describeDefect({ db, alerts }, caller, id) {
+export async function describeDefect({ db }, caller, id) {
   const defect = readableRecord(caller, await findDefect(db, id), 'Fault');
   const root = await findRoot(db, defect);
   // Read after the revision, so that the timeline holds at least all that the revision stands for.
@@ -45,6 +46,6 @@ export async function describeDefect({ db, alerts }, caller, id) {
   const detail = { ...presentDefect(caller, defect), returns_to_service: await returnsToService(db, root) };
   if (!isAdmin(caller)) return { ...detail, repeats: [], timeline: driverTimeline(facts, defect) };
   const repeats = await defectsOf(db, 'repeat_of', root.id);
-  const timeline = adminTimeline(facts, await alerts.timeline(root.id));
+  const timeline = adminTimeline(facts, await alertSteps(db, root.id));
   return { ...detail, repeats, timeline, linked: await linkedFaults(db, root) };
 }

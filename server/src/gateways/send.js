@@ -33,7 +33,7 @@ function requestFor(gateway, values) {
 }
 
 /** Node's own client follows no redirect, and takes a fraction of the CPU time that `fetch` would from submits. */
-function exchange({ method, timeoutMs }, { url, headers, body }) {
+function exchange({ method, timeoutMs }, { url, headers, body }, onWritten) {
   return new Promise((resolve, reject) => {
     const options = { method, headers: { ...USUAL_HEADERS, ...headers } };
     const request = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
@@ -45,7 +45,7 @@ function exchange({ method, timeoutMs }, { url, headers, body }) {
       clearTimeout(timer);
       reject(noAnswer('ECONNRESET'));
     });
-    request.end(body);
+    request.end(body, onWritten);
   });
 }
 
@@ -80,19 +80,33 @@ async function problemWith(response, { success, failure }) {
  * Makes a gateway's request once, and never throws. `problem` is safe to log: a gateway's own answer is not, since
  * it may echo the number and the passcode.
  * @param {import('./settings.js').Gateway} gateway
- * @returns {Promise<{problem: string|null, retryable: boolean, retryAfterMs: number}>} `retryable` tells an outage from
- *   a refusal
+ * @returns {Promise<object>} an Outcome (see alerts/routes.js). `retryable` tells an outage from a refusal, and
+ *   `mayHaveSent` is false only if the gateway never had the request or plainly turned it down
  */
 export async function callGateway(gateway, values, clock) {
+  let isWritten = false;
   try {
-    const response = await exchange(gateway, requestFor(gateway, values));
+    const response = await exchange(gateway, requestFor(gateway, values), (error) => (isWritten = !error));
+    const { statusCode: status } = response;
+    isWritten = true;
+    const retryable = status >= 500 || [408, 429].includes(status);
     return {
       problem: await problemWith(response, gateway),
-      retryable: response.statusCode >= 500 || [408, 429].includes(response.statusCode),
+      retryable,
       retryAfterMs: retryAfterMs(response, clock.now()),
+      affectsAll: retryable || [401, 402].includes(status),
+      timedOut: status === 504,
+      mayHaveSent: status < 300 || status === 504,
     };
   } catch (error) {
-    return { problem: `gave no answer (${error.code ?? error.name})`, retryable: true, retryAfterMs: 0 };
+    return {
+      problem: `gave no answer (${error.code ?? error.name})`,
+      retryable: true,
+      retryAfterMs: 0,
+      affectsAll: true,
+      timedOut: isWritten && error.code === 'ETIMEDOUT',
+      mayHaveSent: isWritten,
+    };
   }
 }
 

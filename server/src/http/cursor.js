@@ -13,8 +13,8 @@ export function readCursor(cursor) {
 }
 
 /** A page from up to one row more than it holds; the extra row shows that another page follows. */
-export function pageOf(rows, dateColumn) {
-  const items = rows.slice(0, LIMITS.pageSize);
+export function pageOf(rows, dateColumn, size = LIMITS.pageSize) {
+  const items = rows.slice(0, size);
   const last = items.at(-1);
   const more = rows.length > items.length;
   return { items, next_cursor: more ? Buffer.from(`${last[dateColumn]} ${last.id}`).toString('base64url') : null };

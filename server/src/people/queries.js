@@ -10,7 +10,7 @@ import { detachLeavers } from './numbers.js';
 
 const MEMBER_COLUMNS = [
   ...['id', 'company_id', 'auth_uid', 'phone', 'display_name', 'role', 'active', 'notify_fault', 'notify_shift'],
-  ...['created_at', 'deactivated_at'],
+  ...['shift_exceptions_only', 'text_min_severity', 'created_at', 'deactivated_at'],
 ];
 
 /** A member's `push_token` is that of the device that they used last, and only they are shown it. */

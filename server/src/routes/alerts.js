@@ -1,38 +1,34 @@
-import { toIso } from '#domain';
+import { ALERT_GROUPS } from '#domain';
 
 import { confirmReceipt, listAlerts, markRead } from '../alerts/inbox.js';
-import { asCaller } from '../db/locks.js';
-import { capNotice, isSpent } from '../gateways/caps.js';
 import { flag, listOf, objectOf, uuid } from '../http/jsonSchemas.js';
 import { route } from '../http/route.js';
+import { changeSchedule, describeSchedule } from '../vehicles/checkSchedule.js';
 
 const MOST_IDS = 500;
+const MOST_VEHICLES = 5000;
 
-async function deliveryRoutes({ db, clock, config }, companyId) {
-  const { count } = await db
-    .selectFrom('members')
-    .select(db.fn.countAll().as('count'))
-    .where('company_id', '=', companyId)
-    .where('role', 'in', ['owner', 'admin'])
-    .where('active', '=', true)
-    .where('notify_fault', '=', true)
-    .executeTakeFirst();
-  return {
-    stream: true,
-    push: Boolean(config.push),
-    text: Boolean(config.sms),
-    text_capped: await isSpent(db, capNotice(companyId), clock.now()),
-    fault_recipients: count,
-  };
-}
+const group = { type: 'string', enum: [...ALERT_GROUPS, null] };
+const limit = { type: 'string', pattern: '^([1-9][0-9]?|100)$', description: 'From 1 to 100' };
+const seq = { type: 'integer', minimum: 0, maximum: 2 ** 31 - 1 };
+
+const listQuery = objectOf({}, { cursor: { type: 'string' }, group, limit });
+const readBody = objectOf({}, { ids: listOf(uuid, MOST_IDS), all: flag, group, through_seq: seq });
+const scheduleBody = objectOf(
+  {},
+  {
+    weekdays: listOf({ type: 'integer', minimum: 1, maximum: 7 }, 7),
+    time: { type: 'string', pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$', description: 'HH:MM, in the company’s zone' },
+    due: listOf(uuid, MOST_VEHICLES),
+    not_due: listOf(uuid, MOST_VEHICLES),
+  },
+);
 
 export function alertRoutes(app, deps) {
   const { db, clock, alerts } = deps;
 
-  app.get(
-    '/alerts',
-    route('member', "A page of the caller's alerts", { query: objectOf({}, { cursor: { type: 'string' } }) }),
-    ({ caller, query }) => listAlerts(db, caller.member, query.cursor),
+  app.get('/alerts', route('member', "A page of the caller's alerts", { query: listQuery }), ({ caller, query }) =>
+    listAlerts(db, caller.member, query),
   );
 
   app.get(
@@ -49,21 +45,27 @@ export function alertRoutes(app, deps) {
     return { ok: true };
   });
 
-  app.post(
-    '/alerts/read',
-    route('member', 'Mark alerts as read', { body: objectOf({}, { ids: listOf(uuid, MOST_IDS), all: flag }) }),
-    ({ caller, body }) => markRead(deps, caller.member, body),
+  app.post('/alerts/read', route('member', 'Mark alerts as read', { body: readBody }), ({ caller, body }) =>
+    markRead(deps, caller.member, body),
   );
 
   app.post('/alerts/test', route('admin', 'Send the caller a test alert by every route'), async ({ caller }, reply) => {
-    const { id, company_id } = caller.member;
-    const event = { kind: 'test', occurred_at: toIso(clock.now()), driver_id: id };
-    await asCaller(db, caller, (tx) => alerts.raise(tx, company_id, [event]));
+    const routes = await alerts.sendTest(caller);
     reply.code(201);
-    return { ok: true };
+    return { ok: true, routes };
   });
 
-  app.get('/alerts/routes', route('admin', 'Which delivery routes are on'), ({ caller }) =>
-    deliveryRoutes(deps, caller.member.company_id),
+  app.get('/alerts/routes', route('admin', 'Which delivery routes are on, and which are failing'), ({ caller }) =>
+    alerts.describeRoutes(caller.company.id),
+  );
+
+  app.get('/alerts/schedule', route('admin', 'When admins hear of missing checks'), ({ caller }) =>
+    describeSchedule(db, caller.company, clock.now()),
+  );
+
+  app.patch(
+    '/alerts/schedule',
+    route('admin', 'Set when checks are due, and for which vehicles', { body: scheduleBody, bodyLimit: 512 * 1024 }),
+    ({ caller, body }) => changeSchedule(deps, caller, body),
   );
 }

@@ -1,6 +1,7 @@
 import { object } from 'yup';
 
 import {
+  SEVERITIES,
   choiceField,
   companySchema,
   flagField,
@@ -31,6 +32,8 @@ const selfSchema = object({
   display_name: nameSchema.fields.display_name.optional().min(1, 'Name is required.'),
   notify_fault: flagField('notify_fault'),
   notify_shift: flagField('notify_shift'),
+  shift_exceptions_only: flagField('shift_exceptions_only'),
+  text_min_severity: choiceField('text_min_severity', SEVERITIES),
   push_token: optionalLine('push_token', PUSH_TOKEN_BYTES).test(
     'bytes',
     `push_token must be ${PUSH_TOKEN_BYTES} bytes or fewer.`,

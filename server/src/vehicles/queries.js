@@ -11,7 +11,7 @@ const selectVehicles = (db, p) =>
   db
     .selectFrom('vehicles')
     .select(['id', 'company_id', 'registration', 'name', 'type', 'towed', 'meter', 'archived'])
-    .select(['last_odometer', 'last_checked_at'])
+    .select(['last_odometer', 'last_checked_at', 'check_due'])
     .where('company_id', '=', p.companyId);
 
 const wholeFleet = prepared((db, p) => selectVehicles(db, p).orderBy('registration_key'));

@@ -159,3 +159,10 @@ test('both servers recover when the database restarts under load, and their stre
     for (const stream of streams) assert.deepEqual(seqs(await stream.received(stored)), all);
   }
 });
+
+test('the alert of missing checks fires once', async (t) => {
+  const { owner, pass } = await startPair(t);
+  await owner.patch('/alerts/schedule', { weekdays: [3], time: '05:00' });
+  for (const wait of [HOUR, MINUTE]) await pass(wait);
+  assert.deepEqual(await alertKinds(owner), ['checks_missing']);
+});

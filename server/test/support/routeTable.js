@@ -182,6 +182,11 @@ export const ROUTES = {
   'GET /alerts': [MEMBERS],
   'GET /alerts/stream': [MEMBERS],
   'GET /alerts/routes': [ADMINS],
+  'GET /alerts/schedule': [ADMINS],
+  'PATCH /alerts/schedule': [
+    ADMINS,
+    (s) => ({ body: { weekdays: [1, 2], time: '07:30', due: [s.truck.id], not_due: [s.van.id] } }),
+  ],
   'POST /alerts/test': [ADMINS_CREATE],
   'POST /alerts/read': [MEMBERS, (s) => ({ body: { ids: [s.alert.id] } })],
   'POST /alerts/:id/receipt': ['401 403 404 404 404 200 403 404', (s) => ({ id: s.alert.id })],

@@ -1,0 +1,60 @@
+import { SECOND, severityRank, toIso } from '#domain';
+
+import { inCompany } from '../db/locks.js';
+import { alertTextAllowances, capNotice, refund, spend } from '../gateways/caps.js';
+import { sendText } from '../gateways/send.js';
+import { isEstablished } from '../gateways/strangers.js';
+import { asksForResponse } from './faultKinds.js';
+import { textFor } from './texts.js';
+
+const CAPPED = { problem: 'reached a daily limit', isCapped: true };
+
+const isTest = (alert) => alert.kind === 'test';
+const worstFirst = (a, b) => severityRank(b.severity) - severityRank(a.severity);
+const isWanted = (alert) => isTest(alert) || severityRank(alert.severity) >= severityRank(alert.text_min_severity);
+
+/** One text for the faults of each cause, to each admin whose devices have not confirmed the worst of them. */
+export function textRoute({ db, clock, config, log }, raise) {
+  /** Counts one attempt against the caps. Gives the allowances that it took from, or null if one has run out. */
+  async function pay(tx, { phone, company_id, severity }, now) {
+    const sender = { phone, company_id, isEstablished: await isEstablished(tx, config, company_id, now) };
+    const allowances = alertTextAllowances(config.caps, sender, severity);
+    const spent = await spend(tx, allowances, now);
+    if (!spent) return allowances;
+    log.warn({ cap: spent.name, company_id }, 'alert text not sent: daily cap reached');
+    const alreadyTold = await spend(tx, [capNotice(company_id)], now);
+    if (!alreadyTold) await raise(tx, company_id, [{ kind: 'text_cap', occurred_at: toIso(now) }]);
+    return null;
+  }
+
+  async function send(delivery, current) {
+    const alerts = current.filter(isWanted).sort(worstFirst);
+    const [worst] = alerts;
+    // The open app always confirms a test.
+    if (!worst?.phone || (worst.confirmed_at && !isTest(worst))) return null;
+    const now = clock.now();
+    const allowances = await inCompany(db, worst.company_id, (tx) => pay(tx, worst, now));
+    if (!allowances) return CAPPED;
+    const { text, carried } = textFor(alerts, { now, publicUrl: config.publicUrl });
+    const outcome = await sendText(config.sms, worst.phone, text, clock);
+    // Otherwise an outage would use up the day's texts, and none would go when it ended.
+    if (!outcome.mayHaveSent) await db.transact((tx) => refund(tx, allowances, now));
+    return { ...outcome, carried };
+  }
+
+  return (
+    config.sms && {
+      name: 'text',
+      shownAs: 'text',
+      timeoutMs: config.sms.timeoutMs,
+      delayMs: 10 * SECOND,
+      mostTimeouts: 3,
+      targets: (tx, memberIds) => memberIds.map((member_id) => ({ member_id, token_id: null })),
+      batches(alerts) {
+        const texted = alerts.filter((alert) => isTest(alert) || asksForResponse(alert));
+        return texted.length > 0 ? [texted] : [];
+      },
+      send,
+    }
+  );
+}
