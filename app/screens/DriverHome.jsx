@@ -40,7 +40,7 @@ export default function DriverHome({ navigation }) {
         <ReportFault />
       )}
       {openDraft.draft && <DraftCard {...openDraft} offersResume={Boolean(shift)} />}
-      {ready && <ReadyCard prestart={ready} onStart={startReady} />}
+      {ready && <ReadyCard prestart={ready} onStart={startReady} onRefresh={refresh} />}
       {closed && <ClosedShiftCard key={closed.id} shift={closed} />}
       <ReportedFaults named title="Faults you reported" defects={faults} />
       {shift && <LocationBanner />}

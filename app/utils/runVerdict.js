@@ -1,10 +1,9 @@
-import { SHIFT_REFUSALS, WORDS } from '@prestart/domain';
+import { combinationName, SHIFT_REFUSALS, WORDS } from '@prestart/domain';
 
 import { counted } from './counted';
 import { isUnsent } from './isUnsent';
 
 const lines = (...all) => all.filter(Boolean).join('\n');
-const names = (checks) => checks.map(({ registration }) => registration).join(' + ');
 const stop = (title, ...all) => ({ tone: 'error', icon: 'hand-left', title, message: lines(...all) });
 const waiting = (title) => ({ tone: 'accent', title, message: 'This takes 3 seconds at most.' });
 
@@ -38,12 +37,18 @@ function truckStopped(truck) {
 function trailerStopped(trailers, truck) {
   const started = truck && `Your shift on ${truck.registration} has started.`;
   const unfit = trailers.filter(isUnfit);
-  if (unfit.length > 0) return stop(WORDS.vehicleUnfit, `Do not tow ${names(unfit)}.`, started, notTold(unfit));
+  if (unfit.length > 0)
+    return stop(WORDS.vehicleUnfit, `Do not tow ${combinationName(unfit)}.`, started, notTold(unfit));
   const apart = trailers.filter(({ isOnShift }) => !isOnShift);
   if (apart.length === 0) return null;
-  if ([truck, ...apart].some((check) => check?.starting)) return waiting(`Attaching ${names(apart)}…`);
+  if ([truck, ...apart].some((check) => check?.starting)) return waiting(`Attaching ${combinationName(apart)}…`);
   const title = SHIFT_REFUSALS[apart[0].shift_refused] ?? 'Trailer not attached';
-  return { tone: 'warning', icon: 'pause', title, message: lines(`${names(apart)} is not on your shift.`, started) };
+  return {
+    tone: 'warning',
+    icon: 'pause',
+    title,
+    message: lines(`${combinationName(apart)} is not on your shift.`, started),
+  };
 }
 
 function conditionLine({ registration, fault_count, stillOpen }) {
@@ -71,13 +76,13 @@ export function runVerdict(truck, trailers) {
     icon: 'checkmark',
     title: truck ? 'Shift started' : `${taken.length > 1 ? 'Trailers' : 'Trailer'} attached`,
   };
-  const leave = left.length > 0 && `Leave ${names(left)} behind: unfit.`;
+  const leave = left.length > 0 && `Leave ${combinationName(left)} behind: unfit.`;
   const conditions = moving.map(conditionLine).filter(Boolean);
   if (conditions.length > 0)
     return { ...go, tone: 'warning', message: lines(leave, ...conditions, 'Drive with care.') };
   return {
     ...go,
     tone: leave ? 'warning' : 'success',
-    message: lines(leave, `${names(moving)} passed.`, 'Drive safely.'),
+    message: lines(leave, `${combinationName(moving)} passed.`, 'Drive safely.'),
   };
 }

@@ -52,30 +52,31 @@ const ItemHead = memo(function ItemHead({ item, note, photoCount, onInput }) {
 function Answers({ item, answer, input, actions }) {
   const { takesReading } = kindOf(item);
   const isOffered = (value) => ({ pass: !takesReading, fail: true, na: item.allow_na })[value];
-  return (
-    <>
-      {takesReading && (
-        <ReadingField
-          item={item}
-          typed={input?.typed}
-          reading={answer?.reading}
-          onType={actions.input}
-          onEnter={actions.enterReading}
+  const buttons = (
+    <Row wrap role="radiogroup" aria-label={item.label} style={styles.answers}>
+      {ANSWER_VALUES.filter(isOffered).map((value) => (
+        <AnswerButton
+          key={value}
+          {...statusLook('answer', value)}
+          about={item.label}
+          value={value}
+          chosen={answer?.value === value}
+          onPress={actions.choose}
         />
-      )}
-      <Row wrap role="radiogroup" aria-label={item.label}>
-        {ANSWER_VALUES.filter(isOffered).map((value) => (
-          <AnswerButton
-            key={value}
-            {...statusLook('answer', value)}
-            about={item.label}
-            value={value}
-            chosen={answer?.value === value}
-            onPress={actions.choose}
-          />
-        ))}
-      </Row>
-    </>
+      ))}
+    </Row>
+  );
+  if (!takesReading) return buttons;
+  return (
+    <ReadingField
+      item={item}
+      typed={input?.typed}
+      reading={answer?.reading}
+      onType={actions.input}
+      onEnter={actions.enterReading}
+    >
+      {buttons}
+    </ReadingField>
   );
 }
 
@@ -131,5 +132,6 @@ export default memo(ChecklistItem);
 const styles = StyleSheet.create({
   card: { gap: SPACE.md, padding: SPACE.md, borderRadius: CORNER.xl, borderWidth: 1 },
   words: { paddingStart: SPACE.xs, paddingTop: SPACE.xs },
+  answers: { maxWidth: '100%' },
   note: { marginTop: -SPACE.sm, marginBottom: -SPACE.sm, marginEnd: -SPACE.xs },
 });

@@ -10,8 +10,8 @@ function problemWith(numbers) {
   return numbers.some((number) => Math.abs(number) > LIMITS.reading) ? 'That reading is too large.' : null;
 }
 
-/** A number item's reading. The text is drawn from here, so typing never waits for the store. */
-export default function ReadingField({ item, typed = '', reading, onType, onEnter }) {
+/** A number item's reading, with the other answers as `children`. The text is drawn from here, so typing never waits for the store. */
+export default function ReadingField({ item, typed = '', reading, onType, onEnter, children }) {
   const [text, setText] = useState(typed);
   const [seen, setSeen] = useState(typed);
   const [problem, setProblem] = useState(null);
@@ -38,7 +38,7 @@ export default function ReadingField({ item, typed = '', reading, onType, onEnte
 
   const range = rangeWords(item);
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <Row wrap align="stretch">
         <TextBox
           aria-label={`${item.label}: Reading`}
@@ -55,16 +55,23 @@ export default function ReadingField({ item, typed = '', reading, onType, onEnte
         <Button kind="tinted" label="Enter" aria-label={`${item.label}: Enter`} haptic="firm" onPress={enter} />
       </Row>
       <FieldError message={problem} />
-      <Row wrap spread style={styles.range}>
-        <AppText variant="small" color="soft">
-          {range ? `Passes at ${range}` : 'Any reading passes'}
-        </AppText>
-        {reading !== undefined && <StatusPill kind="answer" value={judgeReading(item, reading)} />}
+      <Row wrap>
+        <Stack gap="xs" style={styles.range}>
+          <AppText variant="small" color="soft">
+            {range ? `Passes at ${range}` : 'Any reading passes'}
+          </AppText>
+          {reading !== undefined && <StatusPill kind="answer" value={judgeReading(item, reading)} />}
+        </Stack>
+        {children}
       </Row>
       <ChoiceSheet
         open={choices.length > 0}
         title={`Which do you mean by ${text.trim()}?`}
-        options={choices.map((number) => ({ value: number, label: readingWords(item, number) }))}
+        options={choices.map((number) => ({
+          value: number,
+          icon: 'speedometer-outline',
+          label: readingWords(item, number),
+        }))}
         onChoose={onEnter}
         onClose={() => setChoices([])}
       />
@@ -74,5 +81,5 @@ export default function ReadingField({ item, typed = '', reading, onType, onEnte
 
 const styles = StyleSheet.create({
   box: { flexGrow: 1, flexBasis: 140, justifyContent: 'center' },
-  range: { minHeight: 26, paddingHorizontal: SPACE.xs },
+  range: { flexGrow: 1, flexBasis: 120, alignItems: 'flex-start', paddingHorizontal: SPACE.xs },
 });

@@ -26,8 +26,8 @@ function FaultLines({ faults, lineOf }) {
 /** What the driver is about to sign, once for the whole run. */
 export default function SubmitReview({ vehicles }) {
   const { height } = useWindowDimensions();
-  const { faults, stillOpen, repairs, isCombination } = useDeclaration(vehicles);
-  const lineOf = (fault) => (isCombination ? `${fault.vehicle.registration} · ${faultLine(fault)}` : faultLine(fault));
+  const { faults, stillOpen, repairs, combination } = useDeclaration(vehicles);
+  const lineOf = (fault) => (combination ? `${fault.vehicle.registration} · ${faultLine(fault)}` : faultLine(fault));
   const summary = [
     faults.length > 0 && `${counted(faults.length, 'fault')} to report`,
     stillOpen.length > 0 && `${counted(stillOpen.length, 'known fault')} still open`,
@@ -47,6 +47,7 @@ export default function SubmitReview({ vehicles }) {
         </Stack>
       </ScrollView>
       <ScrollView tabIndex={0} style={{ maxHeight: height * HEIGHT.declaration }}>
+        {combination && <AppText variant="label">For each of {combination}:</AppText>}
         <AppText variant="small" color="soft">
           {WORDS.declaration}
           {repairs.length > 0 && ` ${WORDS.repairsDeclaration}`}

@@ -45,7 +45,7 @@ export function LeftBehindNotice({ hasRoom }) {
       tone="error"
       icon="hand-left"
       title={`Leave ${registrations.join(' and ')} behind`}
-      message="Reported as unfit, and no longer part of this check."
+      message="Unfit to tow, and no longer part of this check."
     >
       {hasRoom && <TakeTrailer small label="Take another trailer" />}
     </Notice>

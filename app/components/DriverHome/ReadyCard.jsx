@@ -2,22 +2,20 @@ import { SPANS } from '@prestart/domain';
 import { useState } from 'react';
 
 import useCompanyTime from '../../hooks/common/useCompanyTime';
-import useRuntime from '../../hooks/common/useRuntime';
 import { useVehicle } from '../../hooks/vehicles/useFleet';
 import { Button, Panel, StatusPill } from '../common';
 import UnfitNotice from '../FaultReport/UnfitNotice';
 
 /** A finished check with no shift yet, which can still start one. */
-export default function ReadyCard({ prestart, onStart }) {
+export default function ReadyCard({ prestart, onStart, onRefresh }) {
   const { time } = useCompanyTime();
   const vehicle = useVehicle(prestart.vehicle_id);
-  const { refresh } = useRuntime();
   const [isAsking, setAsking] = useState(false);
   const until = Date.parse(prestart.submitted_at) + SPANS.prestartLife;
 
   async function askAgain() {
     setAsking(true);
-    await refresh();
+    await onRefresh();
     setAsking(false);
   }
 

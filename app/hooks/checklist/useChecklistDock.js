@@ -1,4 +1,4 @@
-import { worstFirst } from '@prestart/domain';
+import { combinationName, worstFirst } from '@prestart/domain';
 
 import useDraft from './useDraft';
 import { selectDrafts } from '../../redux/draftsSlice';
@@ -58,6 +58,6 @@ export function useDeclaration(vehicles = []) {
     faults,
     stillOpen: unansweredFaults(inRun, faults),
     repairs: units.flatMap(({ vehicle, repairs }) => repairs.map((repair) => ({ ...repair, vehicle }))),
-    isCombination: units.length > 1,
+    combination: units.length > 1 ? combinationName(units.map((unit) => unit.vehicle)) : null,
   };
 }

@@ -1,3 +1,4 @@
+import { combinationName } from '@prestart/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
@@ -12,7 +13,7 @@ function summaryOf(drafts) {
   return {
     id,
     started_at,
-    title: units.map(({ vehicle }) => vehicle.registration).join(' + '),
+    title: combinationName(units.map((unit) => unit.vehicle)),
     progress: progressOf(drafts.draft),
     faultCount: savedFaults(drafts.draft).length,
     unsavedOn: unsavedInRun(drafts)?.item_label,
