@@ -3,16 +3,7 @@ import assert from 'node:assert/strict';
 import { HOUR, WORDS } from '#domain';
 import { scenario } from '#scenario';
 
-import {
-  beginCheck,
-  cleanCheck,
-  describeFault,
-  driverPhone,
-  endShift,
-  fail,
-  pass,
-  signInToDrive,
-} from '../support/driving.js';
+import { beginCheck, describeFault, driverPhone, endShift, fail, pass, signInToDrive } from '../support/driving.js';
 import { fillStorage, leaveCameraOpen } from '../support/mishaps.js';
 
 scenario.everywhere('a whole day works with no signal from a cold start, and then sends itself', async (world) => {
@@ -136,7 +127,10 @@ scenario("on a shared phone, one driver's unsent Critical stops the next, and is
   await phone.see(/^The office has yet to get 1 item from an earlier sign-in/);
   await phone.notSee('All sent');
   await phone.back();
-  await cleanCheck(phone);
+  await beginCheck(phone);
+  await pass(phone, 'Lights', 'Tyres', 'Mirrors', 'Brakes');
+  await phone.tap('Pass anyway');
+  await phone.tap('Submit');
   await phone.see(WORDS.vehicleUnfit);
   assert.equal((await owner.get('/prestarts')).items.length, 0);
 
