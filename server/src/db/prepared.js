@@ -23,13 +23,13 @@ function compile(query) {
 }
 
 function valueOf(slot, values, statement) {
-  if (Array.isArray(values) || slot.name in values) return values[slot.name] ?? null;
+  if (values[slot.name] !== undefined) return values[slot.name];
   throw new TypeError(`No value was given for "${slot.name}" in: ${statement.sql}`);
 }
 
 /**
  * A query that is built and compiled once for each kind of database, since building costs more than running. It is for
- * the paths that the benchmarks measure; use plain Kysely elsewhere. A parameter that is not given throws.
+ * the paths that the benchmarks measure; use plain Kysely elsewhere. A parameter that is missing or undefined throws: NULL is `null`.
  * @param {(db: import('kysely').Kysely, p: object) => object} build uses `p.name` wherever a value will go
  * @returns {(db: import('kysely').Kysely, values?: object) => Promise<object[]>} with `queue(tx, values)`, which is to a
  *   write as `queueInsert` is to `insertRows`
