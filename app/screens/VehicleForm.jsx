@@ -1,4 +1,4 @@
-import { Button, FormFailure, Notice, Page, Panel, Segments, SwitchRow, TextField } from '../components/common';
+import { Button, FilterRow, FormFailure, Notice, Page, Panel, SwitchRow, TextField } from '../components/common';
 import Opened from '../components/Setup/Opened';
 import VehicleTypeField from '../components/Setup/VehicleTypeField';
 import { useAllVehicles } from '../hooks/setup/useSetupReads';
@@ -53,7 +53,8 @@ function Form({ vehicle }) {
         />
       </Panel>
       <Panel icon="speedometer-outline" title="Meter" subtitle={meterHint(form.values.meter, vehicle)}>
-        <Segments
+        <FilterRow
+          wrap
           label="Meter"
           options={METER_OPTIONS}
           value={form.values.meter}

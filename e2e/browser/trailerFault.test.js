@@ -18,7 +18,7 @@ scenario(
 
     const sam = await driverPhone(world, fleet.driver);
     await sam.tap('Report a fault');
-    await sam.tap('TRL1');
+    await sam.tap('Fault on: TRL1');
     await describeFault(sam, { severity: 'Critical', description: 'Trailer brakes lock on' });
     await sam.tap('Report fault');
     await sam.see(/don't tow TRL1 any further/);

@@ -12,9 +12,11 @@ const endForDriver = (admin, shift) => admin.post(`/shifts/${shift.id}/end`, { r
 
 /** Waits for the server to have the reading, with all else as it was when the shift was closed. */
 const seeStored = (world, owner, closed, end_odometer) =>
-  world.eventually(async () =>
-    assert.deepEqual(await owner.get(`/shifts/${closed.id}`), { defects: [], ...closed, end_odometer }),
-  );
+  world.eventually(async () => {
+    const stored = await owner.get(`/shifts/${closed.id}`);
+    const facts = [...closed.facts, { ...stored.facts.at(-1), kind: 'driver_end', at: closed.end_at, end_odometer }];
+    assert.deepEqual(stored, { defects: [], clashes: [], ...closed, end_odometer, facts });
+  });
 
 scenario('Home asks for the reading of an auto-closed shift, which keeps its status and end time', async (world) => {
   const { owner, ...fleet } = await world.api.fleet();

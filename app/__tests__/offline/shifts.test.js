@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@prestart/domain';
+import { DAY, HOUR, MINUTE, SECOND, shiftNotes } from '@prestart/domain';
 
 import { answerAll, beginCheck, doCheck, recordOf, shiftOf, vehiclesOn } from '../../test-utils/rig/driving';
 import { rigTest } from '../../test-utils/rig/rig';
@@ -148,6 +148,44 @@ rigTest('an end made out of signal replaces the auto-close that came after it', 
     9,
   ]);
 });
+
+rigTest(
+  'an end at 18 hours, and one after the office ended the shift, are both kept',
+  async ({ rig, fleet, phone, list }) => {
+    for (const hours of [18, 9]) {
+      const { shift } = await doCheck(phone);
+      phone.setSignal(false);
+      await rig.pass(HOUR);
+      if (hours === 9) await fleet.owner.post(`/shifts/${shift.id}/end`, { reason: 'Looks parked' });
+      await rig.pass((hours - 1) * HOUR);
+      await phone.app.shifts.end(1000 + hours);
+      phone.setSignal(true);
+      await rig.pass(MINUTE);
+    }
+    const outcomeOf = (shift) => [shift.status, shift.ended_by_name, ...shiftNotes(shift).map(({ text }) => text)];
+    expect((await list('/shifts')).map(outcomeOf)).toEqual([
+      ['ended', 'Olive Park', 'Sam Lee ended this shift on their phone, reading 1,009'],
+      ['auto_closed', null, 'Sam Lee ended this shift on their phone, reading 1,018'],
+    ]);
+  },
+);
+
+rigTest(
+  'a check on a vehicle that was archived meanwhile is kept, with the reason',
+  async ({ rig, fleet, phone, list }) => {
+    await beginCheck(phone);
+    await answerAll(phone);
+    await fleet.owner.patch(`/vehicles/${fleet.vehicle.id}`, { archived: true });
+    await rig.pass(5 * MINUTE);
+    phone.setSignal(false);
+    const { id, settled } = await phone.app.checklist.submit(START);
+    await settled;
+    expect(recordOf(phone, id)).toMatchObject({ shift: null, shift_refused: 'vehicle_archived' });
+    phone.setSignal(true);
+    await rig.pass(MINUTE);
+    expect([(await list('/prestarts')).length, await list('/shifts')]).toEqual([1, []]);
+  },
+);
 
 for (const years of [-9, 9]) {
   const clockError = years * 365 * DAY;

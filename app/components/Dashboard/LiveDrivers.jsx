@@ -10,7 +10,7 @@ import useNow from '../../hooks/common/useNow';
 import useShowMore from '../../hooks/common/useShowMore';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
-import { Initials, NothingHere, Panel } from '../common';
+import { NothingHere, Panel } from '../common';
 import FleetMap, { positionTone } from '../Map/FleetMap';
 import RecordRow from '../RecordLists/RecordRow';
 
@@ -54,7 +54,8 @@ export default function LiveDrivers({ drivers }) {
         <RecordRow
           key={driver.shift_id}
           noun="Shift"
-          leading={<Initials name={driver.driver_name} size={36} />}
+          icon="person"
+          tone="accent"
           title={driver.driver_name}
           details={[combinationName([driver, ...driver.trailers]), `since ${time(driver.start_at)}`]}
           marks={[whereabouts(driver, now), ...driver.flags.map((flag) => statusLook('flag', flag))]}

@@ -1,5 +1,4 @@
 import { formatReading, meterName, odometerWarning, readOdometer } from '@prestart/domain';
-import { useEffect } from 'react';
 
 import ReadingField from './ReadingField';
 import StartCorrection from './StartCorrection';
@@ -8,9 +7,6 @@ import { FormFailure } from '../common';
 /** The field for a shift's end reading. One that is refused, or far off, may mean that the start reading was wrong. */
 export default function EndReading({ form, shift, autoFocus }) {
   const { start_odometer: start, meter } = shift;
-  const { validateForm } = form;
-  useEffect(() => void validateForm(), [start, validateForm]);
-
   const reading = readOdometer(form.values.end_odometer, meter);
   const doubtsStart = form.submitCount > 0 && Boolean(odometerWarning(reading, start, meter));
   return (

@@ -4,9 +4,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 /**
  * Formik, with this app's habits: `onSubmit` gets the values as the schema cleans them, and whatever it throws is
  * shown, beside its field where the server names one, else as `failure`. What was typed always stays.
+ * Errors are worked out again when `revalidateOn` changes, for a schema that depends on it.
  * @returns Formik's bag, plus `submit()`, `errorOf(name)` and `failure`
  */
-export default function useForm({ initialValues, schema, onSubmit, ...options }) {
+export default function useForm({ initialValues, schema, onSubmit, revalidateOn, ...options }) {
   const formik = useFormik({
     initialValues,
     validationSchema: schema,
@@ -23,6 +24,9 @@ export default function useForm({ initialValues, schema, onSubmit, ...options })
       }
     },
   });
+
+  const revalidate = useEffectEvent(() => formik.submitCount > 0 && formik.validateForm());
+  useEffect(() => void revalidate(), [revalidateOn]);
 
   // Formik submits what was last drawn, so a submit waits for the draw that shows whatever was set just before it.
   const [requests, setRequests] = useState(0);

@@ -63,6 +63,7 @@ export default function useEndShift(id) {
   const form = useForm({
     initialValues: { end_odometer: '' },
     schema: endReadingSchema(shift ?? {}),
+    revalidateOn: shift?.start_odometer,
     async onSubmit({ end_odometer }) {
       if (fault.isPutAside && !(await dropsFault())) return fault.open(shift);
       if (!(await agrees(end_odometer))) return undefined;

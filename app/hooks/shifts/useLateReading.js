@@ -24,6 +24,7 @@ export default function useLateReading(shift, onClose) {
   return useSheetForm({
     initialValues: { end_odometer: '' },
     schema: endReadingSchema(shift),
+    revalidateOn: start,
     onClose,
     async onSubmit({ end_odometer }) {
       if (odometerWarning(end_odometer, start, shift.meter) && !(await meansIt(end_odometer))) return;

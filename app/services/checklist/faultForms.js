@@ -16,7 +16,7 @@ import { selectLocalRecords } from '../../redux/selectors';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
 import { BLANK_FAULT, fieldsOf, isEdited } from '../../utils/faultForm';
 import { faultWork } from '../outbox/workItems';
-import { vehicleOf } from '../shifts/shifts';
+import { vehicleOf } from '../shifts/shiftWork';
 
 const placeOn = (item) => ({
   answer_id: item.id,

@@ -2,8 +2,6 @@ import { createReadings } from './readings';
 import { createStarts } from './starts';
 import { createTrailers } from './trailers';
 
-export { vehicleOf } from './shiftWork';
-
 /** All that a driver does to a shift, with or without the server. */
 export function createShifts({ store, save, clock, outbox, reads, newId }) {
   const trailers = createTrailers({ store, save, clock, outbox, reads, newId });

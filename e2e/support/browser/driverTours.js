@@ -1,3 +1,4 @@
+import { inspecting, trailerChangeTour, trailerOfficeTour } from './trailerTour.js';
 import { beginCheck, describeFault, driverPhone, fail, pass } from '../driving.js';
 import { beginWithTrailers, fleetWithTrailers, passTrailer } from '../trailers.js';
 
@@ -7,11 +8,6 @@ const ITEMS = [
   { section: 'Walk-around', label: 'Lights' },
   { section: 'In the cab', label: 'Brakes' },
 ];
-
-const inspecting = (phone, inspect) => async (text, name) => {
-  await phone.see(text);
-  await inspect(phone, name);
-};
 
 async function truckTour(world, options, inspect) {
   const fleet = await world.api.fleet({ items: ITEMS });
@@ -142,4 +138,9 @@ async function combinationTour(world, options, inspect) {
 }
 
 /** Between them they take a driver through every screen and sheet, calling `inspect(phone, name)` on each. */
-export const DRIVER_TOURS = { 'a truck': truckTour, 'a combination': combinationTour };
+export const DRIVER_TOURS = {
+  'a change of trailers': trailerChangeTour,
+  'the office that follows trailers': trailerOfficeTour,
+  'a truck': truckTour,
+  'a combination': combinationTour,
+};
