@@ -136,7 +136,7 @@ test('no shift starts on an archived vehicle, and one that the phone started sin
 
   const since = check({ shift: OFFLINE });
   clock.advance(HOUR);
-  await owner.patch(`/vehicles/${truck.id}`, { archived: false });
+  for (const archived of [false, true, false]) await owner.patch(`/vehicles/${truck.id}`, { archived });
   assert.deepEqual((await kim.post('/prestarts', since)).shift.flags, ['archived_vehicle']);
   assert.deepEqual(await bodiesOf(owner, 'shift_archived_vehicle'), [
     'Kim Wu set off with ABC123 after it was archived',

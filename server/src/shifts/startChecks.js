@@ -8,9 +8,9 @@ import { ANY_STATUS, earliestStart, ranDuring } from './nearby.js';
 
 const shiftsWith = (column, p) => sql`select 1 from shifts where ${sql.ref(column)} = ${p[column]}`;
 
-/** On an active shift, or on one that waits behind a clash. */
+/** On an active shift, or one that waits behind a clash. The cast keeps the planner from reading every shift under way. */
 const isBusy = (column, p) => sql`(exists (${shiftsWith(column, p)} and status = 'active')
-  or exists (${shiftsWith(column, p)} and status = 'ended' and start_at > ${p.earliest} and end_at is null))`;
+  or exists (${shiftsWith(column, p)} and status = 'ended' and start_at > ${p.earliest} and cast(end_at as text) is null))`;
 
 const CHECKS = {
   vehicleUnfit: (p) => isUnfit(p.vehicle_id),
@@ -21,9 +21,10 @@ const CHECKS = {
   prestartUsed: (p) => sql`exists (${shiftsWith('prestart_id', p)})`,
   vehicleDrivenSince: (p) =>
     sql`exists (${shiftsWith('vehicle_id', p)} and ${ANY_STATUS} and start_at > ${p.checkedAt})`,
-  // Only the latest archiving is remembered, and 1.0.0 did not date its own.
-  archivedThen: (p) => sql`case when archived then coalesce(archived_at <= ${p.from}, true)
-    else archived_at <= ${p.from} and restored_at > ${p.from} end`,
+  // 1.0.0 did not date its archivings.
+  archivedThen: (p) => sql`((archived and coalesce(archived_at <= ${p.from}, true))
+    or exists (select 1 from past_archivings as past
+      where past.vehicle_id = ${p.vehicle_id} and past.archived_at <= ${p.from} and restored_at > ${p.from}))`,
   // It is dated before now, and another shift ran or a Critical was cleared in between.
   meetsOthers: (
     p,

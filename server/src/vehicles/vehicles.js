@@ -49,9 +49,13 @@ export function addVehicle(deps, caller, { client_id, registration, name = '', t
 }
 
 /** A shift that arrives late is judged by whether its vehicle was archived when it began. */
-function archiveDates(vehicle, { archived = vehicle.archived }, now) {
+async function dateArchiving(tx, vehicle, { archived = vehicle.archived }, now) {
   if (archived === vehicle.archived) return {};
-  return archived ? { archived_at: now } : { restored_at: now };
+  if (archived) return { archived_at: now };
+  const { id: vehicle_id, archived_at } = vehicle;
+  if (archived_at)
+    await tx.insertInto('past_archivings').values({ vehicle_id, archived_at, restored_at: now }).execute();
+  return { archived_at: null };
 }
 
 /** Naming the unit that the readings were in all along keeps the last of them. Changing to another unit does not. */
@@ -67,9 +71,10 @@ export const changeVehicle = (deps, caller, id, change) =>
     const registration_key = keyOf(change.registration ?? vehicle.registration);
     const now = toIso(deps.clock.now());
     await keepFormerNames(tx, 'vehicles', id, change, now);
+    const archiving = await dateArchiving(tx, vehicle, change, now);
     await tx
       .updateTable('vehicles')
-      .set({ ...change, ...meterChange(vehicle, change), ...archiveDates(vehicle, change, now), registration_key })
+      .set({ ...change, ...meterChange(vehicle, change), ...archiving, registration_key })
       .where('id', '=', id)
       .execute();
   });

@@ -15,7 +15,11 @@ const TABLES = `
   alter table shifts add column clashes_with json not null default '[]';
   alter table shifts add column unfit_vehicle_ids json not null default '[]';
   alter table vehicles add column archived_at timestamptz;
-  alter table vehicles add column restored_at timestamptz`;
+  create table past_archivings (
+    vehicle_id uuid not null references vehicles (id) on delete cascade, archived_at timestamptz not null,
+    restored_at timestamptz not null
+  );
+  create index past_archivings_vehicle on past_archivings (vehicle_id)`;
 
 // 1.0.0 kept only the outcome, so each end is dated at the shift's own, and when it arrived is unknown. A shift that
 // ended with no reading and no admin was cut off at its driver's deactivation.
