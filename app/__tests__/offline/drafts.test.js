@@ -157,7 +157,7 @@ rigTest('a store that cannot be read or understood is never overwritten', async 
 });
 
 rigTest(
-  'sent records and their photos leave the phone after three days; unsent ones never do',
+  'sent records leave the store after three days, and their photos the phone after seven; unsent ones never do',
   async ({ rig, phone }) => {
     await doCheck(phone, { faults: { Brakes: { ...CRITICAL, photos: 1 } } });
     await rig.quiet();
@@ -166,6 +166,8 @@ rigTest(
     await rig.pass(4 * DAY);
     await rig.pass(MINUTE);
     expect(recordsOf(phone)).toMatchObject({ prestarts: [], defects: [{ id: held.defects[0].id }] });
+    await rig.pass(4 * DAY);
+    await rig.pass(MINUTE);
     expect(await photoFiles.names()).toEqual(held.defects[0].kept_photos);
   },
 );

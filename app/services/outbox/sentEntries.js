@@ -3,24 +3,31 @@ import { itemId } from './workItems';
 // What is kept of an item that the server has stored, and how it is queued again. The second time, nothing is asked
 // for: a shift that began, or a trailer that was attached, has happened.
 
-const HAS_HAPPENED = { started_offline: true };
-
 const ON_A_FRESH_QUEUE = { attempted: false, failures: 0, problem: null, resent: true };
 
-/** A shift's entry comes from its local record, since the phone may have heard of it by several routes. */
-export function startEntry(shift) {
-  const { id, account, prestart_id, start_at, location_available, vehicle_id, registration } = shift;
-  const item = {
-    id: itemId('shift_start', id),
-    account,
-    kind: 'shift_start',
-    subject: id,
-    needs: [itemId('prestart', prestart_id)],
-    body: { client_id: id, prestart_id, start_at, location_available, ...HAS_HAPPENED },
-    vehicle: { id: vehicle_id, registration },
-    created_at: start_at,
-  };
-  return { companyId: shift.company_id, item, shift };
+/** The server, and not the queue, says whether these happened, and the phone may hear of one by several routes. */
+const KINDS_FROM_SHIFT = ['shift_start', 'trailer_attach'];
+
+/** The entries for a local shift's start, and for each trailer that joined it. */
+export function entriesOfShift(shift) {
+  const entry = (kind, { id, prestart_id, vehicle_id, registration }, at, fields, needs = []) => ({
+    companyId: shift.company_id,
+    shift,
+    item: {
+      id: itemId(kind, id),
+      account: shift.account,
+      kind,
+      subject: shift.id,
+      needs: [itemId('prestart', prestart_id), ...needs],
+      body: { client_id: id, prestart_id, ...fields, started_offline: true },
+      vehicle: { id: vehicle_id, registration },
+      created_at: at,
+    },
+  });
+  const { start_at, location_available, facts } = shift;
+  const start = entry('shift_start', shift, start_at, { start_at, location_available });
+  const attach = (fact) => entry('trailer_attach', fact, fact.at, { attached_at: fact.at }, [start.item.id]);
+  return [start, ...facts.filter(({ kind }) => kind === 'attach').map(attach)];
 }
 
 function contentsOf(item, { prestarts, shifts, defects }, answer) {
@@ -34,13 +41,10 @@ function contentsOf(item, { prestarts, shifts, defects }, answer) {
       defects: Object.values(defects).filter((defect) => defect.prestart_id === subject),
     };
   }
-  // The rest are a shift's start and its facts. The server takes a fact that only repeats another without storing it.
-  const isStoredFact = answer.shift.facts?.some(({ id }) => id === body.client_id) ?? kind !== 'shift_start';
-  const resent =
-    kind === 'trailer_attach'
-      ? { ...item, id: itemId(kind, body.client_id), body: { ...body, ...HAS_HAPPENED } }
-      : item;
-  return isStoredFact ? { item: resent, shift: shifts[subject] } : null;
+  if (KINDS_FROM_SHIFT.includes(kind)) return null;
+  // The rest are facts of a shift. The server takes one that only repeats another without storing it.
+  const isStored = answer.shift.facts?.some(({ id }) => id === body.client_id) ?? true;
+  return isStored ? { item, shift: shifts[subject] } : null;
 }
 
 /**
@@ -63,7 +67,7 @@ const asTheyHappened = ({ item: a }, { item: b }) =>
 /** A start that carries its end is never taken for a running shift. An end that needs a correction goes by itself. */
 function withItsEnd({ item: start, shift }, entries) {
   const end = entries.find(({ item }) => item.id === itemId('shift_end', shift.id))?.item.body;
-  return end?.end_odometer >= shift.given_start_odometer ? { ...start, body: { ...start.body, end } } : start;
+  return end && !(end.end_odometer < shift.given_start_odometer) ? { ...start, body: { ...start.body, end } } : start;
 }
 
 /**

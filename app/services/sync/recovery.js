@@ -6,10 +6,12 @@ import { ApiFailure } from '../api/failure';
 import { listVehicles } from '../api/vehicles.service';
 import { findMissingWrites } from '../api/writes.service';
 import { hasUnstorable, heldFaultItems } from '../outbox/heldFaults';
-import { startEntry, workToResend } from '../outbox/sentEntries';
+import { entriesOfShift, workToResend } from '../outbox/sentEntries';
 
 /** A restore loses the latest work, so a routine check asks about this much, and about the rest if any is gone. */
 const LATEST = 25;
+
+const writeKey = (recordId, clientId) => `${recordId} ${clientId}`;
 
 /**
  * Keeps "Office has it" true. It learns which of the things that this phone sent the server no longer has, as after a
@@ -19,10 +21,12 @@ export function createRecovery({ store, save, clients, outbox, sentLog, photoFil
   const state = () => store.getState();
   let asksAboutAll = false;
 
-  async function logNewShifts() {
-    const logged = new Set((await sentLog.list()).map(({ id }) => id));
-    const isNew = ({ id }) => !logged.has(id) && !state().outbox.some((item) => item.body.client_id === id);
-    await Promise.all(Object.values(state().localRecords.shifts).filter(isNew).map(startEntry).map(sentLog.add));
+  async function logShifts() {
+    const logged = (await sentLog.list()).map(({ recordId, id }) => writeKey(recordId, id));
+    const keyOf = ({ subject, body }) => writeKey(subject, body.client_id);
+    const known = new Set([...logged, ...state().outbox.map(keyOf)]);
+    const entries = Object.values(state().localRecords.shifts).flatMap(entriesOfShift);
+    await Promise.all(entries.filter(({ item }) => !known.has(keyOf(item))).map(sentLog.add));
   }
 
   async function missingOf(api, listed) {
@@ -33,9 +37,9 @@ export function createRecovery({ store, save, clients, outbox, sentLog, photoFil
         api,
         batch.map(({ id, recordId }) => ({ client_id: id, record_id: recordId })),
       );
-      for (const { client_id, record_id } of answer.missing) missing.add(`${record_id} ${client_id}`);
+      for (const { client_id, record_id } of answer.missing) missing.add(writeKey(record_id, client_id));
     }
-    return listed.filter(({ id, recordId }) => missing.has(`${recordId} ${id}`));
+    return listed.filter(({ id, recordId }) => missing.has(writeKey(recordId, id)));
   }
 
   async function requeueMissing(api, companyId, all) {
@@ -63,7 +67,7 @@ export function createRecovery({ store, save, clients, outbox, sentLog, photoFil
     const [api, all] = [clients.forAccount(selectAccount(state())), asksAboutAll];
     asksAboutAll = false;
     try {
-      await logNewShifts();
+      await logShifts();
       await requeueMissing(api, companyId, all);
       await detachHeldFaults(api);
     } catch (error) {
