@@ -14,6 +14,7 @@ import useLaunch from './hooks/common/useLaunch';
 import useRuntime, { RuntimeContext } from './hooks/common/useRuntime';
 import useSession from './hooks/common/useSession';
 import useShiftTracker from './hooks/location/useShiftTracker';
+import useLastingStorage from './hooks/webApp/useLastingStorage';
 import { openScreen } from './navigation/outsideNavigation';
 import RootNavigator from './navigation/RootNavigator';
 import { crashReporter } from './services/crash/crashReporter';
@@ -25,6 +26,7 @@ import { AppearanceProvider } from './settings/appearance';
 function BackgroundWork() {
   useCrashKeys();
   useShiftTracker();
+  useLastingStorage();
   return null;
 }
 

@@ -6,6 +6,8 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import App from './App';
+import { startWebApp } from './services/webApp/startWebApp';
 
 preventAutoHideAsync();
 registerRootComponent(App);
+startWebApp();

@@ -2,5 +2,6 @@
 import { parseArgs } from 'node:util';
 
 import { ensureWebBuild } from './lib/webBuild.js';
+import { compressWebBuild } from './lib/webFiles.js';
 
-ensureWebBuild(parseArgs({ options: { out: { type: 'string' } } }).values.out);
+await compressWebBuild(await ensureWebBuild(parseArgs({ options: { out: { type: 'string' } } }).values.out));

@@ -6,5 +6,5 @@ import { ensureWebBuild } from './lib/webBuild.js';
 
 const files = process.argv.slice(2);
 
-if (files.length > 0) runNodeTests(asNamed(files), { WEB_DIR: process.env.WEB_DIR ?? ensureWebBuild() });
+if (files.length > 0) runNodeTests(asNamed(files), { WEB_DIR: process.env.WEB_DIR ?? (await ensureWebBuild()) });
 else if (!(await runStages(stagesBySuite({}).browser))) process.exitCode = 1;

@@ -1,4 +1,4 @@
-// Draws the icons beside this file: node app/assets/draw.mjs
+// Draws the icons beside this file, and the web app's in public/icons: node app/assets/draw.mjs
 import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
@@ -37,12 +37,19 @@ const ICONS = {
   'adaptive-icon': { pixels: 1024, share: 0.48 },
   'notification-icon': { pixels: 96, share: 0.9, ink: tick.color },
   favicon: { pixels: 96, share: 0.8, corner: 0.22 },
-  mark: { pixels: 240, share: 0.68, corner: 0.28 },
+  mark: { pixels: 240, share: 0.68, corner: 0.28, palette: true },
   'splash-icon': { pixels: 512, share: 0.68, corner: 0.5 },
+  '../public/icons/icon-192': { pixels: 192, share: 0.68, corner: 0.22, palette: true },
+  '../public/icons/icon-512': { pixels: 512, share: 0.68, corner: 0.22, palette: true },
+  '../public/icons/maskable-512': { pixels: 512, share: 0.6, corner: 0, palette: true },
+  '../public/icons/apple-touch-icon': { pixels: 180, share: 0.68, corner: 0, palette: true },
+  '../public/icons/badge': { pixels: 96, share: 0.9, ink: tick.color, palette: true },
 };
 
 for (const [name, icon] of Object.entries(ICONS)) {
   const image = sharp(Buffer.from(picture(icon))).resize(icon.pixels);
   // The App Store refuses an icon that has an alpha channel.
-  await (icon.corner === 0 ? image.removeAlpha() : image).png({ compressionLevel: 9 }).toFile(here(`${name}.png`));
+  await (icon.corner === 0 ? image.removeAlpha() : image)
+    .png({ compressionLevel: 9, palette: icon.palette ?? false })
+    .toFile(here(`${name}.png`));
 }

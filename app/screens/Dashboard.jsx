@@ -7,6 +7,7 @@ import LiveDrivers from '../components/Dashboard/LiveDrivers';
 import ReadinessPanel from '../components/Dashboard/ReadinessPanel';
 import UnansweredFaults from '../components/Dashboard/UnansweredFaults';
 import FirstRunCard from '../components/Setup/FirstRunCard';
+import { UpdateNotice } from '../components/WebApp';
 import useSession from '../hooks/common/useSession';
 import useDashboard from '../hooks/home/useDashboard';
 
@@ -19,6 +20,7 @@ export default function Dashboard() {
       <UnansweredFaults faults={readiness.unanswered} />
       <Loaded query={today}>{(counts) => <Counts counts={counts} onOpen={openRecords} />}</Loaded>
       <FirstRunCard />
+      <UpdateNotice />
       <NotificationNotice onlyIfAskable />
       {today.data && <LiveDrivers drivers={today.data.drivers} />}
       <ReadinessPanel query={readiness.query} vehicles={readiness.ranked} />

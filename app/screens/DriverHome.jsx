@@ -12,6 +12,7 @@ import ShiftCard from '../components/Shift/ShiftCard';
 import ShiftTrailers from '../components/Shift/ShiftTrailers';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
 import LastUpdated from '../components/VehiclePicker/LastUpdated';
+import { UpdateNotice } from '../components/WebApp';
 import useSession from '../hooks/common/useSession';
 import useDriverHome from '../hooks/home/useDriverHome';
 
@@ -44,6 +45,7 @@ export default function DriverHome({ navigation }) {
       {closed && <ClosedShiftCard key={closed.id} shift={closed} />}
       <ReportedFaults named title="Faults you reported" defects={faults} />
       {shift && <LocationBanner />}
+      <UpdateNotice />
       <RecentRecords {...recent} />
       <LastUpdated />
     </Page>

@@ -4,6 +4,7 @@ import AccountPanel from '../components/Settings/AccountPanel';
 import AlertToggles from '../components/Settings/AlertToggles';
 import CompanyPanel from '../components/Settings/CompanyPanel';
 import ProfilePanel from '../components/Settings/ProfilePanel';
+import { InstallNotice } from '../components/WebApp';
 import useSession from '../hooks/common/useSession';
 import { useAppearance } from '../settings/appearance';
 
@@ -19,6 +20,7 @@ export default function Settings() {
   return (
     <Page title="Settings">
       <ProfilePanel />
+      <InstallNotice withStatus />
       {isAdmin && (
         <>
           <GroupTitle>Alerts</GroupTitle>

@@ -2,6 +2,7 @@ import { Button, NothingHere, Notice, Page, Panel } from '../components/common';
 import CodeStep from '../components/SignIn/CodeStep';
 import Masthead from '../components/SignIn/Masthead';
 import PhoneStep from '../components/SignIn/PhoneStep';
+import { InstallNotice } from '../components/WebApp';
 import useSignIn from '../hooks/account/useSignIn';
 import useSession from '../hooks/common/useSession';
 
@@ -43,6 +44,7 @@ export default function SignIn({ navigation }) {
           />
         </Panel>
       )}
+      <InstallNotice />
     </Page>
   );
 }

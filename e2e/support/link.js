@@ -5,11 +5,11 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const LATENCY_MS = Number(process.env.E2E_LATENCY_MS ?? 0);
 
 /**
- * One phone's connection to the server: a proxy on loopback that a scenario can cut. The web app's own files always
- * pass, since a phone has its app installed.
+ * One phone's connection to the server: a proxy on loopback that a scenario can cut. The web app's own files
+ * still pass, as a phone has its app installed, unless it keeps them for itself `withWorker`.
  * @param {() => string} serverUrl read at each request, so that the link outlasts a restart of the server
  */
-export async function openLink(serverUrl) {
+export async function openLink(serverUrl, { withWorker } = {}) {
   let isCut = false;
   let lostAnswers = null;
   let refusal = null;
@@ -20,7 +20,7 @@ export async function openLink(serverUrl) {
     const { method, url, headers } = incoming;
     const line = `${method} ${url}`;
     const isAppFile = url.startsWith('/app/');
-    if (isCut && !isAppFile) return answer.destroy();
+    if (isCut && (withWorker || !isAppFile)) return answer.destroy();
     // Compressing the bundle for every new phone would be most of the server's work.
     if (isAppFile) delete headers['accept-encoding'];
     requests.push(line);

@@ -46,7 +46,7 @@ export async function openWorld({ platform, root, webDir, openDevice }, { sample
 
     /** A phone with the app newly installed and open. */
     async phone(options = {}) {
-      const link = await openLink(serverUrl);
+      const link = await openLink(serverUrl, options);
       closers.push(link.close);
       const device = await openDevice(link, options);
       closers.push(device.close);

@@ -65,6 +65,10 @@ test('the web app and long lists are compressed; short answers and the stream ne
   assert.equal((await owner.get('/vehicles')).items.length, 62);
   assert.equal(await encodingOf(`/app/${BUNDLE}`), 'gzip');
   assert.equal(String(await anyone.get(`/app/${BUNDLE}`)), BUNDLE_TEXT);
+  const { headers, body } = await anyone.try.get(`/app/${BUNDLE}`, undefined, { 'accept-encoding': 'gzip, br' });
+  assert.deepEqual([headers.get('content-encoding'), String(body)], ['br', BUNDLE_TEXT]);
+  assert.match(headers.get('content-type'), /javascript/);
+  assert.match(headers.get('vary'), /accept-encoding/i);
 
   const stream = await openStream(server.url, owner.token);
   stream.close();

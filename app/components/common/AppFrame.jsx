@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ConfirmHost from './ConfirmHost';
 import ConnectionBanner from './ConnectionBanner';
+import { GestureRoot } from './gestureViews';
 import Insets from './Insets';
 import TapShield from './TapShield';
 import ToastHost from './ToastHost';
@@ -27,7 +27,7 @@ function ClearArea({ children }) {
 export default function AppFrame({ children }) {
   const { colors, dark } = useTheme();
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style={dark ? 'light' : 'dark'} />
         <ConfirmHost>
@@ -36,6 +36,6 @@ export default function AppFrame({ children }) {
         <TapShield />
         <ToastHost />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,9 +1,9 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from './AppText';
+import { SlidingPanel } from './gestureViews';
 import IconButton from './IconButton';
 import { ScreenOverlay } from './Overlay';
 import Row from './Row';
@@ -14,8 +14,6 @@ import useTheme from '../../hooks/common/useTheme';
 /** Tells a text field that it is in a sheet, which needs an input of its own to rise with the keyboard. */
 export const InSheetContext = createContext(false);
 
-const SLIDE = { duration: 220 };
-
 function SheetBody({ title, subtitle, guarded, rows, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -23,38 +21,26 @@ function SheetBody({ title, subtitle, guarded, rows, onClose, children }) {
     <>
       <Scrim onPress={guarded ? undefined : onClose} />
       <View role="dialog" aria-modal aria-label={title} style={styles.column}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={null}
-          animationConfigs={SLIDE}
+        <SlidingPanel
           topInset={insets.top + SPACE.xxl}
-          // Room for over-drag hangs below the screen, and a browser scrolls into it to show a focused field.
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          enablePanDownToClose={!guarded}
-          keyboardBlurBehavior="restore"
+          closesOnSwipe={!guarded}
           onClose={onClose}
           style={[styles.sheet, { backgroundColor: colors.card }]}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.grip, { backgroundColor: guarded ? colors.card : colors.border }]} />
-            <Row gap="md" align="flex-start" style={styles.header}>
-              <View style={styles.titles}>
-                <AppText role="heading" variant="title">
-                  {title}
-                </AppText>
-                {Boolean(subtitle) && <AppText color="muted">{subtitle}</AppText>}
-              </View>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
-            <View style={[!rows && styles.padded, { paddingBottom: insets.bottom + SPACE.lg }]}>
-              <InSheetContext value>{children}</InSheetContext>
+          <View style={[styles.grip, { backgroundColor: guarded ? colors.card : colors.border }]} />
+          <Row gap="md" align="flex-start" style={styles.header}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {Boolean(subtitle) && <AppText color="muted">{subtitle}</AppText>}
             </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          <View style={[!rows && styles.padded, { paddingBottom: insets.bottom + SPACE.lg }]}>
+            <InSheetContext value>{children}</InSheetContext>
+          </View>
+        </SlidingPanel>
       </View>
     </>
   );

@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { Pressable, StyleSheet } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import useReducedMotion from '../../hooks/common/useReducedMotion';
 import { noteTap } from '../../hooks/common/useTapShield';
 
 const HAPTICS = {

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { selectDrafts } from '../../redux/draftsSlice';
 import { isDone, outlineOf, stillToAnswer } from '../../services/checklist/draftView';
+import useReducedMotion from '../common/useReducedMotion';
 import useRuntime from '../common/useRuntime';
 
 const MARGIN = 8;

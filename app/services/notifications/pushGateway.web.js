@@ -1,59 +1,70 @@
 import { MINUTE } from '@prestart/domain';
 
 import { createLocalGateway } from './localGateway';
+import { workers } from '../webApp/releases';
+import { alertInAddress, MESSAGE, notificationOf } from '../webApp/workerMessages';
 
 const DESK_EMPTY_AFTER = 5 * MINUTE;
 const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'refused' };
 
-let usedAt = Date.now();
+// A page that loads out of sight, as it does to update itself, was not opened by anybody.
+let usedAt = document.hidden ? -Infinity : Date.now();
 for (const type of ['pointerdown', 'pointermove', 'keydown', 'wheel']) {
   addEventListener(type, () => (usedAt = Date.now()), { capture: true, passive: true });
 }
 
-function browserNotifications() {
-  const shown = new Set();
-  const openers = new Set();
+/** Taps on notifications, which the service worker passes on. One waits here until a member's screens are up. */
+function listenForTaps() {
+  let waiting = alertInAddress(location);
+  if (waiting) history.replaceState(null, '', location.pathname);
+  let handler = null;
 
-  function present(alert) {
-    const notification = new Notification(alert.title, {
-      body: [alert.body, alert.happened].filter(Boolean).join('\n'),
-      tag: alert.id,
-      requireInteraction: alert.severity === 'critical',
-    });
-    shown.add(notification);
-    notification.onclose = () => shown.delete(notification);
-    notification.onclick = () => {
-      focus();
-      notification.close();
-      for (const open of openers) open(alert);
-    };
+  function handOver() {
+    if (!waiting || !handler) return;
+    handler(waiting);
+    waiting = null;
   }
+  workers.onmessage = ({ data }) => {
+    if (data.type === MESSAGE.openAlert) waiting = data.alert;
+    handOver();
+  };
 
+  return function onOpen(next) {
+    handler = next;
+    handOver();
+    return () => (handler = null);
+  };
+}
+
+/** Chrome on Android shows a notification only through a service worker, so every browser does. */
+function workerNotifications() {
+  const registration = () => workers.getRegistration('/app/');
   return {
     permission: async () => PERMISSIONS[Notification.permission],
     askPermission: async () => void (await Notification.requestPermission()),
-    clear: async () => shown.forEach((notification) => notification.close()),
+    onOpen: listenForTaps(),
 
-    onOpen(handler) {
-      openers.add(handler);
-      return () => openers.delete(handler);
+    async clear() {
+      for (const shown of (await (await registration())?.getNotifications()) ?? []) shown.close();
     },
 
     async show(alert) {
-      if (Notification.permission !== 'granted') return false;
-      present(alert);
+      const worker = await registration();
+      if (Notification.permission !== 'granted' || !worker?.active) return false;
+      const [pushed] = await worker.getNotifications({ tag: alert.id });
+      if (!pushed) await worker.showNotification(...notificationOf(alert));
       return true;
     },
   };
 }
 
 /**
- * Browser notifications, which exist only on HTTPS and localhost. Nothing is pushed to a closed tab.
+ * Browser notifications. They exist only on HTTPS and localhost, and on an iPhone only from the Home Screen.
  * @type {import('./localGateway').PushGateway}
  */
 export const pushGateway = {
   ...createLocalGateway(),
-  ...(isSecureContext && 'Notification' in window && browserNotifications()),
+  ...(workers && 'Notification' in window && workerNotifications()),
   /** A page left open in an empty office must not stop the text to its admin's phone. */
   isAttended: () => Date.now() - usedAt < DESK_EMPTY_AFTER,
 };

@@ -9,15 +9,15 @@ import { readPage } from './readPage.js';
 import { watchPage } from './watchPage.js';
 import { watchStorage } from './watchStorage.js';
 
-/** The browser's own notes on a refused or cut request, which scenarios cause on purpose. */
-const NETWORK_NOTE = /^Failed to load resource/;
+/** The browser's own notes on a refused or cut request, or on plain HTTP, which scenarios cause on purpose. */
+const NETWORK_NOTE = /^(Failed to load resource|The Cross-Origin-Opener-Policy header has been ignored)/;
 const ONE_TRY = { timeout: 5000 };
 const SETTLE_MS = 600;
 const WRITE_MS = Number(process.env.E2E_WRITE_MS ?? 0);
 
 /** A phone in Chromium: a browser profile of its own, with the app in one tab. Trouble is added to `problems`. */
 export async function openBrowserDevice(browser, link, problems, options) {
-  const { colorScheme = 'light', viewport = { width: 390, height: 844 }, location = 'granted' } = options;
+  const { colorScheme = 'light', viewport = { width: 390, height: 844 }, location = 'granted', withWorker } = options;
   const context = await browser.newContext({
     viewport,
     colorScheme,
@@ -31,7 +31,7 @@ export async function openBrowserDevice(browser, link, problems, options) {
   await context.exposeFunction('tellDriver', (kind, detail) => void told[kind].push(detail));
   await context.exposeFunction('isServerWorking', () => !link.isIdle());
   await context.addInitScript(`(${stretchTimeouts})(() => window.isServerWorking())`);
-  await context.addInitScript(watchPage);
+  await context.addInitScript(watchPage, { withWorker });
   await context.addInitScript(watchStorage, WRITE_MS);
   context.on('weberror', (event) => problems.push(event.error().stack));
   context.on('console', (message) => {
@@ -41,10 +41,11 @@ export async function openBrowserDevice(browser, link, problems, options) {
   let page = null;
   let online = true;
 
-  async function launch() {
+  /** With no worker, the browser gets its network back for as long as it takes to fetch the app. */
+  async function launch(path = '') {
     page = await context.newPage();
-    await context.setOffline(false);
-    await page.goto(`${link.url}/app/`);
+    if (!withWorker) await context.setOffline(false);
+    await page.goto(new URL(path, `${link.url}/app/`).href);
     await context.setOffline(!online);
   }
 
@@ -87,16 +88,14 @@ export async function openBrowserDevice(browser, link, problems, options) {
 
     moveTo: (latitude, longitude) => context.setGeolocation({ latitude, longitude, accuracy: 5 }),
     notifications: async () => told.notified.map(({ title, body }) => ({ title, body })),
-    openNotification: (index) =>
-      page.evaluate(
-        (at) => window.shownNotifications[at].dispatchEvent(new Event('click')),
-        told.notified[index].place,
-      ),
+    openNotification: (index) => page.evaluate((place) => window.tapNotification(place), told.notified[index].place),
     sharedFiles: async () => told.printed,
     close: () => context.close(),
 
     extras: {
       page: () => page,
+      /** Opens the app, which must be closed, at an address under /app/. */
+      launchAt: launch,
       setColorScheme: (scheme) => page.emulateMedia({ colorScheme: scheme }),
       /** Waits a moment for animations to end, then saves a PNG. */
       async screenshot(path) {

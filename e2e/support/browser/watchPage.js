@@ -1,5 +1,8 @@
-/** Runs in every frame before the app. Stands in for the two things that a browser shows outside the page. */
-export function watchPage() {
+/**
+ * Runs in every frame before the app. Stands in for what a browser does outside the page: printing and notifications.
+ * Installing the service worker copies the whole app, so it happens only `withWorker`.
+ */
+export function watchPage({ withWorker }) {
   document.addEventListener('securitypolicyviolation', (event) =>
     window.tellDriver(
       'problem',
@@ -12,19 +15,21 @@ export function watchPage() {
     window.dispatchEvent(new Event('afterprint'));
   };
 
-  window.shownNotifications = [];
-  window.Notification = class extends EventTarget {
-    static permission = 'granted';
-    static requestPermission = async () => 'granted';
-
-    constructor(title, options = {}) {
-      super();
-      Object.assign(this, { title }, options);
-      this.addEventListener('click', (event) => this.onclick?.(event));
-      const place = window.shownNotifications.push(this) - 1;
-      window.tellDriver('notified', { title, body: options.body, place });
-    }
-
-    close() {}
+  // Headless Chromium has no tray, and a real subscription would call Google's push service.
+  window.Notification = { permission: 'granted', requestPermission: async () => 'granted' };
+  const shown = [];
+  const registration = {
+    active: true,
+    async showNotification(title, { body, tag, data }) {
+      const notification = { tag, data, close: () => (notification.isClosed = true) };
+      window.tellDriver('notified', { title, body, place: shown.push(notification) - 1 });
+    },
+    getNotifications: async ({ tag } = {}) => shown.filter((each) => !each.isClosed && (!tag || each.tag === tag)),
   };
+  const workers = navigator.serviceWorker;
+  if (!workers) return;
+  workers.getRegistration = async () => registration;
+  if (!withWorker) workers.register = () => new Promise(() => {});
+  window.tapNotification = (place) =>
+    workers.dispatchEvent(new MessageEvent('message', { data: { type: 'openAlert', alert: shown[place].data } }));
 }

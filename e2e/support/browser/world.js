@@ -4,12 +4,15 @@ import { openWorld } from '../world.js';
 import { launchChromium } from './chromium.js';
 import { openBrowserDevice } from './device.js';
 
+/** The web build in WEB_DIR, or else app/dist, brought up to date. */
+export const builtWebApp = async () => process.env.WEB_DIR ?? ensureWebBuild();
+
 /**
- * Plays `story(world)` in Chromium, on the web build in WEB_DIR or else on app/dist, brought up to date.
+ * Plays `story(world)` in Chromium, on the web build or a copy of it in `options.webDir`.
  * A page error, a console.error or a breach of the content security policy makes it fail.
  */
 export async function playIn(browser, story, options) {
-  const webDir = process.env.WEB_DIR ?? ensureWebBuild();
+  const webDir = options?.webDir ?? (await builtWebApp());
   const problems = [];
   const openDevice = (link, phoneOptions) => openBrowserDevice(browser, link, problems, phoneOptions);
   let world;

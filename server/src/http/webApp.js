@@ -22,16 +22,16 @@ export const CONTENT_POLICY = {
 };
 
 /** The export puts a hash of their content in the names of these files. */
-const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+export const hasHashInName = (file) => /[.-][0-9a-f]{32}(@\dx)?\.\w+$/.test(file);
 
 /** Serves the app's web build at /app/. */
 export async function serveWebApp(app, { config }) {
-  await app.register(serveStatic, { root: config.webDir, serve: false, suppressWarning: true });
+  await app.register(serveStatic, { root: config.webDir, serve: false, preCompressed: true, suppressWarning: true });
   const options = { config: { access: 'public' }, schema: { hide: true } };
   for (const path of ['/', '/app']) app.get(path, options, (_, reply) => reply.redirect('/app/'));
   app.get('/app/*', options, (request, reply) => {
     const file = request.params['*'];
-    const caching = HASHED.test(file) ? { maxAge: '1y', immutable: true } : {};
+    const caching = hasHashInName(file) ? { maxAge: '1y', immutable: true } : {};
     return reply.sendFile(file.includes('.') ? file : 'index.html', caching);
   });
 }

@@ -1,0 +1,2 @@
+export { default as InstallNotice } from './InstallNotice';
+export { default as UpdateNotice } from './UpdateNotice';

@@ -1,0 +1,2 @@
+export { default as SlidingPanel } from './SlidingPanel';
+export { default as ZoomablePhoto } from './ZoomablePhoto';

@@ -1,0 +1,1 @@
+export { useReducedMotion as default } from 'react-native-reanimated';

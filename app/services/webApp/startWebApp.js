@@ -1,0 +1,2 @@
+/** A phone's app is installed and updated by its store; see the web twin. */
+export function startWebApp() {}
