@@ -47,7 +47,7 @@ export function createHub({ db, log }) {
       for (const stream of batch) {
         const member = members.get(stream.tokenId);
         if (!member?.active || member.role !== stream.member.role) stream.close();
-        else if (!stream.reach(member.alert_seq)) onNoNewAlert?.(stream);
+        else if (!stream.catchUpTo(member.alert_seq)) onNoNewAlert?.(stream);
       }
     }
   }
@@ -74,12 +74,12 @@ export function createHub({ db, log }) {
       for (const stream of streamsOf(companyId)) {
         const theirs = alerts.filter((alert) => alert.member_id === stream.member.id);
         for (const alert of theirs) stream.offer(alert);
-        if (theirs.length === 0) stream.nudge();
+        if (theirs.length === 0) stream.sendChanged();
       }
     },
 
     /** Another process committed something in these companies. */
-    refresh: (companyIds) => reviewSoon(companyIds.flatMap(streamsOf), (stream) => stream.nudge()),
+    refresh: (companyIds) => reviewSoon(companyIds.flatMap(streamsOf), (stream) => stream.sendChanged()),
 
     /** Catches up after any lost notification, as from a server killed just after its commit. */
     reviewAll: () => review(allStreams()),

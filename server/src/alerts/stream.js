@@ -51,7 +51,7 @@ export class AlertStream {
     response.write(`${PADDING}retry: 2000\nid: ${position}\nevent: ready\ndata: {}\n\n`);
     response.on('drain', () => {
       this.#missedHeartbeats = 0;
-      this.reach(this.#latest);
+      this.catchUpTo(this.#latest);
     });
   }
 
@@ -87,7 +87,7 @@ export class AlertStream {
    * Sends every alert up to `seq` that is still owed.
    * @returns {boolean} whether `seq` was news
    */
-  reach(seq) {
+  catchUpTo(seq) {
     const news = seq > this.#latest;
     if (news) this.#latest = seq;
     if (this.#position < this.#latest && !this.#reading) this.#readBacklog();
@@ -97,11 +97,11 @@ export class AlertStream {
   /** Takes a committed alert from the process that raised it, which usually saves reading it back. */
   offer(alert) {
     this.#write(alert);
-    this.reach(alert.seq);
+    this.catchUpTo(alert.seq);
   }
 
   /** Admins hear of every change at once. Drivers need only the vehicles and checklists, and hear once for a rush. */
-  nudge() {
+  sendChanged() {
     const write = (event) => this.#ready && this.#response.write(`event: ${event}\ndata: {}\n\n`);
     if (isAdminRole(this.member.role)) return void write('changed');
     this.#fleetTimer ??= setTimeout(() => {
