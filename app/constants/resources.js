@@ -1,6 +1,7 @@
 /** What the app reads from. Every query key starts with one of these, and reloads name them. */
 export const RESOURCE = Object.freeze({
   alerts: 'alerts',
+  alertSettings: 'alertSettings',
   dashboard: 'dashboard',
   defects: 'defects',
   invites: 'invites',

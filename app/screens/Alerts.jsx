@@ -1,12 +1,19 @@
 import { groupDigits } from '@prestart/domain';
+import { useState } from 'react';
 
 import AlertRow from '../components/Alerts/AlertRow';
 import NotificationNotice from '../components/Alerts/NotificationNotice';
-import { AppText, Button, NothingHere, Page, PagedList, Row } from '../components/common';
-import useAlerts from '../hooks/alerts/useAlerts';
+import RunRow from '../components/Alerts/RunRow';
+import { AppText, Button, FilterRow, NothingHere, Page, PagedList, Row } from '../components/common';
+import useAlertList from '../hooks/alerts/useAlertList';
 import useCompanyTime from '../hooks/common/useCompanyTime';
 import useSession from '../hooks/common/useSession';
-import { showFailure } from '../utils/toast';
+
+const GROUPS = [
+  { value: undefined, label: 'All', title: 'No alerts yet' },
+  { value: 'faults', label: 'Faults', title: 'No fault alerts' },
+  { value: 'shifts', label: 'Shifts', title: 'No shift alerts' },
+];
 
 const WHAT_ARRIVES = {
   admin: 'Faults, and shifts that start or end, show here the moment they reach the office.',
@@ -14,15 +21,27 @@ const WHAT_ARRIVES = {
 };
 
 export default function Alerts() {
-  const { query, unread, markRead } = useAlerts();
+  const [group, setGroup] = useState();
+  const { query, rows, toggleRun, unread, markAllRead, markingAll } = useAlertList(group);
   const { isAdmin } = useSession();
   const { day } = useCompanyTime();
   return (
-    <Page scroll={false}>
+    <Page
+      scroll={false}
+      header={isAdmin && <FilterRow label="Show" options={GROUPS} value={group} onChange={setGroup} />}
+    >
       <PagedList
+        key={group}
         query={query}
-        groupOf={(alert) => day(alert.occurred_at)}
-        renderRow={(alert) => <AlertRow timeOnly alert={alert} />}
+        items={rows}
+        groupOf={(row) => day((row.run?.[0] ?? row).created_at)}
+        renderRow={(row) =>
+          row.run ? (
+            <RunRow timeOnly run={row.run} isOpen={Boolean(row.isOpen)} onPress={() => toggleRun(row)} />
+          ) : (
+            <AlertRow timeOnly alert={row} />
+          )
+        }
         header={
           <>
             <NotificationNotice />
@@ -33,9 +52,9 @@ export default function Alerts() {
                   small
                   kind="tinted"
                   icon="checkmark-done"
-                  label="Mark all as read"
-                  busy={markRead.isPending}
-                  onPress={() => markRead.mutate({ all: true }, { onError: showFailure })}
+                  label={group ? 'Mark these as read' : 'Mark all as read'}
+                  busy={markingAll}
+                  onPress={markAllRead}
                 />
               </Row>
             )}
@@ -44,7 +63,7 @@ export default function Alerts() {
         empty={
           <NothingHere
             icon="notifications-outline"
-            title="No alerts yet"
+            title={GROUPS.find(({ value }) => value === group).title}
             message={WHAT_ARRIVES[isAdmin ? 'admin' : 'driver']}
           />
         }

@@ -1,4 +1,5 @@
 import AlertBell from '../components/Alerts/AlertBell';
+import AlertWarnings from '../components/Alerts/AlertWarnings';
 import NotificationNotice from '../components/Alerts/NotificationNotice';
 import { HelloPanel, Loaded, Page } from '../components/common';
 import Counts from '../components/Dashboard/Counts';
@@ -18,6 +19,7 @@ export default function Dashboard() {
     <Page onRefresh={refresh}>
       <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />} />
       <UnansweredFaults faults={readiness.unanswered} />
+      <AlertWarnings />
       <Loaded query={today}>{(counts) => <Counts counts={counts} onOpen={openRecords} />}</Loaded>
       <FirstRunCard />
       <UpdateNotice />

@@ -1,32 +1,67 @@
+import { groupDigits } from '@prestart/domain';
 import { useMemo, useState } from 'react';
 
-import { NothingHere, Page, PagedList, SearchField } from '../components/common';
+import ScheduleRow from '../components/Alerts/ScheduleRow';
+import { FilterRow, NothingHere, Page, PagedList, Panel, SearchField } from '../components/common';
 import ReadinessRow from '../components/Dashboard/ReadinessRow';
 import useReadiness from '../hooks/home/useReadiness';
-import { conditionLook } from '../utils/readiness';
+import { conditionLook, isCheckMissing } from '../utils/readiness';
 import { matchingVehicles } from '../utils/search';
 
 const conditionOf = (vehicle) => conditionLook(vehicle).label;
 
-export default function FleetReadiness() {
+const NO_MATCH = {
+  icon: 'search',
+  tone: 'neutral',
+  title: 'No vehicle matches',
+  message: 'Try part of its registration or name.',
+};
+const NONE_MISSING = {
+  icon: 'checkmark-circle',
+  tone: 'success',
+  title: 'No checks are missing',
+  message: 'Every vehicle that is due today has had a pre-start.',
+};
+
+export default function FleetReadiness({ route, navigation }) {
   const { query, ranked } = useReadiness();
   const [search, setSearch] = useState('');
-  const found = useMemo(() => matchingVehicles(ranked, search), [ranked, search]);
+  const show = route.params?.show === 'not-checked' ? 'not-checked' : 'all';
+  const missing = useMemo(() => ranked.filter(isCheckMissing), [ranked]);
+  const shown = show === 'all' ? ranked : missing;
+  const found = useMemo(() => matchingVehicles(shown, search), [shown, search]);
+  const filters = [
+    { value: 'all', label: 'All' },
+    { value: 'not-checked', label: `Not checked (${groupDigits(missing.length)})` },
+  ];
   return (
-    <Page scroll={false} header={<SearchField label="Search vehicles" onSearch={setSearch} />}>
+    <Page
+      scroll={false}
+      header={
+        <>
+          <SearchField label="Search vehicles" onSearch={setSearch} />
+          <FilterRow
+            label="Show"
+            options={filters}
+            value={show}
+            onChange={(to) => navigation.setParams({ show: to })}
+          />
+        </>
+      }
+    >
       <PagedList
         query={query}
         items={found}
         groupOf={conditionOf}
         renderRow={(vehicle) => <ReadinessRow vehicle={vehicle} />}
-        empty={
-          <NothingHere
-            icon="search"
-            tone="neutral"
-            title="No vehicle matches"
-            message="Try part of its registration or name."
-          />
+        header={
+          show !== 'all' && (
+            <Panel rows>
+              <ScheduleRow />
+            </Panel>
+          )
         }
+        empty={<NothingHere {...(show !== 'all' && missing.length === 0 ? NONE_MISSING : NO_MATCH)} />}
       />
     </Page>
   );

@@ -1,3 +1,4 @@
+import ScheduleRow from '../components/Alerts/ScheduleRow';
 import { ListRow, Page, Panel, Pill } from '../components/common';
 import useSetupState from '../hooks/setup/useSetupState';
 import { counted } from '../utils/counted';
@@ -24,6 +25,7 @@ export default function Manage({ navigation }) {
             <Pill tone="warning" icon="warning" label={`${counted(setup.unchecked.length, 'vehicle')} without one`} />
           )}
         </ListRow>
+        <ScheduleRow tone="accent" />
         <ListRow
           {...opens('People')}
           icon="people-outline"

@@ -1,11 +1,12 @@
 import { hasMeter, WORDS } from '@prestart/domain';
 
-import { Button, FormFailure, NothingHere, Notice, Page, Panel, StatusPill } from '../components/common';
+import { Button, FormFailure, NothingHere, Notice, Page, Panel, Pill } from '../components/common';
 import UnfitNotice from '../components/FaultReport/UnfitNotice';
 import StartReading from '../components/Shift/StartReading';
 import ChosenTrailers from '../components/VehiclePicker/ChosenTrailers';
 import useConnection from '../hooks/common/useConnection';
 import useOdometer from '../hooks/shifts/useOdometer';
+import { conditionLook } from '../utils/readiness';
 
 const IN_USE = { message: 'You can check it now, and start once their shift has ended.' };
 const IN_USE_OFFLINE = {
@@ -44,7 +45,7 @@ export default function Odometer({ route }) {
         icon="truck"
         title={vehicle.registration}
         subtitle={vehicle.name}
-        action={<StatusPill kind="condition" value={vehicle.condition} />}
+        action={<Pill {...conditionLook(vehicle)} />}
       >
         {hasMeter(vehicle.meter) && <StartReading form={form} vehicle={vehicle} autoFocus={!isUnfit} />}
       </Panel>

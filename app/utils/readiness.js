@@ -4,9 +4,12 @@ import { statusLook } from '../constants/statuses';
 
 const rankOf = (vehicle) => severityRank(worstSeverity(vehicle.faults.map((fault) => fault.severity)));
 
-const recencyOf = (vehicle) => Number(Boolean(vehicle.last_checked_at)) + Number(vehicle.checked_today);
+/** For a vehicle from useReadiness. */
+export const isCheckMissing = ({ due_today, checked_today }) => due_today && !checked_today;
 
-/** Active vehicles by their worst fault, then those never checked, and not today. Ties keep the server's order. */
+const recencyOf = (vehicle) => (isCheckMissing(vehicle) ? Number(Boolean(vehicle.last_checked_at)) : 2);
+
+/** Active vehicles by their worst fault, then those due and never checked, and not today. Ties keep the server's order. */
 export const worstFirst = (vehicles) =>
   vehicles.filter((vehicle) => !vehicle.archived).sort((a, b) => rankOf(b) - rankOf(a) || recencyOf(a) - recencyOf(b));
 

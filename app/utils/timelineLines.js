@@ -1,6 +1,7 @@
 import { calendarDay, isDelayed, OUTCOME_LABELS, SEVERITY_LABELS } from '@prestart/domain';
 
 const ROUTES = { app: 'Delivered in the app', push: 'Sent by push', text: 'Sent by text' };
+const FAILURES = { push: 'Push failed', text: 'Text failed' };
 
 const look = (title, icon, tone) => ({ title, icon, tone });
 
@@ -14,6 +15,7 @@ const STEPS = {
   alerted: () => look('Alerted', 'notifications', 'neutral'),
   reminded: () => look('Reminded', 'alarm', 'neutral'),
   delivered: ({ detail }) => look(ROUTES[detail], 'checkmark-done', 'neutral'),
+  delivery_failed: ({ detail }) => look(FAILURES[detail], 'alert-circle', 'error'),
   acknowledged: () => look('Acknowledged', 'eye', 'info'),
   noted: () => look('Note', 'chatbubble-ellipses', 'info'),
   regraded: ({ detail }) => look(`Changed to ${SEVERITY_LABELS[detail]}`, 'swap-vertical', 'info'),

@@ -63,12 +63,16 @@ export function alertChannel(alert) {
 /** Whether it is told so long after the event, as from a phone with no signal, that it must say when that was. */
 export const isDelayed = (occurredAt, toldAt) => new Date(toldAt) - new Date(occurredAt) >= 5 * MINUTE;
 
-/** A list's rows: each run of two or more routine alerts is one `{id, run}`, named after its oldest. */
-export function foldRoutineAlerts(alerts, isSameRun = () => true) {
+/**
+ * A list's rows: each run of two or more routine alerts that arrived on one day is one `{id, run}`.
+ * @param {(time: string) => string} dateOf the company's date at a time
+ */
+export function foldRoutineAlerts(alerts, dateOf) {
+  const isSameRun = (a, b) => isRoutineAlert(a) && isRoutineAlert(b) && dateOf(a.created_at) === dateOf(b.created_at);
   const runs = [];
   for (const alert of alerts) {
     const last = runs.at(-1)?.at(-1);
-    if (last && isRoutineAlert(last) && isRoutineAlert(alert) && isSameRun(last, alert)) runs.at(-1).push(alert);
+    if (last && isSameRun(last, alert)) runs.at(-1).push(alert);
     else runs.push([alert]);
   }
   return runs.map((run) => (run.length === 1 ? run[0] : { id: `run-${run.at(-1).id}`, run }));

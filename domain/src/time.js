@@ -28,6 +28,9 @@ export const wallClock = (offsets, time) => new Date(time).getTime() + offsetAt(
 /** The zone's calendar date, as YYYY-MM-DD. */
 export const localDate = (offsets, time) => toIso(wallClock(offsets, time)).slice(0, 10);
 
+/** The weekday of a YYYY-MM-DD date, from 1 for Monday to 7 for Sunday. */
+export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;
+
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 /** A YYYY-MM-DD date in words: 6 Jan 2027. */

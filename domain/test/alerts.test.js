@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { alertChannel, alertPriority, foldRoutineAlerts } from '../src/index.js';
 
-test('each run of starts and ends is one row, and anything else breaks it', () => {
+test('each run of starts and ends is one row, and anything else breaks it, as midnight does', () => {
   const kinds = [
     'shift_start',
     'shift_end',
@@ -14,10 +14,17 @@ test('each run of starts and ends is one row, and anything else breaks it', () =
     'shift_end',
     'shift_end',
   ];
-  const alerts = kinds.map((kind, id) => ({ id, kind }));
+  const alerts = kinds.map((kind, id) => ({ id, kind, created_at: id }));
   const idsOf = (rows) => rows.map((row) => row.run?.map(({ id }) => id) ?? row.id);
-  assert.deepEqual(idsOf(foldRoutineAlerts(alerts)), [[0, 1, 2], 3, 4, 5, [6, 7]]);
-  assert.deepEqual(idsOf(foldRoutineAlerts(alerts, (_, older) => older.id !== 2)), [[0, 1], 2, 3, 4, 5, [6, 7]]);
+  assert.deepEqual(idsOf(foldRoutineAlerts(alerts, () => 'today')), [[0, 1, 2], 3, 4, 5, [6, 7]]);
+  assert.deepEqual(idsOf(foldRoutineAlerts(alerts, (time) => (time < 2 ? 'today' : 'yesterday'))), [
+    [0, 1],
+    2,
+    3,
+    4,
+    5,
+    [6, 7],
+  ]);
 });
 
 test('a reason to stop ranks as a Critical fault, and good news of one ranks below a Minor', () => {

@@ -5,12 +5,14 @@ import { HOUR } from '#domain';
 import { scenario } from '#scenario';
 
 import { axeFindings } from '../support/browser/axe.js';
-import { BRAKES, officePhone, openList } from '../support/office.js';
+import { doubleText, misfits } from '../support/browser/largeText.js';
+import { BRAKES, officePhone, openList, startShifts } from '../support/office.js';
 
 const ITEMS = ['Brakes', 'Mirrors', { label: 'Radio', hint: 'Call the depot.', required: false, allow_na: true }];
 
 /** A company with one of everything that an admin's screens can show. */
-async function busyFleet({ api, advance }) {
+async function busyFleet(world) {
+  const { api, advance } = world;
   const fleet = await api.fleet({ items: ITEMS });
   const { owner, driver } = fleet;
   const faults = { Mirrors: { severity: 'major', description: 'Left mirror cracked', photo_count: 1 } };
@@ -26,6 +28,7 @@ async function busyFleet({ api, advance }) {
     { faults: BRAKES },
   );
   await api.vehicle(owner, { registration: 'UTE789', name: 'Hilux', type: 'Ute' });
+  await startShifts(world, fleet, 2);
   await owner.post('/invites', { phone: api.newNumber(), role: 'driver', display_name: 'Jo Chen' });
   return fleet;
 }
@@ -45,11 +48,15 @@ function scan(name, walk) {
   });
 }
 
-scan('the dashboard and what it opens', async (phone, at) => {
+async function walkDashboard(phone, at) {
   await phone.see('Latest alerts');
   await at('Fleet readiness');
   await phone.tap(/^Alerts/);
   await at('Mark all as read');
+  await phone.tap(/^\d shifts started/);
+  await at(/Driver 2 started/);
+  await phone.tap('Faults');
+  await at('Mark these as read');
   await phone.tap(/Major: Left mirror cracked/, { index: 0 });
   await at('Acknowledge');
   for (const [action, button] of [
@@ -66,6 +73,33 @@ scan('the dashboard and what it opens', async (phone, at) => {
   await phone.back();
   await phone.tap(/^Vehicle · VAN456/);
   await at(/No brakes/);
+  await phone.back();
+  await phone.tap('1 not checked');
+  await at('Not checked (1)');
+  await phone.tap('Checks due');
+  await phone.tap('Monday');
+  await at('Alerts at 07:00 on Mon');
+  await phone.tap('Due by 07:00');
+  await at('04:30');
+  await phone.tap('Close');
+  await phone.back();
+  await phone.back();
+  await phone.tap('Settings');
+  await phone.tap('Send a test alert');
+  await at('The test reached only this app');
+}
+
+scan('the dashboard and what it opens', walkDashboard);
+
+scenario('the dashboard and what it opens work, and fit, at 320 points wide with text at 200%', async (world) => {
+  const phone = await officePhone(world, (await busyFleet(world)).owner, { viewport: { width: 320, height: 640 } });
+  await phone.page().evaluate(doubleText);
+  const found = [];
+  await walkDashboard(phone, async (text) => {
+    await phone.see(text);
+    found.push(...(await phone.page().evaluate(misfits, 0)).map((misfit) => `At ${text}: ${misfit}`));
+  });
+  assert.deepEqual(found, []);
 });
 
 scan('the lists and their records', async (phone, at) => {

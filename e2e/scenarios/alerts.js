@@ -19,6 +19,7 @@ scenario.everywhere('alerts arrive live, are confirmed, open their records and a
   const { defects, shift } = await world.api.prestart(fleet, { faults: MIRROR });
   await world.api.endShift(fleet.driver, shift);
   await phone.see('3 unread');
+  await phone.see(/^1 shift started, 1 ended/);
   await phone.see('Today');
   await phone.notified('Sam Lee ended shift on ABC123');
   assert.deepEqual((await bodies(phone)).sort(), [
@@ -121,7 +122,7 @@ scenario('an alert that waited for signal says when it really happened', async (
   await reportFault(world, fleet, { Mirrors: { ...MIRROR.Mirrors, created_at } });
   await phone.see(/Happened 3 h ago/);
   await phone.tap(/^Alerts/);
-  await phone.see(/^Happened \d\d:\d\d$/);
+  await phone.see(/^Happened (Yesterday, )?\d\d:\d\d$/);
   await phone.see(/^Arrived Today, \d\d:\d\d$/);
 });
 
@@ -132,6 +133,7 @@ scenario('Settings says which routes are on, and sends a test alert', async (wor
   await phone.see('A closed app gets no alerts');
   await phone.tap('Send a test alert');
   await phone.notified('Test alert');
+  await phone.see('The test reached only this app');
 });
 
 scenario('a driver is warned that their vehicle is unfit, and hears who acknowledged their fault', async (world) => {

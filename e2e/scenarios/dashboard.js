@@ -118,7 +118,7 @@ scenario('with no signal the office’s screens show what they last loaded, afte
     await phone.see('No route yet');
     await phone.back();
     await phone.back();
-    await phone.tap('Alerts, 2 unread');
+    await phone.tap('Alerts, 1 unread');
     await phone.see('2 unread');
     await phone.back();
     await phone.tap('Records');

@@ -38,3 +38,15 @@ export async function receiptsOf(admin, defect) {
 export async function reportFault(world, fleet, faults = MIRROR) {
   return (await world.api.prestart(fleet, { faults, shift: false })).defects[0];
 }
+
+/** Has so many new drivers each start a shift on a new vehicle: Driver 1 on T101, and so on after `before` of them. */
+export async function startShifts({ api }, fleet, count, before = 0) {
+  for (let number = before + 1; number <= before + count; number += 1) {
+    const driver = await api.member(fleet.owner, { name: `Driver ${number}` });
+    await api.prestart({
+      ...fleet,
+      driver,
+      vehicle: await api.vehicle(fleet.owner, { registration: `T${100 + number}` }),
+    });
+  }
+}

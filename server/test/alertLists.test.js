@@ -42,6 +42,7 @@ test('the bell counts faults and exceptions, and not starts and ends', async (t)
   await pass(16 * HOUR);
   const { unread_count, bell_count } = await owner.get('/alerts');
   assert.deepEqual([unread_count, bell_count], [5, 2]);
+  assert.equal((await owner.get('/alerts?group=shifts')).group_unread_count, 4);
   const left = await owner.post('/alerts/read', { all: true, group: 'shifts' });
   assert.deepEqual([left.unread_count, left.bell_count], [1, 1]);
 });

@@ -38,11 +38,11 @@ test('one alert at the set time lists the vehicles that are due and have had no 
 
 test('there is none on other weekdays, when all are checked, or for a time that had passed when it was set', async (t) => {
   const { owner, van, report, pass } = await startAlerting(t);
-  assert.deepEqual(await owner.get('/alerts/schedule'), { weekdays: [], time: '07:00', due_today: true });
+  assert.deepEqual(await owner.get('/alerts/schedule'), { weekdays: [], time: '07:00' });
   await schedule(owner, { weekdays: [6, 3, 5], time: '04:00' });
   await pass(MINUTE);
   await pass(DAY);
-  assert.deepEqual(await owner.get('/alerts/schedule'), { weekdays: [3, 5, 6], time: '04:00', due_today: false });
+  assert.deepEqual(await owner.get('/alerts/schedule'), { weekdays: [3, 5, 6], time: '04:00' });
   await pass(23 * HOUR);
   await report({});
   await report({}, { vehicle: van });

@@ -17,7 +17,10 @@ async function announcing() {
     memory: await openAlertMemory({ getItem: broken, setItem: broken }, 'member', 0),
     timers: createTimers(globalThis),
     isInFront: () => true,
-    showToast: ({ title }) => told.toasts.push(title),
+    showToast({ title }) {
+      const count = told.toasts.push(title);
+      return () => told.toasts.length === count;
+    },
     onSeen: ({ id }) => told.seen.push(id),
     onIdle: () => {},
   });
@@ -34,11 +37,33 @@ test('the toast of a fault is not hidden by the shift that follows it', async ()
   take(started('s'));
   await pass(5000);
   expect([toasts, seen]).toEqual([['Fault: A'], ['A']]);
-  await pass(1000);
+  await pass(3000);
   expect([toasts, seen]).toEqual([
     ['Fault: A', 'Shift started'],
     ['A', 's'],
   ]);
+});
+
+test('a toast that a graver alert replaces at once is not confirmed until it has had its own turn', async () => {
+  const { take, toasts, seen } = await announcing();
+  take(fault('A', 'major'));
+  await pass(300);
+  take(fault('B', 'critical'));
+  await pass(5900);
+  expect([toasts, seen]).toEqual([['Fault: A', 'Fault: B'], ['B']]);
+  await pass(20_000);
+  expect([toasts.slice(2), seen]).toEqual([['Fault: A'], ['B', 'A']]);
+});
+
+test('nor is one that the app’s own message replaces', async () => {
+  const { take, toasts, seen } = await announcing();
+  take(fault('A', 'critical'));
+  await pass(300);
+  toasts.push('Vehicle saved');
+  await pass(5000);
+  expect(seen).toEqual([]);
+  await pass(20_000);
+  expect([toasts, seen]).toEqual([['Fault: A', 'Vehicle saved', 'Fault: A'], ['A']]);
 });
 
 test('of alerts that come together the most urgent is toasted, and a summary of the rest confirms none', async () => {

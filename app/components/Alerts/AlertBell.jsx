@@ -4,10 +4,10 @@ import { useLatestAlerts } from '../../hooks/alerts/useAlerts';
 import { badgeText } from '../../utils/counted';
 import { IconButton } from '../common';
 
-/** Opens the Alerts list, and counts what is unread. */
+/** Opens the Alerts list, and counts the unread faults and exceptions. */
 export default function AlertBell() {
   const navigation = useNavigation();
-  const unread = useLatestAlerts().data?.unread_count ?? 0;
+  const unread = useLatestAlerts().data?.bell_count ?? 0;
   return (
     <IconButton
       icon={unread > 0 ? 'notifications' : 'notifications-outline'}

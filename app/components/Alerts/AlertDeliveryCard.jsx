@@ -1,6 +1,8 @@
-import { useAlertRoutes } from '../../hooks/alerts/useAlerts';
+import { useAlertRoutes, useTestAlert } from '../../hooks/alerts/useAlerts';
 import useSession from '../../hooks/common/useSession';
+import { testOutcome } from '../../utils/alertWarnings';
 import { Button, ListRow, Loaded, Notice, Panel, Pill } from '../common';
+import AlertWarnings from './AlertWarnings';
 import NotificationNotice from './NotificationNotice';
 
 const ROUTES = [
@@ -9,29 +11,14 @@ const ROUTES = [
   { key: 'text', icon: 'chatbubble-outline', title: 'Text message', on: 'For a fault that reaches no device in 10 s' },
 ];
 
-function RouteWarnings({ routes }) {
-  return (
-    <>
-      {!routes.push && !routes.text && (
-        <Notice
-          tone="warning"
-          title="A closed app gets no alerts"
-          message="They wait in your Alerts list. Ask whoever runs your server to set up push or text messages."
-        />
-      )}
-      {routes.text_capped && (
-        <Notice
-          tone="error"
-          title="Today’s text limit was reached"
-          message="Some fault texts were not sent. The limit resets at midnight UTC."
-        />
-      )}
-    </>
-  );
+function RouteState({ routes, name }) {
+  if (routes[`${name}_failing`]) return <Pill label="Failing" tone="error" icon="alert-circle" />;
+  return routes[name] ? <Pill label="On" tone="success" icon="checkmark" /> : <Pill label="Off" />;
 }
 
 function Routes() {
-  const { query, test } = useAlertRoutes();
+  const query = useAlertRoutes();
+  const test = useTestAlert();
   return (
     <>
       <Panel rows icon="paper-plane-outline" title="How alerts reach you">
@@ -41,14 +28,15 @@ function Routes() {
               key={key}
               {...row}
               subtitle={query.data[key] ? on : 'Not set up on this server'}
-              trailing={query.data[key] ? <Pill label="On" tone="success" icon="checkmark" /> : <Pill label="Off" />}
+              trailing={<RouteState routes={query.data} name={key} />}
             />
           ))
         ) : (
           <Loaded bare query={query} />
         )}
       </Panel>
-      {query.data && <RouteWarnings routes={query.data} />}
+      <AlertWarnings />
+      {test.data && <Notice {...testOutcome(test.data.routes)} />}
       <Button
         small
         kind="tinted"

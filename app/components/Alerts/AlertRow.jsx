@@ -4,18 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
 import { useMarkRead } from '../../hooks/alerts/useAlerts';
-import { useWhen } from '../../hooks/common/useCompanyTime';
+import useCompanyTime, { useWhen } from '../../hooks/common/useCompanyTime';
 import useTheme from '../../hooks/common/useTheme';
 import { alertLook, alertTarget } from '../../utils/alertLook';
 import { AppText, ListRow, Pill } from '../common';
 
-/** One alert. A tap marks it as read and opens what it is about. `timeOnly` is for a row under its day's heading. */
+/** One alert. A tap marks it as read and opens what it is about. `timeOnly` is for a row under the day that it arrived. */
 export default function AlertRow({ alert, timeOnly }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const markRead = useMarkRead();
   const when = useWhen();
-  const happened = useWhen(timeOnly)(alert.occurred_at);
+  const { date } = useCompanyTime();
+  const happened = useWhen(timeOnly && date(alert.occurred_at) === date(alert.created_at))(alert.occurred_at);
   const unread = !alert.read_at;
   const target = alertTarget(alert);
   const arrived = isDelayed(alert.occurred_at, alert.created_at) && `Arrived ${when(alert.created_at)}`;

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/common/useTheme';
 import { counted } from '../../utils/counted';
-import { conditionCounts } from '../../utils/readiness';
-import { AppText, Icon, Loaded, NothingHere, Panel, Row, Stack } from '../common';
+import { conditionCounts, isCheckMissing } from '../../utils/readiness';
+import { AppText, Button, Icon, Loaded, NothingHere, Panel, Row, Stack } from '../common';
 import MoreRow from './MoreRow';
 import ReadinessRow from './ReadinessRow';
 
@@ -38,7 +38,10 @@ function Tally({ vehicles }) {
 /** The few vehicles that most need attention, from a fleet given worst first. */
 export default function ReadinessPanel({ query, vehicles }) {
   const navigation = useNavigation();
-  const checked = vehicles.filter((vehicle) => vehicle.checked_today).length;
+  const due = vehicles.filter((vehicle) => vehicle.due_today).length;
+  const missing = vehicles.filter(isCheckMissing).length;
+  const progress =
+    due > 0 ? `${groupDigits(due - missing)} of ${groupDigits(due)} checked today` : 'No checks are due today';
   const any = vehicles.length > 0;
   return (
     <Panel
@@ -46,7 +49,17 @@ export default function ReadinessPanel({ query, vehicles }) {
       icon="shield-checkmark-outline"
       tone="accent"
       title="Fleet readiness"
-      subtitle={any && `${groupDigits(checked)} of ${groupDigits(vehicles.length)} checked today`}
+      subtitle={any && progress}
+      action={
+        missing > 0 && (
+          <Button
+            small
+            kind="tinted"
+            label={`${groupDigits(missing)} not checked`}
+            onPress={() => navigation.navigate('FleetReadiness', { show: 'not-checked' })}
+          />
+        )
+      }
     >
       {any ? (
         <Tally vehicles={vehicles} />

@@ -7,12 +7,14 @@ import RecordRow from '../RecordLists/RecordRow';
 
 const CHECKED = { label: 'Checked today', icon: 'checkmark' };
 const NOT_CHECKED = { label: 'Not checked today', icon: 'time-outline' };
+const NOT_DUE = { label: 'Not due today', icon: 'remove' };
 
 /** A vehicle's condition and whether it was checked today. It opens the vehicle's page. */
 export default function ReadinessRow({ vehicle }) {
   const navigation = useNavigation();
   const condition = conditionLook(vehicle);
-  const today = vehicle.checked_today ? CHECKED : NOT_CHECKED;
+  const unchecked = vehicle.due_today ? NOT_CHECKED : NOT_DUE;
+  const today = vehicle.checked_today ? CHECKED : unchecked;
   return (
     <RecordRow
       noun="Vehicle"
@@ -20,7 +22,10 @@ export default function ReadinessRow({ vehicle }) {
       tone={condition.tone}
       title={vehicle.registration}
       details={[vehicle.name, vehicle.faults.length > 0 && counted(vehicle.faults.length, 'fault'), ...whoHas(vehicle)]}
-      marks={[condition, ...(vehicle.last_checked_at || vehicle.faults.length > 0 ? [today] : [])]}
+      marks={[
+        condition,
+        ...(vehicle.last_checked_at || vehicle.faults.length > 0 || !vehicle.due_today ? [today] : []),
+      ]}
       onPress={() => navigation.navigate('VehicleDetail', { id: vehicle.id })}
     />
   );

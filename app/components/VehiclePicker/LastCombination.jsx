@@ -1,15 +1,16 @@
 import { combinationName } from '@prestart/domain';
 
 import { statusLook } from '../../constants/statuses';
+import { conditionLook } from '../../utils/readiness';
 import { Panel } from '../common';
 import RecordRow from '../RecordLists/RecordRow';
 
-function marksOf({ registration, condition, in_use }) {
-  const looks = [condition !== 'fit' && condition, in_use && 'in_use'].filter(Boolean);
-  return looks
-    .map((value) => statusLook('condition', value))
-    .map((look) => ({ ...look, label: `${registration}: ${look.label}` }));
-}
+const FIT = statusLook('condition', 'fit');
+
+const marksOf = (vehicle) =>
+  [conditionLook(vehicle), vehicle.in_use && statusLook('condition', 'in_use')]
+    .filter((look) => look && look !== FIT)
+    .map((look) => ({ ...look, label: `${vehicle.registration}: ${look.label}` }));
 
 /** The vehicle and trailers of the driver's last shift, in one tap, with whatever has changed about any of them. */
 export default function LastCombination({ vehicle, trailers, onPress }) {
@@ -23,7 +24,7 @@ export default function LastCombination({ vehicle, trailers, onPress }) {
         tone="accent"
         title={combinationName(units)}
         details={['Same as your last shift']}
-        marks={marks.length > 0 ? marks : [statusLook('condition', 'fit')]}
+        marks={marks.length > 0 ? marks : [FIT]}
         onPress={onPress}
       />
     </Panel>

@@ -1,10 +1,11 @@
 import { statusLook } from '../../constants/statuses';
 import { whoHas } from '../../utils/combination';
+import { conditionLook } from '../../utils/readiness';
 import RecordRow from '../RecordLists/RecordRow';
 
 /** A trailer to choose, or one that is chosen: its condition, who has it, and any `hindrance` to taking it. */
 export default function TrailerRow({ vehicle, hindrance, note, onPress, trailing }) {
-  const condition = statusLook('condition', vehicle.condition);
+  const condition = conditionLook(vehicle);
   return (
     <RecordRow
       noun="Trailer"

@@ -2,8 +2,9 @@ import { statusLook } from '../../constants/statuses';
 import { SPACE } from '../../constants/tokens';
 import { whoHas } from '../../utils/combination';
 import { counted } from '../../utils/counted';
+import { conditionLook } from '../../utils/readiness';
 import { faultLine, groundingFault } from '../../utils/vehicleFaults';
-import { AppText, Icon, Row, Stack, StatusPill, Touch } from '../common';
+import { AppText, Icon, Pill, Row, Stack, StatusPill, Touch } from '../common';
 
 function troubleOf(vehicle) {
   const grounding = groundingFault(vehicle);
@@ -13,11 +14,11 @@ function troubleOf(vehicle) {
 
 /** A vehicle in the picker, with its registration large enough to match against the plate in the dark. */
 export default function VehicleChoice({ vehicle, onPress }) {
-  const { registration, name, type, condition, in_use } = vehicle;
+  const { registration, name, type, in_use } = vehicle;
   const details = [name, type, ...whoHas(vehicle)].filter(Boolean).join(' · ');
   const trouble = troubleOf(vehicle);
-  const { label, tone } = statusLook('condition', condition);
-  const spoken = [registration, in_use && statusLook('condition', 'in_use').label, label, details, trouble];
+  const condition = conditionLook(vehicle);
+  const spoken = [registration, in_use && statusLook('condition', 'in_use').label, condition.label, details, trouble];
   return (
     <Touch aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={{ padding: SPACE.lg }}>
       <Row gap="md">
@@ -28,12 +29,12 @@ export default function VehicleChoice({ vehicle, onPress }) {
             </AppText>
             <Row wrap gap="xs" style={{ flexShrink: 1 }}>
               {in_use && <StatusPill kind="condition" value="in_use" />}
-              <StatusPill kind="condition" value={condition} />
+              <Pill {...condition} />
             </Row>
           </Row>
           {Boolean(details) && <AppText color="muted">{details}</AppText>}
           {trouble && (
-            <AppText variant="label" color={tone} numberOfLines={2}>
+            <AppText variant="label" color={condition.tone} numberOfLines={2}>
               {trouble}
             </AppText>
           )}

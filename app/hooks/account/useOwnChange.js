@@ -4,7 +4,7 @@ import { changeMe } from '../../services/api/account.service';
 import useRemoteAction from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
 
-/** Changes the signed-in member's name or alert toggles. It keeps the answer itself, as a second read could fail. */
+/** Changes the signed-in member's name or alert preferences. It keeps the answer itself, as a second read could fail. */
 export default function useOwnChange() {
   const { store } = useRuntime();
   return useRemoteAction(
@@ -13,6 +13,6 @@ export default function useOwnChange() {
       const member = await changeMe(api, changes);
       store.dispatch(profileLoaded({ account, me: { ...selectMe(store.getState()), member } }));
     },
-    { invalidates: [RESOURCE.members, RESOURCE.alerts] },
+    { invalidates: [RESOURCE.members, RESOURCE.alertSettings] },
   );
 }

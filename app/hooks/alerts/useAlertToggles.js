@@ -15,7 +15,7 @@ const LAST_LISTENER = {
   destructive: true,
 };
 
-/** An admin's `notify_fault` and `notify_shift`. A switch moves at once, and moves back if the change fails. */
+/** An admin's alert preferences, each by its name. A switch moves at once, and moves back if the change fails. */
 export default function useAlertToggles() {
   const { api } = useRuntime();
   const { member } = useSession();

@@ -13,7 +13,7 @@ const CROWD = { rings: 10, within: 10 * SECOND };
 
 /**
  * Tells the person of each alert once, in the tray and, when the app is in front, as a toast.
- * `onSeen(alert)` is called only for one whose own words reached the screen or the tray, and `onIdle()` when none is
+ * `onSeen(alert)` is called only for one whose own words stayed on the screen or reached the tray, and `onIdle()` when none is
  * left untold.
  */
 export function createAnnouncer({ gateway, memory, timers, isInFront, showToast, onSeen, onIdle, report }) {
@@ -25,14 +25,7 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
   let rings = 0;
   let stopped = false;
 
-  const toasts = createToastLine({
-    timers,
-    isInFront,
-    showToast(alert) {
-      showToast(alert);
-      if (!alert.isSummary) onSeen(alert);
-    },
-  });
+  const toasts = createToastLine({ timers, isInFront, showToast, onSeen });
 
   async function ring(alert) {
     if (stopped) return false;

@@ -29,7 +29,7 @@ export function createNewsReloads({ reload, session, store }, isInFront) {
     bell: paced(PROMPTLY, short(ofResources(RESOURCE.alerts))),
     records: paced(PROMPTLY, short(ofResources(...RECORDS))),
     fitness: paced(PROMPTLY, ofResources(RESOURCE.vehicles)),
-    setup: paced(PROMPTLY, ofResources(RESOURCE.templates, RESOURCE.members, RESOURCE.invites)),
+    setup: paced(PROMPTLY, ofResources(RESOURCE.templates, RESOURCE.members, RESOURCE.invites, RESOURCE.alertSettings)),
     fleet: paced(3 * SECOND, ofResources(RESOURCE.vehicles, RESOURCE.templates)),
     longLists: paced(SELDOM, (query) => isList(query) && isLong(query)),
     usage: paced(SELDOM, ofResources(RESOURCE.vehicles)),

@@ -1,20 +1,11 @@
-import { severityRank } from '@prestart/domain';
+import { alertPriority, severityRank } from '@prestart/domain';
 
 import { counted } from '../../utils/counted';
 
-const STOPS_A_VEHICLE = ['vehicle_unfit', 'shift_unfit_vehicle'];
-const GOOD_NEWS = ['fault_acknowledged', 'fault_resolved'];
-
-/** Orders alerts by how badly somebody needs to know: faults by severity, and everything else below them. */
-export function priorityOf({ kind, severity }) {
-  if (STOPS_A_VEHICLE.includes(kind)) return severityRank('critical');
-  return severityRank(GOOD_NEWS.includes(kind) ? null : severity);
-}
-
-export const isSerious = (alert) => priorityOf(alert) >= severityRank('major');
+export const isSerious = (alert) => alertPriority(alert) >= severityRank('major');
 
 /** The most urgent first, and otherwise in the order given. */
-export const mostUrgentFirst = (alerts) => [...alerts].sort((a, b) => priorityOf(b) - priorityOf(a));
+export const mostUrgentFirst = (alerts) => [...alerts].sort((a, b) => alertPriority(b) - alertPriority(a));
 
 /** One notice in place of many alerts. It names the most urgent, and opens the Alerts list. */
 export function summaryOf(alerts) {

@@ -1,36 +1,46 @@
-import { SECOND } from '@prestart/domain';
+import { alertPriority, SECOND } from '@prestart/domain';
 
-import { mostUrgentFirst, priorityOf, summaryOf } from './priority';
+import { mostUrgentFirst, summaryOf } from './priority';
 
 const TOAST_LASTS = 6 * SECOND;
+/** A toast counts as seen, which cancels its text, only once it has been on screen this long. */
+const SEEN_AFTER = 2 * SECOND;
 
 /**
  * There is room for one toast. An alert takes it from one no graver, and otherwise waits, so that "shift started"
- * never hides the fault that came with it. Those that waited follow as one toast.
+ * never hides the fault that came with it. Those that waited, or were replaced unseen, follow as one toast.
+ * @param {(alert: object) => () => boolean} options.showToast gives whether that toast is still the latest
  */
-export function createToastLine({ timers, isInFront, showToast }) {
+export function createToastLine({ timers, isInFront, showToast, onSeen }) {
   let onScreen = null;
+  let unseen = [];
   let waiting = [];
 
-  function show(alert) {
+  function show(alerts) {
+    const alert = alerts.length === 1 ? alerts[0] : summaryOf(alerts);
+    const isLatest = showToast(alert);
     onScreen = alert;
-    showToast(alert);
+    unseen = alerts;
     timers.after('toast', TOAST_LASTS, next);
+    timers.after('toast seen', SEEN_AFTER, () => {
+      if (!isInFront() || !isLatest()) return;
+      unseen = [];
+      if (!alert.isSummary) onSeen(alert);
+    });
   }
 
   function next() {
-    const rest = waiting;
-    onScreen = null;
-    waiting = [];
-    if (rest.length > 0 && isInFront()) show(rest.length === 1 ? rest[0] : summaryOf(rest));
+    const rest = [...unseen, ...waiting];
+    [onScreen, unseen, waiting] = [null, [], []];
+    if (rest.length > 0 && isInFront()) show(rest);
   }
 
   return {
     add(alerts) {
       const [first, ...others] = mostUrgentFirst(alerts);
-      const takesOver = !onScreen || priorityOf(first) >= priorityOf(onScreen);
-      waiting.push(...(takesOver ? others : alerts));
-      if (takesOver) show(first);
+      const takesOver = !onScreen || alertPriority(first) >= alertPriority(onScreen);
+      waiting.push(...(takesOver ? [...unseen, ...others] : alerts));
+      if (takesOver) show([first]);
     },
   };
 }

@@ -44,6 +44,8 @@ function mergeVehicle(vehicle, { defects, prestarts, shifts }, wasRefused) {
     condition: wasRefused ? 'unfit' : vehicleCondition(faults.map((fault) => fault.severity)),
     repairs: vehicle.repairs.filter((repair) => !seen.includes(repair.id)),
     last_odometer: readingsOf(prestarts, latest).at(-1)?.[1] ?? vehicle.last_odometer,
+    last_checked_at:
+      [vehicle.last_checked_at, ...prestarts.map((check) => check.submitted_at)].filter(Boolean).sort().at(-1) ?? null,
     ...usageOf(vehicle, shifts),
   };
 }

@@ -11,7 +11,8 @@ const MOST_UNREAD = 9999;
 /** Alerts are marked read so many at a time, so that a year of them holds up nobody's write. */
 const READ_AT_ONCE = 1000;
 
-const BELL_KINDS = Object.keys(ALERT_KINDS).filter((kind) => !ALERT_KINDS[kind].routine);
+const kindsWhere = (test) => Object.keys(ALERT_KINDS).filter((kind) => test(ALERT_KINDS[kind]));
+const BELL_KINDS = kindsWhere(({ routine }) => !routine);
 
 export const showAlert = (row) => ({
   id: row.id,
@@ -45,24 +46,30 @@ function unreadOf(query, member) {
   return visibleTo(query, member).where(isUnread);
 }
 
-const inGroup = (query, group) => (group ? query.where('alert_group', '=', group) : query);
+/** A group by its kinds, for queries that must keep to the index of unread or of personal alerts. */
+function ofKindsIn(query, group) {
+  const kinds = kindsWhere((kind) => kind.group === group);
+  return group ? query.where('kind', 'in', kinds) : query;
+}
 
-async function inboxState(db, member) {
+async function inboxState(db, member, group) {
   const unread = unreadOf(db.selectFrom('alerts'), member).select('member_id').limit(MOST_UNREAD);
   const count = (rows, name) => db.selectFrom(rows.as('unread')).select(db.fn.countAll().as('count')).as(name);
   return db
     .selectFrom('members')
     .where('id', '=', member.id)
     .select([count(unread, 'unread_count'), count(unread.where('kind', 'in', BELL_KINDS), 'bell_count')])
+    .$if(Boolean(group), (state) => state.select(count(ofKindsIn(unread, group), 'group_unread_count')))
     .select('alert_seq as last_seq')
     .executeTakeFirst();
 }
 
 /** The latest to arrive first. `last_seq` is read first, so a stream resumed from it misses nothing that the page lacks. */
 export async function listAlerts(db, member, { cursor, group, limit }) {
-  const state = await inboxState(db, member);
+  const state = await inboxState(db, member, group);
   const size = Number(limit ?? LIMITS.pageSize);
-  let query = inGroup(visibleTo(db.selectFrom('alerts'), member), group).selectAll();
+  const all = visibleTo(db.selectFrom('alerts'), member).selectAll();
+  let query = group && isAdminRole(member.role) ? all.where('alert_group', '=', group) : ofKindsIn(all, group);
   if (cursor) {
     const before = db.selectFrom('alerts').select('seq').where('id', '=', readCursor(cursor).id);
     query = query.where('seq', '<', before.where('member_id', '=', member.id));
@@ -98,8 +105,7 @@ async function readAll(db, member, { group, through_seq }, change) {
   const last = through_seq ?? (await inboxState(db, member)).last_seq;
   // The sum keeps the search on unread alerts, and off the index of all of them by number.
   const unread = unreadOf(db.selectFrom('alerts'), member).where(sql`seq + 0`, '<=', last);
-  const kinds = Object.keys(ALERT_KINDS).filter((kind) => ALERT_KINDS[kind].group === group);
-  const batch = (group ? unread.where('kind', 'in', kinds) : unread).select('id').limit(READ_AT_ONCE);
+  const batch = ofKindsIn(unread, group).select('id').limit(READ_AT_ONCE);
   for (;;) {
     const ids = (await batch.execute()).map((alert) => alert.id);
     if (ids.length > 0) await db.transact((tx) => updateAlerts(tx, (all) => all.where('id', 'in', ids), change));

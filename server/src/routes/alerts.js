@@ -25,7 +25,7 @@ const scheduleBody = objectOf(
 );
 
 export function alertRoutes(app, deps) {
-  const { db, clock, alerts } = deps;
+  const { db, alerts } = deps;
 
   app.get('/alerts', route('member', "A page of the caller's alerts", { query: listQuery }), ({ caller, query }) =>
     listAlerts(db, caller.member, query),
@@ -60,7 +60,7 @@ export function alertRoutes(app, deps) {
   );
 
   app.get('/alerts/schedule', route('admin', 'When admins hear of missing checks'), ({ caller }) =>
-    describeSchedule(db, caller.company, clock.now()),
+    describeSchedule(db, caller.company.id),
   );
 
   app.patch(

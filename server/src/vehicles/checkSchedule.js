@@ -1,4 +1,4 @@
-import { toIso } from '#domain';
+import { toIso, weekdayOf } from '#domain';
 
 import { clockReading, todayBounds } from '../core/zones.js';
 import { asCaller, inCompany } from '../db/locks.js';
@@ -13,19 +13,16 @@ const findSchedule = async (db, companyId) =>
   (await db.selectFrom('check_schedules').selectAll().where('company_id', '=', companyId).executeTakeFirst()) ??
   NO_SCHEDULE;
 
-/** 1 is Monday and 7 is Sunday. */
-const weekdayOf = (reading) => new Date(reading.slice(0, 10)).getUTCDay() || 7;
-
 function isAlertDue({ weekdays, time_of_day, handled_until }, reading) {
-  const dueAt = `${reading.slice(0, 10)}T${time_of_day}`;
-  return weekdays.includes(weekdayOf(reading)) && handled_until < dueAt && dueAt <= reading;
+  const today = reading.slice(0, 10);
+  const dueAt = `${today}T${time_of_day}`;
+  return weekdays.includes(weekdayOf(today)) && handled_until < dueAt && dueAt <= reading;
 }
 
-/** With no weekdays there is no alert, and checks are due every day. */
-export async function describeSchedule(db, company, now) {
-  const { weekdays, time_of_day: time } = await findSchedule(db, company.id);
-  const today = weekdayOf(clockReading(company.timezone, now));
-  return { weekdays, time, due_today: weekdays.length === 0 || weekdays.includes(today) };
+/** With no weekdays there is no alert. */
+export async function describeSchedule(db, companyId) {
+  const { weekdays, time_of_day: time } = await findSchedule(db, companyId);
+  return { weekdays, time };
 }
 
 /** A time that has already passed today first alerts on the next of its weekdays. */
@@ -60,7 +57,7 @@ export const changeSchedule = ({ db, clock, alerts }, caller, change) =>
     await markVehicles(tx, company.id, change.due, true);
     await markVehicles(tx, company.id, change.not_due, false);
     tx.afterCommit(() => alerts.changed(company.id));
-    return describeSchedule(tx, company, clock.now());
+    return describeSchedule(tx, company.id);
   });
 
 async function alertCompany({ clock, alerts }, tx, { company_id, timezone }) {
