@@ -2,17 +2,8 @@ import { groupDigits } from '@prestart/domain';
 import { useMemo, useState } from 'react';
 
 import SchedulePanel from '../components/Alerts/SchedulePanel';
-import {
-  AppText,
-  Button,
-  Loaded,
-  NothingHere,
-  Page,
-  PagedList,
-  Row,
-  SearchField,
-  SwitchRow,
-} from '../components/common';
+import { AppText, Button, Loaded, NothingHere, Page, Row, SearchField, SwitchRow } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import useCheckSchedule from '../hooks/alerts/useCheckSchedule';
 import { matchingVehicles } from '../utils/search';
 

@@ -2,7 +2,8 @@ import { groupDigits } from '@prestart/domain';
 import { useMemo, useState } from 'react';
 
 import ScheduleRow from '../components/Alerts/ScheduleRow';
-import { FilterRow, NothingHere, Page, PagedList, Panel, SearchField } from '../components/common';
+import { FilterRow, NothingHere, Page, Panel, SearchField } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import ReadinessRow from '../components/Dashboard/ReadinessRow';
 import useReadiness from '../hooks/home/useReadiness';
 import { conditionLook, isCheckMissing } from '../utils/readiness';

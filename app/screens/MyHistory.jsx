@@ -1,6 +1,7 @@
 import { PRESTART_STATUSES, SHIFT_STATUSES, WORDS } from '@prestart/domain';
 
-import { FilterRow, NothingHere, Page, PagedList } from '../components/common';
+import { FilterRow, NothingHere, Page } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import PrestartRow from '../components/RecordLists/PrestartRow';
 import TimelineRow from '../components/RecordLists/TimelineRow';
 import { statusOptions } from '../constants/statuses';

@@ -1,6 +1,7 @@
 import { WORDS } from '@prestart/domain';
 
-import { Button, NothingHere, Page, PagedList } from '../components/common';
+import { Button, NothingHere, Page } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import OthersWork from '../components/Outbox/OthersWork';
 import PendingItem from '../components/Outbox/PendingItem';
 import useOthersWork from '../hooks/outbox/useOthersWork';

@@ -1,4 +1,5 @@
-import { Button, ChoiceSheet, Page, PagedList } from '../components/common';
+import { Button, ChoiceSheet, Page } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import InviteMessageSheet from '../components/People/InviteMessageSheet';
 import MemberNumberSheet from '../components/People/MemberNumberSheet';
 import PersonRow from '../components/People/PersonRow';

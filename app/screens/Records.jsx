@@ -1,5 +1,6 @@
 import AlertBell from '../components/Alerts/AlertBell';
-import { FilterRow, NothingHere, Page, PagedList, Segments, Stack } from '../components/common';
+import { FilterRow, NothingHere, Page, Segments, Stack } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import RecordFilters from '../components/RecordLists/RecordFilters';
 import { listLayout, RECORD_LISTS } from '../components/RecordLists/recordLists';
 import useCompanyTime from '../hooks/common/useCompanyTime';

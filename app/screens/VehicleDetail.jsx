@@ -1,4 +1,5 @@
-import { NothingHere, Notice, Page, PagedList } from '../components/common';
+import { NothingHere, Notice, Page } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import ReportFault from '../components/FaultReport/ReportFault';
 import DefectRow from '../components/RecordLists/DefectRow';
 import VehicleHistory from '../components/VehicleDetail/VehicleHistory';

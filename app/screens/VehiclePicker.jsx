@@ -1,4 +1,5 @@
-import { NothingHere, Page, PagedList, SearchField } from '../components/common';
+import { NothingHere, Page, SearchField } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import LastCombination from '../components/VehiclePicker/LastCombination';
 import LastUpdated from '../components/VehiclePicker/LastUpdated';
 import VehicleChoice from '../components/VehiclePicker/VehicleChoice';

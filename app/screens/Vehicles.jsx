@@ -1,4 +1,5 @@
-import { Button, ListRow, NothingHere, Page, PagedList, Pill, SearchField } from '../components/common';
+import { Button, ListRow, NothingHere, Page, Pill, SearchField } from '../components/common';
+import PagedList from '../components/common/PagedList';
 import useVehicleList from '../hooks/vehicles/useVehicleList';
 import { conditionLook } from '../utils/readiness';
 

@@ -1,9 +1,10 @@
 import useOutlineEdits from '../../hooks/setup/useOutlineEdits';
 import useTemplateEditor from '../../hooks/setup/useTemplateEditor';
-import { AppText, Button, FieldError, Page, PagedList, Panel, Row, TextField } from '../common';
+import { AppText, Button, FieldError, Page, Panel, Row, TextField } from '../common';
 import ClashSheet from './ClashSheet';
 import OutlineRow from './OutlineRow';
 import OutlineSheets from './OutlineSheets';
+import PagedList from '../common/PagedList';
 import VehicleTypeField from '../Setup/VehicleTypeField';
 
 const sectionOf = (row) => row.section.id;

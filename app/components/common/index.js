@@ -1,3 +1,4 @@
+// PagedList is imported from its own file. Here, it would bring FlashList into the web build's first screen.
 export { default as AppFrame } from './AppFrame';
 export { default as AppText } from './AppText';
 export { default as Button } from './Button';
@@ -23,7 +24,6 @@ export { default as LoadingRows } from './LoadingRows';
 export { default as NothingHere } from './NothingHere';
 export { default as Notice } from './Notice';
 export { default as Page } from './Page';
-export { default as PagedList } from './PagedList';
 export { default as Panel } from './Panel';
 export { default as PhotoThumb } from './PhotoThumb';
 export { default as Pill } from './Pill';
