@@ -6,14 +6,14 @@ import { withRig } from '../../test-utils/rig/rig';
 
 const START = { locationAvailable: true };
 
-const trailerTest = (name, story) =>
+const trailerTest = (name, story, options) =>
   test(name, () =>
     withRig(async (rig) => {
       const fleet = await fleetWithTrailers(rig.api);
       const ids = fleet.trailers.map(({ id }) => id);
       const list = (path) => rig.all(fleet.owner, path);
       await story({ rig, fleet, ids, list, phone: await rig.phone(fleet.driver) });
-    }),
+    }, options),
   );
 
 const towedBy = (shift) => trailersOn(shift).map(({ registration }) => registration);
@@ -142,3 +142,28 @@ trailerTest('a swap that a dead battery cut short is settled at the next launch'
   await rig.quiet();
   expect((await list('/shifts')).map(towedBy)).toEqual([['TRL2']]);
 });
+
+trailerTest(
+  'after a restore, a shift is sent again with each trailer and its hours',
+  async ({ rig, ids, phone, list }) => {
+    const restore = await rig.backUp();
+    await doCheck(phone, { trailerIds: ids.slice(0, 2) });
+    await rig.pass(HOUR);
+    await join(phone, ids[2], ids[0]);
+    await rig.pass(HOUR);
+    await phone.app.shifts.end(1100);
+    await rig.pass(HOUR);
+    const spells = async () =>
+      (await list('/shifts')).flatMap(({ trailers }) =>
+        trailers.map((spell) => ({ ...spell, started_offline: undefined })),
+      );
+    const before = await spells();
+    expect(before).toHaveLength(3);
+
+    await restore();
+    await phone.relaunch();
+    await rig.pass(MINUTE);
+    expect([await spells(), phone.state().outbox]).toEqual([before, []]);
+  },
+  { onDisk: true },
+);
