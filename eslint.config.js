@@ -95,7 +95,7 @@ export default defineConfig([
     rules: { 'no-console': 'error', 'import/order': ['error', IMPORT_ORDER] },
   },
   {
-    files: ['app/*.config.js', 'app/buildSettings.js', 'app/iconsInUse.js'],
+    files: ['app/*.config.js', 'app/buildSettings.js', 'app/plugins/*.js', 'app/iconsInUse.js'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -4,6 +4,7 @@ const {
   buildNumber,
   firebaseFiles,
   hasFirebase,
+  hasIosPush,
   linkHost,
   mapKeys,
   serverUrl,
@@ -43,6 +44,7 @@ module.exports = {
     associatedDomains: linkHost && [`applinks:${linkHost}`],
     supportsTablet: true,
     googleServicesFile: firebaseFiles.ios,
+    entitlements: hasIosPush ? { 'com.apple.developer.usernotifications.time-sensitive': true } : {},
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSLocalNetworkUsageDescription: WHY.localNetwork },
   },
@@ -68,6 +70,9 @@ module.exports = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
+    './plugins/withConnectionPing',
+    './plugins/withoutIosBackup',
+    ...(hasIosPush ? [] : ['./plugins/withoutIosPush']),
     [
       'expo-splash-screen',
       {
@@ -92,14 +97,18 @@ module.exports = {
     ],
     ['expo-image-picker', { photosPermission: WHY.photos, cameraPermission: WHY.camera, microphonePermission: false }],
     ['expo-camera', { cameraPermission: WHY.camera, microphonePermission: false, recordAudioAndroid: false }],
-    ['expo-notifications', { icon: NOTIFICATION_ICON, color: ACCENT }],
+    ['expo-notifications', { icon: NOTIFICATION_ICON, color: ACCENT, defaultChannel: 'faults' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapKeys.android, iosGoogleMapsApiKey: mapKeys.ios }],
     [
       'expo-build-properties',
       {
         android: { usesCleartextTraffic: allowsHttp },
-        ios: hasFirebase ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } : {},
+        ios: {
+          // Built with Xcode 27, an app with no scene life cycle crashes at launch.
+          enableSceneSupport: true,
+          ...(hasFirebase && { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }),
+        },
       },
     ],
     '@react-native-community/datetimepicker',
@@ -113,5 +122,10 @@ module.exports = {
       ? [['@react-native-firebase/app', { ios: { disableSPM: true } }], '@react-native-firebase/crashlytics']
       : []),
   ],
-  extra: { serverUrl, googleMaps: byPlatform(mapKeys), crashReports: byPlatform(firebaseFiles) },
+  extra: {
+    serverUrl,
+    googleMaps: byPlatform(mapKeys),
+    crashReports: byPlatform(firebaseFiles),
+    push: byPlatform({ android: firebaseFiles.android, ios: hasIosPush }),
+  },
 };

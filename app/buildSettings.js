@@ -26,6 +26,7 @@ module.exports = {
   allowsHttp: env.ALLOW_HTTP === '1' || Boolean(serverUrl?.startsWith('http:')),
   linkHost: opensLinks ? new URL(serverUrl).hostname : undefined,
   mapKeys: { android: env.GOOGLE_MAPS_ANDROID_KEY || undefined, ios: env.GOOGLE_MAPS_IOS_KEY || undefined },
+  hasIosPush: env.IOS_PUSH === '1',
   firebaseFiles,
   hasFirebase: Boolean(firebaseFiles.android || firebaseFiles.ios),
 };

@@ -7,8 +7,8 @@ import { after, before, describe, it } from 'node:test';
 import { promisify } from 'node:util';
 
 const ROOT = join(import.meta.dirname, '..');
-const CONFIG = ['package.json', 'app.config.js', 'buildSettings.js', 'react-native.config.js', 'assets'];
-const BUILD_SETTING = /^(GOOGLE_|SERVER_URL$|ALLOW_HTTP$|APP_ID$|APP_LINKS$|BUILD_NUMBER$)/;
+const CONFIG = ['package.json', 'app.config.js', 'buildSettings.js', 'react-native.config.js', 'assets', 'plugins'];
+const BUILD_SETTING = /^(GOOGLE_|SERVER_URL$|ALLOW_HTTP$|APP_ID$|APP_LINKS$|BUILD_NUMBER$|IOS_PUSH$)/;
 
 /** Generates the native projects in a scratch copy of the app's configuration, with only these settings and files. */
 function prebuilt(settings = {}, files = {}) {
@@ -30,6 +30,8 @@ function prebuilt(settings = {}, files = {}) {
     await run('expo', 'prebuild', '--no-install');
     project.manifest = await read('android/app/src/main/AndroidManifest.xml');
     project.gradle = await read('android/app/build.gradle');
+    project.application = await read('android/app/src/main/java/app/driverprestart/MainApplication.kt');
+    project.delegate = await read('ios/PreStart/AppDelegate.swift');
     project.plist = await read('ios/PreStart/Info.plist');
     project.entitlements = await read('ios/PreStart/PreStart.entitlements');
     project.extra = JSON.parse(await run('expo', 'config', '--type', 'public', '--json')).extra;
@@ -70,7 +72,7 @@ describe('a phone build with no keys', () => {
 
   it('leaves out Firebase and Google’s map, and tells the app so', () => {
     const neither = { android: false, ios: false };
-    assert.deepEqual(project.extra, { googleMaps: neither, crashReports: neither });
+    assert.deepEqual(project.extra, { googleMaps: neither, crashReports: neither, push: neither });
     assert.ok(project.linked.includes('react-native-svg'));
     assert.ok(!project.linked.some((name) => name.includes('firebase')));
     assert.doesNotMatch(project.manifest, /geo\.API_KEY/);
@@ -83,6 +85,25 @@ describe('a phone build with no keys', () => {
     assert.doesNotMatch(project.entitlements, /applinks/);
   });
 
+  it('starts from a scene on iOS, as Xcode 27 requires', () => {
+    assert.match(project.plist, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+    assert.match(project.delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(project.delegate, /startReactNative/);
+  });
+
+  it('pings its connections on Android, from before React Native loads', () => {
+    assert.match(project.application, /setOkHttpClientFactory \{.*pingInterval\(15, .*loadReactNative\(this\)/s);
+  });
+
+  it('keeps the queue and routes out of both platforms’ backups', () => {
+    assert.match(project.manifest, /allowBackup="false"/);
+    assert.match(project.delegate, /didFinishLaunching.*\.documentDirectory.*isExcludedFromBackup = true/s);
+  });
+
+  it('needs no capability to be signed for iOS', () => {
+    assert.doesNotMatch(project.entitlements, /<key>/);
+  });
+
   it('refuses plain HTTP on Android', () => {
     assert.match(project.manifest, /usesCleartextTraffic="false"/);
   });
@@ -90,13 +111,30 @@ describe('a phone build with no keys', () => {
 
 describe('a phone build with keys, Firebase files and a server on the local network', () => {
   const project = prebuilt(
-    { GOOGLE_MAPS_ANDROID_KEY: 'android-key', GOOGLE_MAPS_IOS_KEY: 'ios-key', SERVER_URL: 'http://fleet.local:4000/' },
+    {
+      GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+      GOOGLE_MAPS_IOS_KEY: 'ios-key',
+      SERVER_URL: 'http://fleet.local:4000/',
+      IOS_PUSH: '1',
+    },
     { 'google-services.json': '{}', 'GoogleService-Info.plist': '<plist version="1.0"><dict/></plist>' },
   );
 
   it('gives each platform its map key', () => {
     assert.match(project.manifest, /geo\.API_KEY" android:value="android-key"/);
     assert.match(project.plist, /GMSApiKey<\/key>\s*<string>ios-key/);
+  });
+
+  it('still starts Firebase and Google’s map on iOS, once the scene has taken over the launch', () => {
+    assert.match(project.delegate, /FirebaseApp\.configure\(\)/);
+    assert.match(project.delegate, /GMSServices\.provideAPIKey\("ios-key"\)/);
+    assert.doesNotMatch(project.delegate, /startReactNative/);
+  });
+
+  it('takes pushes: on the Faults channel unless told otherwise, and through an iPhone’s Focus', () => {
+    assert.match(project.manifest, /default_notification_channel_id" android:value="faults"/);
+    assert.match(project.entitlements, /aps-environment/);
+    assert.match(project.entitlements, /usernotifications\.time-sensitive<\/key>\s*<true\/>/);
   });
 
   it('links Crashlytics', () => {
@@ -107,7 +145,12 @@ describe('a phone build with keys, Firebase files and a server on the local netw
   it('allows plain HTTP, and tells the app what it has', () => {
     const both = { android: true, ios: true };
     assert.match(project.manifest, /usesCleartextTraffic="true"/);
-    assert.deepEqual(project.extra, { serverUrl: 'http://fleet.local:4000', googleMaps: both, crashReports: both });
+    assert.deepEqual(project.extra, {
+      serverUrl: 'http://fleet.local:4000',
+      googleMaps: both,
+      crashReports: both,
+      push: both,
+    });
   });
 });
 

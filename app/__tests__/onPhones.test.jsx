@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance, Platform, RefreshControl } from 'react-native';
 
 import { officePhone, openList, seeRows } from '../../e2e/support/office';
@@ -41,6 +41,24 @@ test("an open calendar keeps its handlers, since new ones reset Android's dialog
   const { onValueChange, onDismiss } = screen.UNSAFE_getByType(DateTimePicker).props;
   screen.rerender(field());
   expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject({ onValueChange, onDismiss });
+});
+
+test('the highlighted day can be picked, and on iOS a change leaves the calendar open', async () => {
+  const onChange = jest.fn();
+  const calendar = () => screen.queryByLabelText('Calendar');
+  async function pick(day) {
+    await userEvent.press(screen.getByRole('button', { name: 'From' }));
+    fireEvent.changeText(calendar(), day);
+    fireEvent(calendar(), 'blur');
+  }
+  render(<DateField label="From" value={null} max="2027-01-06" onChange={onChange} />);
+  await pick('2027-01-06');
+  if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: 'Use 6 Jan 2027' }));
+  expect([onChange.mock.calls, calendar()]).toEqual([[['2027-01-06']], null]);
+
+  await pick('2026-12-06');
+  expect(onChange).toHaveBeenLastCalledWith('2026-12-06');
+  expect(calendar() !== null).toBe(Platform.OS === 'ios');
 });
 
 test('an error is announced on iOS, which has no live regions, and not twice on Android', () => {

@@ -162,6 +162,12 @@ const slice = createSlice({
     formEdited: onDrafts((drafts, { key, changes }) => {
       if (drafts.forms[key]) Object.assign(drafts.forms[key], changes);
     }),
+    pickerOpened: onDrafts((drafts, { place }) => {
+      drafts.pickingFor = place;
+    }),
+    pickerClosed: onDrafts((drafts) => {
+      delete drafts.pickingFor;
+    }),
     formSetAside: onDrafts((drafts) => {
       drafts.openForm = null;
     }),
@@ -194,10 +200,15 @@ export const {
   formOpened,
   formSetAside,
   inputChanged,
+  pickerClosed,
+  pickerOpened,
   unitChanged,
 } = slice.actions;
 
-/** @returns {{draft: Draft|null, forms: Record<string, FaultForm>, openForm: string|null}} */
+/**
+ * @returns {{draft: Draft|null, forms: Record<string, FaultForm>, openForm: string|null, pickingFor?: string|object}}
+ *   `pickingFor` is the form's key, or the `{answer_id}`, that the camera is open for
+ */
 export const selectDrafts = (state) => state.drafts[state.session.current] ?? NO_DRAFTS;
 
 /** The kept photos that one account's drafts name. */

@@ -25,7 +25,8 @@ import { createTimers } from './sync/timers';
  * @param {ReturnType<import('./device/thisPhone').thisPhone>} device
  */
 export async function startRuntime(device) {
-  const { keyValueStore, secrets, photoFiles, pointStore, newId, defaultServer, deviceNow, report } = device;
+  const { keyValueStore, secrets, photoFiles, pendingPhotos, pointStore, newId, defaultServer, deviceNow, report } =
+    device;
   const { store, screenStore, save, close } = await openStore(keyValueStore, report);
   const timers = createTimers(device);
   const { isStopped } = timers;
@@ -77,7 +78,7 @@ export async function startRuntime(device) {
   });
   const recovery = createRecovery({ store, save, clients, outbox, sentLog, photoFiles, report });
   const shifts = createShifts({ store, save, clock, outbox, reads, newId });
-  const faults = createFaultForms({ store, save, clock, outbox, photos, newId });
+  const faults = createFaultForms({ store, save, clock, outbox, photos, newId, pendingPhotos, report });
   const checklist = createChecklist({ store, save, clock, outbox, shifts, faults, newId });
   const pruneDaily = createDailyPrune({ store, clock, timers, photos, sentLog, reads, report });
   const scheduler = createScheduler({

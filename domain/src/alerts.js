@@ -60,6 +60,9 @@ export function alertChannel(alert) {
   return priority === 'critical' ? 'faults' : group;
 }
 
+/** Whether it may break through an iPhone's Focus. A test does, so that it shows what a serious fault would do. */
+export const isTimeSensitive = (alert) => alert.kind === 'test' || alertPriority(alert) >= severityRank('major');
+
 /** Whether it is told so long after the event, as from a phone with no signal, that it must say when that was. */
 export const isDelayed = (occurredAt, toldAt) => new Date(toldAt) - new Date(occurredAt) >= 5 * MINUTE;
 

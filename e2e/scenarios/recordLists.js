@@ -9,7 +9,8 @@ import { BRAKES, MIRROR, officePhone, openList, reportFault, seeRows } from '../
 async function pickDate(world, phone, label, date) {
   if (world.platform === 'web') return phone.fill(label, date);
   await phone.tap(label);
-  return phone.fill('Calendar', date);
+  await phone.fill('Calendar', date);
+  if (world.platform === 'ios') await phone.tap(/^Use \d/);
 }
 
 scenario('each list says what it will hold while it is empty', async (world) => {

@@ -27,6 +27,8 @@ test('each alert is pushed to each of an admin’s devices', async (t) => {
       platform: 'ios',
       title: 'Fault: ABC123',
       body: 'Minor: Mirrors damaged',
+      channel: 'faults',
+      interruption_level: 'active',
       data: { alert_id, member_id: owner.member.id, kind: 'fault', defect_id, shift_id },
     },
   );

@@ -11,23 +11,10 @@ import { selectActiveShift } from '../../redux/selectors';
 import { pointStore } from '../../services/location/pointStore';
 import { tracker } from '../../services/location/tracker';
 import '../../services/location/trackingTask';
-import { holdRuntime } from '../../services/sharedRuntime';
 import { withServer } from '../../test-utils/rig/rig';
+import { withApp } from '../../test-utils/rig/withApp';
 
 const isTracking = () => gps().tasks.size > 0;
-
-/** Runs the app with no screens. */
-async function withApp(act) {
-  const { starting, release } = holdRuntime();
-  const app = await starting;
-  try {
-    return await act(app);
-  } finally {
-    release();
-    // It stops once its start has been awaited again.
-    await starting;
-  }
-}
 
 /** A driver on shift, with tracking on and the phone in a pocket. The app is closed, and has never had a React tree. */
 async function onShift(world) {
@@ -78,7 +65,8 @@ tripTest('with no signal it tracks on, and stops once the server can tell it', a
   await trip.aMinutePasses();
   expect(isTracking()).toBe(true);
   setOnline(true);
-  await trip.aMinutePasses();
+  const afterPause = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + MINUTE);
+  await trip.aMinutePasses().finally(() => afterPause.mockRestore());
   expect(isTracking()).toBe(false);
 });
 

@@ -1,11 +1,15 @@
 import { HOUR, MINUTE, SECOND, SPANS } from '@prestart/domain';
 import { setOnline } from '@react-native-community/netinfo';
-import { gps, reportFixes } from 'expo-location';
+import { gps, reportFixes, restartPhone } from 'expo-location';
+import { centre, tray } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 import { sqliteDisk } from 'expo-sqlite';
 import { runTask } from 'expo-task-manager';
 import { getDistance } from 'geolib';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { resolve } from 'node:path';
+import { Platform } from 'react-native';
 import { moveAppTo } from 'react-native/Libraries/AppState/AppState';
 
 import { DEPOT, openWorld } from '../../../e2e/support/world';
@@ -13,7 +17,9 @@ import { secrets } from '../../services/device/secrets';
 import { TRACKING_TASK } from '../../services/location/fixSource';
 import { pointStore } from '../../services/location/pointStore';
 import { tracker } from '../../services/location/tracker';
+import { trackingOrder } from '../../services/location/trackingOrder';
 import '../../services/location/trackingTask';
+import { uploadWithoutApp } from '../../services/outbox/pointUpload';
 import { createTokenVault } from '../../services/session/tokenVault';
 
 const root = resolve(__dirname, '../../..');
@@ -68,7 +74,7 @@ test('a drive with a 20-minute stop reaches the server as a point every 100 m or
   await startTrip();
   await drive(3 * MINUTE, 12);
   await drive(20 * MINUTE, 0);
-  await drive(3 * MINUTE, 12);
+  await drive(4 * MINUTE, 12);
 
   const points = await route();
   const parked = points.filter((point) => sinceStart(point) > 3 * MINUTE && sinceStart(point) <= 23 * MINUTE);
@@ -97,8 +103,58 @@ test('points wait out a dead spot, and each arrives once', async () => {
   expect(await pointStore.pending()).toEqual([{ account: 'sam', shift_id: trip.shift.id, count: 5 }]);
 
   setOnline(true);
+  await drive(5 * MINUTE, 0);
+  expect(await route()).toHaveLength(10);
+});
+
+/** Points the task at a server of the test's own for as long as `story` runs. */
+async function withServerThat(answer, story) {
+  const server = createServer(answer);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await tracker.note(trip.shift.id, { server: `http://127.0.0.1:${server.address().port}` });
+  await story().finally(() => server.close().closeAllConnections());
+}
+
+test('failed uploads are tried ever less often, and one that works ends the pause', async () => {
+  await startTrip();
+  const tries = [];
+  const refuse = (_, answer) => tries.push(trip.now) && answer.writeHead(502).end();
+  await withServerThat(refuse, () => drive(18 * MINUTE, 12));
+  expect(tries.slice(1).map((at, index) => (at - tries[index]) / MINUTE)).toEqual([1, 2, 4, 5, 5]);
+
+  await tracker.note(trip.shift.id, { server: world.serverUrl() });
+  await drive(5 * MINUTE, 12);
+  expect(await pointStore.pending()).toEqual([]);
+  expect(await trackingOrder.read()).not.toHaveProperty('uploadPause');
+});
+
+test('an upload that gets no answer gives up at its time limit, and keeps its points', async () => {
+  await startTrip();
+  setOnline(false);
   await drive(MINUTE, 0);
-  expect(await route()).toHaveLength(6);
+  setOnline(true);
+  await withServerThat(
+    () => {},
+    async () =>
+      expect(await uploadWithoutApp(await trackingOrder.read(), 50)).toEqual({ sentAny: false, isOver: false }),
+  );
+  expect(await pointStore.pending()).toMatchObject([{ count: 1 }]);
+});
+
+test('after a restart, Android asks once for the app to be opened, and opening it takes that back', async () => {
+  await startTrip();
+  centre().permission = 'granted';
+  await drive(MINUTE, 12);
+  expect(tray()).toEqual([]);
+
+  restartPhone();
+  await drive(3 * MINUTE, 12);
+  const asked = Platform.OS === 'android' ? ['Open Pre-Start when you are parked'] : [];
+  expect([tray().map(({ title }) => title), centre().rings]).toEqual([asked, asked.length]);
+
+  moveAppTo('active');
+  await tracker.listen('always');
+  expect(tray()).toEqual([]);
 });
 
 test('while the app is running, the task only saves', async () => {

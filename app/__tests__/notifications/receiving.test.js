@@ -1,9 +1,11 @@
+import { build } from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 
 import { BRAKES, officePhone, receiptsOf, reportFault } from '../../../e2e/support/office';
 import { scenario } from '../../test-utils/driver/scenario';
+import { relayPush } from '../../test-utils/relay';
 
-const { centre, relayPush } = require('expo-notifications');
+const { centre, issuePushToken } = require('expo-notifications');
 
 const titles = async (phone) => (await phone.notifications()).map(({ title }) => title);
 const confirmed = (world, admin, defect) =>
@@ -12,11 +14,7 @@ const confirmed = (world, admin, defect) =>
 /** The app asks only once its stream is open, which may be after the Dashboard has loaded. */
 const untilAllowed = (world) => world.eventually(() => expect(centre().permission).toBe('granted'));
 
-/** The push that the relay would send for an admin's latest alert. */
-async function latestPush({ get, member }) {
-  const [{ id, title, body, kind, defect_id }] = (await get('/alerts')).items;
-  return { title, body, data: { alert_id: id, member_id: member.id, kind, defect_id } };
-}
+const latestPush = async ({ get, member }) => ({ ...(await get('/alerts')).items[0], member_id: member.id });
 
 async function signOut(phone) {
   await phone.tap('Settings');
@@ -25,14 +23,24 @@ async function signOut(phone) {
   await phone.see('Send code');
 }
 
-scenario('the device’s token is saved to the member', async (world) => {
+scenario('the device’s token is saved to the member, after a failure to get it and when it changes', async (world) => {
   const { owner } = await world.api.fleet();
   const phone = await world.phone();
-  centre().pushToken = 'device-token';
+  const saved = async () => (await owner.get('/me')).member.push_token;
+  const saves = () => phone.link.requests.filter((line) => line === 'PATCH /me').length;
+  build().push = { [Platform.OS]: true };
   await phone.signIn(owner.phone);
-  await world.eventually(async () => expect((await owner.get('/me')).member.push_token).toBe('device-token'));
+  await untilAllowed(world);
   await phone.see('Fleet readiness');
   await phone.notSee('Notifications are off');
+  expect(await saved()).toBeNull();
+
+  centre().pushToken = 'device-token';
+  await phone.setAppState('active');
+  await world.eventually(async () => expect(await saved()).toBe('device-token'));
+  issuePushToken('next-token');
+  await world.eventually(async () => expect(await saved()).toBe('next-token'));
+  expect(saves()).toBe(2);
 });
 
 scenario('behind other apps an alert rings in the tray and is confirmed', async (world) => {
@@ -103,12 +111,14 @@ scenario('a receipt that could not be sent goes later, after a restart too', asy
   expect(centre().rings).toBe(1);
 });
 
-scenario('a tap opens the defect from a cold start', async (world) => {
+scenario('a push rings a closed phone, and a tap on it opens the defect', async (world) => {
   const fleet = await world.api.fleet();
   const phone = await officePhone(world, fleet.owner);
-  await reportFault(world, fleet);
-  await phone.notified('Fault: ABC123');
+  await untilAllowed(world);
   await phone.kill();
+  await reportFault(world, fleet);
+  const push = await latestPush(fleet.owner);
+  await phone.withFakes(() => relayPush(push));
   await phone.openNotification('Fault: ABC123');
   await phone.tap('Acknowledge');
   await phone.see('Acknowledged by Olive Park');

@@ -25,6 +25,8 @@ export default function GoogleMap({ route, marks, onLoaded }) {
 
   return (
     <MapView
+      // Android reads the theme only when the map is made.
+      key={String(dark)}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       initialRegion={region}

@@ -5,11 +5,14 @@ import { useCallback, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import AppText from './AppText';
+import Button from './Button';
 import FieldFrame from './FieldFrame';
 import IconButton from './IconButton';
 import Touch from './Touch';
 import useTheme from '../../hooks/common/useTheme';
 
+const isInline = Platform.OS === 'ios';
+const written = (date) => format(date, 'd MMM yyyy');
 const toDate = (day) => (day ? parseISO(day) : undefined);
 
 /** A calendar day as YYYY-MM-DD, or null. The calendar opens under the field on iOS, and as a dialog on Android. */
@@ -27,13 +30,15 @@ export default function DateField({
   const [open, setOpen] = useState(false);
   // Android's dialog goes back to `value` whenever it is given new handlers, so `onChange` must be stable too.
   const close = useCallback(() => setOpen(false), []);
+  const change = useCallback((_, date) => onChange(format(date, 'yyyy-MM-dd')), [onChange]);
   const pick = useCallback(
-    (_, date) => {
-      setOpen(false);
-      onChange(format(date, 'yyyy-MM-dd'));
+    (event, date) => {
+      close();
+      change(event, date);
     },
-    [onChange],
+    [close, change],
   );
+  const highlighted = toDate(value ?? opensOn) ?? new Date();
   return (
     <View>
       <FieldFrame label={label} error={error} focused={open}>
@@ -43,9 +48,7 @@ export default function DateField({
           onPress={() => setOpen(!open)}
           style={{ flex: 1, alignSelf: 'stretch', justifyContent: 'center' }}
         >
-          <AppText color={value ? 'text' : 'muted'}>
-            {value ? format(toDate(value), 'd MMM yyyy') : placeholder}
-          </AppText>
+          <AppText color={value ? 'text' : 'muted'}>{value ? written(toDate(value)) : placeholder}</AppText>
         </Touch>
         {Boolean(value) && (
           <IconButton plain icon="close-circle" color="muted" label={`Clear ${label}`} onPress={() => onChange(null)} />
@@ -54,15 +57,19 @@ export default function DateField({
       {open && (
         <DateTimePicker
           mode="date"
-          display={Platform.select({ ios: 'inline', default: 'default' })}
-          value={toDate(value ?? opensOn) ?? new Date()}
+          display={isInline ? 'inline' : 'default'}
+          value={highlighted}
           minimumDate={toDate(min)}
           maximumDate={toDate(max)}
           accentColor={colors.accent}
           themeVariant={dark ? 'dark' : 'light'}
-          onValueChange={pick}
-          onDismiss={close}
+          onValueChange={isInline ? change : pick}
+          onDismiss={isInline ? undefined : close}
         />
+      )}
+      {/* iOS reports no tap on the highlighted day, and reports a turn of the month's wheel as a pick. */}
+      {open && isInline && (
+        <Button small kind="outline" label={`Use ${written(highlighted)}`} onPress={() => pick(null, highlighted)} />
       )}
     </View>
   );

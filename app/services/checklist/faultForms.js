@@ -9,6 +9,8 @@ import {
   formOpened,
   formSetAside,
   inputChanged,
+  pickerClosed,
+  pickerOpened,
   selectDrafts,
 } from '../../redux/draftsSlice';
 import { workRecorded } from '../../redux/events';
@@ -30,12 +32,13 @@ const placeOn = (item) => ({
 const keyOn = (item, slot) => `${item.id} ${slot}`;
 
 /** The fault sheet's contents, saved as they are typed. redux/draftsSlice.js describes a form. */
-export function createFaultForms({ store, save, clock, outbox, photos, newId }) {
+export function createFaultForms({ store, save, clock, outbox, photos, newId, pendingPhotos, report }) {
   const state = () => store.getState();
   const drafts = () => selectDrafts(state());
   const act = (action, payload) => store.dispatch(action({ account: selectAccount(state()), ...payload }));
   const savedOn = (id) => faultsOf(drafts().draft?.answers[id]);
   let pickersOpen = 0;
+  let adopting = null;
 
   function openAs(key, fields) {
     const form = { ...BLANK_FAULT, ...fields };
@@ -77,8 +80,38 @@ export function createFaultForms({ store, save, clock, outbox, photos, newId }) 
   const setPhotos = (place, names) =>
     act(place.answer_id ? inputChanged : formEdited, { id: place.answer_id, key: place, changes: { photos: names } });
 
+  const roomAt = (place) => LIMITS.photosPerFault - (photosAt(place)?.length ?? Infinity);
+
+  /** The draft, and where the photos belong, are on disk first, because Android may kill the app behind the camera. */
+  async function takePhotos(place, pick) {
+    const account = selectAccount(state());
+    pickersOpen += 1;
+    try {
+      act(pickerOpened, { place });
+      await save();
+      for (const uri of await pick(roomAt(place))) {
+        await photos.keep(uri, (name) => roomAt(place) > 0 && setPhotos(place, [...photosAt(place), name]));
+      }
+    } finally {
+      pickersOpen -= 1;
+      act(pickerClosed, { account });
+    }
+    await save();
+  }
+
   return {
     keep,
+
+    /** If the app was killed behind the camera, puts the photo where it was meant to go. Otherwise gives null. */
+    adoptPendingPhotos() {
+      const { pickingFor } = drafts();
+      if (pickingFor && pickersOpen === 0) {
+        adopting = takePhotos(pickingFor, pendingPhotos)
+          .catch(report)
+          .finally(() => (adopting = null));
+      }
+      return adopting;
+    },
 
     /** True while the camera or the photo library is in front of the app. */
     isPickingPhoto: () => pickersOpen > 0,
@@ -121,23 +154,10 @@ export function createFaultForms({ store, save, clock, outbox, photos, newId }) 
     /** Takes a saved fault off its answer. */
     remove: ({ answer_id, client_id }) => act(faultRemoved, { id: answer_id, client_id }),
 
-    /**
-     * @param {(limit: number) => Promise<string[]>} pick opens the camera or library, and gives JPEG uris. The draft
-     *   is on disk first, because Android may kill the app while the camera is open.
-     */
+    /** @param {(limit: number) => Promise<string[]>} pick opens the camera or library, and gives JPEG uris */
     async addPhotos(place, pick) {
-      const room = () => LIMITS.photosPerFault - (photosAt(place)?.length ?? Infinity);
-      if (room() <= 0) throw new Error(`Photos: a fault holds at most ${LIMITS.photosPerFault}.`);
-      pickersOpen += 1;
-      try {
-        await save();
-        for (const uri of await pick(room())) {
-          await photos.keep(uri, (name) => room() > 0 && setPhotos(place, [...photosAt(place), name]));
-        }
-        await save();
-      } finally {
-        pickersOpen -= 1;
-      }
+      if (roomAt(place) <= 0) throw new Error(`Photos: a fault holds at most ${LIMITS.photosPerFault}.`);
+      await takePhotos(place, pick);
     },
 
     removePhoto(place, name) {

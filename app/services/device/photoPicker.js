@@ -36,17 +36,11 @@ async function choose(source, limit) {
   }
 }
 
-/**
- * Takes or chooses photos.
- * @param {{source: 'camera'|'library', limit?: number}} request
- * @returns {Promise<string[]>} temporary JPEG files with a longest edge of at most 1600 px; none if cancelled
- * @throws {PhotoProblem}
- */
-export async function pickPhotos({ source, limit = 1 }) {
+async function asJpegs(assets) {
   const uris = [];
   let cause;
   // Each is re-encoded, since a phone may give HEIC, and one at a time, since a decoded photo takes about 50 MB.
-  for (const asset of await choose(source, limit)) {
+  for (const asset of assets) {
     try {
       uris.push((await toJpeg(asset.uri, LIMITS.photoEdge)).uri);
     } catch (error) {
@@ -56,3 +50,14 @@ export async function pickPhotos({ source, limit = 1 }) {
   if (cause) throw new PhotoProblem('not_an_image', { uris, cause });
   return uris;
 }
+
+/**
+ * Takes or chooses photos.
+ * @param {{source: 'camera'|'library', limit?: number}} request
+ * @returns {Promise<string[]>} temporary JPEG files with a longest edge of at most 1600 px; none if cancelled
+ * @throws {PhotoProblem}
+ */
+export const pickPhotos = async ({ source, limit = 1 }) => asJpegs(await choose(source, limit));
+
+/** What was picked after Android had killed the app behind the picker, as `pickPhotos` would have given it. Once only. */
+export const pendingPhotos = async () => asJpegs((await ImagePicker.getPendingResultAsync())?.assets ?? []);

@@ -3,6 +3,7 @@ import { newId } from './ids';
 import { keyValueStore } from './keyValueStore';
 import { onForegroundChange, onNetworkChange } from './network';
 import { photoFiles } from './photoFiles';
+import { pendingPhotos } from './photoPicker';
 import { secrets } from './secrets';
 import { crashReporter } from '../crash/crashReporter';
 import { pointStore } from '../location/pointStore';
@@ -12,6 +13,7 @@ export const thisPhone = () => ({
   keyValueStore,
   secrets,
   photoFiles,
+  pendingPhotos,
   pointStore,
   onNetworkChange,
   onForegroundChange,

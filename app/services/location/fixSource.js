@@ -1,6 +1,9 @@
 import { SECOND } from '@prestart/domain';
 import * as Location from 'expo-location';
+import { getPresentedNotificationsAsync } from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
+
+import { reopenReminder } from './reopenReminder';
 
 export const TRACKING_TASK = 'shift-tracking';
 
@@ -9,7 +12,8 @@ const FREQUENT_FIXES = { accuracy: Location.Accuracy.High, timeInterval: 3 * SEC
 
 const IN_BACKGROUND = {
   ...FREQUENT_FIXES,
-  deferredUpdatesInterval: 15 * SECOND,
+  // On Android each batch is a job, and jobs have a quota.
+  deferredUpdatesInterval: 30 * SECOND,
   activityType: Location.ActivityType.OtherNavigation,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
@@ -30,6 +34,7 @@ export const fixSource = {
   async startTask() {
     if (Platform.OS === 'android' && AppState.currentState !== 'background') {
       await Location.startLocationUpdatesAsync(TRACKING_TASK, { ...IN_BACKGROUND, foregroundService: ANDROID_SERVICE });
+      await reopenReminder.dismiss();
     } else if (Platform.OS === 'ios' || !(await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK))) {
       await Location.startLocationUpdatesAsync(TRACKING_TASK, IN_BACKGROUND);
     }
@@ -38,7 +43,15 @@ export const fixSource = {
   async stopTask() {
     if (await Location.hasStartedLocationUpdatesAsync(TRACKING_TASK)) {
       await Location.stopLocationUpdatesAsync(TRACKING_TASK);
+      await reopenReminder.dismiss();
     }
+  },
+
+  /** After a restart or an update Android resumes the task without its service, and gives it a few fixes an hour. */
+  async lacksService() {
+    if (Platform.OS !== 'android' || AppState.currentState !== 'background') return false;
+    const tray = await getPresentedNotificationsAsync();
+    return !tray.some(({ request }) => request.content.title === ANDROID_SERVICE.notificationTitle);
   },
 
   /** @returns {Promise<{remove: () => void}>} */

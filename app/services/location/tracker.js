@@ -57,6 +57,12 @@ export const tracker = {
     await pointStore.prune(order?.shiftId ?? null);
   }),
 
+  /** Keeps the task's own notes with a shift's order, until the app next gives one. */
+  note: inTurn(async (shiftId, notes) => {
+    const order = await trackingOrder.read();
+    if (order?.shiftId === shiftId) await trackingOrder.write({ ...order, ...notes });
+  }),
+
   /** Listens as far as the access level allows: always, only while the app is open, or with any other value not at all. */
   listen: inTurn(async (level) => {
     if (level === 'always') {

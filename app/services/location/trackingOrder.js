@@ -8,6 +8,8 @@ import { trackingDatabase } from './database';
  * @property {number} clockOffset milliseconds to add to the phone's clock
  * @property {number} startAt corrected epoch milliseconds
  * @property {number} stopAt likewise: the 16-hour limit
+ * @property {{from: number, failures: number}} [uploadPause] set by the task after a failed upload, on the phone's clock
+ * @property {boolean} [reminded] set by the task once it has asked the driver to open the app
  */
 
 export const trackingOrder = {

@@ -1,5 +1,7 @@
-import { alertChannel } from '@prestart/domain';
+import { alertChannel, isTimeSensitive } from '@prestart/domain';
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
+import { AppState, Platform } from 'react-native';
 
 import { installToken } from './localGateway';
 
@@ -9,6 +11,8 @@ const { AndroidImportance } = Notifications;
 const CHANNELS = {
   faults: { name: 'Faults', importance: AndroidImportance.MAX, vibrationPattern: [0, 400, 200, 400] },
   shifts: { name: 'Shifts', importance: AndroidImportance.DEFAULT },
+  // A channel above DEFAULT drops a banner over the toast, whatever the notification handler answers.
+  open: { name: 'Alerts while the app is open', importance: AndroidImportance.DEFAULT },
 };
 
 const openChannel = (id) => Notifications.setNotificationChannelAsync(id, CHANNELS[id]);
@@ -27,6 +31,12 @@ function alertOf({ request }) {
   const { alert_id, ...about } = data ?? {};
   return { ...about, id: alert_id, title, body };
 }
+
+/** Firebase itself shows a push that has a `notification` part, and only its tag then says which alert it is. */
+const isNotificationOf = (alert) => (notification) =>
+  alertOf(notification).id === alert.id || notification.request.identifier.includes(`?tag=${alert.id}&`);
+
+const canBePushed = () => Boolean(Constants.expoConfig?.extra?.push?.[Platform.OS]);
 
 async function permission() {
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -49,11 +59,20 @@ export const pushGateway = {
 
   async register() {
     await askPermission();
-    // It rejects in a build with no push credentials.
-    return Notifications.getDevicePushTokenAsync().then(
-      ({ data, type }) => ({ token: data, platform: type }),
-      installToken,
-    );
+    if (!canBePushed()) return installToken();
+    const { data, type } = await Notifications.getDevicePushTokenAsync();
+    return { token: data, platform: type };
+  },
+
+  /** The library also reports each token that it is asked for, so passing on an unchanged one would loop. */
+  onTokenChange(handler) {
+    let known = null;
+    const subscription = Notifications.addPushTokenListener(({ data }) => {
+      const isNew = known !== null && data !== known;
+      known = data;
+      if (isNew) handler();
+    });
+    return () => subscription.remove();
   },
 
   /** In front, a push is handed over unshown, since the stream may have brought it too. The toast is the banner. */
@@ -82,13 +101,20 @@ export const pushGateway = {
   async show(alert) {
     if ((await permission()) !== 'granted') return false;
     const presented = await Notifications.getPresentedNotificationsAsync();
-    if (presented.some((notification) => alertOf(notification).id === alert.id)) return true;
+    if (presented.some(isNotificationOf(alert))) return true;
 
-    const channelId = alertChannel(alert);
+    const channelId = AppState.currentState === 'active' ? 'open' : alertChannel(alert);
     const channel = await openChannel(channelId);
     await Notifications.scheduleNotificationAsync({
       identifier: alert.id,
-      content: { title: alert.title, subtitle: alert.happened, body: alert.body, sound: true, data: dataOf(alert) },
+      content: {
+        title: alert.title,
+        subtitle: alert.happened,
+        body: alert.body,
+        sound: true,
+        interruptionLevel: isTimeSensitive(alert) ? 'timeSensitive' : 'active',
+        data: dataOf(alert),
+      },
       trigger: channel && { channelId },
     });
     return channel?.importance !== AndroidImportance.NONE;

@@ -5,16 +5,14 @@ import { openAlertMemory } from './alertMemory';
 import { openAlertStream } from './alertStream';
 import { createAnnouncer } from './announcer';
 import { createNewsReloads } from './newsReloads';
-import { RESOURCE } from '../../constants/resources';
+import { createRegistration } from './registration';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
 import { ago } from '../../utils/durations';
-import { changeMe } from '../api/account.service';
 import { confirmAlert } from '../api/alerts.service';
 import { crashReporter } from '../crash/crashReporter';
 import { keyValueStore } from '../device/keyValueStore';
 import { onForegroundChange } from '../device/network';
 import { pointStore } from '../location/pointStore';
-import { ofResources } from '../reads/readCache';
 import { createTimers } from '../sync/timers';
 
 const isInFront = () => AppState.currentState !== 'background';
@@ -41,17 +39,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
 
   function listen(memory) {
     let position = memory.position();
-    let registered = false;
-
-    const register = oneAtATime(async () => {
-      if (registered) return;
-      const { token, platform } = await gateway.register();
-      if (stopped) return;
-      // Registering may have asked for the permission, which screens show.
-      runtime.reload(ofResources(RESOURCE.notificationPermission));
-      await changeMe(api, { push_token: token, push_platform: platform });
-      registered = true;
-    });
+    const registration = createRegistration({ runtime, gateway, timers });
 
     const sendReceipts = oneAtATime(async () => {
       for (const id of memory.owed()) {
@@ -103,7 +91,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
       onEvent(event) {
         position = event.position;
         // Changes that raised no alert are not replayed, so a stream that opens may have missed some.
-        if (event.type === 'ready') [register, sendReceipts, runtime.refresh].forEach(tryNow);
+        if (event.type === 'ready') [registration.ensure, sendReceipts, runtime.refresh].forEach(tryNow);
         if (event.type === 'changed') news.changed();
         if (event.type === 'fleet') news.fleetChanged();
         if (!connection.isReachable(server)) connection.probe(server);
@@ -117,6 +105,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
     closers.push(
       stream.close,
       announcer.stop,
+      registration.stop,
       // Behind other apps, a shift's points are all that wakes a driver's phone to mend a dropped stream.
       pointStore.subscribe(timers.fireOverdue),
       gateway.onReceive((alert) => {

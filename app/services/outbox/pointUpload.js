@@ -22,11 +22,13 @@ export async function sendPoints(api, pointStore, { shiftId, newestOnly }) {
 
 /**
  * For the location task when the app itself isn't running. Whatever it can't send stays for the queue.
- * @returns {Promise<boolean>} whether tracking must stop, because the shift or the driver's session is over. A shift
- *   that the server doesn't know is neither: the phone started it, and has yet to say so.
+ * @returns {Promise<{sentAny: boolean, isOver: boolean}>} `isOver`: tracking must stop, because the shift or the
+ *   driver's session is over. A shift that the server doesn't know is neither: the phone has yet to say that it started.
  */
-export async function uploadWithoutApp({ server, account, shiftId }) {
+export async function uploadWithoutApp({ server, account, shiftId }, withinMs) {
+  const deadline = Date.now() + withinMs;
   let isShutOut = false;
+  let sentAny = false;
   const api = createClient({
     server,
     getToken: () => createTokenVault(secrets).read(account),
@@ -34,10 +36,16 @@ export async function uploadWithoutApp({ server, account, shiftId }) {
       isShutOut = Boolean(token) && (status === 401 || code === 'deactivated');
     },
   });
-  const send = (newestOnly) => sendPoints(api, phonePoints, { shiftId, newestOnly });
+  function send(newestOnly) {
+    // Zero would mean no limit.
+    api.defaults.timeout = Math.max(deadline - Date.now(), 1);
+    return sendPoints(api, phonePoints, { shiftId, newestOnly });
+  }
   try {
-    return (await send(true)) || (await send(false));
+    const isOver = await send(true);
+    sentAny = true;
+    return { sentAny, isOver: isOver || (await send(false)) };
   } catch {
-    return isShutOut;
+    return { sentAny, isOver: isShutOut };
   }
 }

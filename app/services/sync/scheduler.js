@@ -81,7 +81,9 @@ export function createScheduler({
 
   /** A Critical fault can be left in a draft by a dead battery or a sign-out, and must not wait for a tap. */
   function resumeWork() {
-    checklist.reportNow();
+    const adopting = faults.adoptPendingPhotos();
+    if (adopting) adopting.then(() => isStopped() || checklist.reportNow());
+    else checklist.reportNow();
     shifts.resumeStarts();
     outbox.retryFailed();
     recovery.checkAll();

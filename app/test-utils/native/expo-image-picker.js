@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 
 import { phoneState } from '../phoneState';
 
 /**
  * `next` is what the user will pick: images as `{width, height, format?, orientation?}`, or `{text}` for another file.
- * None cancels; an Error is thrown; a promise keeps the picker open until it settles.
+ * None cancels; an Error is thrown; a promise keeps the picker open until it settles. `pending` is what they
+ * picked after Android had killed the app behind the picker.
  */
 export const picker = () => phoneState('picker', () => ({ camera: 'granted', next: [{ width: 2000, height: 1500 }] }));
 
@@ -23,8 +25,8 @@ async function asAsset(pick) {
   return { uri: file.uri, type: 'image', width: pick.width ?? 0, height: pick.height ?? 0 };
 }
 
-async function launch(multiple) {
-  const picks = await picker().next;
+async function launch(multiple, picking = picker().next) {
+  const picks = await picking;
   if (picks instanceof Error) throw picks;
   if (picks.length === 0) return { canceled: true, assets: null };
   return { canceled: false, assets: await Promise.all((multiple ? picks : picks.slice(0, 1)).map(asAsset)) };
@@ -42,3 +44,10 @@ export async function launchCameraAsync() {
 
 /** Ignores `selectionLimit`, as older Android pickers do. */
 export const launchImageLibraryAsync = (options) => launch(options.allowsMultipleSelection);
+
+/** Gives its result once, and only on Android. */
+export async function getPendingResultAsync() {
+  const { pending } = picker();
+  picker().pending = null;
+  return pending && Platform.OS === 'android' ? launch(true, pending) : null;
+}

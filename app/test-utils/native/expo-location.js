@@ -50,17 +50,31 @@ export const requestForegroundPermissionsAsync = async () => prompt('foreground'
 export const requestBackgroundPermissionsAsync = async () => prompt('background');
 export const hasStartedLocationUpdatesAsync = async (name) => gps().tasks.has(name);
 
-/** As on both platforms, the background permission is not checked. */
+/** Android lists a service's notification among the app's own, until the service stops. */
+function showService(service) {
+  const tray = require('expo-notifications').centre();
+  tray.services = service ? [{ title: service.notificationTitle, body: service.notificationBody }] : [];
+}
+
+/** Tasks outlive a restart or an update. Android's service doesn't. */
+export const restartPhone = () => showService(null);
+
+/** Only Android checks the background permission, and only for a task with no service. */
 export async function startLocationUpdatesAsync(name, options) {
   demandAccess();
   if (isAndroid && options.foregroundService && AppState.currentState === 'background') {
     throw new Error("Couldn't start the foreground service while the app is in the background");
   }
+  if (isAndroid && !options.foregroundService && gps().background !== 'granted') {
+    throw new Error('Not authorized to use background location services');
+  }
   gps().tasks.set(name, { options });
+  showService(isAndroid && options.foregroundService);
 }
 
 export async function stopLocationUpdatesAsync(name) {
   if (!gps().tasks.delete(name)) throw new Error(`Task '${name}' not found`);
+  showService(null);
 }
 
 export async function watchPositionAsync(options, callback) {

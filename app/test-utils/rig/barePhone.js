@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 
 import { newId } from '../../services/device/ids';
 import { photoFiles } from '../../services/device/photoFiles';
+import { pendingPhotos } from '../../services/device/photoPicker';
 import { pointStore } from '../../services/location/pointStore';
 import { startRuntime } from '../../services/runtime';
 
@@ -55,6 +56,7 @@ export function createBarePhone({ line, time, photoBytes }) {
       },
       onNetworkChange: listen('network'),
       onForegroundChange: listen('foreground'),
+      pendingPhotos,
       newId,
       defaultServer: line.address,
       report: (error) => phone.reported.push(error),

@@ -1,4 +1,4 @@
-import { alertChannel } from '#domain';
+import { alertChannel, isTimeSensitive } from '#domain';
 
 /** Keeps a push under the platforms' 4,096 bytes in any script. */
 const LONGEST_BODY = 480;
@@ -18,6 +18,7 @@ export function pushFor(alert, device) {
     title: alert.title,
     body: clipped(alert.body),
     channel: alertChannel(alert),
+    interruption_level: isTimeSensitive(alert) ? 'time-sensitive' : 'active',
     data,
     alert_id: id,
     data_json: JSON.stringify(data),

@@ -20,8 +20,26 @@ const KINDS = {
     needs: [['to', 'to_digits'], ['text']],
   },
   PUSH: {
-    body: { token: '{{token}}', platform: '{{platform}}', title: '{{title}}', body: '{{body}}', data: '{{data}}' },
-    placeholders: ['token', 'platform', 'title', 'body', 'data', 'data_json', 'alert_id', 'channel'],
+    body: {
+      token: '{{token}}',
+      platform: '{{platform}}',
+      title: '{{title}}',
+      body: '{{body}}',
+      channel: '{{channel}}',
+      interruption_level: '{{interruption_level}}',
+      data: '{{data}}',
+    },
+    placeholders: [
+      'token',
+      'platform',
+      'title',
+      'body',
+      'data',
+      'data_json',
+      'alert_id',
+      'channel',
+      'interruption_level',
+    ],
     needs: [['token']],
   },
 };
