@@ -1,5 +1,6 @@
 import { pushRoute } from './pushRoute.js';
 import { textRoute } from './textRoute.js';
+import { webPushRoute } from './webPushRoute.js';
 
 /**
  * A way for alerts to leave the server.
@@ -27,7 +28,7 @@ import { textRoute } from './textRoute.js';
  */
 
 /** Each takes the server's `deps` and `raise`, and gives a Route, or null when the operator has not turned it on. */
-const ROUTES = [pushRoute, textRoute];
+const ROUTES = [pushRoute, webPushRoute, textRoute];
 
 /** Where an alert keeps the time that it first went by each kind of route, and first failed to. */
 export const ROUTE_COLUMNS = {

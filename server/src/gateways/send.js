@@ -33,9 +33,9 @@ function requestFor(gateway, values) {
 }
 
 /** Node's own client follows no redirect, and takes a fraction of the CPU time that `fetch` would from submits. */
-function exchange({ method, timeoutMs }, { url, headers, body }, onWritten) {
+function exchange({ method, timeoutMs, agent }, { url, headers, body }, onWritten) {
   return new Promise((resolve, reject) => {
-    const options = { method, headers: { ...USUAL_HEADERS, ...headers } };
+    const options = { method, agent, headers: { ...USUAL_HEADERS, ...headers } };
     const request = (url.protocol === 'https:' ? https : http).request(url, options, resolve);
     // Ending only the request would make an answer of no stated length look complete.
     let underWay = request;
@@ -80,17 +80,19 @@ async function problemWith(response, { success, failure }) {
  * Makes a gateway's request once, and never throws. `problem` is safe to log: a gateway's own answer is not, since
  * it may echo the number and the passcode.
  * @param {import('./settings.js').Gateway} gateway
+ * @param {() => {url: URL, headers: object, body?: string|Buffer}} makeRequest
  * @returns {Promise<object>} an Outcome (see alerts/routes.js). `retryable` tells an outage from a refusal, and
  *   `mayHaveSent` is false only if the gateway never had the request or plainly turned it down
  */
-export async function callGateway(gateway, values, clock) {
+export async function attemptRequest(gateway, makeRequest, clock) {
   let isWritten = false;
   try {
-    const response = await exchange(gateway, requestFor(gateway, values), (error) => (isWritten = !error));
+    const response = await exchange(gateway, makeRequest(), (error) => (isWritten = !error));
     const { statusCode: status } = response;
     isWritten = true;
     const retryable = status >= 500 || [408, 429].includes(status);
     return {
+      status,
       problem: await problemWith(response, gateway),
       retryable,
       retryAfterMs: retryAfterMs(response, clock.now()),
@@ -109,5 +111,8 @@ export async function callGateway(gateway, values, clock) {
     };
   }
 }
+
+export const callGateway = (gateway, values, clock) =>
+  attemptRequest(gateway, () => requestFor(gateway, values), clock);
 
 export const sendText = (gateway, to, text, clock) => callGateway(gateway, { to, to_digits: to.slice(1), text }, clock);

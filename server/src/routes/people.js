@@ -15,6 +15,7 @@ import {
   SPANS,
 } from '#domain';
 
+import { readSubscription, WEB_PUSH, webPushKeys } from '../gateways/webPush.js';
 import { zoneNames } from '../core/zones.js';
 import { withClientId } from '../http/forms.js';
 import { sendOnce } from '../http/idempotency.js';
@@ -34,12 +35,18 @@ const selfSchema = object({
   notify_shift: flagField('notify_shift'),
   shift_exceptions_only: flagField('shift_exceptions_only'),
   text_min_severity: choiceField('text_min_severity', SEVERITIES),
-  push_token: optionalLine('push_token', PUSH_TOKEN_BYTES).test(
-    'bytes',
-    `push_token must be ${PUSH_TOKEN_BYTES} bytes or fewer.`,
-    (token) => Buffer.byteLength(token ?? '') <= PUSH_TOKEN_BYTES,
-  ),
-  push_platform: choiceField('push_platform', ['ios', 'android', 'web', 'install']).nullable(),
+  push_token: optionalLine('push_token', PUSH_TOKEN_BYTES)
+    .test(
+      'bytes',
+      `push_token must be ${PUSH_TOKEN_BYTES} bytes or fewer.`,
+      (token) => Buffer.byteLength(token ?? '') <= PUSH_TOKEN_BYTES,
+    )
+    .test(
+      'subscription',
+      'push_token must be a Web Push subscription whose endpoint is HTTPS on a public address.',
+      (token, { parent }) => parent.push_platform !== WEB_PUSH || token === null || Boolean(readSubscription(token)),
+    ),
+  push_platform: choiceField('push_platform', ['ios', 'android', 'web', WEB_PUSH, 'install']).nullable(),
 });
 
 const companyChangeSchema = object({
@@ -55,6 +62,10 @@ function selfRoutes(app, deps) {
   app.patch('/me', route('member', 'Change name, toggles or device', { body: selfSchema }), ({ caller, body }) =>
     changeSelf(deps, caller, body),
   );
+
+  app.get('/me/web-push', route('member', 'The key that a browser subscribes with, if Web Push is on'), async () => ({
+    public_key: deps.config.webPushContact && (await webPushKeys(deps.db)).publicKey,
+  }));
 
   app.post(
     '/me/phone/code',

@@ -1,6 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 
 /**
  * A text gateway or push relay on loopback. `answer` may be replaced at any time; it gets the request and gives
@@ -26,8 +26,9 @@ export async function startMockGateway() {
 
   const server = createServer(async (incoming, response) => {
     const { method, url, headers, socket } = incoming;
-    const request = { method, url, headers, socket, body: await text(incoming).catch(() => null) };
-    if (request.body === null) return;
+    const bytes = await buffer(incoming).catch(() => null);
+    if (bytes === null) return;
+    const request = { method, url, headers, socket, bytes, body: String(bytes) };
     gateway.requests.push(request);
     arrivals.emit('request');
     const answer = await gateway.answer(request);

@@ -61,6 +61,7 @@ export const ROUTES = {
     MEMBERS,
     () => ({ body: { display_name: 'Jo', notify_fault: false, push_token: 't', push_platform: 'ios' } }),
   ],
+  'GET /me/web-push': [MEMBERS],
   'POST /me/phone/code': [MEMBERS, () => ({ body: { phone: newPhone() } })],
   'PUT /me/phone': [MEMBERS, () => ({ body: { phone: newPhone(), code: '123456' } })],
   'DELETE /me': ['401 200 200 200 200 409 403 409'],

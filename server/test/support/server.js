@@ -25,7 +25,7 @@ function stoppedClock(time = Date.parse('2027-01-05T17:30:00Z')) {
  * @param {boolean} [options.realCodes] passcodes are random and go to `printed` or the gateway, as in production
  * @param {boolean} [options.periodicJobs] otherwise jobs run only at `jobs.runNow()`
  */
-export async function startServer({ env, onDisk, realCodes, periodicJobs = false, ...options } = {}) {
+export async function startServer({ env, onDisk, realCodes, webPushAgent, periodicJobs = false, ...options } = {}) {
   const scratch = (onDisk || process.env.TEST_DATABASE_URL) && (await scratchDatabase());
   const config = readConfig({ PORT: '0', LOG_LEVEL: 'error', ...scratch?.env, ...env });
   if (!scratch && !env?.DATA_DIR) config.dataDir = null;
@@ -36,7 +36,7 @@ export async function startServer({ env, onDisk, realCodes, periodicJobs = false
   async function boot() {
     const print = (line) => server.printed.push(line);
     const fixedCode = realCodes ? undefined : STAND_IN_CODE;
-    running = await createServer({ config, clock, log: createLog(config), fixedCode, print });
+    running = await createServer({ config, clock, log: createLog(config), fixedCode, print, webPushAgent });
     const { db, jobs, alerts, app } = running;
     Object.assign(server, { db, jobs, alerts, app, url: await running.listen({ periodicJobs }) });
   }
