@@ -84,6 +84,7 @@ test('failure inside a 200 is seen by either test', async (t) => {
     const { mock, send } = await gatewayWith(t, env);
     mock.answer = () => ({ body: `{"error": "no credit for ${TO}"}` });
     assert.deepEqual(await send(), {
+      status: 200,
       problem: 'answered 200, but reported failure',
       retryable: false,
       retryAfterMs: 0,
@@ -101,6 +102,7 @@ test('Retry-After is read as seconds or as a date, and nonsense is ignored', asy
   for (const [header, wait] of Object.entries({ 90: 90_000, 'Wed, 06 Jan 2027 04:32:00 GMT': 120_000, soon: 0 })) {
     mock.answer = () => ({ status: 429, headers: { 'retry-after': header } });
     assert.deepEqual(await send(), {
+      status: 429,
       problem: 'answered 429',
       retryable: true,
       retryAfterMs: wait,
