@@ -17,7 +17,7 @@ const APP_LAYERS = [
 
 /** The server's folders from the bottom up. Each may import only from itself and from those before it. */
 const SERVER_ORDER = [
-  ...['core', 'db', 'http', 'jobs', 'gateways', 'auth', 'alerts', 'records'],
+  ...['core', 'db', 'http', 'jobs', 'gateways', 'storage', 'auth', 'alerts', 'records'],
   ...['templates', 'shifts', 'defects', 'prestarts', 'vehicles', 'people'],
   ...['routes', 'config.js', 'app.js', 'server.js', 'ops', 'demo', 'cli.js'],
 ];

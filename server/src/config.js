@@ -8,6 +8,7 @@ import { toE164 } from '#domain';
 
 import { SettingError, settingsOf } from './core/settings.js';
 import { readGateway } from './gateways/settings.js';
+import { readStorage } from './storage/settings.js';
 
 const BUILT_WEB_APP = fileURLToPath(new URL('../../app/dist', import.meta.url));
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
@@ -73,5 +74,6 @@ export function readConfig(env) {
     signUp: settings.choice('SIGN_UP', ['open', 'invited']) ?? 'open',
     ownerNumbers: owners?.map((typed) => toE164(typed)) ?? [],
     caps: readCaps(settings),
+    storage: readStorage(settings),
   };
 }

@@ -25,6 +25,7 @@ test('creating a company makes its owner, once however often it is sent', async 
     unresolved_defects: 0,
     prestarts_today: 0,
     drivers: [],
+    storage_warning: null,
   });
   assertRefused(await sam.try.post('/companies', body), 409, 'client_id_taken');
 });
@@ -169,6 +170,7 @@ test('deleting a company takes its name, removes all of it and nothing else, and
   const { token } = await owner.delete(`/companies/${company.id}`, { name: ' test haulage' });
   assert.equal((await clientOf(server, token).get('/me')).member, null);
   assertRefused(await sam.try.get('/me'), 401, 'not_signed_in');
+  await server.jobs.runNow();
   assert.deepEqual(await server.db.selectFrom('attachments').select('id').execute(), []);
   assert.deepEqual(await server.db.selectFrom('prestarts').select('id').execute(), [{ id: kept.prestart.id }]);
 });

@@ -44,6 +44,8 @@ export function createAlerts(deps) {
     if (causes.length === 0) return [];
     const now = clock.now();
     const written = await writeAlerts(tx, causes, now);
+    // A transaction that numbers several companies' alerts belongs to none of them.
+    if (!tx.companyId) causes.forEach(({ company_id }, index) => tx.countStored(written[index], company_id));
     const deliveries = await planDeliveries(tx, routes, written, now);
     tx.afterCommit(() => {
       causes.forEach(({ company_id }, index) => announce(company_id, written[index]));

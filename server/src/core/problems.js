@@ -15,6 +15,8 @@ const onField = (status, code, field, message) => problem(status, code, message,
 
 const later = (code, seconds, message) => problem(429, code, message, { retry_after_s: Math.ceil(seconds) });
 
+const noRoom = (message) => problem(507, 'storage_full', message, { retry_after_s: 600 });
+
 /** Why a token no longer works, by the `reason` that its 401 gives. */
 const SIGNED_OUT = {
   deactivated: 'Your access has been restored. Sign in again to carry on.',
@@ -80,6 +82,8 @@ export const problems = {
   tooSoon: (seconds, message) => later('too_soon', seconds, message),
   locked: (seconds) => later('locked', seconds, `Too many wrong codes. Try again in ${Math.ceil(seconds / 60)} min.`),
 
+  diskFull: () => noRoom('The server is short of disk space. This can be sent once it has room.'),
+  quotaReached: () => noRoom('This company has used all its storage. This can be sent once it has more.'),
   unavailable: () => problem(503, 'unavailable', 'The server is not ready. Try again shortly.'),
   serverFault: () => problem(500, 'server_error', 'The server could not finish that. Try again shortly.'),
 };

@@ -22,10 +22,14 @@ export function asProblem(error) {
   return rule ? rule[2]() : problems.clientIdTaken();
 }
 
-export const isDeadlock = (error) => error?.code === '40P01';
+/** A deadlock, or a wait for a lock that timed out. */
+export const isLockFailure = (error) => ['40P01', '55P03'].includes(error?.code);
 
-/** Connection loss, shutdown and lack of resources in PostgreSQL; a full, busy or failing disk in SQLite. */
-const OUTAGE_CODE = /^(08|53|57P|SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
+export const isDiskFull = (error) => ['53100', 'SQLITE_FULL'].includes(error?.code);
+
+/** Connection loss, shutdown, time-outs and lack of resources in PostgreSQL; a full, busy or failing disk in SQLite. */
+const OUTAGE_CODE =
+  /^(08|25P03|53|55P03|57P|SQLITE_(FULL|BUSY|IOERR|READONLY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND)/;
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered)/;
 
 export const isOutage = (error) => OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);

@@ -20,7 +20,8 @@ export async function lockCompany(tx, id) {
 }
 
 /** Runs `work(tx)` in a transaction while nothing else in the company is written. */
-export const inCompany = (db, companyId, work) => db.transact(work, { locks: `select ${exclusive(companyId)}` });
+export const inCompany = (db, companyId, work) =>
+  db.transact(work, { companyId, locks: `select ${exclusive(companyId)}` });
 
 /** `inCompany` for a request, and the usual way to write. The caller's access is checked again once the lock is held. */
 export const asCaller = (db, caller, work) =>
@@ -36,12 +37,12 @@ export const asCaller = (db, caller, work) =>
  */
 export function inVehicle(db, { company_id, driver_id, vehicle_id }, { read, write }) {
   const locks = `select ${shared(company_id)}, ${exclusive(`driver ${driver_id}`)}, ${exclusive(`vehicle ${vehicle_id}`)}`;
-  return db.transact(write, { locks, read, sharesCompany: db.isPostgres });
+  return db.transact(write, { companyId: company_id, locks, read, sharesCompany: db.isPostgres });
 }
 
 /** Runs `work(tx)` while nobody else can number the company's alerts. Submits carry on beside it. */
 export const inAlertNumbering = (db, companyId, work) =>
-  db.transact(work, { locks: `select ${shared(companyId)}, ${exclusive(numberingOf(companyId))}` });
+  db.transact(work, { companyId, locks: `select ${shared(companyId)}, ${exclusive(numberingOf(companyId))}` });
 
 /** The same locks for several companies, without waiting. @returns {Promise<string[]>} those whose locks were free */
 export async function tryAlertNumbering(tx, companyIds) {

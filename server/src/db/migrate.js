@@ -19,7 +19,7 @@ async function refuseOrphans(tx, migration) {
 }
 
 async function runPending(tx, migrations) {
-  if (tx.isPostgres) await sql`select pg_advisory_xact_lock(${sql.lit(LOCK)})`.execute(tx);
+  if (tx.isPostgres) await sql`set local lock_timeout = 0; select pg_advisory_xact_lock(${sql.lit(LOCK)})`.execute(tx);
   await sql`create table if not exists migrations (name text primary key)`.execute(tx);
   const done = (await tx.selectFrom('migrations').select('name').execute()).map((row) => row.name);
   const unknown = done.find((name) => !migrations.some((each) => each.name === name));

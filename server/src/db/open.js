@@ -1,8 +1,13 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
-import { asProblem, isDeadlock } from './errors.js';
+import { SECOND, backoffMs } from '#domain';
+
+import { limitEach } from '../core/turns.js';
+import { asProblem, isLockFailure } from './errors.js';
 import { loadMigrations, migrate } from './migrate.js';
+import { bytesOf } from './sizes.js';
 
 export const databaseFile = (dataDir) => path.join(dataDir, 'prestart.sqlite');
 
@@ -13,29 +18,59 @@ async function connect({ databaseUrl, dataDir, log }) {
   return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : ':memory:');
 }
 
-function transactionsOn(runTransaction) {
+/** Of PostgreSQL's ten connections. The rest of a company's transactions wait without one. */
+const CONNECTIONS_A_COMPANY = 7;
+/** Longer than PostgreSQL lets a frozen server keep its locks, and shorter than a phone waits. */
+const RETRY_FOR = 18 * SECOND;
+const RETRY_PAUSES = { first: 25, longest: 1.5 * SECOND, jitter: 0.5 };
+/** What a transaction counts as storing besides the rows of `insertRows` and `queueInsert`. */
+const OTHER_BYTES = 300;
+
+const addTo = (counts, key, amount) => counts.set(key, (counts.get(key) ?? 0) + amount);
+
+/** A transaction that meets a lock soon gives its connection back, so a stalled company can't use up the pool. */
+async function retryWhileLocked(attempt, until) {
+  for (let failures = 0; ; failures += 1) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!isLockFailure(error) || performance.now() > until) throw asProblem(error);
+      await sleep(backoffMs(failures, RETRY_PAUSES));
+    }
+  }
+}
+
+function transactionsOn(db, runTransaction) {
+  const inCompanysTurn = limitEach(CONNECTIONS_A_COMPANY);
+
   /**
    * Runs `work(tx, found)` in a transaction. Most writes go through locks.js, which sets the options.
    *
-   * `work` must query only through `tx`, because SQLite has one connection. Deleting a company or an account reaches
-   * rows in an order of its own, so PostgreSQL may undo a party to it, and `work` is then run again. What it does
-   * outside the database therefore belongs in `tx.afterCommit(hook)`, whose hooks are awaited in turn.
+   * `work` must query only through `tx`, because SQLite has one connection. On PostgreSQL, a transaction that has to
+   * wait for a lock is undone, and `work` is then run again. What it does outside the database therefore belongs in
+   * `tx.afterCommit(hook)`, whose hooks are awaited in turn.
    * @param {object} [options]
+   * @param {string} [options.companyId] whose connections it uses, and whose storage
    * @param {string} [options.locks] SQL that PostgreSQL runs first
    * @param {(tx: object) => Promise<unknown>} [options.read] gives `found`. It must not write, since it shares a round
    *   trip with `begin` and the locks.
    */
-  return async function transact(work, options = {}) {
-    const { locks, read = async () => {}, sharesCompany = false, retries = 2 } = options;
-    const hooks = [];
-    const extras = { sharesCompany, afterCommit: (hook) => hooks.push(hook) };
-    let result;
-    try {
-      result = await runTransaction({ locks, read, write: (tx, found) => work(Object.assign(tx, extras), found) });
-    } catch (error) {
-      if (isDeadlock(error) && retries > 0) return transact(work, { ...options, retries: retries - 1 });
-      throw asProblem(error);
+  return async function transact(work, { companyId, locks, read = async () => {}, sharesCompany = false } = {}) {
+    async function attempt() {
+      const [hooks, stored] = [[], new Map(companyId && [[companyId, OTHER_BYTES]])];
+      const extras = {
+        companyId,
+        sharesCompany,
+        afterCommit: (hook) => hooks.push(hook),
+        countStored: (rows, owner = companyId) => owner && addTo(stored, owner, bytesOf(rows)),
+      };
+      const write = (tx, found) => work(Object.assign(tx, extras), found);
+      return { result: await runTransaction({ locks, read, write }), hooks, stored };
     }
+    const until = performance.now() + RETRY_FOR;
+    const run = () => retryWhileLocked(attempt, until);
+    const { result, hooks, stored } = await (db.isPostgres && companyId ? inCompanysTurn(companyId, run) : run());
+    for (const [owner, bytes] of stored) addTo(db.storedBytes, owner, bytes);
     for (const hook of hooks) await hook();
     return result;
   };
@@ -43,12 +78,13 @@ function transactionsOn(runTransaction) {
 
 /**
  * A migrated database: PostgreSQL with a URL, a SQLite file with a folder, else SQLite in memory. It is a Kysely
- * instance with `isPostgres`, the driver's own `pool` or `sqlite`, and `transact(work)`.
+ * instance with `isPostgres`, the driver's own `pool` or `sqlite`, `transact(work)`, and in `storedBytes` what
+ * each company has stored since storage/usage.js last saved that.
  * @param {{databaseUrl?: string, dataDir?: string, log?: object, migrations?: object[]}} options all migrations by default
  */
 export async function openDatabase(options = {}) {
   const { db, runTransaction } = await connect(options);
-  db.transact = transactionsOn(runTransaction);
+  Object.assign(db, { transact: transactionsOn(db, runTransaction), storedBytes: new Map() });
   try {
     await migrate(db, options.migrations ?? (await loadMigrations()));
   } catch (error) {

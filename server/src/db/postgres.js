@@ -6,6 +6,12 @@ import { together } from './together.js';
 const { INT8, TIMESTAMPTZ } = pg.types.builtins;
 const READERS = { [INT8]: Number, [TIMESTAMPTZ]: (text) => new Date(text).toISOString() };
 
+// A server that freezes in a transaction keeps its locks until PostgreSQL hangs up on it. Its other transactions stop
+// waiting well before that, or each would take those locks in turn and keep them as long again.
+const TIMEOUTS =
+  "set idle_in_transaction_session_timeout = '10s'; set tcp_user_timeout = '10s'; set lock_timeout = '5s'";
+const BEGIN = "begin; set local lock_timeout = '200ms'";
+
 const kyselyOn = (pool, extras) =>
   Object.assign(new Kysely({ dialect: new PostgresDialect({ pool }) }), { isPostgres: true }, extras);
 
@@ -64,7 +70,7 @@ const transactionsOn =
     const session = sessionOn(client);
     let connectionFault;
     try {
-      const [, found] = await together([session.run({ sql: locks ? `begin; ${locks}` : 'begin' }), read(session.tx)]);
+      const [, found] = await together([session.run({ sql: locks ? `${BEGIN}; ${locks}` : BEGIN }), read(session.tx)]);
       const result = await write(session.tx, found);
       await session.commit();
       return result;
@@ -85,7 +91,9 @@ export function connectPostgres(connectionString, log) {
   });
   // A connection that drops fails its own query; left unheard, its error event would also end the process.
   const reportLoss = (err) => log?.warn({ err }, 'database connection lost');
-  pool.on('error', () => {}).on('connect', (client) => client.on('error', reportLoss));
+  pool
+    .on('error', () => {})
+    .on('connect', (client) => client.on('error', reportLoss).query(TIMEOUTS).catch(reportLoss));
   const runPrepared = async ({ name, sql }, values) => (await pool.query({ name, text: sql, values })).rows;
   return { db: kyselyOn(pool, { pool, runPrepared }), runTransaction: transactionsOn(pool) };
 }

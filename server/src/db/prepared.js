@@ -93,6 +93,7 @@ function insertsFor(table, rows, skipDuplicates) {
  * @returns {Promise<object[]>} that column of each row that went in
  */
 export async function insertRows(db, table, rows, { skipDuplicates } = {}) {
+  db.countStored?.(rows);
   const inserts = insertsFor(table, rows, skipDuplicates);
   return (await together(inserts.map(({ insert, values }) => insert(db, values)))).flat();
 }
@@ -102,5 +103,6 @@ export async function insertRows(db, table, rows, { skipDuplicates } = {}) {
  * its rows. If it fails, so does the whole transaction, with its error, so don't use it where you would catch that.
  */
 export function queueInsert(tx, table, rows) {
+  tx.countStored(rows);
   for (const { insert, values } of insertsFor(table, rows)) insert.queue(tx, values);
 }

@@ -88,6 +88,7 @@ export function connectSqlite(file) {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
   sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
   // Savepoints copy each page that they change, and would otherwise do so to a file.
   sqlite.pragma('temp_store = MEMORY');
   const statements = withStatementCache(sqlite);

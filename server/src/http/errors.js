@@ -1,5 +1,5 @@
 import { Problem, problem, problems } from '../core/problems.js';
-import { isOutage } from '../db/errors.js';
+import { isDiskFull, isOutage } from '../db/errors.js';
 import { UUID } from './jsonSchemas.js';
 
 const EXPLANATIONS = {
@@ -24,13 +24,15 @@ function problemOf(error) {
   if (error.statusCode === 413) return problems.tooLarge('That is more than the server takes in one request.');
   if (error.statusCode === 404) return problems.notFound('Route');
   if (error.statusCode < 500) return problem(400, 'invalid', `The request could not be read: ${error.message}`);
+  if (isDiskFull(error)) return problems.diskFull();
   return isOutage(error) ? problems.unavailable() : problems.serverFault();
 }
 
 /** Answers any error in the API's one shape. What went wrong inside goes only to the log. */
 export function sendError(error, request, reply) {
   const { status, code, message, extra } = problemOf(error);
-  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status >= 500 && !(status === 507 && error instanceof Problem))
+    request.log.error({ err: error }, 'request failed');
   if (extra?.retry_after_s) reply.header('retry-after', extra.retry_after_s);
   return reply.code(status).send({ error: { code, message, ...extra } });
 }

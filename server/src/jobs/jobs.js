@@ -22,6 +22,9 @@ export function createJobs({ log }) {
       return run;
     },
 
+    /** For a long pass to ask between its steps. */
+    isStopped: () => stopped,
+
     start() {
       for (const job of jobs) {
         job.timer = setInterval(job.run, job.everyMs);

@@ -74,7 +74,7 @@ export function changeCompany({ db, clock, alerts }, caller, id, { name, timezon
 }
 
 /** Call before a company's members are deleted, so that each can be told why their access has gone. */
-export async function noteCompanyDeleted(tx, id, now) {
+async function noteCompanyDeleted(tx, id, now) {
   const members = tx.selectFrom('members').where('company_id', '=', id);
   await noteDeletedTokens(
     tx,
@@ -86,15 +86,31 @@ export async function noteCompanyDeleted(tx, id, now) {
   await tx.updateTable('accounts').set({ company_deleted_at: now }).where('id', 'in', accounts).execute();
 }
 
-/** Everything in it goes, with its members' tokens. The answer is a new session, so the owner stays signed in. */
-export async function deleteCompany({ db, clock, alerts }, caller, id, { name }) {
+/**
+ * Takes a company away from its members at once, and leaves its records for storage/deletion.js to remove in steps.
+ * Needs the company's lock.
+ */
+export async function markCompanyDeleted(tx, id, now) {
+  await noteCompanyDeleted(tx, id, now);
+  const members = tx.selectFrom('members').select('id').where('company_id', '=', id);
+  for (const table of ['tokens', 'alert_deliveries']) {
+    await tx.deleteFrom(table).where('member_id', 'in', members).execute();
+  }
+  await tx.deleteFrom('invites').where('company_id', '=', id).where('status', '=', 'pending').execute();
+  const gone = { active: false, deactivated_at: now, auth_uid: null, phone: null };
+  await tx.updateTable('members').set(gone).where('company_id', '=', id).execute();
+  await tx.updateTable('companies').set({ deleted_at: now, client_id: null }).where('id', '=', id).execute();
+}
+
+/** The answer is a new session, so the owner stays signed in. */
+export async function deleteCompany({ db, clock, alerts, erase }, caller, id, { name }) {
   if (id !== caller.company.id) throw problems.notFound('Company');
   if (typeKey(name) !== typeKey(caller.company.name)) {
     throw problems.invalid({ name: `Company name must be typed in full: ${caller.company.name}.` });
   }
   return asCaller(db, caller, async (tx) => {
-    await noteCompanyDeleted(tx, id, toIso(clock.now()));
-    await tx.deleteFrom('companies').where('id', '=', id).execute();
+    await markCompanyDeleted(tx, id, toIso(clock.now()));
+    tx.afterCommit(erase);
     tx.afterCommit(() => alerts.closeStreams({ companyId: id }));
     return openSession(tx, caller, clock.now());
   });

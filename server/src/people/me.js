@@ -24,7 +24,9 @@ const contactsOf = prepared((db, p) =>
     .orderBy('created_at'),
 );
 
-const alertPosition = prepared((db, p) => db.selectFrom('members').select('alert_seq').where('id', '=', p.id));
+const alertPosition = prepared((db, p) =>
+  db.selectFrom('members').select('alert_seq').where('id', '=', p.id).where('auth_uid', 'is not', null),
+);
 
 async function describeMember(db, { member, company }, now) {
   const shifts = await shiftsUnderWay(db, company.id, { driverId: member.id });
@@ -115,6 +117,7 @@ export const deleteAccount = (deps, caller) =>
         await deactivate(tx, deps, member, { by: member, reason: 'The driver deleted their account.' });
       tx.afterCommit(() => deps.alerts.changed(member.company_id));
     }
+    tx.afterCommit(deps.erase);
     const theirs = (tokens) => tokens.where('account_id', '=', accountId);
     await noteDeletedTokens(tx, theirs, 'account_deleted', toIso(deps.clock.now()));
     await tx.updateTable('members').set({ phone: null }).where('phone', '=', phone).execute();

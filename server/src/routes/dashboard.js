@@ -35,12 +35,17 @@ const presentDriver = (shift) => ({
   position: shift.last_point_at && { lat: shift.last_lat, lng: shift.last_lng, recorded_at: shift.last_point_at },
 });
 
-export function dashboardRoutes(app, { db, clock }) {
+export function dashboardRoutes(app, { db, clock, storage }) {
   app.get('/dashboard', route('admin', "Today's counts, and where everyone on shift is"), async ({ caller }) => {
     const { id: companyId, timezone } = caller.company;
     const [counts] = await readCounts(db, { companyId, ...todayBounds(timezone, clock.now()) });
     const shifts = await shiftsUnderWay(db, companyId);
     const active_shifts = shifts.filter((shift) => shift.status === 'active').length;
-    return { active_shifts, ...counts, drivers: shifts.map(presentDriver) };
+    return {
+      active_shifts,
+      ...counts,
+      drivers: shifts.map(presentDriver),
+      storage_warning: storage.warningFor(companyId),
+    };
   });
 }

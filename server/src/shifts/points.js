@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { SPANS, isAccurate, isUnderWay, latestEnd, toIso } from '#domain';
 
-import { insertRows, prepared } from '../db/prepared.js';
+import { insertRows, prepared, queueInsert } from '../db/prepared.js';
 import { ownRecord } from '../http/access.js';
 import { withFullOffset } from '../http/jsonSchemas.js';
 
@@ -63,8 +63,7 @@ function rowsWithin(shift, id, points, now) {
   return rows;
 }
 
-async function storePoints(tx, caller, { id, points, now, alerts }, insert) {
-  const shift = ownRecord(caller, (await lockShift(tx, { id }))[0], 'Shift');
+async function storePoints(tx, shift, { id, points, now, alerts }, insert) {
   const added = await insert(tx, rowsWithin(shift, id, points, now));
   const outcome = { stored: added.length, shift_over: !isUnderWay(shift) };
   if (added.length === 0) return outcome;
@@ -74,13 +73,13 @@ async function storePoints(tx, caller, { id, points, now, alerts }, insert) {
   const newest = added.reduce((best, row) => (row.recorded_at < best.recorded_at ? best : row));
   const position = { last_lat: newest.lat, last_lng: newest.lng, last_point_at: newest.recorded_at };
   const hasNewer = shift.last_point_at > newest.recorded_at;
-  await noteTrack(tx, { ...(hasNewer ? shift : position), id, point_count: shift.point_count + added.length });
+  noteTrack.queue(tx, { ...(hasNewer ? shift : position), id, point_count: shift.point_count + added.length });
   return outcome;
 }
 
-async function insertAll(tx, rows) {
+function insertAll(tx, rows) {
   const all = [...rows.values()];
-  await insertRows(tx, 'location_points', all);
+  queueInsert(tx, 'location_points', all);
   return all;
 }
 
@@ -95,8 +94,13 @@ async function insertNew(tx, rows) {
  * @returns {Promise<{stored: number, shift_over: boolean}>} `shift_over` tells a phone in a pocket to stop tracking
  */
 export async function addPoints({ db, clock, alerts }, caller, id, points) {
+  const options = { companyId: caller.company.id, read: (tx) => lockShift(tx, { id }) };
   const attempt = (insert) =>
-    db.transact((tx) => storePoints(tx, caller, { id, points, now: clock.now(), alerts }, insert));
+    db.transact(
+      (tx, [shift]) =>
+        storePoints(tx, ownRecord(caller, shift, 'Shift'), { id, points, now: clock.now(), alerts }, insert),
+      options,
+    );
   try {
     return await attempt(insertAll);
   } catch (error) {

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { DAY } from '#domain';
+
+import { assertRefused } from './support/client.js';
+import { makeFleet, startFleet } from './support/fleet.js';
+import { photoForm } from './support/photos.js';
+
+const TINY = { STORAGE_PER_NEW_COMPANY_MB: '1', STORAGE_DAILY_ALLOWANCE_MB: '1' };
+
+const assertWaits = (answer) => assertRefused(answer, 507, 'storage_full');
+
+/** A driver on shift with a fault, and ways to store more. A `bigCheck` takes about 300 KB. */
+async function working(fleet) {
+  const { server, owner, sam, kim, van, submit, check } = fleet;
+  const { shift, defects } = await submit(sam, { faults: { Mirrors: 'minor' } });
+  const point = () => ({ client_id: randomUUID(), lat: 1, lng: 1, recorded_at: server.clock.iso() });
+  function bigCheck(severity) {
+    const body = check({ vehicle: van, shift: null });
+    const fault = () => ({ client_id: randomUUID(), severity, description: 'x'.repeat(2000) });
+    Object.assign(body.answers[0], { value: 'fail', faults: Array.from({ length: 50 }, fault) });
+    return kim.try.post('/prestarts', body);
+  }
+  return {
+    ...fleet,
+    fault: defects[0],
+    bigCheck,
+    photo: () => sam.try.post(`/defects/${defects[0].id}/photos`, photoForm()),
+    points: () => sam.try.post(`/shifts/${shift.id}/points`, { points: [point()] }),
+    warning: async () => (await owner.get('/dashboard')).storage_warning?.reason,
+    /** Gives how many were taken before one had to wait. */
+    async fill(severity) {
+      for (let taken = 0; taken < 20; taken += 1) {
+        const answer = await bigCheck(severity);
+        await server.jobs.runNow();
+        if (answer.status !== 201) return (assertWaits(answer), taken);
+      }
+      assert.fail('Nothing had to wait.');
+    },
+  };
+}
+
+test('at its quota, a company’s photos and points wait first, then its checks, and last its Criticals', async (t) => {
+  const fleet = await working(await startFleet(t, { env: TINY, onDisk: true }));
+  const { server, clock, owner, photo, points, warning, bigCheck, fill } = fleet;
+  const other = await working(await makeFleet(server));
+  assert.equal(await warning(), undefined);
+  for (let count = 0; count < 5 && (await warning()) !== 'quota_reached'; count += 1) await bigCheck('minor');
+  await server.restart();
+  assert.equal(await warning(), 'quota_reached');
+  assertWaits(await photo());
+  assertWaits(await points());
+
+  assert.ok((await fill('minor')) > 0);
+  assert.ok((await fill('critical')) > 0);
+  await fleet.resolve(fleet.fault);
+  await owner.post('/alerts/read', { all: true });
+  assert.deepEqual([(await other.photo()).status, await other.warning()], [201, undefined]);
+
+  clock.advance(DAY);
+  await server.jobs.runNow();
+  assert.equal((await bigCheck('minor')).status, 201);
+  assertWaits(await photo());
+
+  // In use for a week, it is established, and has the full quota.
+  clock.advance(7 * DAY);
+  await server.jobs.runNow();
+  assert.deepEqual([(await photo()).status, await warning()], [201, undefined]);
+});
+
+test('near a full disk, photos and points wait while checks are stored, and owners and /health say so', async (t) => {
+  const env = { STORAGE_DAILY_ALLOWANCE_MB: '1', DATABASE_DISK_MB: '1000000', LOG_LEVEL: 'silent' };
+  const fleet = await working(await startFleet(t, { env, onDisk: true }));
+  const { server, photo, points, warning } = fleet;
+  const filler = await working(await makeFleet(server));
+  async function setReserve(bytes) {
+    server.config.storage.diskReserve = bytes;
+    await server.jobs.runNow();
+  }
+
+  await setReserve(Infinity);
+  assert.deepEqual([await warning(), (await server.anyone.get('/health')).disk], ['disk_low', 'low']);
+  assertWaits(await photo());
+  assertWaits(await points());
+  await filler.fill('critical');
+  await fleet.submit(fleet.kim, { faults: { Brakes: 'critical' }, shift: null });
+  await fleet.submit(fleet.kim, { vehicle: fleet.van });
+  await filler.owner.delete(`/companies/${filler.company.id}`, { name: filler.company.name });
+
+  await setReserve(0);
+  assert.deepEqual([await warning(), (await server.anyone.get('/health')).disk], [undefined, undefined]);
+  assert.deepEqual([(await photo()).status, (await points()).body.stored], [201, 1]);
+});
