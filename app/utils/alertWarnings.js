@@ -2,7 +2,7 @@ const ASK_OPERATOR = 'Tell whoever runs your server.';
 
 function failing(title, failure, when) {
   const whose = failure?.member_name ? ` for ${failure.member_name}` : '';
-  const cause = failure ? `Since ${when(failure.since)}: the gateway ${failure.problem}${whose}. ` : '';
+  const cause = failure ? `The gateway ${failure.problem}${whose}. First failure: ${when(failure.since)}. ` : '';
   return { tone: 'error', title, message: `${cause}A fault may not reach a closed phone. ${ASK_OPERATOR}` };
 }
 
@@ -22,7 +22,7 @@ const closedApp = ({ push }) => ({
   tone: 'warning',
   title: 'A closed app gets no alerts',
   message: push
-    ? 'No admin with fault alerts on has a device that takes push. Turn on notifications on one.'
+    ? 'No admin with fault alerts on has a device that takes push. Turn it on in Settings on one.'
     : 'Ask whoever runs your server to set up push or text messages.',
 });
 

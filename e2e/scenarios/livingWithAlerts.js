@@ -53,9 +53,10 @@ scenario('an admin sets when checks are due, and the alert opens those that are 
   );
 
   await world.advance(DAY);
-  await world.api.prestart(fleet, { shift: false });
   await world.runJobs();
-  await phone.openNotification('Not checked: 1 of 2 due');
+  await phone.openNotification('Not checked: 2 of 2 due');
+  await phone.see('Not checked (2)');
+  await world.api.prestart(fleet, { shift: false });
   await phone.see('Not checked (1)');
   await phone.see(/^Vehicle · /, { times: 1 });
   await phone.see(/^Vehicle · VAN456/);

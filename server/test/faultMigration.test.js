@@ -82,3 +82,11 @@ test("1.0.0's faults become facts that give the state they have, and one that it
   assert.deepEqual(stateOf(groups.swallowed), ['resolved minor 1', 'resolved minor 1', 'open critical 1']);
   assert.equal(rowOf(groups.swallowed[2]).follows, groups.swallowed[0].id);
 });
+
+test('reminders that had run out start again for each Major or Critical that is still unanswered', async (t) => {
+  const seen = (severity) => oldFault([[severity, 0]], { acknowledged: 1 })[0];
+  const open = (severity) => ({ ...seen(severity), status: 'open', acknowledged_at: null, acknowledged_by: null });
+  const db = await upgraded(t, [open('minor'), open('major'), open('critical'), seen('critical')]);
+  const reminders = await db.selectFrom('fault_reminders').select('severity').orderBy('severity').execute();
+  assert.deepEqual(reminders, [{ severity: 'critical' }, { severity: 'major' }]);
+});

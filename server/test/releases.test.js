@@ -35,6 +35,12 @@ for (const name of readdirSync(FIXTURES).filter((file) => file.endsWith('.json.g
     const owner = clientOf(server, release.token);
     assert.deepEqual(cutTo(release.answers, await readCompany(owner)), release.answers);
 
+    for (const group of ['faults', 'shifts']) {
+      const expected = (await owner.get('/alerts')).items.filter((alert) => alert.group === group);
+      assert.deepEqual((await owner.get(`/alerts?group=${group}`)).items, expected);
+      assert.ok(expected.length > 0);
+    }
+
     release.now += 16 * HOUR;
     await server.jobs.runNow();
     await server.alerts.settle();

@@ -1,4 +1,4 @@
-import { useWhen } from '../../hooks/common/useCompanyTime';
+import useCompanyTime from '../../hooks/common/useCompanyTime';
 import { counted } from '../../utils/counted';
 import { Icon, ListRow } from '../common';
 
@@ -14,11 +14,13 @@ function titleOf(run) {
 
 /** A run of starts and ends, latest first, as one row. With `isOpen` true or false, it unfolds in place. */
 export default function RunRow({ run, isOpen, timeOnly, onPress }) {
-  const when = useWhen(timeOnly);
+  const { day, time } = useCompanyTime();
   const unread = run.filter((alert) => !alert.read_at).length;
-  const span = [...new Set([run.at(-1), run[0]].map((alert) => when(alert.created_at)))].join(' to ');
+  const span = [...new Set([run.at(-1), run[0]].map((alert) => time(alert.created_at)))].join(' to ');
   const title = titleOf(run);
-  const details = [span, unread > 0 && `${unread} new`].filter(Boolean);
+  const details = [timeOnly ? span : `${day(run[0].created_at)}, ${span}`, unread > 0 && `${unread} new`].filter(
+    Boolean,
+  );
   const unfolds = isOpen !== undefined;
   return (
     <ListRow

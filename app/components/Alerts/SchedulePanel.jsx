@@ -30,7 +30,6 @@ export default function SchedulePanel({ schedule, onToggleDay, onTime }) {
               label={short}
               aria-label={name}
               aria-checked={isOn}
-              icon={isOn ? 'checkmark' : 'add'}
               selected={isOn}
               onPress={() => onToggleDay(day)}
             />

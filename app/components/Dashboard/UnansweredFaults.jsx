@@ -53,6 +53,6 @@ const EDGE = 2;
 const styles = StyleSheet.create({
   frame: { borderRadius: CORNER.xl, padding: EDGE },
   header: { paddingHorizontal: SPACE.lg - EDGE, paddingVertical: SPACE.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   rows: { borderRadius: CORNER.xl - EDGE, borderWidth: 0 },
 });

@@ -51,6 +51,7 @@ export default function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: SIZE.glove,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
