@@ -28,7 +28,8 @@ export const awaitsReading = (shift, now) =>
  * Why a pre-start can't put its vehicle on the road at a time, or null: a key of SHIFT_REFUSALS.
  * @param {object} start
  * @param {string} start.at
- * @param {{status: string, submitted_at: string}} start.prestart
+ * @param {{status: string, submitted_at: string, raised_to_unfit?: boolean}} start.prestart `raised_to_unfit` if only
+ *   an item's lowest severity made it unfit, which its phone may not have known
  * @param {boolean} [start.hasHappened] the phone already let the driver go, so it is recorded whatever stood in its way
  * @param {boolean} [start.vehicleUnfit]
  * @param {boolean} [start.vehicleArchived]
@@ -39,7 +40,7 @@ export const awaitsReading = (shift, now) =>
  * @param {boolean} [start.vehicleDrivenSince] the vehicle has been on a shift since the pre-start
  */
 export function startRefusal({ at, prestart, ...start }) {
-  if (prestart.status === 'unfit') return 'vehicle_unfit';
+  if (prestart.status === 'unfit' && !(start.hasHappened && prestart.raised_to_unfit)) return 'vehicle_unfit';
   if (start.hasHappened) return null;
   if (start.vehicleTowed) return 'vehicle_towed';
   if (start.vehicleUnfit) return 'vehicle_unfit';

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { MINUTE } from '#domain';
+
 import { assertRefused } from './support/client.js';
-import { startFleet } from './support/fleet.js';
+import { alertKinds, startFleet } from './support/fleet.js';
 
 const ITEMS = [
   { section: 'Outside', label: 'Tread', kind: 'number', unit: 'mm', min: 1.5, allow_na: true },
@@ -81,26 +83,67 @@ test('a reading is kept with the range that it was judged by, and a Pass outside
   assert.deepEqual([value, reading, unit, min], ['fail', 0, 'mm', 1.5]);
 });
 
-test('a severity below its item’s lowest is raised, but Still there keeps the office’s grading', async (t) => {
+/** A fault on the brakes, whose lowest severity is Critical, that the office has graded Minor. */
+async function withSqueal(t) {
   const fleet = await fleetWithKinds(t);
-  const submit = async (fault) =>
-    (await submitter(fleet)({}, { faults: { Brakes: { severity: 'minor', ...fault } } })).body;
-  const first = await submit();
-  assert.deepEqual(
-    [first.prestart.status, first.defects[0].severity, first.shift_refused],
-    ['unfit', 'critical', 'vehicle_unfit'],
-  );
+  const submit = async (fault, fields) =>
+    (await submitter(fleet)({}, { faults: { Brakes: { severity: 'minor', ...fault } }, ...fields })).body;
+  const [{ id }] = (await submit()).defects;
+  const regrade = { client_id: randomUUID(), kind: 'regrade', severity: 'minor', note: 'A squeal' };
+  const squeal = await fleet.owner.post(`/defects/${id}/events`, regrade);
+  fleet.clock.advance(MINUTE);
+  return { ...fleet, submit, squeal };
+}
 
-  const [{ id }] = first.defects;
-  await fleet.owner.post(`/defects/${id}/events`, {
-    client_id: randomUUID(),
-    kind: 'regrade',
-    severity: 'minor',
-    note: 'A squeal',
+test('a severity below its item’s lowest is raised, but Still there keeps the office’s grading', async (t) => {
+  const { submit, squeal, truck, vehicleNow } = await withSqueal(t);
+  assert.equal(squeal.reported_severity, 'critical');
+  assert.equal((await submit({ repeat_of: squeal.id }, { shift: null })).prestart.status, 'failed');
+  assert.equal((await vehicleNow(truck)).condition, 'faulted');
+  const { prestart, shift_refused } = await submit({ repeat_of: squeal.id, worse: true });
+  assert.deepEqual([prestart.status, shift_refused], ['unfit', 'vehicle_unfit']);
+});
+
+const NOT_STILL_THERE = {
+  'names nothing': () => ({ repeat_of: randomUUID() }),
+  'is more serious': ({ squeal }) => ({ repeat_of: squeal.id, severity: 'major' }),
+  'was seen after the repair': async ({ squeal, resolve, clock }) => {
+    await resolve(squeal);
+    clock.advance(MINUTE);
+    return { repeat_of: squeal.id };
+  },
+};
+
+for (const [how, arrange] of Object.entries(NOT_STILL_THERE)) {
+  test(`a repeat that ${how} is raised to its item’s lowest`, async (t) => {
+    const fleet = await withSqueal(t);
+    const { prestart, defects, shift_refused } = await fleet.submit(await arrange(fleet));
+    assert.deepEqual(
+      [prestart.status, prestart.worst_severity, defects[0].severity, shift_refused],
+      ['unfit', 'critical', 'critical', 'vehicle_unfit'],
+    );
   });
-  assert.equal((await submit({ repeat_of: id })).prestart.status, 'failed');
-  assert.equal((await fleet.vehicleNow(fleet.truck)).condition, 'faulted');
-  assert.equal((await submit({ repeat_of: id, worse: true })).prestart.status, 'unfit');
+
+  test(`a repeat on the road that ${how} is raised too, and its driver is told`, async (t) => {
+    const fleet = await withSqueal(t);
+    const { sam, squeal } = fleet;
+    const { shift } = await fleet.submit({ repeat_of: squeal.id });
+    const report = { client_id: randomUUID(), shift_id: shift.id, item_key: squeal.item_key, description: 'Squeals' };
+    const defect = await sam.post('/defects', { ...report, severity: 'minor', ...(await arrange(fleet)) });
+    assert.deepEqual([defect.severity, (await alertKinds(sam)).at(-1)], ['critical', 'vehicle_unfit']);
+  });
+}
+
+test('a shift that a phone started is recorded, and flagged, if only a raised severity made its check unfit', async (t) => {
+  const { submit, sam, clock } = await withSqueal(t);
+  async function startOffline(severity) {
+    const { prestart } = await submit({ severity }, { shift: null });
+    const start = { client_id: randomUUID(), prestart_id: prestart.id, start_at: clock.iso() };
+    assertRefused(await sam.try.post('/shifts', start), 409, 'vehicle_unfit');
+    return sam.try.post('/shifts', { ...start, started_offline: true });
+  }
+  assert.deepEqual((await startOffline('major')).body.flags, ['unfit_vehicle']);
+  assertRefused(await startOffline('critical'), 409, 'vehicle_unfit');
 });
 
 test('a check without a reading or a photo that it owes is stored, and flagged', async (t) => {

@@ -67,6 +67,20 @@ export const findDefect = async (db, id) => (await defectById(db, { id }))[0];
 
 export const findRoot = async (db, defect) => (defect.repeat_of ? findDefect(db, defect.repeat_of) : defect);
 
+/**
+ * The fault that a report names: for a duplicate, the one that was kept. It may not have arrived yet, as after a
+ * restore, and then only its id is known. Another vehicle's is passed over.
+ * @returns {Promise<{root?: object, id: string|null}>}
+ */
+export async function namedFault(tx, vehicleId, { repeat_of }) {
+  const named = repeat_of && (await findDefect(tx, repeat_of));
+  if (!named) return { id: repeat_of };
+  if (named.vehicle_id !== vehicleId) return { id: null };
+  let root = await findRoot(tx, named);
+  while (root.duplicate_of) root = await findDefect(tx, root.duplicate_of);
+  return { root, id: root.id };
+}
+
 const queryByColumn = preparedByShape();
 
 /** The reports whose `prestart_id`, `shift_id` or `repeat_of` is this id, oldest first. */

@@ -6,7 +6,7 @@ import { timesReceivedAt } from '../records/evidence.js';
 import { reflagShiftsOn } from '../shifts/review.js';
 import { adminEvent, driverEvents } from './events.js';
 import { cachedColumns, firstFact, storeFact } from './facts.js';
-import { findDefect, findRoot, presentReport } from './queries.js';
+import { findDefect, namedFault, presentReport } from './queries.js';
 
 /**
  * A fault from a request, with what was typed tidied and its time checked.
@@ -16,8 +16,15 @@ export function readFault(fault, { path, at, now }) {
   const times = timesReceivedAt(now);
   const [id, named] = [fault.client_id.toLowerCase(), fault.repeat_of?.toLowerCase()];
   const repeat_of = named && named !== id ? named : null;
+  const { description, severity } = readForm(
+    faultSchema,
+    { description: fault.description, severity: fault.severity },
+    path,
+  );
   return {
-    ...readForm(faultSchema, { description: fault.description, severity: fault.severity }, path),
+    description,
+    severity,
+    given_severity: severity,
     id,
     repeat_of,
     worse: Boolean(repeat_of && fault.worse),
@@ -25,20 +32,6 @@ export function readFault(fault, { path, at, now }) {
     created_at: times.take('created_at', fault.created_at ?? at),
     times,
   };
-}
-
-/**
- * The fault that a report names: for a duplicate, the one that was kept. It may not have arrived yet, as after a
- * restore, and then only its id is known. Another vehicle's is passed over.
- * @returns {Promise<{root?: object, id: string|null}>}
- */
-async function namedFault(tx, source, { repeat_of }) {
-  const named = repeat_of && (await findDefect(tx, repeat_of));
-  if (!named) return { id: repeat_of };
-  if (named.vehicle_id !== source.vehicle_id) return { id: null };
-  let root = await findRoot(tx, named);
-  while (root.duplicate_of) root = await findDefect(tx, root.duplicate_of);
-  return { root, id: root.id };
 }
 
 const rowOf = (source, fault, named) => ({
@@ -95,7 +88,7 @@ function reportEvents(row, kind) {
 }
 
 async function storeReport(tx, source, fault) {
-  const named = await namedFault(tx, source, fault);
+  const named = await namedFault(tx, source.vehicle_id, fault);
   const kind = placeReport(named.root, fault);
   const report = rowOf(source, fault, named.root);
   const row =
@@ -106,12 +99,16 @@ async function storeReport(tx, source, fault) {
   return { kind, row: row.repeat_of ? await findDefect(tx, row.id) : Object.assign(row, source.names) };
 }
 
-/** Anyone else who is driving the vehicle is told that it is unfit. Their shift is theirs to end. */
-async function warnDrivers(tx, source, rows) {
+/** Whether its driver gave one of these faults as Critical, and so knows that the vehicle is unfit. */
+export const gaveCritical = (faults) => faults.some((fault) => fault.given_severity === 'critical');
+
+/** Whoever is driving the vehicle is told that it is unfit, unless they said so. Their shift is theirs to end. */
+async function warnDrivers(tx, source, faults, rows) {
   const critical = rows.findLast((row) => row.reported_severity === 'critical' && !row.resolved_at);
   if (!critical) return [];
   const { severity, worst_description: description, created_at: occurred_at } = critical;
-  return driverEvents(tx, critical, { kind: 'vehicle_unfit', severity, description, occurred_at }, source.driver_id);
+  const news = { kind: 'vehicle_unfit', severity, description, occurred_at };
+  return driverEvents(tx, critical, news, gaveCritical(faults) ? source.driver_id : null);
 }
 
 /**
@@ -127,7 +124,7 @@ export async function reportFaults(tx, source, faults) {
     rows.push(row);
     events.push(...reportEvents(row, kind));
   }
-  events.push(...(await warnDrivers(tx, source, rows)));
+  events.push(...(await warnDrivers(tx, source, faults, rows)));
   const [since] = rows.flatMap((row) => (row.reported_severity === 'critical' ? row.created_at : [])).sort();
   if (since) events.push(...(await reflagShiftsOn(tx, source.vehicle_id, since)));
   return { defects: rows.map(presentReport), events };

@@ -9,6 +9,7 @@ import { readForm } from '../http/forms.js';
 import { createOnce } from '../http/idempotency.js';
 import { lateWorkFlags } from '../records/evidence.js';
 import { findShift } from '../shifts/queries.js';
+import { raiseLoneRepeat } from './lowestSeverity.js';
 import { findDefect, presentReport } from './queries.js';
 import { readFault, reportFaults } from './report.js';
 
@@ -30,7 +31,7 @@ async function findPlace(tx, caller, body) {
   if (shift || !vehicleId) ownRecord(caller, shift, 'Shift');
   const vehicle = await tx
     .selectFrom('vehicles')
-    .select(['id', 'company_id', 'registration', 'name'])
+    .select(['id', 'company_id', 'registration', 'name', 'type'])
     .where('id', '=', vehicleId ?? shift.vehicle_id)
     .executeTakeFirst();
   return { shiftId, shift, vehicle: inOwnCompany(caller, vehicle, 'Vehicle') };
@@ -61,7 +62,7 @@ export function reportAlone({ db, clock, alerts }, caller, body) {
           flags: flagsOf(member, shift, fault),
           names: { driver_name: member.display_name, registration: vehicle.registration, vehicle_name: vehicle.name },
         };
-        const { defects, events } = await reportFaults(tx, source, [fault]);
+        const { defects, events } = await reportFaults(tx, source, [await raiseLoneRepeat(tx, vehicle, fault)]);
         await alerts.raise(tx, company.id, events);
         return defects[0];
       }),

@@ -67,7 +67,7 @@ function readFaults({ fault, faults }, path, { item, ids, at, now }) {
       if (ids.has(read.id))
         throw problems.invalid({ [`${faultPath}client_id`]: 'Each fault needs its own client_id.' });
       ids.add(read.id);
-      // Still there repeats the office's own grading, which may be below the item's lowest.
+      // What may be only Still there is left for raiseRepeats.
       const isStillThere = read.repeat_of && !read.worse;
       return { ...read, item, severity: isStillThere ? read.severity : raisedSeverity(item, read.severity) };
     });

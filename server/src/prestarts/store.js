@@ -3,9 +3,10 @@ import { checkFlags, prestartStatus, worstSeverity } from '#domain';
 import { problems } from '../core/problems.js';
 import { prepared, queueInsert } from '../db/prepared.js';
 import { together } from '../db/together.js';
+import { raiseRepeats } from '../defects/lowestSeverity.js';
 import { knownFaults, notePasses } from '../defects/passes.js';
 import { markRepairsSeen } from '../defects/repairs.js';
-import { reportFaults } from '../defects/report.js';
+import { gaveCritical, reportFaults } from '../defects/report.js';
 import { lateWorkFlags } from '../records/evidence.js';
 import { noteRefusal } from '../records/prestarts.js';
 import { meterOfCheck, recordCheck } from '../records/readings.js';
@@ -32,9 +33,10 @@ export async function readContext(tx, { ids, check }) {
   return { subjects, known };
 }
 
-function prestartRow({ ids, body, template, check, faults, now }, { vehicle, late, repairs_seen }) {
+function prestartRow({ ids, body, template, check, now }, { vehicle, faults, late, repairs_seen }) {
   const { answers, duration_ms, times } = check;
-  const status = prestartStatus(answers);
+  const worst_severity = worstSeverity(faults.map((fault) => fault.severity));
+  const status = worst_severity === 'critical' ? 'unfit' : prestartStatus(answers);
   return {
     id: ids.id,
     company_id: ids.company_id,
@@ -51,7 +53,8 @@ function prestartRow({ ids, body, template, check, faults, now }, { vehicle, lat
     duration_ms,
     declared: body.declared ?? false,
     fault_count: faults.length,
-    worst_severity: worstSeverity(faults.map((fault) => fault.severity)),
+    worst_severity,
+    raised_to_unfit: status === 'unfit' && !gaveCritical(faults),
     shift_refused: null,
     repairs_seen,
     repairs_signed: Boolean(body.repairs_signed && body.declared) && repairs_seen.length > 0,
@@ -78,12 +81,13 @@ const sourceOf = ({ id, company_id, driver_id, vehicle_id, received_at }, names,
  * @param {object} [startChecks] if they have been read, and this check's faults can't change them
  */
 export async function storeSubmit(tx, alerts, submission, { subjects, known }, startChecks) {
-  const { ids, body, template, check, faults, now } = submission;
+  const { ids, body, template, check, now } = submission;
   const { driver_name, registration, vehicle_name, towed, deactivated_at } = subjects;
   const names = { driver_name, registration, vehicle_name };
   const late = lateWorkFlags(deactivated_at, check.submitted_at);
+  const faults = await raiseRepeats(tx, ids.vehicle_id, submission.faults);
   const repairs_seen = await markRepairsSeen(tx, ids.vehicle_id, body.repairs_seen ?? []);
-  const row = prestartRow(submission, { vehicle: subjects, late, repairs_seen });
+  const row = prestartRow(submission, { vehicle: subjects, faults, late, repairs_seen });
 
   queueInsert(tx, 'prestarts', [row]);
   insertAnswers(tx, row.id, check.answers);

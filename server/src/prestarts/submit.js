@@ -1,4 +1,4 @@
-import { isDelayed, toIso } from '#domain';
+import { isDelayed, raisedSeverity, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { inCompany, inVehicle } from '../db/locks.js';
@@ -12,7 +12,7 @@ import { readContext, storeSubmit } from './store.js';
 
 /** A Critical fault, and a shift that has already begun or that tows something, can change other drivers' shifts. */
 const mayAffectOthers = ({ body: { shift }, faults }) =>
-  faults.some((fault) => fault.severity === 'critical') ||
+  faults.some((fault) => raisedSeverity(fault.item, fault.severity) === 'critical') ||
   Boolean(shift?.started_offline || shift?.end || shift?.trailers?.length);
 
 /**

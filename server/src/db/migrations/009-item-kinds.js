@@ -1,7 +1,9 @@
 export async function up({ schema }) {
   await schema.alterTable('template_items').addColumn('settings', 'json').execute();
-  await schema
-    .alterTable('prestarts')
-    .addColumn('repairs_signed', 'boolean', (column) => column.notNull().defaultTo(false))
-    .execute();
+  for (const name of ['repairs_signed', 'raised_to_unfit']) {
+    await schema
+      .alterTable('prestarts')
+      .addColumn(name, 'boolean', (column) => column.notNull().defaultTo(false))
+      .execute();
+  }
 }
