@@ -8,7 +8,7 @@ import { accountErased } from './events';
  * @property {'active'|'deactivated'|'leaving'|'expired'} state `leaving` is signed out with its token kept only to
  *   finish uploading; `expired` had a 401, and its queue waits for the same member to sign in again
  * @property {object} [me] the last answer of GET /me
- * @property {boolean} [deleted] the server has said that this expired account, or its company, was deleted
+ * @property {'account'|'company'} [deleted] what the server has said was deleted
  * @property {boolean} [deviceRemoved] the server has stopped sending alerts to a leaving account
  */
 
@@ -29,6 +29,9 @@ const session = createSlice({
     },
     clockMeasured(state, { payload }) {
       state.clockOffset = payload;
+    },
+    clockWatched(state, { payload }) {
+      state.clockWatch = payload;
     },
     signedIn(state, { payload: { account, server, me } }) {
       const previous = state.accounts[state.current];
@@ -60,6 +63,7 @@ export const {
   accessWithdrawn,
   accountClosed,
   clockMeasured,
+  clockWatched,
   deviceRemoved,
   profileLoaded,
   serverChosen,

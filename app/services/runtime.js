@@ -41,7 +41,7 @@ export async function startRuntime(device) {
   const onRefused = () => recovery.checkAll();
 
   const tokens = createTokenVault(secrets);
-  const clock = createClock({ store, deviceNow });
+  const clock = createClock({ store, deviceNow, steadyNow: device.steadyNow });
   const sentLog = createSentLog({ keyValueStore, clock });
   const { reads, closeReads } = createMemberReads({ store, keyValueStore, report, onMemberChange });
   const connection = createConnection({ store, clock, timers, defaultServer, onReachable });

@@ -199,3 +199,12 @@ test('an end that the clock puts before the start is flagged', async (t) => {
   const { shift } = await submit(sam, { shift: { ...OFFLINE, end: ending({ end_at: clock.iso(-HOUR) }) } });
   assert.deepEqual(shift.flags, ['clock']);
 });
+
+test('an end from a phone that saw its clock go back is flagged, with its start or after it', async (t) => {
+  const { clock, sam, submit, ending, endShift } = await startFleet(t);
+  const carried = await submit(sam, { shift: { ...OFFLINE, end: ending({ clock_set_back: true }) } });
+  const { shift } = await submit(sam);
+  clock.advance(HOUR);
+  const ended = await endShift(sam, shift, { clock_set_back: true });
+  assert.deepEqual([carried.shift.flags, ended.flags, ended.end_at], [['clock'], ['clock'], clock.iso()]);
+});

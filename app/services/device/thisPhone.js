@@ -21,6 +21,7 @@ export const thisPhone = () => ({
   defaultServer: defaultServer(),
   report: crashReporter.record,
   deviceNow: () => Date.now(),
+  steadyNow: () => performance.now(),
   setTimeout: (action, ms) => setTimeout(action, ms),
   clearTimeout: (timer) => clearTimeout(timer),
 });

@@ -44,9 +44,12 @@ export function createScheduler({
     await Promise.all([load(vehiclesQuery), load(templatesQuery)]);
   }
 
+  const watchClock = () => selectActiveShift(state()) && clock.watch();
+
   const refresh = oneAtATime(async () => {
     if (!account() || isStopped()) return;
     timers.after('refresh', REFRESH_EVERY, () => inFront && refresh());
+    watchClock();
     recovery.checkLatest();
     const results = await Promise.allSettled([
       refreshProfile(),
@@ -92,6 +95,7 @@ export function createScheduler({
 
   function onForeground(front) {
     inFront = front;
+    watchClock();
     if (front) {
       connection.probeAll();
       catchUp();
@@ -131,6 +135,7 @@ export function createScheduler({
         onNetworkChange(connection.probeAll),
         onForegroundChange(onForeground),
         pointStore.subscribe(() => {
+          watchClock();
           timers.fireOverdue();
           outbox.noticePoints();
         }),

@@ -61,6 +61,7 @@ export function createBarePhone({ line, time, photoBytes }) {
       defaultServer: line.address,
       report: (error) => phone.reported.push(error),
       deviceNow: () => time.now() + phone.clockError,
+      steadyNow: time.now,
       setTimeout: time.setTimeout,
       clearTimeout: time.clearTimeout,
     };

@@ -5,7 +5,7 @@ const MEANINGS = {
   conflict: 'This shift overlaps another of the same driver, vehicle or trailer.',
   unfit_vehicle: 'This shift set off with a vehicle that had an unresolved Critical fault.',
   archived_vehicle: 'This shift set off with a vehicle that had been archived.',
-  clock: 'The phone’s clock was wrong, so a time that could not be true was replaced.',
+  clock: 'The phone’s clock was wrong or was set back, so a time on this record may not be when it happened.',
   after_deactivation: 'This reached the office after the driver was deactivated.',
   incomplete: 'This check lacks a reading or a photo that its checklist asks for.',
 };

@@ -4,10 +4,12 @@ import { flag, listOf, objectOf, odometer, time, typed, uuid, writeId } from '..
 
 const between = (minimum, maximum) => ({ type: 'number', minimum, maximum });
 
+const driversEnd = { client_id: writeId, end_odometer: odometer, clock_set_back: flag };
+
 const startOptions = {
   location_available: flag,
   started_offline: flag,
-  end: objectOf({ end_at: time }, { client_id: writeId, end_odometer: odometer }),
+  end: objectOf({ end_at: time }, driversEnd),
   trailers: listOf(objectOf({ client_id: writeId, prestart_id: uuid }), MOST_TRAILERS),
 };
 
@@ -18,7 +20,7 @@ export const startBody = objectOf({ client_id: uuid, prestart_id: uuid }, { star
 
 export const endBody = objectOf(
   {},
-  { client_id: writeId, end_at: time, end_odometer: odometer, reason: typed('Why an admin ends it, with no odometer') },
+  { ...driversEnd, end_at: time, reason: typed('Why an admin ends it, with no odometer') },
 );
 
 export const correctionBody = objectOf(

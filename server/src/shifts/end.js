@@ -7,7 +7,7 @@ import { isAdmin } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
 import { changeShift } from './change.js';
-import { doubts, madeBy } from './facts.js';
+import { doubts, madeBy, setBackFlags } from './facts.js';
 import { findShift, shiftsUnderWay } from './queries.js';
 import { addFacts } from './review.js';
 
@@ -31,7 +31,8 @@ function driverEnd(shift, member, body, now) {
   const isSame = (end) => end.end_odometer === end_odometer && (end.at === at || !body.end_at || times.reported);
   if (shift.facts.some((fact) => fact.kind === 'driver_end' && isSame(fact))) return null;
   const id = body.client_id ?? randomUUID();
-  return { id, kind: 'driver_end', at, end_odometer, ...madeBy(member, now), ...doubts(times, late) };
+  const doubted = doubts(times, [...late, ...setBackFlags(body)]);
+  return { id, kind: 'driver_end', at, end_odometer, ...madeBy(member, now), ...doubted };
 }
 
 const adminEnd = ({ by, reason, now }, id) => ({ id, kind: 'admin_end', at: now, reason, ...madeBy(by, now) });

@@ -40,8 +40,11 @@ export function storeNewFacts(tx, before, after) {
 /** The fields of a fact that a member made. */
 export const madeBy = (member, now) => ({ by_id: member.id, by_name: member.display_name, received_at: now });
 
+/** The flags of an end whose phone saw its own clock go back. */
+export const setBackFlags = (end) => (end.clock_set_back ? ['clock'] : []);
+
 /** The fields that say what was doubted about a fact, if anything was. */
-export function doubts(times, lateFlags = []) {
-  const flags = [...times.flags, ...lateFlags];
+export function doubts(times, moreFlags = []) {
+  const flags = [...new Set([...times.flags, ...moreFlags])];
   return withoutBlanks({ flags: flags.length > 0 ? flags : null, reported_times: times.reported });
 }
