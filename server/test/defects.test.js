@@ -28,6 +28,14 @@ test('a defect only moves forward, needs a note to resolve, and its driver hears
   assert.deepEqual(await alertKinds(sam), ['fault_acknowledged', 'fault_resolved']);
 });
 
+test('an admin whose second resolution has other words is told that the first stands', async (t) => {
+  const { owner, sam, report, step } = await startReporting(t);
+  const defect = await report(sam, 'minor');
+  const resolveAs = (note) => step(owner, defect, 'resolved', note, { client_id: randomUUID() });
+  assert.deepEqual([(await resolveAs('New glass')).status, (await resolveAs('New glass')).status], [200, 200]);
+  assertRefused(await resolveAs('Whole mirror replaced'), 409, 'already_resolved');
+});
+
 test('of two admins resolving an open defect at once, one records both steps and the other sees who', async (t) => {
   const { owner, sam, join, report, step } = await startReporting(t);
   const admins = [owner, await join('admin', 'Ada')];

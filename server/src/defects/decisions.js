@@ -62,8 +62,9 @@ export const changeStatus = (deps, caller, id, body) =>
   onFault(deps, caller, id, async (tx, root, made) => {
     const { status, base_revision } = body;
     if (root.status === 'resolved' && root.resolved_by === caller.member.id) {
-      if (status === 'resolved') return [];
-      throw problems.backwardStep(root.status);
+      if (status !== 'resolved') throw problems.backwardStep(root.status);
+      // A client that names its requests is told when other words came too late to be kept.
+      if (!body.client_id || body.resolution_note === root.resolution_note) return [];
     }
     if (status === 'open' && root.status === 'open') return [];
     if (status === 'open' && root.status === 'acknowledged') throw problems.backwardStep(root.status);
