@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { HOUR } from '#domain';
 import { scenario } from '#scenario';
 
-import { driverPhone } from '../support/driving.js';
+import { driverPhone, endShift } from '../support/driving.js';
 import { officePhone, openList } from '../support/office.js';
 
 const PROMPT = 'Your shift on ABC123 has no end reading';
@@ -116,7 +116,22 @@ scenario('a reading still counts when an admin ends the shift while the driver i
   await endForDriver(owner, shift);
   await world.eventually(() => assert.ok(phone.link.requests.includes(`GET /shifts/${shift.id}`)));
   await phone.tap('End shift now');
+  await phone.see('This shift had already ended');
+  await phone.see('Your end is kept on its record.');
   await world.eventually(async () => assert.equal((await owner.get(`/shifts/${shift.id}`)).end_odometer, 1200));
+});
+
+scenario('an end at 18 hours is told that the shift was closed, and is shown on its record', async (world) => {
+  const fleet = await world.api.fleet();
+  await world.api.prestart(fleet);
+  await world.advance(18 * HOUR);
+  const phone = await driverPhone(world, fleet.driver);
+  phone.link.cut();
+  await endShift(phone, 1200);
+  await phone.see('This shift was closed after 16 hours');
+  phone.link.restore();
+  await phone.tap(/^Shift · ABC123/);
+  await phone.see(/^Sam Lee ended this shift on their phone, reading 1,200/);
 });
 
 scenario("an admin is not asked for a driver's reading", async (world) => {

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { HOUR, LIMITS, MINUTE, SECOND, toIso } from '#domain';
 
 import { POINTS_A_SHIFT } from '../src/shifts/points.js';
+import { streamOf } from './support/alerting.js';
 import { assertRefused } from './support/client.js';
 import { startFleet } from './support/fleet.js';
 
@@ -74,4 +75,19 @@ test('a batch and a shift each have a limit, and a bad point is named', async (t
     .execute();
   assert.equal((await send([at(2), at(3)])).body.stored, 1);
   assert.equal((await track()).length, LIMITS.pointsPerBatch + 1);
+});
+
+test("open screens hear of a shift's first point, and of a route that arrives after its end", async (t) => {
+  const { server, owner, sam, shift, at, send, endShift } = await onTheRoad(t);
+  async function isAnnounced(point) {
+    await server.jobs.runNow();
+    const stream = await streamOf(server, owner);
+    await send([point]);
+    await server.jobs.runNow();
+    await stream.until(() => stream.events.at(-1).event === 'comment');
+    return stream.named('changed').length > 0;
+  }
+  assert.deepEqual([await isAnnounced(at(10)), await isAnnounced(at(20))], [true, false]);
+  await endShift(sam, shift);
+  assert.deepEqual([await isAnnounced(at(30)), await isAnnounced(at(30))], [true, false]);
 });
