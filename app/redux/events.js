@@ -17,5 +17,5 @@ export const faultsDetached = createAction('faultsDetached');
 /** The driver gave up on refused items: `{items}`. */
 export const itemsDiscarded = createAction('itemsDiscarded');
 
-/** A member's account is gone from the server, and everything of theirs leaves the phone: `{account}`. */
+/** A member's account is gone from the server, and everything of theirs leaves the phone: `{account, keepsCriticals?}`. */
 export const accountErased = createAction('accountErased');

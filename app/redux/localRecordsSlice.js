@@ -2,13 +2,15 @@ import { DAY, isUnderWay, withShiftFacts } from '@prestart/domain';
 import { createSlice } from '@reduxjs/toolkit';
 
 import { accountErased, faultsDetached, itemsDiscarded, itemSent, workRecorded, workRequeued } from './events';
+import { isUnsentCritical } from '../utils/isUnsent';
 import { isAheadOf, mergeShift } from '../utils/mergeRecords';
 
 // The phone's own copy of what its drivers did, in the API's shapes, so that screens can show a record before the
 // server has it. Each entry also has `account`, and once the server has it `sent_at` and `sent_seq`. `seq` counts
 // the server's answers: a read that began at a given count already includes every entry sent up to it. A pre-start's
 // `unfit_seq` is the count at which the server last refused it a shift because the vehicle was unfit. A defect is
-// `relayed` when it is unsent, but the office has heard of it from a repeat that is as serious.
+// `relayed` when it is unsent, but the office has heard of it from a repeat that is as serious. One with no
+// `account` is an unsent Critical that outlived its driver's account, to keep its vehicle unfit until it is relayed.
 
 const TABLES = ['prestarts', 'shifts', 'defects'];
 const KEPT_AFTER_SENDING = 3 * DAY;
@@ -53,12 +55,22 @@ function storeRefusal(state, prestartId, reason) {
 function storeDefect(state, defect, sent) {
   const first = state.defects[state.defects[defect.id]?.repeat_of];
   if (first && !first.sent_at && first.severity === defect.severity) first.relayed = true;
+  if (first?.relayed && !first.account) delete state.defects[first.id];
   put(state.defects, { ...defect, relayed: false }, sent);
 }
 
 function removeWhere(state, test) {
   for (const name of TABLES) {
     for (const entry of Object.values(state[name])) if (test(entry, name)) delete state[name][entry.id];
+  }
+}
+
+function eraseAccount(state, { payload: { account, keepsCriticals } }) {
+  const kept = Object.values(state.defects).filter((entry) => entry.account === account && isUnsentCritical(entry));
+  removeWhere(state, (entry) => entry.account === account);
+  for (const { id, vehicle_id, registration, item_key, item_label, severity, description, created_at } of kept) {
+    const fault = { id, vehicle_id, registration, item_key, item_label, severity, description, created_at };
+    if (keepsCriticals) put(state.defects, fault, UNSENT);
   }
 }
 
@@ -119,7 +131,7 @@ const localRecords = createSlice({
         const made = (name, id) => items.some((item) => TABLE_MADE_BY[item.kind] === name && item.subject === id);
         removeWhere(state, (entry, name) => made(name, entry.id) || made('prestarts', entry.prestart_id));
       })
-      .addCase(accountErased, (state, { payload }) => removeWhere(state, (entry) => entry.account === payload.account)),
+      .addCase(accountErased, eraseAccount),
 });
 
 export const { localRecordsPruned, refusalReceived, shiftReceived, startRefused } = localRecords.actions;

@@ -1,6 +1,7 @@
 import { WORDS } from '@prestart/domain';
 
 import { AppText, NothingHere, Page, Panel } from '../components/common';
+import UnsentCriticals from '../components/Outbox/UnsentCriticals';
 import AccountPanel from '../components/Settings/AccountPanel';
 import useNoAccess from '../hooks/account/useNoAccess';
 
@@ -8,6 +9,7 @@ export default function NoAccess() {
   const { companyName, checkAgain, checking } = useNoAccess();
   return (
     <Page centered>
+      <UnsentCriticals />
       <Panel rows>
         <NothingHere
           icon="lock-closed-outline"

@@ -1,4 +1,5 @@
 import { Button, NothingHere, Notice, Page, Panel } from '../components/common';
+import UnsentCriticals from '../components/Outbox/UnsentCriticals';
 import CodeStep from '../components/SignIn/CodeStep';
 import Masthead from '../components/SignIn/Masthead';
 import PhoneStep from '../components/SignIn/PhoneStep';
@@ -32,6 +33,7 @@ export default function SignIn({ navigation }) {
     <Page centered>
       <Masthead />
       {Boolean(notice) && <Notice tone="warning" title={notice} />}
+      <UnsentCriticals />
       {server ? (
         <Steps key={server} server={server} onServer={openServer} />
       ) : (

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { DAY, MINUTE } from '#domain';
 import { scenario } from '#scenario';
 
+import { beginCheck, driverPhone, fail } from '../support/driving.js';
 import { managing } from '../support/manage.js';
 
 /** Picks a change for someone, and agrees to it. */
@@ -131,6 +132,27 @@ scenario('a driver who is deactivated on shift, and then a deleted company, are 
   await world.advance(MINUTE);
   await phone.signIn(driver.phone);
   await phone.see('Your company was deleted');
+});
+
+scenario('a driver who has lost access is told that the office lacks their Critical fault', async (world) => {
+  const { owner, driver } = await world.api.fleet();
+  const phone = await driverPhone(world, driver);
+  const warning = /^The office has not been told of a Critical fault on ABC123/;
+  phone.link.cut();
+  await owner.patch(`/members/${driver.member.id}`, { active: false });
+  await beginCheck(phone);
+  await fail(phone, 'Brakes', { severity: 'Critical', description: 'Pedal goes to the floor' });
+  await phone.tap('Report now');
+  phone.link.restore();
+  await phone.see('No access');
+  await phone.see(warning);
+
+  await owner.patch(`/members/${driver.member.id}`, { active: true });
+  await phone.tap('Check again');
+  await phone.see(/^Your access has been restored/);
+  await phone.see(warning);
+  await phone.signIn(driver.phone);
+  await world.eventually(async () => assert.equal((await owner.get('/vehicles')).items[0].condition, 'unfit'));
 });
 
 scenario("a leaver's number is invited as a new person, after a question, in the national form", async (world) => {

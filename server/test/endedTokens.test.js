@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { hash } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { sql } from 'kysely';
@@ -95,6 +95,46 @@ for (const [reason, end] of Object.entries(ENDINGS)) {
     await again.post('/prestarts', tooLate);
   });
 }
+
+const critical = (place) => ({ client_id: randomUUID(), description: 'No brakes', severity: 'critical', ...place });
+
+test('a driver who was deactivated and brought back, and heard of neither, can report on that shift', async (t) => {
+  const fleet = await startFleet(t);
+  const { clock, owner, sam, van } = fleet;
+  const { shift } = await fleet.submit(sam);
+  await ENDINGS.deactivated(fleet);
+  clock.advance(HOUR);
+  const { id } = await sam.post('/defects', critical({ shift_id: shift.id, created_at: clock.iso() }));
+  assert.deepEqual((await owner.get(`/defects/${id}`)).flags, ['after_deactivation']);
+  assertSignedOut(await sam.try.post('/defects', critical({ vehicle_id: van.id })), 'deactivated');
+});
+
+test("a deleted account's other devices hand in their earlier work for 48 hours, and can do nothing else", async (t) => {
+  const fleet = await startFleet(t);
+  const { server, clock, owner, sam, van } = fleet;
+  const { shift } = await fleet.submit(sam, { vehicle: van });
+  const [earlier, tooLate] = [fleet.check({ faults: { Brakes: 'critical' } }), fleet.check()];
+  const atHome = await server.signIn(sam.phone);
+  clock.advance(MINUTE);
+  await atHome.delete('/me');
+  clock.advance(47 * HOUR);
+
+  assertSignedOut(await atHome.try.post('/prestarts', earlier), 'account_deleted');
+  for (const answer of [await sam.try.get('/vehicles'), await sam.try.post('/auth/sign-out')]) {
+    assertSignedOut(answer, 'account_deleted');
+    assert.equal(answer.error.may_upload, true);
+  }
+  assertRefused(await sam.try.post('/prestarts', fleet.check()), 403, 'deactivated');
+  await sam.post('/prestarts', earlier);
+  await sam.post('/defects', critical({ shift_id: shift.id }));
+  assert.deepEqual(
+    (await owner.get('/vehicles')).items.map(({ condition }) => condition),
+    ['unfit', 'unfit'],
+  );
+
+  clock.advance(2 * HOUR);
+  assertSignedOut(await sam.try.post('/prestarts', tooLate), 'account_deleted');
+});
 
 test("a member signs out their other devices in every company, and a lost owner's phone can delete nothing", async (t) => {
   const fleet = await startFleet(t);

@@ -133,6 +133,13 @@ restoreTest(
   },
 );
 
+rigTest('a fault reaches the office although a proxy refuses its check as too large', async ({ rig, phone, list }) => {
+  phone.line.fate = (line) => (line === 'POST /prestarts' ? 413 : undefined);
+  await doCheck(phone, { faults: BRAKES });
+  await rig.quiet();
+  expect(await list('/defects')).toMatchObject([{ severity: 'critical', item_label: 'Brakes' }]);
+});
+
 rigTest('sent photos are kept for 7 days and records for 30, outside the store', async ({ rig, phone }) => {
   await doCheck(phone, { faults: BRAKES });
   const keptAfter = async (days) => {

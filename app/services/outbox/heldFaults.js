@@ -3,8 +3,8 @@ import { faultsOf } from '@prestart/domain';
 import { withDependants } from './queueOrder';
 import { itemId } from './workItems';
 
-/** The server can't read the item, or doesn't know its vehicle, checklist or shift. */
-const isUnstorable = ({ problem, detached }) => [400, 404].includes(problem?.status) && !detached;
+/** The server can't read or take the item, or doesn't know its vehicle, checklist or shift. */
+const isUnstorable = ({ problem, detached }) => [400, 404, 409, 413].includes(problem?.status) && !detached;
 
 export const hasUnstorable = (items) => items.some(isUnstorable);
 

@@ -24,5 +24,6 @@ export const NO_FAILURES = Object.freeze({ failures: 0, problem: null });
 /** One try, after which it needs attention again. */
 export const ONE_MORE_TRY = Object.freeze({ failures: LIMITS.uploadRetries, problem: null });
 
-/** What the server didn't find may have arrived since, from this phone or another. */
-export const mayPassNow = ({ problem }) => Boolean(problem) && (problem.retryable || problem.status === 404);
+/** A deactivated driver may have been brought back, and what the server didn't find may have arrived since. */
+export const mayPassNow = ({ problem }) =>
+  Boolean(problem) && (problem.retryable || [403, 404].includes(problem.status));

@@ -1,5 +1,7 @@
 import { faultsWithReports, latestReading, trailersOn, vehicleCondition } from '@prestart/domain';
 
+import { isUnsentCritical } from '../../utils/isUnsent';
+
 /** A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news. */
 const isOldNews = (endAt, vehicle) => Date.parse(endAt) < Date.parse(vehicle.last_checked_at);
 
@@ -78,9 +80,7 @@ export function fleetView(snapshot, localRecords, account) {
 
 /** Whether anyone on this phone found the vehicle unfit and the server hasn't been told. */
 export const hasUnsentCritical = (localRecords, vehicleId) =>
-  Object.values(localRecords.defects).some(
-    (defect) => defect.vehicle_id === vehicleId && defect.severity === 'critical' && !defect.sent_at && !defect.relayed,
-  );
+  Object.values(localRecords.defects).some((defect) => defect.vehicle_id === vehicleId && isUnsentCritical(defect));
 
 /** Whether anything on this phone says that the vehicle is unfit. The list may lack it, or be missing altogether. */
 export function isKnownUnfit(snapshot, localRecords, vehicleId) {

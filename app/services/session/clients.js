@@ -3,10 +3,19 @@ import { createClient } from '../api/client';
 
 const EXPIRED = 'You have been signed out. Sign in again to carry on.';
 
+const DELETED = { account_deleted: 'account', company_deleted: 'company' };
+
+function fateOfUnsent(deleted, mayUpload) {
+  if (!deleted) return 'Your unsent work is not lost.';
+  return mayUpload
+    ? 'This phone still sends the work that you did before, and deletes the rest.'
+    : 'Work that was not sent from this phone is deleted too.';
+}
+
 /** What a 401 does to an account, and what its member is told. */
 function signOutFor({ reason, message, mayUpload }, hasUnsent) {
-  const deleted = reason === 'account_deleted' || reason === 'company_deleted';
-  const unsent = deleted ? 'Work that was not sent from this phone is deleted too.' : 'Your unsent work is not lost.';
+  const deleted = DELETED[reason];
+  const unsent = fateOfUnsent(deleted, mayUpload);
   const notice = [reason ? message : EXPIRED, ...(hasUnsent ? [unsent] : [])].join(' ');
   return { expired: !mayUpload, deleted, notice };
 }

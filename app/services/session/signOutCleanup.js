@@ -3,6 +3,7 @@ import { oneAtATime } from '@prestart/domain';
 import { eraseAccount } from './eraseAccount';
 import { accountClosed, deviceRemoved } from '../../redux/sessionSlice';
 import { removeDevice, revokeToken } from '../api/account.service';
+import { withDependants } from '../outbox/queueOrder';
 
 /**
  * Finishes sign-outs: alerts to this phone stop at once, and the token is revoked when the last
@@ -16,8 +17,17 @@ export function createSignOutCleanup({ store, clients, tokens, connection, point
     return [...store.getState().outbox, ...tracks].some((entry) => entry.account === account);
   }
 
+  /** Nobody can sign in as a deleted account again, so it waits only for the items that can still go. */
+  async function finishDeletion(account) {
+    const items = store.getState().outbox.filter((item) => item.account === account);
+    const refused = items.filter(({ problem }) => problem?.retryable === false);
+    const stuck = new Set(refused.flatMap(({ id }) => withDependants(items, id)));
+    if (accountOf(account).state === 'leaving' && stuck.size < items.length) return;
+    await eraseAccount({ store, tokens, pointStore, sentLog }, account);
+  }
+
   async function finishSignOut(account) {
-    if (accountOf(account).deleted) return eraseAccount({ store, tokens, pointStore, sentLog }, account);
+    if (accountOf(account).deleted) return finishDeletion(account);
     const token = await tokens.read(account);
     const busy = await hasWork(account);
     const { state, server, deviceRemoved: quiet } = accountOf(account);

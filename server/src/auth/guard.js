@@ -14,8 +14,9 @@ const ADMITS = {
 /** A route's `config.deactivated` says what an ended token may still do there: upload late work, or always. */
 function refuseEndedToken({ ended, member }, rule, now) {
   const mayUpload = now - Date.parse(ended.at) <= SPANS.deactivationGrace;
-  if (rule === 'always' || (rule === 'uploads' && mayUpload)) return;
-  throw member?.deactivated_at ? problems.deactivated() : problems.notSignedIn(ended.reason, mayUpload);
+  const hasAccount = ended.reason !== 'account_deleted';
+  if ((rule === 'always' && hasAccount) || (rule === 'uploads' && mayUpload)) return;
+  throw member?.deactivated_at && hasAccount ? problems.deactivated() : problems.notSignedIn(ended.reason, mayUpload);
 }
 
 /** The times in a body, at any depth: its fields named like `submitted_at`. */
@@ -27,9 +28,11 @@ const timesIn = (value, depth = 4) =>
 /**
  * A deactivated member's uploads are dated against their deactivation as they are stored. For a token that ended at any
  * other time, it is done here. The refusal is a 401, at which a phone keeps the work until its member signs in again.
+ * A route that `takesShiftFaults` does its own dating for a member who was deactivated and brought back, too.
  */
-async function refuseLaterWork({ caller: { ended, member }, body }) {
+async function refuseLaterWork({ caller: { ended, member }, body, routeOptions }) {
   if (!ended || ended.at === member.deactivated_at || !body) return;
+  if (ended.reason === 'deactivated' && routeOptions.config.takesShiftFaults) return;
   const times = timesIn(body).map(Date.parse);
   if (times.length === 0 || times.some((time) => time > Date.parse(ended.at))) throw problems.notSignedIn(ended.reason);
 }

@@ -15,15 +15,24 @@ const USE_PRECISION = HOUR;
 
 const digest = (token) => hash('sha256', token);
 
+const MEMBER_COLUMNS = [
+  'company_id',
+  'role',
+  'display_name',
+  'deactivated_at',
+  'name',
+  'timezone',
+  'companies.created_at',
+];
+
 const tokensByHash = prepared((db, p) =>
   db
     .selectFrom('tokens')
     .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
     .leftJoin('members', 'members.id', 'tokens.member_id')
     .leftJoin('companies', 'companies.id', 'members.company_id')
-    .select(['tokens.id', 'hash', 'account_id', 'member_id', 'last_used_at', 'accounts.phone', 'company_id', 'role'])
-    .select(['verified_at', 'ended_at', 'ended_reason'])
-    .select(['display_name', 'deactivated_at', 'name', 'timezone', 'companies.created_at'])
+    .select(['tokens.id', 'hash', 'account_id', 'member_id', 'last_used_at', 'accounts.phone'])
+    .select(['verified_at', 'ended_at', 'ended_reason', ...MEMBER_COLUMNS])
     .where(isAnyOf(db, 'hash', p.keys)),
 );
 
@@ -86,6 +95,17 @@ export const noteDeletedTokens = (tx, which, reason, now) =>
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
+/** After that, for an account: its other devices may hold work that its companies are owed, so they can still upload. */
+export const keepOtherDevicesUploading = (tx, { accountId, tokenId }) =>
+  tx
+    .updateTable('deleted_tokens')
+    .from('tokens')
+    .set((eb) => ({ member_id: eb.ref('tokens.member_id'), ended_at: eb.ref('tokens.ended_at') }))
+    .whereRef('tokens.hash', '=', 'deleted_tokens.hash')
+    .where('tokens.account_id', '=', accountId)
+    .where('tokens.id', '<>', tokenId)
+    .execute();
+
 /** A full disk must not stop anyone from reading. */
 async function noteUse(db, id, now) {
   try {
@@ -95,9 +115,26 @@ async function noteUse(db, id, now) {
   }
 }
 
-async function refuseUnknownToken(db, hash) {
-  const deleted = await db.selectFrom('deleted_tokens').select('reason').where('hash', '=', hash).executeTakeFirst();
-  throw problems.notSignedIn(deleted?.reason);
+async function findLiveToken({ db, clock }, hash) {
+  const row = await findToken(db, hash);
+  if (!row) return undefined;
+  const unused = clock.now() - Date.parse(row.last_used_at);
+  if (unused > SPANS.tokenLife) throw problems.notSignedIn();
+  if (unused > USE_PRECISION) await noteUse(db, row.id, clock.now());
+  return row;
+}
+
+/** A deleted account's token, as an ended one with no `id`. Any other that is unknown is refused. */
+async function findDeletedToken(db, hash) {
+  const row = await db
+    .selectFrom('deleted_tokens')
+    .leftJoin('members', 'members.id', 'deleted_tokens.member_id')
+    .leftJoin('companies', 'companies.id', 'members.company_id')
+    .select(['reason as ended_reason', 'ended_at', 'members.id as member_id', ...MEMBER_COLUMNS])
+    .where('hash', '=', hash)
+    .executeTakeFirst();
+  if (!row?.member_id) throw problems.notSignedIn(row?.ended_reason);
+  return row;
 }
 
 /**
@@ -107,11 +144,7 @@ async function refuseUnknownToken(db, hash) {
 export async function findCaller({ db, clock }, authorization = '') {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
   if (!token) throw problems.notSignedIn();
-  const row = await findToken(db, digest(token));
-  if (!row) await refuseUnknownToken(db, digest(token));
-  const unused = clock.now() - Date.parse(row.last_used_at);
-  if (unused > SPANS.tokenLife) throw problems.notSignedIn();
-  if (unused > USE_PRECISION) await noteUse(db, row.id, clock.now());
+  const row = (await findLiveToken({ db, clock }, digest(token))) ?? (await findDeletedToken(db, digest(token)));
 
   const { member_id, company_id, role, display_name, deactivated_at, name, timezone, created_at } = row;
   const endedAt = row.ended_at ?? deactivated_at;

@@ -37,10 +37,16 @@ async function findPlace(tx, caller, body) {
   return { shiftId, shift, vehicle: inOwnCompany(caller, vehicle, 'Vehicle') };
 }
 
-/** A driver who was deactivated on the road may not have heard, so that shift's faults count as work from before. */
-function flagsOf({ deactivated_at }, shift, fault) {
-  const wasDriving = shift && shift.start_at <= deactivated_at && !(shift.end_at < deactivated_at);
-  return lateWorkFlags(deactivated_at, wasDriving ? deactivated_at : fault.created_at);
+/**
+ * A driver who was deactivated on the road may not have heard, so that shift's faults count as work from before. One who
+ * has been brought back sends any other later fault when they have signed in again.
+ */
+function flagsOf({ member, ended }, shift, fault) {
+  const at = ended?.reason === 'deactivated' ? ended.at : member.deactivated_at;
+  if (!at) return [];
+  const wasDriving = shift && shift.start_at <= at && !(shift.end_at < at);
+  if (!wasDriving && fault.created_at > at && !member.deactivated_at) throw problems.notSignedIn(ended.reason);
+  return lateWorkFlags(at, wasDriving ? at : fault.created_at);
 }
 
 /** A fault found outside a pre-start: on the road, or in the yard. It is taken after its shift has ended too. */
@@ -59,7 +65,7 @@ export function reportAlone({ db, clock, alerts }, caller, body) {
           prestart_id: null,
           shift_id: shiftId,
           received_at: now,
-          flags: flagsOf(member, shift, fault),
+          flags: flagsOf(caller, shift, fault),
           names: { driver_name: member.display_name, registration: vehicle.registration, vehicle_name: vehicle.name },
         };
         const { defects, events } = await reportFaults(tx, source, [await raiseLoneRepeat(tx, vehicle, fault)]);

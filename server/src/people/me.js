@@ -1,6 +1,6 @@
 import { toIso } from '#domain';
 
-import { NO_DEVICE, noteDeletedTokens } from '../auth/tokens.js';
+import { NO_DEVICE, keepOtherDevicesUploading, noteDeletedTokens } from '../auth/tokens.js';
 import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
 import { asCaller } from '../db/locks.js';
@@ -120,6 +120,7 @@ export const deleteAccount = (deps, caller) =>
     tx.afterCommit(deps.erase);
     const theirs = (tokens) => tokens.where('account_id', '=', accountId);
     await noteDeletedTokens(tx, theirs, 'account_deleted', toIso(deps.clock.now()));
+    await keepOtherDevicesUploading(tx, caller);
     await tx.updateTable('members').set({ phone: null }).where('phone', '=', phone).execute();
     for (const table of ['invites', 'passcodes', 'accounts']) {
       await tx.deleteFrom(table).where('phone', '=', phone).execute();

@@ -25,7 +25,11 @@ export function defectRoutes(app, deps) {
 
   app.post(
     '/defects',
-    route('member', 'Report a fault on a vehicle or a shift', { body: faultBody, deactivated: 'uploads' }),
+    route('member', 'Report a fault on a vehicle or a shift', {
+      body: faultBody,
+      deactivated: 'uploads',
+      takesShiftFaults: true,
+    }),
     async ({ caller, body }, reply) => {
       const { created, record } = await reportAlone(deps, caller, body);
       return sendOnce(reply, { created, record: shownTo(caller, record) });

@@ -7,7 +7,9 @@ const STATEMENTS = `
   alter table members add column signed_out_at timestamptz;
   alter table accounts add column company_deleted_at timestamptz;
 
-  create table deleted_tokens (hash text primary key, reason text not null, deleted_at timestamptz not null);
+  create table deleted_tokens (
+    hash text primary key, reason text not null, deleted_at timestamptz not null, member_id uuid, ended_at timestamptz
+  );
 
   create table number_changes (
     id uuid primary key, member_id uuid not null references members (id) on delete cascade,
