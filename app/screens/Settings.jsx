@@ -4,7 +4,7 @@ import AccountPanel from '../components/Settings/AccountPanel';
 import AlertToggles from '../components/Settings/AlertToggles';
 import CompanyPanel from '../components/Settings/CompanyPanel';
 import ProfilePanel from '../components/Settings/ProfilePanel';
-import { InstallNotice } from '../components/WebApp';
+import { InstallNotice, WebPushSwitch } from '../components/WebApp';
 import useSession from '../hooks/common/useSession';
 import { useAppearance } from '../settings/appearance';
 
@@ -27,6 +27,7 @@ export default function Settings() {
           <AlertToggles />
         </>
       )}
+      <WebPushSwitch />
       <AlertDeliveryCard />
       <GroupTitle>Appearance</GroupTitle>
       <Panel>

@@ -117,11 +117,11 @@ scenario(
     await setHidden(phone, false);
     await world.eventually(async () => assert.ok(await isWorkerWaiting(phone)));
     await setHidden(phone, true);
+    assert.equal(await phone.count(NEW_VERSION), 0);
     await phone.back();
     await phone.see('1 of 4 answered');
     await setHidden(phone, true);
     await phone.untilWritten();
-    assert.equal(await phone.count(NEW_VERSION), 0);
     assert.deepEqual([await runningScript(phone), await isWorkerWaiting(phone)], [first, true]);
 
     // Once the app has been closed, the browser starts the new release by itself, even with no network.
@@ -131,21 +131,22 @@ scenario(
       assert.equal(await runningScript(phone), second);
     });
     await phone.see('1 of 4 answered');
-    await phone.tap('Discard draft');
-    await phone.tap('Discard');
 
-    for (const [digit, takeOver] of [
-      ['3', () => phone.tap('Update now')],
-      ['4', () => setHidden(phone, true)],
-    ]) {
+    async function update(digit, takeOver) {
       const script = await release(digit);
-      await phone.goOnline();
       await setHidden(phone, false);
       await phone.see(NEW_VERSION);
       await takeOver();
       await world.eventually(async () => assert.equal(await runningScript(phone), script));
       await phone.see(/^\d pending$/);
     }
+    await phone.goOnline();
+    await update('3', () => phone.tap('Update now'));
+    await phone.see('1 of 4 answered');
+    await phone.tap('Discard draft');
+    await phone.tap('Discard');
+    await phone.see('Start pre-start');
+    await update('4', () => setHidden(phone, true));
 
     phone.link.refuse(null);
     await phone.relaunch();

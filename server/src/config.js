@@ -25,6 +25,8 @@ const postgresUrl = (text) => /^postgres(ql)?:\/\//.test(text) && URL.canParse(t
 
 const webAddress = (text) => /^https?:\/\/[^?#\s]+$/i.test(text) && new URL(text).href.replace(/\/+$/, '');
 
+const contactAddress = (text) => /^(mailto:\S+@\S+|https:\/\/\S+)$/i.test(text) && new URL(text).href;
+
 function readCaps(settings) {
   const cap = (name, usual) => settings.whole(name, usual, 1, 1e9);
   const textsPerServer = cap('TEXTS_PER_DAY', 5000);
@@ -70,6 +72,11 @@ export function readConfig(env) {
     logLevel: settings.choice('LOG_LEVEL', LOG_LEVELS) ?? 'info',
     sms: readGateway(settings, 'SMS'),
     push: readGateway(settings, 'PUSH'),
+    webPushContact: settings.parsed(
+      'WEB_PUSH_CONTACT',
+      contactAddress,
+      'must be like mailto:office@example.com or https://example.com',
+    ),
     countries: countries?.map((code) => code.toUpperCase()) ?? null,
     signUp: settings.choice('SIGN_UP', ['open', 'invited']) ?? 'open',
     ownerNumbers: owners?.map((typed) => toE164(typed)) ?? [],

@@ -5,7 +5,7 @@ export default function UpdateNotice() {
   const { isReady, update } = useNewRelease();
   if (!isReady) return null;
   return (
-    <Notice icon="sparkles-outline" title="A new version is ready" message="Work that is waiting to be sent is kept.">
+    <Notice icon="sparkles-outline" title="A new version is ready" message="Unfinished and unsent work is kept.">
       <Button small kind="outline" label="Update now" onPress={update} />
     </Notice>
   );

@@ -1,2 +1,3 @@
 export { default as InstallNotice } from './InstallNotice';
 export { default as UpdateNotice } from './UpdateNotice';
+export { default as WebPushSwitch } from './WebPushSwitch';

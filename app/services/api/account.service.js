@@ -12,5 +12,6 @@ export const requestNumberCode = (api, phone) => api.post('/me/phone/code', { ph
 export const changeOwnNumber = (api, phone, code) => api.put('/me/phone', { phone, code }).then(dataOf);
 export const removeDevice = (api) => api.delete('/me/device');
 export const getMe = (api) => api.get('/me').then(dataOf);
+export const getWebPushKey = async (api) => (await api.get('/me/web-push')).data.public_key;
 export const changeMe = (api, changes) => api.patch('/me', changes).then(dataOf);
 export const deleteMe = (api) => api.delete('/me');

@@ -1,7 +1,8 @@
 import { MINUTE } from '@prestart/domain';
 
-import { createLocalGateway } from './localGateway';
-import { workers } from '../webApp/releases';
+import { createLocalGateway, installToken } from './localGateway';
+import { subscribe, turnOffWebPush, webPushKey } from './webPush';
+import { workerRegistration, workers } from '../webApp/releases';
 import { alertInAddress, MESSAGE, notificationOf } from '../webApp/workerMessages';
 
 const DESK_EMPTY_AFTER = 5 * MINUTE;
@@ -38,18 +39,24 @@ function listenForTaps() {
 
 /** Chrome on Android shows a notification only through a service worker, so every browser does. */
 function workerNotifications() {
-  const registration = () => workers.getRegistration('/app/');
   return {
     permission: async () => PERMISSIONS[Notification.permission],
     askPermission: async () => void (await Notification.requestPermission()),
     onOpen: listenForTaps(),
 
+    async register() {
+      const key = await webPushKey();
+      return key ? subscribe(key) : installToken();
+    },
+
+    /** For a sign-out, so it also ends Web Push. Whoever signs in next chooses for themselves. */
     async clear() {
-      for (const shown of (await (await registration())?.getNotifications()) ?? []) shown.close();
+      await turnOffWebPush();
+      for (const shown of (await (await workerRegistration())?.getNotifications()) ?? []) shown.close();
     },
 
     async show(alert) {
-      const worker = await registration();
+      const worker = await workerRegistration();
       if (Notification.permission !== 'granted' || !worker?.active) return false;
       const [pushed] = await worker.getNotifications({ tag: alert.id });
       if (!pushed) await worker.showNotification(...notificationOf(alert));

@@ -6,6 +6,8 @@ import { MESSAGE } from './workerMessages';
 /** Missing over plain HTTP. The development server builds no worker. */
 export const workers = __DEV__ ? undefined : navigator.serviceWorker;
 
+export const workerRegistration = async () => workers?.getRegistration('/app/');
+
 /** Whether the browser holds all of the app, so that it opens with no network. */
 export const isKept = browserState(false);
 

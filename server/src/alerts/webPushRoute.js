@@ -24,9 +24,10 @@ const forget = (db, { token_id, push_token }) =>
   db.updateTable('tokens').set(NO_DEVICE).where('id', '=', token_id).where('push_token', '=', push_token).execute();
 
 /** Pushes to browsers, each through the push service that it names. */
-export function webPushRoute({ db, clock, config, webPushAgent }) {
+export function webPushRoute({ db, clock, config }) {
   if (!config.webPushContact) return null;
-  const agent = webPushAgent ?? publicOnlyAgent();
+  // Tests give an agent that connects to their mock. No setting can.
+  const agent = config.webPushAgent ?? publicOnlyAgent();
 
   async function sendTo(alert, device) {
     const subscription = readSubscription(device.push_token);

@@ -29,6 +29,7 @@ export async function startServer({ env, onDisk, realCodes, webPushAgent, period
   const scratch = (onDisk || process.env.TEST_DATABASE_URL) && (await scratchDatabase());
   const config = readConfig({ PORT: '0', LOG_LEVEL: 'error', ...scratch?.env, ...env });
   if (!scratch && !env?.DATA_DIR) config.dataDir = null;
+  config.webPushAgent = webPushAgent;
   const clock = options.clock ?? stoppedClock();
   const server = { clock, config, printed: [] };
   let running;
@@ -36,7 +37,7 @@ export async function startServer({ env, onDisk, realCodes, webPushAgent, period
   async function boot() {
     const print = (line) => server.printed.push(line);
     const fixedCode = realCodes ? undefined : STAND_IN_CODE;
-    running = await createServer({ config, clock, log: createLog(config), fixedCode, print, webPushAgent });
+    running = await createServer({ config, clock, log: createLog(config), fixedCode, print });
     const { db, jobs, alerts, app } = running;
     Object.assign(server, { db, jobs, alerts, app, url: await running.listen({ periodicJobs }) });
   }
