@@ -1,12 +1,15 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { createLinks } from './links';
 import { navigationRef, openWaitingScreen } from './outsideNavigation';
 import { screensFor } from './routes';
+import SideBar from './SideBar';
 import StackHeader from './StackHeader';
 import Tabs from './Tabs';
+import useIsDesk from '../hooks/common/useIsDesk';
 import useSession from '../hooks/common/useSession';
 import useTheme from '../hooks/common/useTheme';
 
@@ -21,6 +24,16 @@ function useNavigationTheme() {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page, primary: colors.accent } };
   }, [colors, dark]);
+}
+
+function Frame({ children, ...stack }) {
+  const hasSideBar = useIsDesk() && stack.state.routes[0].name === 'Tabs';
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {hasSideBar && <SideBar {...stack} />}
+      <View style={{ flex: 1, minWidth: 0 }}>{children}</View>
+    </View>
+  );
 }
 
 /** The screens of the session's status and role. It starts afresh when either changes, or the account does. */
@@ -45,7 +58,7 @@ export default function RootNavigator() {
         openWaitingScreen();
       }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={(props) => <Frame {...props} />}>
         {status === 'member' && <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />}
         {screensFor(status, isAdmin).map(({ name, component, title, getId, options }) => (
           <Stack.Screen

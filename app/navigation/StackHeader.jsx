@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton, Row } from '../components/common';
-import { COLUMN } from '../components/common/column';
+import { COLUMN, WIDE_COLUMN } from '../components/common/column';
 import { SIZE, SPACE } from '../constants/tokens';
+import useIsDesk from '../hooks/common/useIsDesk';
 import useTheme from '../hooks/common/useTheme';
 
 /** A centred title between the round back chip and the screen's `headerRight`. */
 export default function StackHeader({ navigation, options, back }) {
   const { colors } = useTheme();
+  const column = useIsDesk() ? WIDE_COLUMN : COLUMN;
   return (
     <View style={{ backgroundColor: colors.page }}>
-      <Row style={[COLUMN, styles.bar]}>
+      <Row style={[column, styles.bar]}>
         <View style={styles.side}>
           {back && options.headerBackVisible !== false && (
             <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />

@@ -3,19 +3,19 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { tabsFor } from './routes';
 import TabDock from './TabDock';
 import Insets from '../components/common/Insets';
+import useIsDesk from '../hooks/common/useIsDesk';
 import useSession from '../hooks/common/useSession';
 
 const Tab = createBottomTabNavigator();
 
-const aboveTheDock = ({ children }) => <Insets docked>{children}</Insets>;
-
-/** The tabs of the signed-in member's role. */
+/** The tabs of the signed-in member's role. At a desk, SideBar stands in for their dock. */
 export default function Tabs() {
   const tabs = tabsFor(useSession().isAdmin);
+  const isDocked = !useIsDesk();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabDock {...props} tabs={tabs} />}
-      screenLayout={aboveTheDock}
+      tabBar={(props) => isDocked && <TabDock {...props} tabs={tabs} />}
+      screenLayout={({ children }) => <Insets docked={isDocked}>{children}</Insets>}
       screenOptions={{ headerShown: false }}
     >
       {tabs.map(({ name, component, label }) => (

@@ -20,6 +20,7 @@ export default function ChecklistRun() {
   return (
     <Page
       scroll={false}
+      wide={false}
       header={<RunHeader sections={sections} current={section} onChoose={guide.showSection} />}
       footer={<ChecklistDock run={run} guide={guide} />}
     >

@@ -1,7 +1,8 @@
 import AlertBell from '../components/Alerts/AlertBell';
 import AlertWarnings from '../components/Alerts/AlertWarnings';
 import NotificationNotice from '../components/Alerts/NotificationNotice';
-import { HelloPanel, Loaded, Page } from '../components/common';
+import { HelloPanel, Loaded, Page, Stack } from '../components/common';
+import Columns from '../components/common/Columns';
 import Counts from '../components/Dashboard/Counts';
 import LatestAlerts from '../components/Dashboard/LatestAlerts';
 import LiveDrivers from '../components/Dashboard/LiveDrivers';
@@ -9,23 +10,64 @@ import ReadinessPanel from '../components/Dashboard/ReadinessPanel';
 import UnansweredFaults from '../components/Dashboard/UnansweredFaults';
 import FirstRunCard from '../components/Setup/FirstRunCard';
 import { UpdateNotice } from '../components/WebApp';
+import useIsDesk from '../hooks/common/useIsDesk';
 import useSession from '../hooks/common/useSession';
 import useDashboard from '../hooks/home/useDashboard';
+
+const LEAST_COLUMN = 320;
 
 export default function Dashboard() {
   const { member, company } = useSession();
   const { today, readiness, refresh, openRecords } = useDashboard();
-  return (
-    <Page onRefresh={refresh}>
-      <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />} />
+  const isDesk = useIsDesk();
+
+  const hello = <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />} />;
+  const counts = (
+    <Loaded query={today}>{(data) => <Counts counts={data} onOpen={openRecords} inLine={isDesk} />}</Loaded>
+  );
+  const urgent = (
+    <>
       <UnansweredFaults faults={readiness.unanswered} />
       <AlertWarnings />
-      <Loaded query={today}>{(counts) => <Counts counts={counts} onOpen={openRecords} />}</Loaded>
+    </>
+  );
+  const notices = (
+    <>
       <FirstRunCard />
       <UpdateNotice />
       <NotificationNotice onlyIfAskable />
-      {today.data && <LiveDrivers drivers={today.data.drivers} />}
-      <ReadinessPanel query={readiness.query} vehicles={readiness.ranked} />
+    </>
+  );
+  const drivers = today.data && <LiveDrivers drivers={today.data.drivers} first={isDesk ? 3 : 5} />;
+  const fleet = <ReadinessPanel query={readiness.query} vehicles={readiness.ranked} />;
+
+  if (isDesk) {
+    return (
+      <Page wide onRefresh={refresh}>
+        <Columns least={LEAST_COLUMN} spans={[1, 2]}>
+          {hello}
+          {counts}
+        </Columns>
+        <Columns least={LEAST_COLUMN}>
+          <Stack>
+            {urgent}
+            {notices}
+            <LatestAlerts />
+          </Stack>
+          {fleet}
+          {drivers}
+        </Columns>
+      </Page>
+    );
+  }
+  return (
+    <Page onRefresh={refresh}>
+      {hello}
+      {urgent}
+      {counts}
+      {notices}
+      {drivers}
+      {fleet}
       <LatestAlerts />
     </Page>
   );

@@ -1,9 +1,10 @@
 import AlertBell from '../components/Alerts/AlertBell';
-import { FilterRow, NothingHere, Page, Segments, Stack } from '../components/common';
+import { FilterRow, NothingHere, Page, Row, Segments, Stack } from '../components/common';
 import PagedList from '../components/common/PagedList';
 import RecordFilters from '../components/RecordLists/RecordFilters';
 import { listLayout, RECORD_LISTS } from '../components/RecordLists/recordLists';
 import useCompanyTime from '../hooks/common/useCompanyTime';
+import useIsDesk from '../hooks/common/useIsDesk';
 import useRecords from '../hooks/records/useRecords';
 
 const LISTS = Object.entries(RECORD_LISTS).map(([value, { label }]) => ({ value, label }));
@@ -12,6 +13,8 @@ export default function Records({ route }) {
   const { list, filters, isFiltered, query, change, showList, clear } = useRecords(route.params);
   const { label, statuses, dateField, groupOf, renderRow, empty } = listLayout(list, filters.status);
   const { day } = useCompanyTime();
+  const isDesk = useIsDesk();
+  const Filters = isDesk ? Row : Stack;
   const noMatch = {
     icon: 'funnel-outline',
     tone: 'neutral',
@@ -32,15 +35,16 @@ export default function Records({ route }) {
         groupOf={groupOf ?? ((record) => day(record[dateField]))}
         renderRow={renderRow}
         header={
-          <Stack gap="sm">
+          <Filters {...(isDesk && { wrap: true, spread: true })} gap="sm">
             <FilterRow
+              wrap={isDesk}
               label="Status"
               options={statuses}
               value={filters.status ?? null}
               onChange={(status) => change({ status })}
             />
             <RecordFilters filters={filters} onChange={change} />
-          </Stack>
+          </Filters>
         }
         empty={<NothingHere {...(isFiltered ? noMatch : empty)} />}
       />

@@ -1,9 +1,12 @@
 import { setOnline } from '@react-native-community/netinfo';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { build } from 'expo-constants';
+import { Button } from 'react-native';
 
 import FleetMap from '../../components/Map/FleetMap';
 import RouteMap from '../../components/Map/RouteMap';
+import { keyValueStore } from '../../services/device/keyValueStore';
+import { AppearanceProvider, useAppearance } from '../../settings/appearance';
 import { withRuntime } from '../../test-utils/withRuntime';
 
 const app = withRuntime();
@@ -21,6 +24,8 @@ const driversNow = () => [
   { shift_id: 'a', driver_name: 'Sam Lee', position: { lat: -33.8, lng: 151, recorded_at: minutesAgo(7) } },
   { shift_id: 'b', driver_name: 'Kim Ito', position: null },
 ];
+
+const around = (latitude, span) => ({ latitude, longitude: 151, latitudeDelta: span, longitudeDelta: span });
 
 const addKeys = () => (build().googleMaps = { ios: true, android: true });
 
@@ -46,7 +51,7 @@ test('Google’s map follows a growing route until the user moves it', () => {
   screen.rerender(<RouteMap live points={[point(-33, 10), point(-34, 11)]} />);
   expect(centre()).toBe(-33.5);
 
-  fireEvent(screen.getByTestId('google-map'), 'regionChangeComplete', {}, { isGesture: true });
+  fireEvent(screen.getByTestId('google-map'), 'regionChangeComplete', around(-33.5, 1), { isGesture: true });
   screen.rerender(<RouteMap live points={[point(-33, 10), point(-35, 12)]} />);
   expect(centre()).toBe(-33.5);
 });
@@ -69,4 +74,37 @@ test.each([
   expect(screen.queryByText('Kim Ito')).toBeNull();
   await userEvent.press(screen.getByRole('button', { name: /^Sam Lee, .+, on the map$/ }));
   expect(onOpen).toHaveBeenCalledWith(drivers[0]);
+});
+
+test('on Google’s map, drivers in one yard share a mark until it is zoomed in on', () => {
+  addKeys();
+  const at = (driver_name, lat, minutes) => ({
+    shift_id: driver_name,
+    driver_name,
+    position: { lat, lng: 151, recorded_at: minutesAgo(minutes) },
+  });
+  const titles = () => screen.getAllByLabelText(/, on the map$/).map(({ props }) => props.accessibilityLabel);
+  render(<FleetMap drivers={[at('Sam', -33.8, 2), at('Kim', -33.801, 9), at('Jo', -34, 2)]} />, app);
+  expect(titles()).toEqual([expect.stringMatching(/^2 drivers, 1 out of date/), expect.stringMatching(/^Jo/)]);
+
+  fireEvent(screen.getByTestId('google-map'), 'regionChangeComplete', around(-33.8, 0.003), { isGesture: true });
+  expect(titles().map((title) => title.split(',')[0])).toEqual(['Sam', 'Kim', 'Jo']);
+});
+
+test('Google’s map follows a change of theme', async () => {
+  addKeys();
+  function GoDark() {
+    const { setAppearance } = useAppearance();
+    return <Button title="Dark" onPress={() => setAppearance('dark')} />;
+  }
+  render(
+    <AppearanceProvider store={keyValueStore}>
+      <GoDark />
+      <RouteMap points={POINTS} />
+    </AppearanceProvider>,
+    app,
+  );
+  expect((await screen.findByTestId('google-map')).props.theme).toBe('light');
+  fireEvent.press(screen.getByText(/dark/i));
+  expect(screen.getByTestId('google-map').props.theme).toBe('dark');
 });

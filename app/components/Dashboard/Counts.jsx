@@ -27,12 +27,12 @@ function Count({ label, count, icon, tone, onPress }) {
   );
 }
 
-/** Four counts, each opening the list that it counts. */
-export default function Counts({ counts, onOpen }) {
+/** Four counts, each opening the list that it counts. They are two by two unless `inLine`. */
+export default function Counts({ counts, onOpen, inLine }) {
   const today = useToday();
   return (
-    <Stack gap="sm">
-      <Row align="stretch">
+    <Stack gap="sm" style={inLine && styles.line}>
+      <Row align="stretch" style={inLine && styles.pair}>
         <Count
           label="Active shifts"
           // As in its list, a clashing shift counts: `active_shifts` leaves it out.
@@ -49,7 +49,7 @@ export default function Counts({ counts, onOpen }) {
           onPress={() => onOpen({ list: 'prestarts', from: today, to: today })}
         />
       </Row>
-      <Row align="stretch">
+      <Row align="stretch" style={inLine && styles.pair}>
         <Count
           label="Open defects"
           count={counts.open_defects}
@@ -70,6 +70,8 @@ export default function Counts({ counts, onOpen }) {
 }
 
 const styles = StyleSheet.create({
+  line: { flexGrow: 1, flexDirection: 'row' },
+  pair: { flex: 1 },
   tile: {
     flex: 1,
     flexDirection: 'row',

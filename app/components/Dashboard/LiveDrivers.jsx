@@ -21,12 +21,12 @@ function whereabouts({ position, location_available }, now) {
   return { icon: 'location-outline', label: 'No position yet' };
 }
 
-/** Who is driving, on the map and as a list that still works when the map doesn't. */
-export default function LiveDrivers({ drivers }) {
+/** Who is driving, on the map and as a list that still works when the map doesn't. The list starts with the `first` few. */
+export default function LiveDrivers({ drivers, first }) {
   const navigation = useNavigation();
   const { time } = useCompanyTime();
   const now = useNow();
-  const { shown, showMore } = useShowMore(drivers, 5);
+  const { shown, showMore } = useShowMore(drivers, first);
   const open = (driver) => navigation.navigate('RecordDetail', { shiftId: driver.shift_id });
 
   return (

@@ -20,7 +20,7 @@ export default function MapFrame({ height, draw, map }) {
     <View onLayout={measure} style={[styles.frame, { height, borderColor: colors.border }]}>
       {hasGoogleMap() && (
         <View aria-hidden={!tilesLoaded} style={StyleSheet.absoluteFill}>
-          <GoogleMap {...map} onLoaded={() => setTilesLoaded(true)} />
+          <GoogleMap {...map} area={{ width, height }} onLoaded={() => setTilesLoaded(true)} />
         </View>
       )}
       {!tilesLoaded && (

@@ -6,7 +6,7 @@ import { SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/common/useTheme';
 import { AppText, Icon, Touch } from '../common';
 import { fitInto, pathThrough, placeLabels, scaleBar, thinned } from './geometry';
-import MapLabel, { labelSize } from './MapLabel';
+import MapLabel, { labelSize, marksAt } from './MapLabel';
 
 /**
  * @typedef {object} Mark
@@ -31,8 +31,9 @@ function gridPath({ width, height }, step) {
   return lines.join('');
 }
 
-function layOut(route, marks, area) {
-  const { metresPerPixel, toPixel } = fitInto(route ?? marks, area, PADDING);
+function layOut(route, allMarks, merge, area) {
+  const { metresPerPixel, toPixel } = fitInto(route ?? allMarks, area, PADDING);
+  const marks = marksAt(toPixel, allMarks, merge);
   const line = thinned(route?.map(toPixel) ?? [], 1.5);
   const dots = marks.map(toPixel);
   const reserved = [
@@ -40,18 +41,18 @@ function layOut(route, marks, area) {
     { x: area.width - 40, y: 0, width: 40, height: 30 },
   ];
   const boxes = placeLabels(dots, { size: labelSize(marks[0]), area, reserved, line });
-  return { line: pathThrough(line), dots, boxes, scale: scaleBar(metresPerPixel, WIDEST_SCALE) };
+  return { marks, line: pathThrough(line), dots, boxes, scale: scaleBar(metresPerPixel, WIDEST_SCALE) };
 }
 
 /**
  * A route and marks drawn to scale on a plain grid, north up, for when there is no street map.
- * @param {{label: string, route?: object[], marks: Mark[], width: number, height: number}} props
+ * @param {{label: string, route?: object[], marks: Mark[], merge?: (marks: Mark[]) => Mark, width: number, height: number}} props
  */
-export default function Sketch({ label, route, marks, width, height }) {
+export default function Sketch({ label, route, marks: allMarks, merge, width, height }) {
   const { colors, tones } = useTheme();
-  const { line, dots, boxes, scale } = useMemo(
-    () => layOut(route, marks, { width, height }),
-    [route, marks, width, height],
+  const { marks, line, dots, boxes, scale } = useMemo(
+    () => layOut(route, allMarks, merge, { width, height }),
+    [route, allMarks, merge, width, height],
   );
   const stroke = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 

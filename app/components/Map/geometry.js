@@ -28,9 +28,8 @@ export function regionOf(places, room = 1) {
   };
 }
 
-/** Fits places into a box, north up and at one scale both ways. `toPixel` gives a place's `{x, y}`. */
-export function fitInto(places, { width, height }, padding) {
-  const region = regionOf(places);
+/** Fits a region into a box, north up and at one scale both ways. `toPixel` gives a place's `{x, y}`. */
+export function fitRegion(region, { width, height }, padding = 0) {
   const perDegreeEast = metresPerDegreeEast(region.latitude);
   const metresPerPixel = Math.max(
     (region.longitudeDelta * perDegreeEast) / Math.max(width - 2 * padding, 1),
@@ -42,6 +41,8 @@ export function fitInto(places, { width, height }, padding) {
   });
   return { metresPerPixel, toPixel };
 }
+
+export const fitInto = (places, area, padding) => fitRegion(regionOf(places), area, padding);
 
 /** The longest round distance that is no wider than `widest` pixels. */
 export function scaleBar(metresPerPixel, widest) {
@@ -76,7 +77,7 @@ const distanceTo = (box, { x, y }) => Math.hypot(box.x + box.width / 2 - x, (box
 
 /**
  * Gives each dot the nearest place for its label that covers no dot, no other label and nothing `reserved`, and if
- * there is one close by, none of the `line`. Vehicles at one depot share a dot, and each label must still be reachable.
+ * there is one close by, none of the `line`. A route's two ends may share a dot.
  * @returns {({x: number, y: number, width: number, height: number}|null)[]} null where no room is left
  */
 export function placeLabels(dots, { size, area, reserved, line }) {
@@ -97,4 +98,16 @@ export function placeLabels(dots, { size, area, reserved, line }) {
     free = free.filter((other) => !overlap(other.box, box));
     return box;
   });
+}
+
+/** Places in groups, such that labels of this size at each group's first place don't cover one another. */
+export function groupNearby(places, toPixel, size) {
+  const groups = [];
+  for (const place of places) {
+    const box = { ...toPixel(place), ...size };
+    const near = groups.find((group) => overlap(group.box, box));
+    if (near) near.places.push(place);
+    else groups.push({ box, places: [place] });
+  }
+  return groups.map((group) => group.places);
 }

@@ -63,7 +63,7 @@ export default function Editor({ template, onRestart }) {
   );
 
   return (
-    <Page scroll={false} footer={footer}>
+    <Page scroll={false} wide={false} footer={footer}>
       <PagedList
         untitled
         items={rows}

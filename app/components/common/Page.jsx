@@ -2,16 +2,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from './AppText';
-import { COLUMN } from './column';
+import { COLUMN, WIDE_COLUMN, WideListContext } from './column';
 import Row from './Row';
 import useRefreshControl from './useRefreshControl';
 import { SPACE } from '../../constants/tokens';
+import useIsDesk from '../../hooks/common/useIsDesk';
 import useTheme from '../../hooks/common/useTheme';
 
 /**
  * A screen's frame. Children scroll between a fixed `header` and a docked `footer`. A tab's screen gives a large
  * `title` and an `action` beside it. With `scroll={false}` the child, such as a PagedList, scrolls itself.
  * A `floating` footer has no dock, for above the tab bar. AppFrame keeps all of it clear of the status bar and the keyboard.
+ * A `wide` page fills a desk's window, as a list does unless told not to.
  */
 export default function Page({
   title,
@@ -20,6 +22,7 @@ export default function Page({
   footer,
   floating,
   scroll = true,
+  wide = !scroll,
   centered,
   onRefresh,
   scrollRef,
@@ -28,11 +31,13 @@ export default function Page({
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const isWide = useIsDesk() && wide;
+  const column = isWide ? WIDE_COLUMN : COLUMN;
   const end = footer ? 0 : bottom;
   return (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       {Boolean(title || header) && (
-        <View style={[COLUMN, styles.header]}>
+        <View style={[column, styles.header]}>
           {Boolean(title) && (
             <Row spread style={styles.titleRow}>
               <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.fill}>
@@ -51,7 +56,7 @@ export default function Page({
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
-            COLUMN,
+            column,
             styles.content,
             centered && styles.centered,
             { paddingBottom: SPACE.xxl + end },
@@ -60,7 +65,9 @@ export default function Page({
           {children}
         </ScrollView>
       ) : (
-        <View style={[styles.fill, { paddingBottom: end }]}>{children}</View>
+        <View style={[styles.fill, { paddingBottom: end }]}>
+          <WideListContext value={isWide}>{children}</WideListContext>
+        </View>
       )}
       {Boolean(footer) && (
         <View style={!floating && [styles.dock, { backgroundColor: colors.card, borderColor: colors.border }]}>

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from './Button';
-import { COLUMN } from './column';
+import { COLUMN, WIDE_COLUMN, WideListContext } from './column';
 import FailedRead from './FailedRead';
 import GroupTitle from './GroupTitle';
 import Loaded from './Loaded';
@@ -42,6 +42,7 @@ export default function PagedList({
 }) {
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(query?.refetch);
+  const column = use(WideListContext) ? WIDE_COLUMN : COLUMN;
   const refused = query?.error?.status === 403;
   const entries = useMemo(
     () => (refused ? NONE : entriesOf(items, groupOf, keyOf, untitled)),
@@ -51,7 +52,7 @@ export default function PagedList({
 
   const card = { backgroundColor: colors.card, borderColor: colors.border };
   const renderEntry = ({ item: entry }) => (
-    <View style={COLUMN}>
+    <View style={column}>
       {entry.heading ? (
         <View style={styles.heading}>
           <GroupTitle>{entry.heading}</GroupTitle>
@@ -76,10 +77,10 @@ export default function PagedList({
       refreshControl={refreshControl}
       onEndReached={loadMore}
       onEndReachedThreshold={0.5}
-      ListHeaderComponent={<View style={[COLUMN, styles.header, Boolean(header) && styles.filled]}>{header}</View>}
-      ListEmptyComponent={<View style={COLUMN}>{query ? <Loaded query={query}>{() => empty}</Loaded> : empty}</View>}
+      ListHeaderComponent={<View style={[column, styles.header, Boolean(header) && styles.filled]}>{header}</View>}
+      ListEmptyComponent={<View style={column}>{query ? <Loaded query={query}>{() => empty}</Loaded> : empty}</View>}
       ListFooterComponent={
-        <View style={[COLUMN, styles.footer]}>
+        <View style={[column, styles.footer]}>
           {query?.isFetchNextPageError ? (
             <FailedRead error={query.error} onRetry={query.fetchNextPage} />
           ) : (

@@ -11,7 +11,11 @@ export default function useDashboard() {
   const navigation = useNavigation();
   const readiness = useReadiness();
   const tabBarBadge = readiness.unanswered.length;
-  useEffect(() => navigation.setOptions({ tabBarBadge }), [navigation, tabBarBadge]);
+  useEffect(() => {
+    navigation.setOptions({ tabBarBadge });
+    // The side bar belongs to the stack, and can't read a tab's own options.
+    navigation.getParent().setOptions({ markedTab: tabBarBadge > 0 && 'Dashboard' });
+  }, [navigation, tabBarBadge]);
   return {
     today: useRemote([RESOURCE.dashboard], getDashboard, { refetchInterval: useLiveInterval() }),
     readiness,
