@@ -15,7 +15,7 @@ const onField = (status, code, field, message) => problem(status, code, message,
 
 const later = (code, seconds, message) => problem(429, code, message, { retry_after_s: Math.ceil(seconds) });
 
-const noRoom = (message) => problem(507, 'storage_full', message, { retry_after_s: 600 });
+const noRoom = (message, retry_after_s = 600) => problem(507, 'storage_full', message, { retry_after_s });
 
 /** Why a token no longer works, by the `reason` that its 401 gives. */
 const SIGNED_OUT = {
@@ -76,6 +76,7 @@ export const problems = {
       `A fault, answer or note can have at most ${LIMITS.photosPerFault} photos.`,
     ),
   full: (things, most) => problem(409, 'limit_reached', `A company can have at most ${most} ${things}.`),
+  shiftFull: (things, most) => problem(409, 'limit_reached', `A shift can have at most ${most} ${things}.`),
   tooManyCompanies: (most) => problem(409, 'limit_reached', `A phone number can be in at most ${most} companies.`),
 
   tooLarge: (message) => problem(413, 'too_large', message),
@@ -84,6 +85,7 @@ export const problems = {
 
   diskFull: () => noRoom('The server is short of disk space. This can be sent once it has room.'),
   quotaReached: () => noRoom('This company has used all its storage. This can be sent once it has more.'),
+  tooManyUploads: () => noRoom('Many photos are waiting on the server. Send this one again shortly.', 30),
   unavailable: () => problem(503, 'unavailable', 'The server is not ready. Try again shortly.'),
   serverFault: () => problem(500, 'server_error', 'The server could not finish that. Try again shortly.'),
 };

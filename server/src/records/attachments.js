@@ -1,13 +1,10 @@
-import { mixed, object, string } from 'yup';
-
 import { LIMITS, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { asCaller } from '../db/locks.js';
 import { insertRows } from '../db/prepared.js';
-import { readForm } from '../http/forms.js';
-import { WRITE_ID } from '../http/jsonSchemas.js';
 import { cleanPhoto } from './images.js';
+import { withUpload } from './uploads.js';
 
 /**
  * Something that photos can be attached to: a fault, an answer or a step of a fault's timeline. Its row has an `id`,
@@ -20,27 +17,6 @@ import { cleanPhoto } from './images.js';
  */
 
 export const photoPaths = (holderPath, photoIds) => (photoIds ?? []).map((id) => `${holderPath}/photos/${id}`);
-
-export const uploadSchema = object({
-  client_id: string().required('client_id is required.').matches(WRITE_ID, 'client_id must be a UUID.'),
-  photo: mixed({ type: 'string', check: Buffer.isBuffer })
-    .typeError('Photo must be sent as a file.')
-    .required('Photo is required.'),
-});
-
-export const UPLOAD_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 };
-
-async function readUpload(request) {
-  const parts = {};
-  try {
-    for await (const part of request.parts()) parts[part.fieldname] = part.file ? await part.toBuffer() : part.value;
-  } catch (error) {
-    if (error.statusCode !== 413)
-      throw problems.invalid({ photo: 'Photo must be sent whole, as multipart form data.' });
-    throw problems.tooLarge(`Send one photo at a time, of ${LIMITS.photoBytes / 2 ** 20} MB or less.`);
-  }
-  return readForm(uploadSchema, parts);
-}
 
 const idsOf = (row) => row.photo_ids ?? [];
 
@@ -59,9 +35,11 @@ function lacks(row, photoId) {
 export async function addPhoto({ db, clock, alerts }, holder, request) {
   const { caller, params } = request;
   const before = await holder.toChange(db, caller, params);
-  const { client_id: id, photo } = await readUpload(request);
-  if (!lacks(before, id)) return { created: false, record: before };
-  const images = await cleanPhoto(photo);
+  const { id, images } = await withUpload(request, async ({ client_id, photo }) => ({
+    id: client_id,
+    images: lacks(before, client_id) && (await cleanPhoto(photo)),
+  }));
+  if (!images) return { created: false, record: before };
 
   const company_id = caller.company.id;
   return asCaller(db, caller, async (tx) => {

@@ -12,9 +12,10 @@ import { sendOnce } from '../http/idempotency.js';
 import { isUuid } from '../http/jsonSchemas.js';
 import { route } from '../http/route.js';
 import { findAnswer, presentAnswer, setAnswerPhotos } from '../prestarts/answers.js';
-import { UPLOAD_LIMITS, addPhoto, readPhoto, uploadSchema } from '../records/attachments.js';
+import { addPhoto, readPhoto } from '../records/attachments.js';
 import { shownTo } from '../records/evidence.js';
 import { findPrestart } from '../records/prestarts.js';
+import { UPLOAD_LIMITS, uploadSchema } from '../records/uploads.js';
 
 const faultFor =
   (access) =>

@@ -1,0 +1,32 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+import { fairQueue } from '../src/core/turns.js';
+import { startFleet } from './support/fleet.js';
+import { photoForm } from './support/photos.js';
+
+test('heavy work runs one piece at a time, and a company’s backlog delays another by one piece', async () => {
+  const [inTurn, events] = [fairQueue(), []];
+  const piece = (company, name) =>
+    inTurn(company, async () => {
+      events.push(`${name} starts`);
+      await nextTurn();
+      events.push(`${name} ends`);
+      if (name === 'a1') throw new Error('Not a JPEG');
+    });
+  await Promise.allSettled([piece('a', 'a1'), piece('a', 'a2'), piece('a', 'a3'), piece('b', 'b1')]);
+  assert.deepEqual(
+    events,
+    ['a1', 'b1', 'a2', 'a3'].flatMap((name) => [`${name} starts`, `${name} ends`]),
+  );
+});
+
+test('photos that arrive together all wait their turn, and are stored', async (t) => {
+  const { owner, sam, submit } = await startFleet(t);
+  const { defects } = await submit(sam, { faults: { Mirrors: 'minor', Tyres: 'minor', Brakes: 'minor' } });
+  const uploads = defects.flatMap(({ id }) => [1, 2, 3, 4].map(() => sam.post(`/defects/${id}/photos`, photoForm())));
+  await Promise.all(uploads);
+  const counts = (await owner.get('/defects')).items.map(({ photo_paths }) => photo_paths.length);
+  assert.deepEqual(counts, [4, 4, 4]);
+});
