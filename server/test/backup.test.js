@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import Database from 'better-sqlite3';
 
 import { databaseFile } from '../src/db/open.js';
 import { makeFleet } from './support/fleet.js';
-import { runCli, serveScratch } from './support/serverProcess.js';
+import { CLI, runCli, serveScratch } from './support/serverProcess.js';
 import { fillCompany, readCompany } from './support/wholeCompany.js';
 
 async function servedFleet(t) {
@@ -41,7 +44,7 @@ test('a backup made while serving brings back every record and photo after the d
 
   await server.stop();
   await rm(env.DATA_DIR, { recursive: true });
-  await succeeds('restore');
+  assert.match(await succeeds('restore'), /no readable database to compare/);
   await server.start();
   assert.deepEqual(await readCompany(owner), before);
 });
@@ -92,4 +95,62 @@ test('a mistaken backup or restore changes nothing, and a ruined database can st
   await succeeds('restore');
   await server.start();
   assert.deepEqual(await readCompany(owner), before);
+});
+
+test('a restore names those whose access it brings back', async (t) => {
+  const { server, owner, sam, kim, join, succeeds } = await servedFleet(t);
+  const [ada, gone] = [await join('admin', 'Ada'), await makeFleet(server, { name: 'Gone Freight' })];
+  await succeeds('backup');
+  await owner.patch(`/members/${sam.member.id}`, { active: false });
+  await owner.post(`/members/${kim.member.id}/sign-out`);
+  await owner.patch(`/members/${ada.member.id}`, { role: 'driver' });
+  await gone.owner.delete(`/companies/${gone.company.id}`, { name: 'Gone Freight' });
+  await server.stop();
+
+  const named = (await succeeds('restore')).split('\n').filter((line) => line.startsWith('  '));
+  assert.deepEqual(named.map((line) => line.replace(/ \(.*\)| on .*/g, '').trim()).sort(), [
+    'Ada of Test Haulage was demoted to driver',
+    'Kim Wu of Test Haulage had a device signed out',
+    'Sam Lee of Test Haulage was deactivated',
+    'The company Gone Freight was deleted',
+  ]);
+});
+
+test('an interrupted backup removes its partial copy; a killed one’s goes at the next, but a running one’s stays', async (t) => {
+  const { server, env, file, succeeds } = await servedFleet(t);
+  await succeeds('backup');
+  await server.stop('SIGTERM');
+  const partials = async () => (await readdir(path.dirname(file))).filter((name) => name.includes('.partial-'));
+
+  /** A backup to another name, stopped once it has begun to copy. */
+  async function pausedBackup() {
+    const before = await partials();
+    const child = spawn(process.execPath, [CLI, 'backup', `${file}.2`], { env });
+    t.after(() => child.kill('SIGKILL'));
+    const exit = once(child, 'exit');
+    for (;;) {
+      child.kill('SIGSTOP');
+      const folder = (await partials()).find((name) => !before.includes(name));
+      const files = folder ? await readdir(path.join(path.dirname(file), folder)) : [];
+      if (files.includes('prestart.lock-journal')) break;
+      child.kill('SIGCONT');
+      await sleep(2);
+    }
+    return function end(signal) {
+      child.kill(signal);
+      child.kill('SIGCONT');
+      return exit;
+    };
+  }
+
+  const interrupt = await pausedBackup();
+  await succeeds('backup');
+  assert.equal((await partials()).length, 1);
+  assert.deepEqual([(await interrupt('SIGINT'))[1], await partials()], ['SIGINT', []]);
+
+  const kill = await pausedBackup();
+  await kill('SIGKILL');
+  assert.equal((await partials()).length, 1);
+  await succeeds('backup');
+  assert.deepEqual(await partials(), []);
 });

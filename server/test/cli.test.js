@@ -55,6 +55,32 @@ test('SIGTERM finishes the request in flight, and waits for no stream or idle co
   assert.equal((await resumed.received(1))[0].body, 'Critical: Brakes damaged');
 });
 
+test('the server carries on when its standard output is closed', async (t) => {
+  const { server } = await serveScratch(t, { LOG_LEVEL: 'debug' });
+  server.child.stdout.destroy();
+  await once(server.child.stdout, 'close');
+  for (const phone of [newPhone(), newPhone()]) await server.anyone.post('/auth/otp/send', { phone });
+  assert.equal(await server.stop('SIGTERM'), 0);
+});
+
+test('the operator lists companies, and removes one by its id and name while the server runs', async (t) => {
+  const { server, env } = await serveScratch(t);
+  const [{ company, owner, sam, submit }, kept] = [
+    await makeFleet(server, { name: 'Spam Co' }),
+    await makeFleet(server),
+  ];
+  await submit(sam, { faults: { Brakes: 'critical' } });
+  const listed = (await runCli(['companies'], env)).stdout;
+  assert.match(listed, RegExp(`^${company.id}\\t[\\d-]{10}\\t3\\t\\d+\\t\\${owner.phone}\\tSpam Co$`, 'm'));
+
+  const mistaken = await runCli(['remove-company', kept.company.id, 'Spam Co'], env);
+  assert.deepEqual([mistaken.code, /called "Test Haulage"/.test(mistaken.stderr)], [1, true]);
+  assert.equal((await runCli(['remove-company', company.id, 'spam co'], env)).code, 0);
+  assert.equal((await sam.try.get('/me')).error.reason, 'company_deleted');
+  assert.doesNotMatch((await runCli(['companies'], env)).stdout, /Spam Co/);
+  await kept.submit(kept.sam);
+});
+
 test('logs are JSON, with no token, phone number, passcode or gateway secret, even when gateways echo them', async (t) => {
   const texts = await startMockGateway();
   t.after(texts.close);

@@ -5,6 +5,8 @@ import { SECOND } from '#domain';
 import { createLog } from '../core/logging.js';
 import { SettingError } from '../core/settings.js';
 import { createServer } from '../server.js';
+import { refuseUnmovedData } from './move.js';
+import { removePartialCopies } from './partialCopies.js';
 
 /** Inside the 30 s that container platforms allow before they kill. */
 const STOP_WITHIN = 25 * SECOND;
@@ -55,6 +57,8 @@ export async function serve(config) {
   const address = ({ code }) => (code === 'EADDRINUSE' || code === 'EACCES' ? 'PORT' : 'HOST');
 
   const server = await createServer({ config, log }).catch(blame(storage, 'gave no usable database'));
+  if (config.databaseUrl) await refuseUnmovedData(server.db, config);
+  else removePartialCopies(config.dataDir);
   stopOnSignal(server, log);
   const url = await server.listen().catch(blame(address, 'cannot be listened on'));
 

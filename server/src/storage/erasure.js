@@ -37,9 +37,9 @@ export async function rewriteTablesWithNumbers(db) {
   }
 }
 
-/** The log keeps old copies of pages. It can't be emptied while a backup reads it, and this does not wait for one. */
-export const emptyLog = (db) =>
-  withPragma(db, 'busy_timeout', 0, (sqlite) => sqlite.pragma('wal_checkpoint(truncate)', { simple: true }) === 0);
+/** The log keeps old copies of pages. It can't be emptied while a backup reads it. Gives whether it was. */
+export const emptyLog = (db, { waitMs = 0 } = {}) =>
+  withPragma(db, 'busy_timeout', waitMs, (sqlite) => sqlite.pragma('wal_checkpoint(truncate)', { simple: true }) === 0);
 
 /**
  * Finishes deletions in the background: a company's records, and on SQLite what its files still hold of them.

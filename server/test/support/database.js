@@ -28,5 +28,7 @@ export async function scratchDatabase(postgresUrl = process.env.TEST_DATABASE_UR
   await runOn(postgresUrl, `create schema ${schema}`);
   const url = new URL(postgresUrl);
   url.searchParams.set('options', `-c search_path=${schema}`);
-  return { env: { DATABASE_URL: url.href }, remove: () => runOn(postgresUrl, `drop schema ${schema} cascade`) };
+  // A folder that is never made, so that a checkout's own data is not taken for this database's.
+  const env = { DATABASE_URL: url.href, DATA_DIR: path.join(tmpdir(), schema) };
+  return { env, remove: () => runOn(postgresUrl, `drop schema ${schema} cascade`) };
 }
