@@ -6,7 +6,7 @@ import { makeFleet, startFleet } from './fleet.js';
 import { startMockGateway } from './mockGateway.js';
 import { startProcess } from './serverProcess.js';
 
-const STEERED = fileURLToPath(new URL('./steeredServer.js', import.meta.url));
+export const STEERED = fileURLToPath(new URL('./steeredServer.js', import.meta.url));
 
 async function startGateways(t) {
   const [texts, pushes] = [await startMockGateway(), await startMockGateway()];
