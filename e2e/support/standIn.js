@@ -49,6 +49,7 @@ export async function startStandIn(root, settings) {
     url,
     advance: (ms) => ask(host, 'advance', { url, ms }),
     runJobs: () => ask(host, 'runJobs', { url }),
+    setDiskLow: (isLow) => ask(host, 'setDiskLow', { url, isLow }),
     async kill() {
       if (!settings.dataDir) await ask(host, 'stop', { url });
       else if (host.kill('SIGKILL')) await once(host, 'exit');

@@ -54,6 +54,9 @@ export async function openWorld({ platform, root, webDir, openDevice }, { sample
       return createPhone(device, link);
     },
 
+    /** Whether the server finds its disk nearly full. It needs `onDisk`. */
+    setDiskLow: (isLow) => server.setDiskLow(isLow),
+
     /** Moves the server's clock on. Phones follow it, as they correct their times by the server's. */
     async advance(ms) {
       ahead += ms;

@@ -13,6 +13,7 @@ export const CAPS = Object.freeze({
   'people, counting deactivated ones': 25_000,
   'owners and admins': 200,
   checklists: 200,
+  'items on its checklists, counting drafts': 10_000,
   'pending invites': 2000,
 });
 

@@ -1,18 +1,5 @@
-import { sql } from 'kysely';
-
-import { prepared } from '../db/prepared.js';
 import { appendFact } from './facts.js';
 import { findDefect } from './queries.js';
-
-/** The unresolved faults that a vehicle had at a time: `{vehicleId, at}`. */
-export const knownFaults = prepared((db, p) =>
-  db
-    .selectFrom('defects')
-    .select(['id', 'item_key'])
-    .where('vehicle_id', '=', p.vehicleId)
-    .where(sql`status in ('open', 'acknowledged') and repeat_of is null`)
-    .where('created_at', '<=', p.at),
-);
 
 /** Notes on each of its vehicle's faults that a pre-start passed the item, after the report. That resolves nothing. */
 export async function notePasses(tx, prestart, answers, known) {

@@ -1,3 +1,4 @@
+import { countOf } from '../db/caps.js';
 import { prepared, preparedByShape } from '../db/prepared.js';
 import { isAdmin } from '../http/access.js';
 import { photoPaths } from '../records/attachments.js';
@@ -7,6 +8,8 @@ import { presentRecord, selectRecords } from '../records/queries.js';
 
 // Every report is a row. A fault's first report is the root of its repeats, whose `repeat_of` names it. Each row
 // carries the fault's current state (see facts.js), but has its own acknowledgement.
+
+const SHOWN_REPORTS = 500;
 
 export const selectDefects = (db) =>
   selectRecords(db, 'defects').select([
@@ -89,6 +92,19 @@ export async function defectsOf(db, column, id) {
     selectDefects(builder).where(`defects.${column}`, '=', p.id).orderBy('defects.created_at').orderBy('position'),
   );
   return (await query(db, { id })).map(presentReport);
+}
+
+/** The same for an answer: at most the worst and newest few hundred, and how many more there are. */
+export async function worstReportsOf(db, column, id) {
+  const all = db.selectFrom('defects').where(column, '=', id);
+  const worst = all.select('id').orderBy('reported_severity').orderBy('created_at', 'desc').limit(SHOWN_REPORTS);
+  const rows = await selectDefects(db)
+    .where('defects.id', 'in', worst)
+    .orderBy('defects.created_at')
+    .orderBy('position')
+    .execute();
+  const unlisted = rows.length < SHOWN_REPORTS ? 0 : (await countOf(all)) - rows.length;
+  return { reports: rows.map(presentReport), unlisted };
 }
 
 /** Whether a fault's vehicle has another unresolved Critical fault. */

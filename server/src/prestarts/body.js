@@ -5,6 +5,7 @@ import {
   DAY,
   LIMITS,
   answerProblems,
+  faultsOf,
   paragraphField,
   raisedSeverity,
   METERS,
@@ -20,6 +21,8 @@ import { timesReceivedAt } from '../records/evidence.js';
 import { shiftRequest } from '../shifts/bodies.js';
 
 const LONGEST_CHECK = 7 * DAY;
+const MOST_FAULTS = 500;
+const LARGE_CHECK_FAULTS = 20;
 
 const readingSchema = startReadingSchema(null);
 
@@ -73,7 +76,15 @@ function readFaults({ fault, faults }, path, { item, ids, at, now }) {
     });
 }
 
+const faultCount = (body) => body.answers.reduce((count, answer) => count + faultsOf(answer).length, 0);
+
+/** Whether storing it takes long enough that others would notice. */
+export const isLargeCheck = (body) => faultCount(body) > LARGE_CHECK_FAULTS;
+
 function readAnswers(body, template, now) {
+  if (faultCount(body) > MOST_FAULTS) {
+    throw problems.invalid({ answers: `One check can hold at most ${MOST_FAULTS} faults.` });
+  }
   const ids = new Set();
   const itemsById = new Map(template.items.map((item) => [item.id, item]));
   const answers = body.answers.map((given, index) => {

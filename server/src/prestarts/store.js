@@ -4,9 +4,10 @@ import { problems } from '../core/problems.js';
 import { prepared, queueInsert } from '../db/prepared.js';
 import { together } from '../db/together.js';
 import { raiseRepeats } from '../defects/lowestSeverity.js';
-import { knownFaults, notePasses } from '../defects/passes.js';
+import { notePasses } from '../defects/passes.js';
 import { markRepairsSeen } from '../defects/repairs.js';
 import { gaveCritical, reportFaults } from '../defects/report.js';
+import { knownFaults } from '../defects/standing.js';
 import { lateWorkFlags } from '../records/evidence.js';
 import { noteRefusal } from '../records/prestarts.js';
 import { meterOfCheck, recordCheck } from '../records/readings.js';
@@ -27,7 +28,7 @@ const vehicleAndDriver = prepared((db, p) =>
 export async function readContext(tx, { ids, check }) {
   const [[subjects], known] = await together([
     vehicleAndDriver(tx, ids),
-    knownFaults(tx, { vehicleId: ids.vehicle_id, at: check.submitted_at }),
+    knownFaults(tx, { companyId: ids.company_id, vehicleId: ids.vehicle_id, at: check.submitted_at }),
   ]);
   if (!subjects) throw problems.notFound('Vehicle');
   return { subjects, known };

@@ -1,14 +1,19 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { isDelayed, raisedSeverity, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
+import { fairQueue } from '../core/turns.js';
 import { inCompany, inVehicle } from '../db/locks.js';
 import { together } from '../db/together.js';
 import { createOnce } from '../http/idempotency.js';
 import { findPrestart } from '../records/prestarts.js';
 import { readStartChecks } from '../shifts/startChecks.js';
-import { readCheck } from './body.js';
+import { isLargeCheck, readCheck } from './body.js';
 import { withOutcome } from './queries.js';
 import { readContext, storeSubmit } from './store.js';
+
+const LARGE_CHECK_PAUSE = 25;
 
 /** A Critical fault, and a shift that has already begun or that tows something, can change other drivers' shifts. */
 const mayAffectOthers = ({ body: { shift }, faults }) =>
@@ -53,10 +58,16 @@ async function submit(deps, caller, body) {
   return isDelayed(check.submitted_at, now) ? withOutcome(deps.db, await findPrestart(deps.db, ids.id)) : outcome;
 }
 
+const largeChecks = fairQueue();
+
+/** One at a time, and each after a pause in which everyone else's requests are served. */
+const submitInTurn = (deps, caller, body) =>
+  largeChecks(caller.company.id, () => sleep(LARGE_CHECK_PAUSE).then(() => submit(deps, caller, body)));
+
 /** @param {object} deps with `findVersion` from publishedVersions */
 export const submitPrestart = (deps, caller, body) =>
   createOnce({
-    create: () => submit(deps, caller, body),
+    create: () => (isLargeCheck(body) ? submitInTurn : submit)(deps, caller, body),
     find: () => findPrestart(deps.db, body.client_id.toLowerCase()),
     isOwn: (stored) => stored.driver_id === caller.member.id,
     present: (stored) => withOutcome(deps.db, stored),

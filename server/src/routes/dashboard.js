@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { trailersOn } from '#domain';
 
 import { todayBounds } from '../core/zones.js';
+import { CAPS } from '../db/caps.js';
 import { prepared } from '../db/prepared.js';
 import { route } from '../http/route.js';
 import { shiftsUnderWay } from '../shifts/queries.js';
@@ -44,7 +45,7 @@ export function dashboardRoutes(app, { db, clock, storage }) {
     return {
       active_shifts,
       ...counts,
-      drivers: shifts.map(presentDriver),
+      drivers: shifts.slice(-CAPS['active people']).map(presentDriver),
       storage_warning: storage.warningFor(companyId),
     };
   });

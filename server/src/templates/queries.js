@@ -40,6 +40,14 @@ const currentVersions = (db, p) =>
         and later.version > template_versions.version and later.published_at is not null)`,
     );
 
+/** For counting: all the items that `listTemplates` would give. */
+export const itemsInUse = (db, companyId) =>
+  db
+    .selectFrom(currentVersions(db, { companyId }).as('current'))
+    .innerJoin('template_items as items', (join) =>
+      join.onRef('items.template_id', '=', 'current.id').onRef('items.version', '=', 'current.version'),
+    );
+
 const currentItems = prepared((db, p) =>
   db
     .selectFrom(currentVersions(db, p).as('current'))

@@ -9,7 +9,7 @@ import { insertRows } from '../db/prepared.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
 import { storedItem } from './items.js';
-import { findNewestVersion } from './queries.js';
+import { findNewestVersion, itemsInUse } from './queries.js';
 import { isOvertaken, revisionOf, withRevision } from './revisions.js';
 
 /** A known fault follows its item's key, so an item sent without one takes the key that it had before. */
@@ -50,6 +50,7 @@ async function writeDraft(tx, id, before, values) {
     position,
     ...storedItem(item),
   }));
+  await refuseOverCap('items on its checklists, counting drafts', itemsInUse(tx, tx.companyId), rows.length);
   await insertRows(tx, 'template_items', rows);
   return findNewestVersion(tx, id);
 }

@@ -1,9 +1,8 @@
-import { sql } from 'kysely';
-
 import { trailersOn, vehicleCondition } from '#domain';
 
 import { todayBounds } from '../core/zones.js';
 import { prepared } from '../db/prepared.js';
+import { standingFaults } from '../defects/standing.js';
 import { isAdmin } from '../http/access.js';
 import { shiftsUnderWay } from '../shifts/queries.js';
 
@@ -16,18 +15,6 @@ const selectVehicles = (db, p) =>
 
 const wholeFleet = prepared((db, p) => selectVehicles(db, p).orderBy('registration_key'));
 const oneVehicle = prepared((db, p) => selectVehicles(db, p).where('id', '=', p.id));
-
-/** Faults not yet fixed, and repairs that no driver has seen. The condition is that of the index defects_standing. */
-const standingDefects = prepared((db, p) =>
-  db
-    .selectFrom('defects')
-    .select(['id', 'vehicle_id', 'item_key', 'item_label', 'severity', 'worst_description as description', 'status'])
-    .select(['revision', 'worsened', 'overdue', 'deferred_until', 'deferral_note', 'created_at'])
-    .select(['resolution_note', 'resolved_at', 'outcome'])
-    .where('company_id', '=', p.companyId)
-    .where(sql`repeat_of is null and (resolved_at is null or repair_unseen)`)
-    .orderBy('created_at'),
-);
 
 function addDefect(vehicle, { vehicle_id: _, resolution_note, resolved_at, outcome, ...fault }) {
   const { id, item_key, item_label, severity, description } = fault;
@@ -52,7 +39,7 @@ function markInUse(vehicles, shift, admin) {
   }
 }
 
-/** The vehicles that the caller may see, or just one, each with its condition. Four queries for any fleet. */
+/** The vehicles that the caller may see, or just one, each with its condition. Five queries for any fleet. */
 export async function describeVehicles(db, caller, now, id) {
   const companyId = caller.company.id;
   const admin = isAdmin(caller);
@@ -61,10 +48,15 @@ export async function describeVehicles(db, caller, now, id) {
   for (const row of await (id ? oneVehicle : wholeFleet)(db, { companyId, id })) {
     if (row.archived && !admin) continue;
     const checked_today = row.last_checked_at !== null && row.last_checked_at >= today.start;
-    vehicles.set(row.id, Object.assign(row, { checked_today, ...FREE, faults: [], repairs: [] }));
+    vehicles.set(row.id, Object.assign(row, { checked_today, ...FREE, faults: [], unlisted_faults: 0, repairs: [] }));
   }
-  for (const defect of await standingDefects(db, { companyId })) {
+  const { listed, counts } = await standingFaults(db, companyId);
+  for (const defect of listed) {
     if (vehicles.has(defect.vehicle_id)) addDefect(vehicles.get(defect.vehicle_id), defect);
+  }
+  for (const { vehicle_id, faults } of counts) {
+    const vehicle = vehicles.get(vehicle_id);
+    if (vehicle) vehicle.unlisted_faults = Math.max(0, faults - vehicle.faults.length);
   }
   for (const shift of await shiftsUnderWay(db, companyId)) {
     markInUse(vehicles, shift, admin);

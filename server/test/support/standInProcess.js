@@ -15,6 +15,11 @@ const ACTIONS = {
   },
   advance: ({ url, ms }) => servers.get(url).clock.advance(ms),
   runJobs: ({ url }) => servers.get(url).jobs.runNow(),
+  /** The whole disk is kept in reserve, or none of it. It needs a `dataDir`. */
+  setDiskLow({ url, isLow }) {
+    servers.get(url).config.storage.diskReserve = isLow ? Infinity : 0;
+    return servers.get(url).jobs.runNow();
+  },
   async stop({ url }) {
     const server = servers.get(url);
     servers.delete(url);

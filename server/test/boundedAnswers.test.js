@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { MINUTE } from '#domain';
+
+import { insertRows } from '../src/db/prepared.js';
+import { assertRefused } from './support/client.js';
+import { ITEMS, startFleet } from './support/fleet.js';
+
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+/** A check whose items each fail with up to 100 of `count` faults. */
+function checkWith({ check, template }, count, fault, options) {
+  const body = check({ shift: null, items: template.items, ...options });
+  const faults = times(count, () => ({
+    client_id: randomUUID(),
+    description: 'Scratched',
+    severity: 'minor',
+    ...fault,
+  }));
+  for (const answer of body.answers) {
+    if (faults.length > 0) Object.assign(answer, { value: 'fail', faults: faults.splice(0, 100) });
+  }
+  return body;
+}
+
+/** Stores more rows like one that is there. */
+async function copy(db, table, id, count, change) {
+  const row = await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+  const rows = times(count, (n) => ({ ...row, id: randomUUID(), ...change?.(n) }));
+  await db.transact((tx) => insertRows(tx, table, rows));
+  return rows;
+}
+
+test('a vehicle lists its worst and newest faults, so no number of others refuses or hides a Critical', async (t) => {
+  const fleet = await startFleet(t);
+  const { clock, owner, sam, kim, truck, submit, vehicleNow } = fleet;
+  const report = async (severity) => (await submit(sam, { faults: { Brakes: severity }, shift: null })).defects[0];
+  const old = await report('critical');
+  clock.advance(MINUTE);
+  await sam.post('/prestarts', checkWith(fleet, 150, { severity: 'major' }));
+  await report('minor');
+  clock.advance(MINUTE);
+  const fresh = await report('critical');
+
+  const { faults, unlisted_faults, condition } = await vehicleNow(truck, kim);
+  assert.deepEqual([faults.length, unlisted_faults, condition], [100, 53, 'unfit']);
+  assert.deepEqual([faults[0].id, faults.at(-1).id], [old.id, fresh.id]);
+  assert.ok(faults.every(({ severity }) => severity !== 'minor'));
+  assert.equal((await owner.get('/dashboard')).unresolved_defects, 153);
+
+  const tooMany = checkWith(fleet, 500);
+  tooMany.answers[0].fault = { client_id: randomUUID(), description: 'One more', severity: 'minor' };
+  assertRefused(await sam.try.post('/prestarts', tooMany), 400, 'invalid', 'answers');
+});
+
+test('a fleet with very many faults lists a share of each vehicle’s, in shortened words', async (t) => {
+  const { server, owner, sam, truck, van, submit } = await startFleet(t);
+  const long = { severity: 'minor', description: 'x'.repeat(400) };
+  const [minor] = (await submit(sam, { faults: { Mirrors: long }, shift: null })).defects;
+  const vehicles = await copy(server.db, 'vehicles', truck.id, 101, (n) => ({ registration_key: `copy${n}` }));
+  await copy(server.db, 'defects', minor.id, 101 * 100, (n) => ({ vehicle_id: vehicles[n % 101].id }));
+  for (const vehicle of [van, vehicles[0]]) await submit(sam, { vehicle, faults: { Brakes: 'critical' } });
+
+  const { items } = await owner.get('/vehicles');
+  const sum = (count) => items.reduce((total, vehicle) => total + count(vehicle), 0);
+  const listed = sum(({ faults }) => faults.length);
+  assert.ok(listed > 9800 && listed <= 10_000);
+  assert.equal(listed + sum(({ unlisted_faults }) => unlisted_faults), 10_103);
+  const unfit = items.filter(({ faults }) => faults.some(({ severity }) => severity === 'critical'));
+  assert.deepEqual(unfit.map(({ id }) => id).sort(), [van.id, vehicles[0].id].sort());
+  assert.equal(items.find(({ id }) => id === truck.id).faults[0].description, `${'x'.repeat(300)}…`);
+});
+
+test('a shift takes only so many corrections', async (t) => {
+  const { owner, sam, submit, endShift } = await startFleet(t);
+  const { shift } = await submit(sam);
+  const correct = (start_odometer) =>
+    owner.try.post(`/shifts/${shift.id}/corrections`, { client_id: randomUUID(), start_odometer, reason: 'Misread' });
+  for (let reading = 1; reading <= 20; reading += 1) assert.equal((await correct(reading)).status, 201);
+  assertRefused(await correct(21), 409, 'limit_reached');
+  assert.equal((await endShift(sam, shift)).status, 'ended');
+});
+
+test('a company’s checklists hold only so many items between them', async (t) => {
+  const { server, owner, template } = await startFleet(t);
+  await copy(server.db, 'template_items', template.items[0].id, 9990);
+  const { id } = await owner.post('/templates', { name: 'Last', items: ITEMS });
+  assertRefused(await owner.try.post('/templates', { name: 'Too many', items: ITEMS }), 409, 'limit_reached');
+  await owner.delete(`/templates/${id}`);
+  await owner.post('/templates', { name: 'In its place', items: ITEMS });
+});
