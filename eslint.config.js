@@ -18,7 +18,7 @@ const APP_LAYERS = [
 /** The server's folders from the bottom up. Each may import only from itself and from those before it. */
 const SERVER_ORDER = [
   ...['core', 'db', 'http', 'jobs', 'gateways', 'storage', 'auth', 'alerts', 'records'],
-  ...['templates', 'shifts', 'defects', 'prestarts', 'vehicles', 'people'],
+  ...['templates', 'shifts', 'defects', 'prestarts', 'vehicles', 'people', 'imports', 'exports'],
   ...['routes', 'config.js', 'app.js', 'server.js', 'ops', 'demo', 'cli.js'],
 ];
 
@@ -45,6 +45,11 @@ const zones = [
     message: 'Imports run down: navigation, screens, components, hooks, services, redux, constants/utils/settings.',
   })),
 ];
+
+const THROUGH_HOOKS = {
+  regex: '/(services|redux)/|^react-redux$|^@tanstack/|/useRuntime$',
+  message: 'Screens and components reach services and the store through a hook.',
+};
 
 const IMPORT_ORDER = {
   groups: [
@@ -93,6 +98,10 @@ export default defineConfig([
   {
     files: ['app/**'],
     rules: { 'no-console': 'error', 'import/order': ['error', IMPORT_ORDER] },
+  },
+  {
+    files: ['app/screens/**', 'app/components/**', 'app/navigation/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [THROUGH_HOOKS] }] },
   },
   {
     files: ['app/*.config.js', 'app/buildSettings.js', 'app/plugins/*.js', 'app/iconsInUse.js'],
