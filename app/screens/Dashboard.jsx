@@ -7,6 +7,7 @@ import Counts from '../components/Dashboard/Counts';
 import LatestAlerts from '../components/Dashboard/LatestAlerts';
 import LiveDrivers from '../components/Dashboard/LiveDrivers';
 import ReadinessPanel from '../components/Dashboard/ReadinessPanel';
+import StorageNotice from '../components/Dashboard/StorageNotice';
 import UnansweredFaults from '../components/Dashboard/UnansweredFaults';
 import FirstRunCard from '../components/Setup/FirstRunCard';
 import { UpdateNotice } from '../components/WebApp';
@@ -29,6 +30,7 @@ export default function Dashboard() {
     <>
       <UnansweredFaults faults={readiness.unanswered} />
       <AlertWarnings />
+      <StorageNotice warning={today.data?.storage_warning} />
     </>
   );
   const notices = (

@@ -21,7 +21,11 @@ export default function ReadinessRow({ vehicle }) {
       icon={vehicle.towed ? 'truck-trailer' : 'truck'}
       tone={condition.tone}
       title={vehicle.registration}
-      details={[vehicle.name, vehicle.faults.length > 0 && counted(vehicle.faults.length, 'fault'), ...whoHas(vehicle)]}
+      details={[
+        vehicle.name,
+        vehicle.faults.length > 0 && counted(vehicle.faults.length + (vehicle.unlisted_faults ?? 0), 'fault'),
+        ...whoHas(vehicle),
+      ]}
       marks={[
         condition,
         ...(vehicle.last_checked_at || vehicle.faults.length > 0 || !vehicle.due_today ? [today] : []),

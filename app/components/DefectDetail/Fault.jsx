@@ -9,11 +9,13 @@ import { useWhen } from '../../hooks/common/useCompanyTime';
 import useSession from '../../hooks/common/useSession';
 import { defectMarks } from '../../utils/recordMarks';
 import { placeOf } from '../../utils/vehicleFaults';
-import { AppText, Divider, Stack } from '../common';
+import { AppText, Divider, Notice, Stack } from '../common';
 import OfficeStatus from '../FaultReport/OfficeStatus';
 import FaultPhotos from '../RecordDetail/FaultPhotos';
 import FlagNotices from '../RecordDetail/FlagNotices';
 import RecordHead from '../RecordDetail/RecordHead';
+
+const LONG_HISTORY = 'This fault has a very long history. Some of its older reports and steps are not shown.';
 
 /** All that is known of a fault. Children, an admin's actions, go under its state. */
 export default function Fault({ defect, children }) {
@@ -48,6 +50,7 @@ export default function Fault({ defect, children }) {
       <FlagNotices flags={reports.flatMap((report) => report.flags)} />
       {children}
       {defect.linked && <LinkedFaults linked={defect.linked} />}
+      {defect.unlisted_steps > 0 && <Notice message={LONG_HISTORY} />}
       {repeats.length > 0 && <Reports reports={reports} />}
       {defect.timeline && <Timeline steps={defect.timeline} />}
       <DefectLinks defect={defect} />

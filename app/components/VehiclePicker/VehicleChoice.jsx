@@ -9,7 +9,9 @@ import { AppText, Icon, Pill, Row, Stack, StatusPill, Touch } from '../common';
 function troubleOf(vehicle) {
   const grounding = groundingFault(vehicle);
   if (grounding) return faultLine(grounding);
-  return vehicle.faults.length > 0 ? counted(vehicle.faults.length, 'known fault') : null;
+  return vehicle.faults.length > 0
+    ? counted(vehicle.faults.length + (vehicle.unlisted_faults ?? 0), 'known fault')
+    : null;
 }
 
 /** A vehicle in the picker, with its registration large enough to match against the plate in the dark. */

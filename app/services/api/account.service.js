@@ -2,7 +2,10 @@ import { dataOf } from './client';
 
 const HEALTH_TIMEOUT = 8000;
 
-export const checkHealth = (api) => api.get('/health', { timeout: HEALTH_TIMEOUT }).then(dataOf);
+/** A server whose disk is full can still be read from. */
+const unlessDiskFull = (failure) => (failure.status === 507 ? { service: 'driver-prestart' } : Promise.reject(failure));
+
+export const checkHealth = (api) => api.get('/health', { timeout: HEALTH_TIMEOUT }).then(dataOf, unlessDiskFull);
 export const requestCode = (api, phone) => api.post('/auth/otp/send', { phone }).then(dataOf);
 export const redeemCode = (api, phone, code) => api.post('/auth/otp/verify', { phone, code }).then(dataOf);
 export const switchMember = (api, member_id) => api.post('/auth/switch', { member_id }).then(dataOf);
