@@ -25,6 +25,10 @@ export const judgeReading = ({ min, max }, reading) =>
 export const failedReadingWords = (item, reading) =>
   `Reads ${readingWords(item, reading)}, and must be ${rangeWords(item)}.`;
 
+/** A description that began as failedReadingWords, with a new reading in place of the old. Any other is unchanged. */
+export const restatedReading = (item, reading, description) =>
+  description.replace(/^Reads .+?(?=, and must be )/, () => `Reads ${readingWords(item, reading)}`);
+
 const isAbove = (min, max) => Number.isFinite(min) && Number.isFinite(max) && min > max;
 
 /**

@@ -8,19 +8,24 @@ import { isUnderWay, latestEnd } from './shifts.js';
 
 const DERIVED_FLAGS = ['conflict', 'unfit_vehicle'];
 
-/** The vehicle and each trailer of a shift, with the hours that it spent on it. Nothing counts after the shift's end. */
+/**
+ * The vehicle and each trailer of a shift, with the hours that it spent on it. A trailer that a phone attached before
+ * it heard of the shift's end has no hours, but it did set off.
+ */
 export function unitsOf(shift) {
   const until = latestEnd(shift);
   const { vehicle_id, registration, started_offline } = shift;
   return [
     { vehicle_id, registration, started_offline, from: shift.start_at, until },
-    ...shift.trailers
-      .filter((spell) => spell.attached_at < until)
-      .map((spell) => ({ ...spell, from: spell.attached_at, until: [spell.detached_at ?? until, until].sort()[0] })),
+    ...shift.trailers.map((spell) => ({
+      ...spell,
+      from: spell.attached_at,
+      until: [spell.detached_at ?? until, until].sort()[0],
+    })),
   ];
 }
 
-const overlap = (a, b) => a.from < b.until && b.from < a.until;
+const overlap = (a, b) => [a, b].every(({ from }) => from < a.until && from < b.until);
 
 /** Whether two shifts had one driver, vehicle or trailer at the same time. */
 export function shiftsClash(a, b) {

@@ -122,9 +122,9 @@ function expectedFlags(shifts, criticals) {
   return shifts.map((shift) => {
     const shares = (other) => hours.some((time) => hasAt(shift, time).some((one) => hasAt(other, time).includes(one)));
     const clashes_with = shifts.flatMap((other, id) => (other !== shift && shares(other) ? [String(id)] : []));
-    const setOffUnfit = (time) =>
-      hasAt(shift, time).some((unit) => !hasAt(shift, time - 1).includes(unit) && isUnfit(unit, time));
-    const flags = [clashes_with.length > 0 && 'conflict', hours.some(setOffUnfit) && 'unfit_vehicle'].filter(Boolean);
+    const [trailer, after] = shift.tows ?? [];
+    const setOffUnfit = isUnfit(shift.truck, shift.from) || isUnfit(trailer, shift.from + after);
+    const flags = [clashes_with.length > 0 && 'conflict', setOffUnfit && 'unfit_vehicle'].filter(Boolean);
     return { flags, clashes_with, end_at: shift.ends.length > 0 ? hour(until(shift)) : null };
   });
 }

@@ -163,6 +163,18 @@ test('a Critical that arrives late flags the shift that picked the trailer up si
   assert.deepEqual(await bodiesOf(owner, 'shift_unfit_vehicle'), ['Sam Lee set off with TRL1 while it was unfit']);
 });
 
+test('an unfit trailer is flagged though it was picked up after the office had ended the shift', async (t) => {
+  const { clock, owner, sam, trailers, submit, tow, bodiesOf } = await startWithTrailers(t);
+  const { shift } = await submit(sam);
+  clock.advance(HOUR);
+  await owner.post(`/shifts/${shift.id}/end`, { client_id: randomUUID(), reason: 'No word from Sam' });
+  const fault = { client_id: randomUUID(), vehicle_id: trailers[0].id, description: 'No brakes', severity: 'critical' };
+  await owner.post('/defects', fault);
+  clock.advance(HOUR);
+  assert.deepEqual((await tow(sam, shift, trailers[0], OFFLINE)).body.flags, ['unfit_vehicle']);
+  assert.deepEqual(await bodiesOf(owner, 'shift_unfit_vehicle'), ['Sam Lee set off with TRL1 while it was unfit']);
+});
+
 test('two shifts clash over a trailer until a late drop shows that they did not', async (t) => {
   const { clock, owner, sam, kim, van, trailers, submit, tow, drop, bodiesOf } = await startWithTrailers(t);
   const [sams, kims] = [(await submit(sam)).shift, (await submit(kim, { vehicle: van })).shift];

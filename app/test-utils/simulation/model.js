@@ -130,8 +130,7 @@ export function shiftsOf(model) {
     const flags = [
       shift.units.some(wasArchived) && 'archived_vehicle',
       clashes.length > 0 && 'conflict',
-      // A trailer that the phone attached after an admin had ended the shift has no hours on it.
-      shift.units.filter(({ from }) => from < shift.until).some(wasUnfit) && 'unfit_vehicle',
+      shift.units.some(wasUnfit) && 'unfit_vehicle',
     ];
     return { ...shift, clashes_with: clashes.map(({ id }) => id).sort(), flags: flags.filter(Boolean) };
   });
