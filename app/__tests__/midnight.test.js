@@ -11,6 +11,7 @@ const mockFleet = { data: [{ faults: [], checked_today: true, last_checked_at: C
 
 jest.mock('react-redux', () => ({ useSelector: (select) => select(mockState) }));
 jest.mock('../hooks/common/useRuntime', () => () => ({ clock: { now: () => Date.now() } }));
+jest.mock('../hooks/alerts/useCheckSchedule', () => ({ useSavedSchedule: () => ({}) }));
 jest.mock('../hooks/setup/useSetupReads', () => ({ useAllVehicles: () => mockFleet }));
 
 afterEach(() => jest.useRealTimers());
