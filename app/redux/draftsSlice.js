@@ -37,14 +37,14 @@ import { isEdited } from '../utils/faultForm';
  * @property {Record<string, {note?: string, photos?: string[], typed?: string}>} inputs by `answerId`. They can come
  *   before their answer. `typed` is the text of a reading.
  * @property {Record<string, number>} spent_ms by vehicle id
- * @property {string[]} left_behind the registrations of trailers that were filed as unfit
+ * @property {string[]} left_behind the registrations of unfit trailers that the driver had meant to take
  * @property {number} section index of the section on screen, counted over all units
  * @property {string} started_at
  * @property {string} touched_at
  * @property {boolean} [aged] it sat for over 12 hours, so its passes were cleared
  */
 
-/** The key of the fault form that belongs to the running shift. */
+/** How the key of a shift's fault form begins. */
 export const SHIFT_FORM = 'shift';
 
 /** Two trailers may share a checklist, and an item keeps its key in a new version. */

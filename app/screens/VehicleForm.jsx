@@ -21,7 +21,7 @@ function meterHint(meter, vehicle) {
 }
 
 function Form({ vehicle }) {
-  const { form, checklist, setTowed, setArchived, archiving } = useVehicleForm(vehicle);
+  const { form, checklist, setTowed, setType, setArchived, archiving } = useVehicleForm(vehicle);
   return (
     <Page
       footer={
@@ -41,7 +41,13 @@ function Form({ vehicle }) {
           autoCorrect={false}
         />
         <TextField optional form={form} name="name" label="Name" placeholder="Make and model" autoCapitalize="words" />
-        <VehicleTypeField form={form} name="type" label="Type" placeholder="Pick below, or type your own" />
+        <VehicleTypeField
+          form={form}
+          onChange={setType}
+          name="type"
+          label="Type"
+          placeholder="Pick below, or type your own"
+        />
       </Panel>
       <Panel rows>
         <SwitchRow

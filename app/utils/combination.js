@@ -5,3 +5,6 @@ export const whoHas = ({ in_use_by, towed_by, towing }) =>
     towed_by && `behind ${towed_by.registration}`,
     towing.length > 0 && `towing ${towing.map((trailer) => trailer.registration).join(' and ')}`,
   ].filter(Boolean);
+
+/** What is done with a vehicle, or with the one that a pre-start is about. */
+export const driveOrTow = (vehicle) => (vehicle?.towed ? 'tow' : 'drive');

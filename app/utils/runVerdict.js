@@ -42,12 +42,14 @@ function trailerStopped(trailers, truck) {
   const apart = trailers.filter(({ isOnShift }) => !isOnShift);
   if (apart.length === 0) return null;
   if ([truck, ...apart].some((check) => check?.starting)) return waiting(`Attaching ${combinationName(apart)}…`);
-  const title = SHIFT_REFUSALS[apart[0].shift_refused] ?? 'Trailer not attached';
+  const [{ shift_refused }] = apart;
+  const title = SHIFT_REFUSALS[shift_refused] ?? 'Trailer not attached';
+  const advice = shift_refused === 'vehicle_in_use' && 'Once it is free, attach it from Home.';
   return {
     tone: 'warning',
     icon: 'pause',
     title,
-    message: lines(`${combinationName(apart)} is not on your shift.`, started),
+    message: lines(`${combinationName(apart)} is not on your shift.`, advice, started),
   };
 }
 
@@ -70,13 +72,14 @@ export function runVerdict(truck, trailers) {
   const left = trailers.filter(({ declared }) => !declared);
   const moving = truck ? [truck, ...taken] : taken;
   const stopped = (truck && truckStopped(truck)) || trailerStopped(moving.length > 0 ? taken : left, truck);
-  if (stopped) return stopped;
+  const unfit = moving[0]?.left_behind ?? [];
+  const leave = unfit.length > 0 && `Leave ${unfit.join(' and ')} behind: unfit.`;
+  if (stopped) return { ...stopped, message: lines(stopped.message, leave) };
 
   const go = {
     icon: 'checkmark',
     title: truck ? 'Shift started' : `${taken.length > 1 ? 'Trailers' : 'Trailer'} attached`,
   };
-  const leave = left.length > 0 && `Leave ${combinationName(left)} behind: unfit.`;
   const conditions = moving.map(conditionLine).filter(Boolean);
   if (conditions.length > 0)
     return { ...go, tone: 'warning', message: lines(leave, ...conditions, 'Drive with care.') };

@@ -6,6 +6,7 @@ import { axeFindings } from '../support/browser/axe.js';
 import { DRIVER_TOURS } from '../support/browser/driverTours.js';
 import { doubleText, misfits } from '../support/browser/largeText.js';
 import { beginCheck, driverPhone, pass } from '../support/driving.js';
+import { officePhone } from '../support/office.js';
 
 const GLOVE = 56;
 
@@ -52,8 +53,8 @@ scenario('answers fit a glove, the next item scrolls into view, and so does one 
   await isUnderThumb('Item 1');
 });
 
-scenario('an item of a kind that the app does not know asks for an update, and holds back Submit', async (world) => {
-  const phone = await driverPhone(world, (await world.api.fleet({ items: ['Brakes', 'Signature'] })).driver);
+/** From now on, the second item of the phone's first checklist is of a kind from a later release. */
+async function serveUnknownKind(phone) {
   await phone.page().route(/\/templates(\?|$)/, async (route) => {
     const response = await route.fetch();
     const json = await response.json();
@@ -62,9 +63,22 @@ scenario('an item of a kind that the app does not know asks for an update, and h
   });
   await phone.page().reload();
   await phone.untilIdle();
+}
+
+scenario('an item of an unknown kind asks for an update, and holds back Submit and the editor', async (world) => {
+  const { owner, driver } = await world.api.fleet({ items: ['Brakes', 'Signature'] });
+  const phone = await driverPhone(world, driver);
+  await serveUnknownKind(phone);
   await beginCheck(phone);
   await phone.see('Update the app');
   await pass(phone, 'Brakes');
   await phone.see('1 left · Signature');
   assert.equal(await phone.count('Signature: Pass'), 0);
+
+  const office = await officePhone(world, owner);
+  await serveUnknownKind(office);
+  await office.tap('Manage');
+  await office.tap(/^Checklists/);
+  await office.tap('Daily check');
+  await office.see('Update the app to edit this checklist');
 });

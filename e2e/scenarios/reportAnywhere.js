@@ -54,6 +54,24 @@ scenario('a known fault is answered from the same sheet, and stays one job', asy
   );
 });
 
+scenario('a fault left half typed on an earlier shift does not take the place of a new one', async (world) => {
+  const fleet = await world.api.fleet();
+  const { shift } = await world.api.prestart(fleet);
+  const phone = await driverPhone(world, fleet.driver);
+  await phone.see('End shift');
+  await phone.tap('Report a fault');
+  await describeFault(phone, { severity: 'Minor', description: 'Wiper smears' });
+  await phone.tap('Close');
+  await world.api.endShift(fleet.driver, shift);
+  await world.api.prestart({ ...fleet, vehicle: await world.api.vehicle(fleet.owner, { registration: 'DEF456' }) });
+
+  await phone.relaunch();
+  await phone.see('DEF456');
+  await phone.see('ABC123: Finish the fault');
+  await phone.tap('Report a fault');
+  await phone.see('Fault on DEF456');
+});
+
 scenario('a driver who discards a check can send its faults', async (world) => {
   const { owner, driver } = await world.api.fleet();
   const phone = await driverPhone(world, driver);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 
-import { WORDS } from '#domain';
+import { HOUR, WORDS } from '#domain';
 import { scenario } from '#scenario';
 
 import { describeFault, driverPhone, fail, ITEMS, pass } from '../support/driving.js';
@@ -19,7 +20,7 @@ scenario('a trailer that is found unfit is swapped, and the truck is not checked
   await phone.see('Do not tow TRL1.');
   await phone.tap('Swap trailer', { index: 1 });
   await phone.tap(/^TRL2/);
-  await phone.see('Leave TRL1 behind');
+  await phone.see('Do not tow TRL1');
   await world.eventually(async () => assert.equal((await conditionsOf(owner)).TRL1, 'unfit'));
 
   await passTrailer(phone);
@@ -29,6 +30,26 @@ scenario('a trailer that is found unfit is swapped, and the truck is not checked
   const [shift] = (await owner.get('/shifts')).items;
   assert.deepEqual([shift.registration, ...shift.trailers.map(({ registration }) => registration)], ['ABC123', 'TRL2']);
 });
+
+scenario(
+  'a trailer of the last combination that is now unfit is named through the run, and on its outcome',
+  async (world) => {
+    const fleet = await fleetWithTrailers(world.api);
+    await world.api.endShift(fleet.driver, await startTowing(world.api, fleet, fleet.trailers.slice(0, 1)));
+    await world.advance(HOUR);
+    const fault = { vehicle_id: fleet.trailers[0].id, description: 'No brakes', severity: 'critical' };
+    await fleet.owner.post('/defects', { client_id: randomUUID(), ...fault });
+    const phone = await driverPhone(world, fleet.driver);
+    await phone.tap('Start pre-start');
+    await phone.tap(/^Last combination/);
+    await phone.fill('Odometer', 1100);
+    await phone.tap('Continue');
+    await phone.see('Do not tow TRL1');
+    await pass(phone, ...ITEMS);
+    await phone.tap('Submit');
+    await phone.see('Leave TRL1 behind: unfit. ABC123 passed. Drive safely.');
+  },
+);
 
 scenario('on the road the sheet asks which unit, and only that one is unfit', async (world) => {
   const fleet = await fleetWithTrailers(world.api);
@@ -40,8 +61,10 @@ scenario('on the road the sheet asks which unit, and only that one is unfit', as
   await phone.tap('Report fault');
   await phone.see(/^Say which vehicle/);
   await phone.tap('Fault on: TRL2');
+  await phone.see('Not safe. Nobody may tow it.');
   await phone.tap('Report fault');
 
   await phone.see(WORDS.officeHasIt);
+  await phone.see('Nobody may tow TRL2 until this is resolved.');
   assert.deepEqual(await conditionsOf(fleet.owner), { ABC123: 'fit', TRL1: 'fit', TRL2: 'unfit', TRL3: 'fit' });
 });

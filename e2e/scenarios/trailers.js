@@ -66,14 +66,40 @@ scenario("a swap with no signal takes at most the new trailer's items + sections
   await eventually(async () => assert.deepEqual(await towedNow(fleet), ['TRL3']));
 });
 
-scenario('an admin adds a trailer, which has no meter unless they give it one', async (world) => {
+scenario(
+  'a trailer check that was left unfinished is not erased unasked, and says when its shift is over',
+  async (world) => {
+    const fleet = await fleetWithTrailers(world.api);
+    await startTowing(world.api, fleet, []);
+    const phone = await driverPhone(world, fleet.driver);
+    await phone.tap('Add trailer');
+    await phone.tap(/^Trailer · TRL1/);
+    await pass(phone, 'Coupling');
+    await phone.back();
+    await phone.tap('Add trailer');
+    await phone.see('The check of TRL1 is not finished');
+    await phone.tap('Keep it');
+    await phone.see('1 of 2 answered');
+
+    await phone.tap('End shift');
+    await phone.fill('End odometer', 1100);
+    await phone.tap('End shift');
+    await phone.tap('End shift now');
+    await fleet.owner.patch(`/vehicles/${fleet.trailers[0].id}`, { archived: true });
+    await phone.tap('Resume pre-start');
+    await phone.see('This check was for a shift that has ended');
+    await phone.see('TRL1 was archived');
+  },
+);
+
+scenario('a vehicle of the type Trailer is towed, and has no meter unless the admin gives it one', async (world) => {
   const fleet = await world.api.fleet();
   const office = await officePhone(world, fleet.owner);
   await office.tap('Manage');
   await office.tap(/^Vehicles/);
   await office.tap('Add vehicle');
   await office.fill('Registration', 'REEFER');
-  await office.tap(/^Towed/);
+  await office.tap('Trailer');
   assert.ok(await office.isChecked('None'));
   await office.tap('Hours');
   await office.tap('Save vehicle');

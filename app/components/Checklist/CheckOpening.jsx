@@ -51,7 +51,7 @@ function MeterRow({ id, unit, vehicle, guide }) {
 
 /** What a driver reads before a unit's first item: its reading, and the faults and repairs that belong to no item. */
 export default function CheckOpening({ unit, vehicle, isArchived, guide }) {
-  const { isAged, isTruck, meterRow, otherFaults, otherRepairs } = useUnitOpening(unit, vehicle);
+  const { isAged, isTruck, isShiftOver, meterRow, otherFaults, otherRepairs } = useUnitOpening(unit, vehicle);
   const { registration, name } = unit.vehicle;
   return (
     <>
@@ -69,6 +69,14 @@ export default function CheckOpening({ unit, vehicle, isArchived, guide }) {
           icon="archive"
           title={`${registration} was archived`}
           message="You can finish and send this check, but it can't go on a shift."
+        />
+      )}
+      {isShiftOver && (
+        <Notice
+          tone="warning"
+          icon="flag"
+          title="This check was for a shift that has ended"
+          message={`You can finish and send it, but ${registration} needs a new check to be towed.`}
         />
       )}
       {!isTruck && (

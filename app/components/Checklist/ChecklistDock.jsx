@@ -10,6 +10,8 @@ import { useRunTally } from '../../hooks/checklist/useChecklistRun';
 import useTheme from '../../hooks/common/useTheme';
 import { AppText, Button, Notice, Row, Touch } from '../common';
 
+const TRAILERS_NOT_KEPT = 'Report now also sends the trailers’ faults, but not their passes.';
+
 /** Submit while it is disabled. It says what is missing, and a second control laid over it leads there. */
 function NotYet({ left, first, onPress }) {
   const { colors } = useTheme();
@@ -28,7 +30,7 @@ function NotYet({ left, first, onPress }) {
   );
 }
 
-const Actions = memo(function Actions({ run: { sections, section, vehicles, unfitUnit }, missing, guide }) {
+const Actions = memo(function Actions({ run: { units, sections, section, vehicles, unfitUnit }, missing, guide }) {
   const { submit, reportNow } = useChecklistDock(guide);
   const left = missing.length;
   const here = missing.find(({ sectionIndex }) => sectionIndex === section);
@@ -46,7 +48,14 @@ const Actions = memo(function Actions({ run: { sections, section, vehicles, unfi
   }
   return (
     <>
-      {unfitUnit && <Notice tone="error" icon="hand-left" title={WORDS.vehicleUnfit} />}
+      {unfitUnit && (
+        <Notice
+          tone="error"
+          icon="hand-left"
+          title={WORDS.vehicleUnfit}
+          message={units.length > 1 && left > 0 ? TRAILERS_NOT_KEPT : undefined}
+        />
+      )}
       {unfitUnit && left > 0 && <Button icon="send" label="Report now" haptic="warning" onPress={reportNow} />}
       {left === 0 && <SubmitReview vehicles={vehicles} />}
       <Row align="stretch">

@@ -85,7 +85,7 @@ function ChecklistItem(props) {
   const { item, answer, input, unsaved, faults, repairs, guide } = props;
   const { colors } = useTheme();
   const knownFaults = useMemo(() => faults.filter(({ item_key }) => item_key === item.key), [faults, item]);
-  const { actions, lacksPhoto } = useChecklistItem(props, knownFaults);
+  const { actions, lacksPhoto, lacksReading } = useChecklistItem(props, knownFaults);
   const setRow = useCallback((row) => guide.setRow(item.id, row), [guide, item]);
 
   return (
@@ -115,6 +115,13 @@ function ChecklistItem(props) {
         <Answers item={item} answer={answer} input={input} actions={actions} />
       ) : (
         <Notice tone="warning" icon="download" title="Update the app" message="This version can't ask this item." />
+      )}
+      {lacksReading && !input?.typed && (
+        <Notice
+          tone="warning"
+          icon="speedometer"
+          message="Enter the reading too, or this check is marked incomplete."
+        />
       )}
       {Boolean(answer?.faults || unsaved) && (
         <ItemFaults item={item} answer={answer} unsaved={unsaved} actions={actions} />

@@ -36,7 +36,7 @@ export default function TrailerActions({ unit, small }) {
   );
 }
 
-/** Says which trailers have been reported unfit and taken out of the run. */
+/** Says which trailers are unfit, and so not in the run. */
 export function LeftBehindNotice({ hasRoom }) {
   const registrations = useLeftBehind();
   if (!registrations?.length) return null;
@@ -44,8 +44,8 @@ export function LeftBehindNotice({ hasRoom }) {
     <Notice
       tone="error"
       icon="hand-left"
-      title={`Leave ${registrations.join(' and ')} behind`}
-      message="Unfit to tow, and no longer part of this check."
+      title={`Do not tow ${registrations.join(' or ')}`}
+      message="Unfit, and not part of this check."
     >
       {hasRoom && <TakeTrailer small label="Take another trailer" />}
     </Notice>

@@ -5,13 +5,22 @@ import PhotoField from './PhotoField';
 import SeverityChoice from './SeverityChoice';
 
 function FaultFields({ formKey, saveLabel, onSaved }) {
-  const { form, lowest, isSaved, chooseSeverity, noteDescription, discard, remove } = useFaultForm(formKey, onSaved);
+  const { form, vehicle, lowest, isSaved, chooseSeverity, noteDescription, discard, remove } = useFaultForm(
+    formKey,
+    onSaved,
+  );
   const photos = useDraftPhotos(formKey);
   const { severity, description } = form.values;
   const hasWork = Boolean(severity || description) || photos.photos.length > 0;
   return (
     <>
-      <SeverityChoice value={severity} lowest={lowest} error={form.errorOf('severity')} onChange={chooseSeverity} />
+      <SeverityChoice
+        vehicle={vehicle}
+        value={severity}
+        lowest={lowest}
+        error={form.errorOf('severity')}
+        onChange={chooseSeverity}
+      />
       <TextField
         multiline
         form={form}

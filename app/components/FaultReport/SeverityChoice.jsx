@@ -4,17 +4,26 @@ import { StyleSheet } from 'react-native';
 import { statusLook } from '../../constants/statuses';
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/common/useTheme';
+import { driveOrTow } from '../../utils/combination';
 import { AppText, FieldError, Icon, Stack, Touch } from '../common';
 
 const MEANINGS = {
-  minor: 'Safe to drive. It can wait.',
-  major: 'Drivable, but fix it soon.',
-  critical: 'Not safe. Nobody may drive it.',
+  drive: {
+    minor: 'Safe to drive. It can wait.',
+    major: 'Drivable, but fix it soon.',
+    critical: 'Not safe. Nobody may drive it.',
+  },
+  tow: {
+    minor: 'Safe to tow. It can wait.',
+    major: 'Towable, but fix it soon.',
+    critical: 'Not safe. Nobody may tow it.',
+  },
 };
 
 /** The severities from the `lowest` up, each explained in a line. None is chosen for the driver. */
-export default function SeverityChoice({ value, lowest, error, onChange }) {
+export default function SeverityChoice({ vehicle, value, lowest, error, onChange }) {
   const { colors, tones } = useTheme();
+  const meanings = MEANINGS[driveOrTow(vehicle)];
   return (
     <Stack gap="sm" role="radiogroup" aria-label="Severity">
       <AppText variant="label" color="soft">
@@ -32,7 +41,7 @@ export default function SeverityChoice({ value, lowest, error, onChange }) {
             role="radio"
             aria-label={label}
             aria-checked={chosen}
-            accessibilityHint={MEANINGS[severity]}
+            accessibilityHint={meanings[severity]}
             haptic={severity === 'critical' ? 'warning' : 'firm'}
             onPress={() => onChange(severity)}
             style={[styles.choice, look]}
@@ -43,7 +52,7 @@ export default function SeverityChoice({ value, lowest, error, onChange }) {
                 {label}
               </AppText>
               <AppText variant="small" color="soft">
-                {MEANINGS[severity]}
+                {meanings[severity]}
               </AppText>
             </Stack>
             <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} size={22} color={chosen ? tone : 'outline'} />

@@ -1,6 +1,6 @@
-import { formatReading, hasTenths, readOdometer } from '@prestart/domain';
+import { formatReading, hasTenths, meterUnit, readOdometer } from '@prestart/domain';
 
-import { Notice, TextField } from '../common';
+import { AppText, Notice, TextField } from '../common';
 
 /** A TextField for a reading of a `meter`: large digits and a number pad. It says when it drops an hour's tenths. */
 export default function ReadingField({ form, name, meter, ...props }) {
@@ -12,6 +12,7 @@ export default function ReadingField({ form, name, meter, ...props }) {
         large
         icon="speedometer-outline"
         inputMode={meter === 'hours' ? 'decimal' : 'numeric'}
+        trailing={meterUnit(meter) && <AppText color="soft">{meterUnit(meter)}</AppText>}
         autoComplete="off"
         onSubmitEditing={form.submit}
         form={form}

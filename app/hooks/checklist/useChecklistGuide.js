@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 
 import { selectDrafts } from '../../redux/draftsSlice';
-import { isDone, outlineOf, stillToAnswer } from '../../services/checklist/draftView';
+import { isDone, outlineOf, owesReading, stillToAnswer } from '../../services/checklist/draftView';
 import useReducedMotion from '../common/useReducedMotion';
 import useRuntime from '../common/useRuntime';
 
@@ -54,14 +54,15 @@ export default function useChecklistGuide() {
 
       /**
        * After an answer: the next unanswered item below it, else a required one that was skipped above. It stays on an
-       * item that lacks a photo, or an answer to one of its `knownFaults`.
+       * item that lacks a photo, a reading, or an answer to one of its `knownFaults`.
        */
       moveOnFrom(item, knownFaults = []) {
         const { draft } = selectDrafts(store.getState());
         if (!draft) return;
         const { faults } = draft.answers[item.id] ?? {};
         const isSkipped = (known) => faults && !faults.some((fault) => fault.repeat_of === known.id);
-        if (!isDone(draft, item) || knownFaults.some(isSkipped)) return reveal(item.id);
+        const isWhole = isDone(draft, item) && !owesReading(item, draft.answers[item.id]);
+        if (!isWhole || knownFaults.some(isSkipped)) return reveal(item.id);
         const { items } = outlineOf(draft.units).sections[draft.section];
         const below = items.slice(items.findIndex(({ id }) => id === item.id) + 1).find((next) => !isDone(draft, next));
         const above = () => stillToAnswer(draft).find(({ sectionIndex }) => sectionIndex === draft.section);

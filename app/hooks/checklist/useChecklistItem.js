@@ -1,10 +1,10 @@
-import { ANSWER_LABELS, asTyped, failedReadingWords, judgeReading } from '@prestart/domain';
+import { ANSWER_LABELS, asTyped, failedReadingWords, judgeReading, restatedReading } from '@prestart/domain';
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import useDraft from './useDraft';
 import { selectDrafts } from '../../redux/draftsSlice';
-import { formsPutAside, owesPhoto } from '../../services/checklist/draftView';
+import { formsPutAside, owesPhoto, owesReading } from '../../services/checklist/draftView';
 import { counted } from '../../utils/counted';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
@@ -38,6 +38,7 @@ function itemActions({ checklist, faults, store }, confirm, guide, item, knownFa
   const saved = () => drafts().draft?.answers[item.id]?.faults ?? [];
   // A unit can be filed behind a question, if the app is left with a Critical fault in it.
   const isFiled = () => !drafts().draft?.units.some(({ vehicle }) => vehicle.id === item.vehicle.id);
+  const ownFault = () => saved().find((fault) => !fault.repeat_of);
   const moveOn = () => guide.moveOnFrom(item, knownFaults);
 
   /** A Pass or N/A. Resolves with false if the driver thinks better of it. */
@@ -58,10 +59,12 @@ function itemActions({ checklist, faults, store }, confirm, guide, item, knownFa
 
   /** Opens the driver's own new fault if they have saved one, so that Fail twice is not two faults. */
   function fail(reading = drafts().draft?.answers[item.id]?.reading) {
-    const mine = saved().find((fault) => !fault.repeat_of);
+    const mine = ownFault();
     const isOutside = reading !== undefined && judgeReading(item, reading) === 'fail';
     if (mine) faults.openSaved(item, mine);
     else faults.open(item.id, isOutside ? { description: failedReadingWords(item, reading) } : {});
+    const { forms, openForm } = drafts();
+    if (isOutside) faults.edit(openForm, { description: restatedReading(item, reading, forms[openForm].description) });
   }
 
   return {
@@ -87,7 +90,9 @@ function itemActions({ checklist, faults, store }, confirm, guide, item, knownFa
       const passes = judgeReading(item, reading) === 'pass';
       if (passes && ((await clear('pass', reading)) || saved().length === 0)) return;
       checklist.answer(item.id, 'fail', reading);
-      if (saved().length === 0) fail(reading);
+      const words = ownFault()?.description;
+      const isMisstated = !passes && words && restatedReading(item, reading, words) !== words;
+      if (saved().length === 0 || isMisstated) fail(reading);
       else moveOn();
     },
   };
@@ -114,5 +119,5 @@ export default function useChecklistItem({ item, answer, input, guide }, knownFa
     () => itemActions(runtime, confirm, guide, item, knownFaults),
     [runtime, confirm, guide, item, knownFaults],
   );
-  return { actions, lacksPhoto: owesPhoto(item, answer, input) };
+  return { actions, lacksPhoto: owesPhoto(item, answer, input), lacksReading: owesReading(item, answer) };
 }

@@ -13,13 +13,15 @@ import useTrailerChoices from '../vehicles/useTrailerChoices';
 
 /** What a driver reads before a unit's first item. `vehicle` is the fleet's, and undefined once it is archived. */
 export function useUnitOpening(unit, vehicle) {
-  const { isAged, isTruck } = useDraft(
-    ({ draft }) => ({ isAged: draft?.aged, isTruck: draft?.id === unit.id }),
+  const { isAged, isTruck, shiftId } = useDraft(
+    ({ draft }) => ({ isAged: draft?.aged, isTruck: draft?.id === unit.id, shiftId: draft?.joins?.shift_id }),
     shallowEqual,
   );
+  const isShiftOver = useSelector((state) => Boolean(shiftId) && selectActiveShift(state)?.id !== shiftId);
   return {
     isAged,
     isTruck,
+    isShiftOver,
     meterRow: hasMeter(unit.vehicle.meter) && meterRowId(unit),
     otherFaults: offChecklist(vehicle?.faults ?? [], unit.template.items),
     otherRepairs: offChecklist(unit.repairs, unit.template.items),

@@ -3,9 +3,11 @@ import { useState } from 'react';
 
 import { selectDrafts } from '../../redux/draftsSlice';
 import { isEdited } from '../../utils/faultForm';
+import useDraft from '../checklist/useDraft';
 import useConfirm from '../common/useConfirm';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
+import { useVehicle } from '../vehicles/useFleet';
 
 /**
  * The fault sheet's fields. They are drawn from Formik, so typing never waits for the store, and every change is
@@ -16,6 +18,7 @@ export default function useFaultForm(formKey, onSaved) {
   const confirm = useConfirm();
   const stored = () => selectDrafts(store.getState()).forms[formKey];
   const [opened] = useState(stored);
+  const vehicle = useVehicle(useDraft(({ forms }) => forms[formKey]?.vehicle?.id));
 
   const form = useForm({
     initialValues: { severity: opened?.severity, description: opened?.description },
@@ -37,6 +40,7 @@ export default function useFaultForm(formKey, onSaved) {
 
   return {
     form,
+    vehicle,
     lowest: opened?.min_severity,
     isSaved: Boolean(opened?.client_id),
     noteDescription: (description) => faults.edit(formKey, { description }),

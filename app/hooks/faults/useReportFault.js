@@ -39,17 +39,23 @@ export function useReportForms() {
     (all) => all,
     (before, after) => !isFocused || (before.forms === after.forms && before.openForm === after.openForm),
   );
+  const putAside = formsPutAside(forms, openForm).filter((form) => !form.answer_id);
+  const formOfShift = (id) => putAside.find((form) => (form.opened_in ?? form.shift_id) === id);
   return {
     vehicles,
     openKey: forms[openForm] && !forms[openForm].answer_id ? openForm : null,
-    putAside: formsPutAside(forms, openForm).filter((form) => !form.answer_id),
+    putAside,
+    formOfShift,
     reopen: (key) => faults.open(key),
     openOnVehicle: (vehicle) => faults.open(`vehicle ${vehicle.id}`, { vehicle: brief(vehicle) }),
 
-    /** With trailers, the sheet asks which unit. */
+    /** With trailers, the sheet asks which unit. A form from an earlier shift is about other vehicles, so it stays aside. */
     openOnShift(shift) {
       const units = unitsOf(shift, vehicles);
-      faults.open(SHIFT_FORM, { shift_id: shift.id, vehicle: units.length > 1 ? null : units[0] });
+      faults.open(formOfShift(shift.id)?.key ?? `${SHIFT_FORM} ${shift.id}`, {
+        shift_id: shift.id,
+        vehicle: units.length > 1 ? null : units[0],
+      });
     },
   };
 }

@@ -1,14 +1,14 @@
 import { useReportForms } from './useReportFault';
-import { SHIFT_FORM } from '../../redux/draftsSlice';
 import useRuntime from '../common/useRuntime';
 
 /** The half-typed fault of a shift, for the screen that ends it. */
-export default function useShiftFault() {
+export default function useShiftFault(shiftId) {
   const { faults } = useRuntime();
-  const { putAside, reopen } = useReportForms();
+  const { formOfShift, reopen } = useReportForms();
+  const key = formOfShift(shiftId)?.key;
   return {
-    isPutAside: putAside.some(({ key }) => key === SHIFT_FORM),
-    open: () => reopen(SHIFT_FORM),
-    discard: () => faults.discard(SHIFT_FORM),
+    isPutAside: Boolean(key),
+    open: () => reopen(key),
+    discard: () => key && faults.discard(key),
   };
 }

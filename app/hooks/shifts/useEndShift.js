@@ -40,7 +40,7 @@ export default function useEndShift(id) {
   const { shifts, clock } = useRuntime();
   const confirm = useConfirm();
   const { shift, defects, isRunning } = useMyShift(id);
-  const fault = useShiftFault();
+  const fault = useShiftFault(id);
   const [isLeaving, setLeaving] = useState(false);
 
   const dropsFault = () =>
@@ -65,7 +65,7 @@ export default function useEndShift(id) {
     schema: endReadingSchema(shift ?? {}),
     revalidateOn: shift?.start_odometer,
     async onSubmit({ end_odometer }) {
-      if (fault.isPutAside && !(await dropsFault())) return fault.open(shift);
+      if (fault.isPutAside && !(await dropsFault())) return fault.open();
       if (!(await agrees(end_odometer))) return undefined;
       fault.discard();
       setLeaving(true);

@@ -25,13 +25,15 @@ export default function useOdometer({ vehicleId, trailers: offered = '' }) {
   const [trailerIds, setTrailerIds] = useState(offered.split(','));
   const chosen = trailerIds.flatMap((id) => choices.find((choice) => choice.vehicle.id === id) ?? []);
   const going = chosen.filter((choice) => !choice.hindrance).slice(0, MOST_TRAILERS);
+  const unfit = chosen.map((choice) => choice.vehicle).filter(({ condition }) => condition === 'unfit');
 
   const form = useForm({
     initialValues: { odometer: '' },
     schema: startReadingSchema(vehicle?.meter),
     async onSubmit({ odometer }) {
       await askOnce();
-      await checklist.begin({ vehicle, template, odometer: odometer === '' ? undefined : odometer, trailers: going });
+      const truck = { vehicle, template, odometer: odometer === '' ? undefined : odometer };
+      await checklist.begin({ ...truck, trailers: going, leftBehind: unfit.map(({ registration }) => registration) });
       // Back from the checklist leads home, where the draft waits, and not to a step that would replace it.
       navigation.reset({ index: 1, routes: [navigation.getState().routes[0], { name: 'ChecklistRun' }] });
     },

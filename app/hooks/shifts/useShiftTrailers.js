@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import useInUseWarning from './useInUseWarning';
 import { showToast } from '../../utils/toast';
+import useOpenDraft from '../checklist/useOpenDraft';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
 import { useLocalRecords } from '../records/useKnownRecord';
@@ -14,6 +15,14 @@ const NOT_SAVED = { tone: 'error', title: 'The drop is not saved', message: 'Kee
 /** The refusals that can pass, so that the same check is worth another try. */
 const MAY_PASS = ['vehicle_in_use', 'vehicle_unfit', 'too_many_trailers'];
 
+const replaceQuestion = ({ title, faultCount }) => ({
+  title: `The check of ${title} is not finished`,
+  message: `Checking another trailer discards it.${faultCount > 0 ? ' The office will get its faults.' : ''}`,
+  confirmLabel: 'Check another',
+  cancelLabel: 'Keep it',
+  destructive: true,
+});
+
 /** Adding, swapping and dropping a running shift's trailers. `choosing` is `{replaces}` while one is being picked. */
 export default function useShiftTrailers(shift) {
   const navigation = useNavigation();
@@ -22,6 +31,7 @@ export default function useShiftTrailers(shift) {
   const tryWithWarning = useInUseWarning();
   const choices = useTrailerChoices();
   const { prestarts } = useLocalRecords();
+  const openDraft = useOpenDraft();
   const [choosing, setChoosing] = useState(null);
 
   const attached = trailersOn(shift);
@@ -55,7 +65,8 @@ export default function useShiftTrailers(shift) {
     canAdd: others.length > 0 && attached.length < MOST_TRAILERS,
     drop,
     attachAgain: (check) => tryWithWarning(check, (evenIfInUse) => shifts.attachAgain(check, { evenIfInUse })),
-    choose(replaces) {
+    async choose(replaces) {
+      if (openDraft.draft && !(await confirm(replaceQuestion(openDraft.draft)))) return;
       setChoosing({ replaces });
       refresh();
     },

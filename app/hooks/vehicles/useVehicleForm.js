@@ -30,7 +30,9 @@ export default function useVehicleForm(vehicle) {
   const clientId = useClientId();
   const confirm = useConfirm();
   const templates = useAllTemplates().data;
-  const usualMeter = usualMeterOf(useAllVehicles().data ?? []);
+  const vehicles = useAllVehicles().data ?? [];
+  const usualMeter = usualMeterOf(vehicles);
+  const [followsType, setFollowsType] = useState(!vehicle);
   const [initialValues] = useState({
     registration: vehicle?.registration ?? '',
     name: vehicle?.name ?? '',
@@ -76,14 +78,26 @@ export default function useVehicleForm(vehicle) {
     archiving.mutate({ ...form.values, archived }, { onSuccess: done, onError: showFailure });
   }
 
+  /** A trailer seldom has a meter. */
+  function towedValues(towed) {
+    const drivenMeter = initialValues.towed ? usualMeter : initialValues.meter;
+    const towedMeter = initialValues.towed ? initialValues.meter : 'none';
+    return { towed, meter: towed ? towedMeter : drivenMeter };
+  }
+
   return {
     form,
     checklist: templates && templateFor(templates, form.values.type),
-    /** A trailer seldom has a meter. */
     setTowed(towed) {
-      const drivenMeter = initialValues.towed ? usualMeter : initialValues.meter;
-      const towedMeter = initialValues.towed ? initialValues.meter : 'none';
-      form.setValues({ ...form.values, towed, meter: towed ? towedMeter : drivenMeter });
+      setFollowsType(false);
+      form.setValues({ ...form.values, ...towedValues(towed) });
+    },
+    /** A new vehicle is towed if its type is Trailer or that of another towed one, until the admin says otherwise. */
+    setType(type) {
+      const towed = [{ type: 'Trailer', towed: true }, ...vehicles].some(
+        (other) => other.towed && other.type && typeKey(other.type) === typeKey(type),
+      );
+      form.setValues({ ...form.values, type, ...(followsType && towed !== form.values.towed && towedValues(towed)) });
     },
     setArchived,
     archiving: archiving.isPending,

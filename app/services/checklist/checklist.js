@@ -42,6 +42,7 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
     const prestart = {
       ...work.prestart,
       run_id: draft.id,
+      left_behind: draft.left_behind,
       ...(unit.id !== draft.id && { towed: true, joins: draft.joins }),
       ...(work.prestart.status === 'unfit' ? { shift_refused: 'vehicle_unfit' } : { next_shift_id: start?.client_id }),
     };
@@ -123,12 +124,13 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
     /**
      * Starts a draft in place of any other, whose faults are sent. The truck and each of `trailers` is
      * `{vehicle, template, odometer}`, with a vehicle of useFleet's. A run that `joins` a shift has no truck.
+     * `leftBehind` has the registrations of unfit trailers that may still be coupled.
      */
-    begin({ trailers = [], joins, ...truck }) {
+    begin({ trailers = [], leftBehind = [], joins, ...truck }) {
       sendFaults();
       const units = [...(joins ? [] : [truck]), ...trailers].map(newUnit);
       const at = clock.nowIso();
-      const blank = { answers: {}, inputs: {}, spent_ms: {}, left_behind: [], section: 0 };
+      const blank = { answers: {}, inputs: {}, spent_ms: {}, left_behind: leftBehind, section: 0 };
       const id = joins ? newId() : units[0].id;
       act(draftBegun, { draft: { ...blank, id, units, joins, started_at: at, touched_at: at } });
       return save();
@@ -139,7 +141,8 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
       const { draft } = drafts();
       if (!draft) return;
       const unit = newUnit(trailer);
-      act(draftChanged, { changes: { units: [...draft.units, unit] } });
+      const left_behind = draft.left_behind.filter((registration) => registration !== unit.vehicle.registration);
+      act(draftChanged, { changes: { units: [...draft.units, unit], left_behind } });
       abandonAll(draft.units.filter(({ id }) => id === replaces));
       act(draftChanged, { changes: { section: itemsOf(drafts().draft, unit)[0].sectionIndex } });
     },

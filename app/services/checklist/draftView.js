@@ -51,6 +51,9 @@ export function owesPhoto(item, answer, input) {
   return owedBy(item, { value: answer.value, photo_count }).includes('photo');
 }
 
+/** Whether a number item was failed without its reading. That may be sent, as a gauge can be broken. */
+export const owesReading = (item, answer) => owedBy(item, answer).includes('reading');
+
 export function isDone({ answers, inputs }, item) {
   const [answer, input] = [answers[item.id], inputs[item.id]];
   const awaitsEnter = Boolean(input?.typed) && answer?.reading === undefined;

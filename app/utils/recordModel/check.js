@@ -12,6 +12,7 @@ import {
 } from '@prestart/domain';
 
 import { statusLook } from '../../constants/statuses';
+import { driveOrTow } from '../combination';
 import { duration } from '../durations';
 import { prestartMarks } from '../recordMarks';
 import { notice, photosOf, present } from './blocks';
@@ -42,7 +43,9 @@ export function checkSummary(prestart, context) {
     ]),
     notices: present([
       status === 'unfit' &&
-        notice('unfit', 'error', { message: 'A Critical fault was found, so the vehicle was unfit to drive.' }),
+        notice('unfit', 'error', {
+          message: `A Critical fault was found, so the vehicle was unfit to ${driveOrTow(prestart)}.`,
+        }),
       !prestart.shift &&
         notice('no shift', shift_refused && status !== 'unfit' ? 'warning' : 'neutral', {
           title: prestart.towed ? 'Not towed on a shift' : 'No shift started',

@@ -127,7 +127,7 @@ async function combinationTour(world, options, inspect) {
   await fail(phone, 'Air lines', { severity: 'Critical', description: 'Split hose' });
   await at('Do not tow TRL1.', 'Unfit trailer');
   await phone.tap('Leave behind', { index: 1 });
-  await at('Leave TRL1 behind', 'Trailer left behind');
+  await at('Do not tow TRL1', 'Trailer left behind');
   await passTrailer(phone);
   await at('1 fault to report, 1 known fault still open', 'Combined declaration');
   await phone.tap('Submit');
