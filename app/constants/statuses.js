@@ -1,4 +1,4 @@
-import { ANSWER_LABELS, SEVERITY_LABELS, WORDS } from '@prestart/domain';
+import { ANSWER_LABELS, FLAG_LABELS, SEVERITY_LABELS, WORDS } from '@prestart/domain';
 
 const look = (label, tone, icon) => ({ label, tone, icon });
 
@@ -38,14 +38,14 @@ export const STATUS_LOOKS = Object.freeze({
     archived: look('Archived', 'neutral', 'archive'),
   },
   flag: {
-    rushed: look('Rushed', 'warning', 'flash'),
-    incomplete: look('Incomplete', 'warning', 'help-circle'),
-    clock: look('Phone clock wrong', 'warning', 'time'),
-    conflict: look('Shifts clash', 'error', 'git-compare'),
-    unfit_vehicle: look('Unfit vehicle driven', 'error', 'hand-left'),
-    archived_vehicle: look('Archived vehicle driven', 'warning', 'archive'),
-    after_deactivation: look('Sent after deactivation', 'warning', 'person-remove'),
-    location_unavailable: look(WORDS.locationUnavailable, 'warning', 'location-outline'),
+    rushed: look(FLAG_LABELS.rushed, 'warning', 'flash'),
+    incomplete: look(FLAG_LABELS.incomplete, 'warning', 'help-circle'),
+    clock: look(FLAG_LABELS.clock, 'warning', 'time'),
+    conflict: look(FLAG_LABELS.conflict, 'error', 'git-compare'),
+    unfit_vehicle: look(FLAG_LABELS.unfit_vehicle, 'error', 'hand-left'),
+    archived_vehicle: look(FLAG_LABELS.archived_vehicle, 'warning', 'archive'),
+    after_deactivation: look(FLAG_LABELS.after_deactivation, 'warning', 'person-remove'),
+    location_unavailable: look(FLAG_LABELS.location_unavailable, 'warning', 'location-outline'),
   },
   sync: {
     pending: look('Pending', 'info', 'cloud-upload-outline'),

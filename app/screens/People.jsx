@@ -1,5 +1,7 @@
-import { Button, ChoiceSheet, Page } from '../components/common';
+import { Button, ChoiceSheet, Page, Row } from '../components/common';
 import PagedList from '../components/common/PagedList';
+import ImportButton from '../components/Import/ImportButton';
+import { PEOPLE_IMPORT } from '../components/Import/importKinds';
 import InviteMessageSheet from '../components/People/InviteMessageSheet';
 import MemberNumberSheet from '../components/People/MemberNumberSheet';
 import PersonRow from '../components/People/PersonRow';
@@ -22,7 +24,15 @@ export default function People({ navigation }) {
     <Page
       scroll={false}
       footer={
-        <Button icon="person-add-outline" label="Invite someone" onPress={() => navigation.navigate('InviteForm')} />
+        <Row wrap>
+          <ImportButton kind={PEOPLE_IMPORT} />
+          <Button
+            icon="person-add-outline"
+            label="Invite someone"
+            style={{ flexGrow: 1 }}
+            onPress={() => navigation.navigate('InviteForm')}
+          />
+        </Row>
       }
     >
       <PagedList

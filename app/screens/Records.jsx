@@ -1,6 +1,7 @@
 import AlertBell from '../components/Alerts/AlertBell';
 import { FilterRow, NothingHere, Page, Row, Segments, Stack } from '../components/common';
 import PagedList from '../components/common/PagedList';
+import ListExport from '../components/RecordLists/ListExport';
 import RecordFilters from '../components/RecordLists/RecordFilters';
 import { listLayout, RECORD_LISTS } from '../components/RecordLists/recordLists';
 import useCompanyTime from '../hooks/common/useCompanyTime';
@@ -44,6 +45,7 @@ export default function Records({ route }) {
               onChange={(status) => change({ status })}
             />
             <RecordFilters filters={filters} onChange={change} />
+            {query.items.length > 0 && <ListExport list={list} filters={filters} />}
           </Filters>
         }
         empty={<NothingHere {...(isFiltered ? noMatch : empty)} />}

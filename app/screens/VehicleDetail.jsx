@@ -2,6 +2,7 @@ import { NothingHere, Notice, Page } from '../components/common';
 import PagedList from '../components/common/PagedList';
 import ReportFault from '../components/FaultReport/ReportFault';
 import DefectRow from '../components/RecordLists/DefectRow';
+import HistoryExport from '../components/VehicleDetail/HistoryExport';
 import VehicleHistory from '../components/VehicleDetail/VehicleHistory';
 import VehicleSummary from '../components/VehicleDetail/VehicleSummary';
 import useVehicleDetail from '../hooks/faults/useVehicleDetail';
@@ -29,6 +30,7 @@ export default function VehicleDetail({ route: { params } }) {
                 />
               )}
               <ReportFault vehicle={vehicle} />
+              <HistoryExport vehicle={vehicle} />
             </>
           )
         }

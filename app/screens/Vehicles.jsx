@@ -1,5 +1,7 @@
-import { Button, ListRow, NothingHere, Page, Pill, SearchField } from '../components/common';
+import { Button, ListRow, NothingHere, Page, Pill, Row, SearchField } from '../components/common';
 import PagedList from '../components/common/PagedList';
+import ImportButton from '../components/Import/ImportButton';
+import { VEHICLE_IMPORT } from '../components/Import/importKinds';
 import useVehicleList from '../hooks/vehicles/useVehicleList';
 import { conditionLook } from '../utils/readiness';
 
@@ -34,7 +36,17 @@ export default function Vehicles({ navigation }) {
     <Page
       scroll={false}
       header={total >= SEARCH_FROM && <SearchField label="Search vehicles" onSearch={setSearch} />}
-      footer={<Button icon="add" label="Add vehicle" onPress={() => navigation.navigate('VehicleForm')} />}
+      footer={
+        <Row wrap>
+          <ImportButton kind={VEHICLE_IMPORT} />
+          <Button
+            icon="add"
+            label="Add vehicle"
+            style={{ flexGrow: 1 }}
+            onPress={() => navigation.navigate('VehicleForm')}
+          />
+        </Row>
+      }
     >
       <PagedList
         query={query}

@@ -1,4 +1,4 @@
-import { itemFields, sectionsOf } from '@prestart/domain';
+import { groupDigits, itemFields, itemIdentity, LIMITS, sectionsOf, typeKey } from '@prestart/domain';
 
 /**
  * A checklist while it is edited: sections that hold items, each with an `id` that lasts as long as the editor.
@@ -57,4 +57,27 @@ export function moveItem(outline, id, step) {
   if (!next) return outline;
   const joined = step < 0 ? [...next.items, items[from]] : [items[from], ...next.items];
   return put(removeItem(outline, id), { ...next, items: joined });
+}
+
+/** An import's preview, with the items that the outline already has marked, and a problem if the rest won't fit. */
+export function comparedWithOutline(outline, preview) {
+  const items = itemsOf(outline);
+  const known = new Set(items.map(itemIdentity));
+  const rows = preview.rows.map((row) => ({ ...row, existing: known.has(itemIdentity(row)) }));
+  const over = rows.filter((row) => !row.existing)[Math.max(LIMITS.templateItems - items.length, 0)];
+  const message = `A checklist holds at most ${groupDigits(LIMITS.templateItems)} items. There is no room from this line on.`;
+  return { ...preview, rows, problems: over ? [...preview.problems, { line: over.line, message }] : preview.problems };
+}
+
+/** Puts each item at the end of the section that it names. A new checklist's one empty section gives way. */
+export function withItems(outline, items) {
+  const isNew = outline.length === 1 && outline[0].items.length === 0;
+  return items.reduce(
+    (next, item) => {
+      const section = next.find(({ name }) => typeKey(name) === typeKey(item.section));
+      if (section) return putItem(next, section.id, item);
+      return [...next, ...outlineOf([item])];
+    },
+    isNew ? [] : outline,
+  );
 }

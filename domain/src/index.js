@@ -21,5 +21,6 @@ export * from './shiftWords.js';
 export * from './starters.js';
 export * from './text.js';
 export * from './time.js';
+export * from './timelineWords.js';
 export * from './trailers.js';
 export * from './words.js';

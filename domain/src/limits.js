@@ -25,6 +25,12 @@ export const LIMITS = Object.freeze({
   pointsPerBatch: 1000,
   writesPerCheck: 500,
   pageSize: 30,
+  countedRecords: 1000,
+  importRows: 10_000,
+  importBytes: 5 * 1024 * 1024,
+  importUnpackedBytes: 40 * 1024 * 1024,
+  historyChecks: 10_000,
+  historyFaults: 2000,
   codeAttempts: 5,
   uploadRetries: 5,
 });

@@ -29,6 +29,12 @@ export const searchKey = (text) =>
     .toLowerCase()
     .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
 
+/** What two registrations share if they are the same vehicle's. */
+export const registrationKey = (registration) => searchKey(registration) || registration;
+
+/** What two checklist items share if importing one would double the other. */
+export const itemIdentity = ({ section, label }) => `${typeKey(section)}\n${typeKey(label)}`;
+
 /** Vehicle types match when they differ only in case, spacing and the width of their letters. */
 export const typeKey = (type) =>
   tidyLine(type ?? '')

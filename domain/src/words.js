@@ -1,3 +1,5 @@
+import { LIMITS } from './limits.js';
+
 /** Sentences that the app, the server and their tests all rely on, letter for letter. */
 export const WORDS = Object.freeze({
   vehicleUnfit: 'Vehicle unfit: contact admin',
@@ -8,6 +10,7 @@ export const WORDS = Object.freeze({
   needsAttention: 'Needs attention',
   locationUnavailable: 'location unavailable',
   officeNotTold: 'Saved on this phone, office not told yet',
+  importTooLarge: `An import takes a file of at most ${LIMITS.importBytes / 2 ** 20} MB. Save just the sheet, as CSV UTF-8.`,
   officeHasIt: 'Office has it',
   declaration: 'By submitting, I declare that I checked this vehicle myself and that my answers are true.',
   repairsDeclaration: 'I have reviewed the repairs listed.',
@@ -30,6 +33,17 @@ export const SHIFT_REFUSALS = Object.freeze({
 });
 
 export const SEVERITY_LABELS = Object.freeze({ minor: 'Minor', major: 'Major', critical: 'Critical' });
+
+export const FLAG_LABELS = Object.freeze({
+  rushed: 'Rushed',
+  incomplete: 'Incomplete',
+  clock: 'Phone clock wrong',
+  conflict: 'Shifts clash',
+  unfit_vehicle: 'Unfit vehicle driven',
+  archived_vehicle: 'Archived vehicle driven',
+  after_deactivation: 'Sent after deactivation',
+  location_unavailable: WORDS.locationUnavailable,
+});
 
 export const ANSWER_LABELS = Object.freeze({ pass: 'Pass', fail: 'Fail', na: 'N/A' });
 

@@ -108,6 +108,12 @@ export function createPhone(device, link) {
       await device.pickPhoto(() => phone.tap(name));
     },
 
+    /** Taps what opens the file picker, where `{name, buffer}` is then picked. */
+    async pickFile(name, file) {
+      await device.pickUp();
+      await device.pickFile(() => phone.tap(name), file);
+    },
+
     async goOffline() {
       link.cut();
       await device.setOnline(false);
@@ -161,7 +167,7 @@ export function createPhone(device, link) {
       await device.openNotification((await phone.notified(wanted)).index);
     },
 
-    /** `[{name, html}]`: each PDF given to the share sheet, or on the web to the print dialog. */
+    /** `[{name, html}]`: each file given to the share sheet, or on the web printed or downloaded. */
     sharedFiles: device.sharedFiles,
   };
   return phone;

@@ -15,6 +15,8 @@ import { authRoutes } from './routes/auth.js';
 import { dashboardRoutes } from './routes/dashboard.js';
 import { defectRoutes } from './routes/defects.js';
 import { healthRoutes } from './routes/health.js';
+import { exportRoutes } from './routes/exports.js';
+import { importRoutes } from './routes/imports.js';
 import { peopleRoutes } from './routes/people.js';
 import { photoRoutes } from './routes/photos.js';
 import { prestartRoutes } from './routes/prestarts.js';
@@ -37,6 +39,8 @@ const SUBJECTS = [
   writeRoutes,
   dashboardRoutes,
   alertRoutes,
+  importRoutes,
+  exportRoutes,
 ];
 
 /** A body is JSON whatever its label, because many clients give every POST one of their own, even with no body. */

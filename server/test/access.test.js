@@ -34,7 +34,7 @@ for (const route of Object.keys(ROUTES)) {
     for (const [name, status] of Object.entries(expected).sort((a, b) => b[1] - a[1])) {
       const answer = await send(callers[name], requestFor(route, scene));
       assert.equal(answer.status, status, `as ${name}: ${JSON.stringify(answer.error)}`);
-      const text = JSON.stringify(answer.body);
+      const text = Buffer.isBuffer(answer.body) ? answer.body.toString() : JSON.stringify(answer.body);
       if (status >= 400 || name === 'outsider') assert.ok(!secrets.some((secret) => text.includes(secret)), name);
       if (name === 'colleague') assert.ok(!text.includes(scene.sam.member.id), name);
     }

@@ -23,6 +23,7 @@ function beforeNextWrite(t, meanwhile) {
 const EXEMPT = [
   ...['POST /prestarts', 'POST /auth/otp/send', 'POST /auth/otp/verify', 'POST /auth/sign-out', 'DELETE /me/device'],
   ...['POST /me/phone/code', 'POST /alerts/read', 'POST /alerts/:id/receipt', 'POST /writes/missing'],
+  'POST /imports/checklist',
 ];
 
 for (const route of Object.keys(ROUTES).filter((each) => !each.startsWith('GET') && !EXEMPT.includes(each))) {

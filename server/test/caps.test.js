@@ -89,7 +89,7 @@ test('at the limit on pending invites, one can still be sent again', async (t) =
     ...{ created_at: clock.iso(), expires_at: clock.iso(HOUR) },
   }));
   const { body } = await invite(fleet);
-  assertFull(await invite(fleet), /2,000 pending invites/);
+  assertFull(await invite(fleet), /5,000 pending invites/);
   assert.equal((await invite(fleet, 'admin', body.phone)).status, 201);
 });
 

@@ -6,6 +6,7 @@ import Fault from './Fault';
 import RegradeSheet from './RegradeSheet';
 import ResolveSheet from './ResolveSheet';
 import useFaultDecisions from '../../hooks/faults/useFaultDecisions';
+import useFaultPdf from '../../hooks/records/useFaultPdf';
 import { counted } from '../../utils/counted';
 import { Button, Notice, Page, Row } from '../common';
 
@@ -29,6 +30,7 @@ function Action(props) {
 /** A fault as an admin sees it, with all that they can do about it. */
 export default function DecisionPage({ defect, onRefresh }) {
   const { acknowledge, isAcknowledging, noting, regrading, deferring, resolving, uploads } = useFaultDecisions(defect);
+  const pdf = useFaultPdf(defect);
   const isUnresolved = defect.status !== 'resolved';
   const isWaiting = needsResponse(defect);
   const footer = (
@@ -45,6 +47,7 @@ export default function DecisionPage({ defect, onRefresh }) {
           <Action label="Add note" onPress={noting.open} />
           {isUnresolved && <Action label="Change severity" onPress={regrading.open} />}
           {isUnresolved && defect.severity !== 'critical' && <Action label="Defer" onPress={deferring.open} />}
+          <Action label="Export PDF" {...pdf} />
         </Row>
       </Fault>
       <DecisionSheet

@@ -1,7 +1,6 @@
-import { SEVERITY_LABELS } from '@prestart/domain';
+import { SEVERITY_LABELS, stepTitle } from '@prestart/domain';
 
 import { excerpt } from '../../utils/excerpt';
-import { stepTitle } from '../../utils/timelineLines';
 import { AppText, Button, FormFailure, Notice, Sheet, Stack, TextField } from '../common';
 import PhotoField from '../FaultReport/PhotoField';
 

@@ -1,8 +1,7 @@
-import { calendarDay, OUTCOME_LABELS } from '@prestart/domain';
+import { calendarDay, OUTCOME_LABELS, stepTitle } from '@prestart/domain';
 
 import { SPACE } from '../../constants/tokens';
 import { useWhen } from '../../hooks/common/useCompanyTime';
-import { stepTitle } from '../../utils/timelineLines';
 import { AppText, Notice, Stack } from '../common';
 
 export const RETURNS_TO_SERVICE = 'Resolving this fault returns the vehicle to service.';

@@ -10,7 +10,7 @@ const BACKWARDS = 'To must not be before From.';
 const daysBefore = (date, days) => new Date(Date.parse(date) - days * DAY).toISOString().slice(0, 10);
 
 /** Picks `{from, to}`, as company dates, either of which may be null. */
-export default function DateRangeSheet({ range: initial, onChoose, onClose }) {
+export default function DateRangeSheet({ range: initial, submitLabel = 'Show these dates', onChoose, onClose }) {
   const today = useToday();
   const [from, setFrom] = useState(initial.from ?? null);
   const [to, setTo] = useState(initial.to ?? null);
@@ -42,7 +42,7 @@ export default function DateRangeSheet({ range: initial, onChoose, onClose }) {
         onChange={setTo}
         error={backwards ? BACKWARDS : undefined}
       />
-      <Button label="Show these dates" disabled={backwards} onPress={() => choose({ from, to })} />
+      <Button label={submitLabel} disabled={backwards} onPress={() => choose({ from, to })} />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import ClashSheet from './ClashSheet';
 import OutlineRow from './OutlineRow';
 import OutlineSheets from './OutlineSheets';
 import PagedList from '../common/PagedList';
+import ItemImportButton from '../Import/ItemImportButton';
 import VehicleTypeField from '../Setup/VehicleTypeField';
 
 const sectionOf = (row) => row.section.id;
@@ -73,6 +74,7 @@ export default function Editor({ template, onRestart }) {
           <Panel>
             <TextField form={form} name="name" label="Checklist name" placeholder="Daily check" />
             <VehicleTypeField form={form} name="vehicle_type" label="Vehicle type" placeholder="Any vehicle" />
+            <ItemImportButton outline={outline} onAdd={actions.addItems} />
           </Panel>
         }
         footer={

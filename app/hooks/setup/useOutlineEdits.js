@@ -1,7 +1,15 @@
 import { useMemo, useState } from 'react';
 
 import { newId } from '../../services/device/ids';
-import { moveItem, moveSection, putItem, putSection, removeItem, removeSection } from '../../utils/checklistOutline';
+import {
+  moveItem,
+  moveSection,
+  putItem,
+  putSection,
+  removeItem,
+  removeSection,
+  withItems,
+} from '../../utils/checklistOutline';
 import { counted } from '../../utils/counted';
 import useConfirm from '../common/useConfirm';
 
@@ -35,6 +43,11 @@ export default function useOutlineEdits(outline, setOutline) {
       editItem: (sectionId, item) => setOpen({ kind: 'item', sectionId, item }),
       saveSection: (section, name) => edit(putSection, { id: section?.id ?? newId(), name }),
       saveItem: (sectionId, item) => edit(putItem, sectionId, { id: newId(), ...item }),
+      addItems: (items) =>
+        edit(
+          withItems,
+          items.map((item) => ({ ...item, id: newId() })),
+        ),
       moveSection: (id, step) => edit(moveSection, id, step),
       moveItem: (id, step) => edit(moveItem, id, step),
       async removeSection({ id, name, items }) {

@@ -29,11 +29,14 @@ function thumbnails({ photo_paths: paths, photo_count }, photos) {
 const notice = ({ tone, title, message, links = [] }) => markup`<div class="notice ${tone}">
 ${title && markup`<h3>${isolated(title)}</h3>`}${typed(message)}${links.map(({ label }) => typed(label))}</div>`;
 
+const step = ({ text, note, ...entry }, photos) =>
+  markup`<div class="together">${quiet(text)}${typed(note)}${entry.photos && thumbnails(entry.photos, photos)}</div>`;
+
 const fault = ({ title, details, marks, description, steps, ...entry }, photos) => markup`<div class="card">
 <div class="title"><h3>${isolated(title)} <span class="quiet">${isolated(details.join(' · '))}</span></h3>${tags(marks)}</div>
 ${typed(description)}
 ${thumbnails(entry.photos, photos)}
-${steps.map(({ text, note }) => [quiet(text), typed(note)])}
+${steps.map((each) => step(each, photos))}
 </div>`;
 
 const answer = ({ label, mark, reading, details, note, ...entry }, photos) => markup`<tr class="row-${mark.tone}">
@@ -45,6 +48,12 @@ const section = ({ name, answers }, photos) => [
   answers.map((entry) => answer(entry, photos)),
 ];
 
+const line = ({ cells, mark }) =>
+  markup`<tr class="row-${mark.tone}">${cells.map((cell) => markup`<td>${isolated(cell)}</td>`)}<td class="answer">${mark.label}</td></tr>`;
+
+const linesTable = ({ columns, lines }) => markup`<table class="lines">
+<thead><tr>${columns.map((column) => markup`<th>${column}</th>`)}</tr></thead><tbody>${lines.map(line)}</tbody></table>`;
+
 const BLOCKS = {
   notice,
   summary: (block) =>
@@ -54,6 +63,7 @@ const BLOCKS = {
   answers: (block, photos) => markup`${heading(block)}
 <table><thead><tr><th colspan="2">${isolated(block.reference)}</th><th class="answer">Answer</th></tr></thead>
 <tbody>${block.sections.map((each) => section(each, photos))}</tbody></table>`,
+  lines: (block) => [heading(block), block.lines.length > 0 && linesTable(block)],
   statement: (block) => markup`<div class="together">${heading(block)}
 ${block.sentences.map((sentence) => markup`<p>“${sentence}”</p>`)}${quiet(block.signature)}</div>`,
 };

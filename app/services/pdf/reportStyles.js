@@ -57,6 +57,11 @@ td.answer { font-weight: 700; }
 .row-success .answer { color: ${tones.success.text}; }
 .row-error td { background: ${tones.error.tint}; }
 .row-error .answer { color: ${tones.error.text}; }
+.row-warning .answer { color: ${tones.warning.text}; }
+.lines { font-size: 9pt; }
+.lines td { padding: 1.5pt 6pt; }
+.lines td:nth-child(odd) { white-space: nowrap; }
+.lines th:last-child { text-align: right; }
 .row-neutral .answer { color: ${colors.soft}; }
 ${TONE_CSS}
 .together, footer { break-inside: avoid; }

@@ -105,6 +105,10 @@ export async function openNativeDevice(link, { location = 'granted' }) {
 
     fill: ({ node }, text) => (isPicker(node) ? fireEvent(node, 'valueChange', text) : userEvent.paste(node, text)),
     pickPhoto: (openPicker) => openPicker(),
+    pickFile(openPicker, file) {
+      phoneState('picked', () => []).push(file);
+      return openPicker();
+    },
     setOnline: inHand(setOnline),
 
     moveTo: inHand((lat, lng) => {

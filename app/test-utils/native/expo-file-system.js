@@ -33,6 +33,23 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  /** Gives the file that a test left in the `picked` slot, or else is cancelled. */
+  static async pickFileAsync() {
+    const picked = phoneState('picked', () => []).shift();
+    if (!picked) return { result: null, canceled: true };
+    const file = new File(Paths.cache, picked.name);
+    file.write(picked.buffer);
+    return { result: file, canceled: false };
+  }
+
+  get size() {
+    return fileDisk().files.get(this.uri)?.length ?? 0;
+  }
+
+  async arrayBuffer() {
+    return (await this.bytes()).buffer;
+  }
+
   get exists() {
     return fileDisk().files.has(this.uri);
   }

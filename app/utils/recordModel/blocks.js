@@ -9,14 +9,16 @@
  * @typedef {{type: 'summary', id: string, icon: string, title: string, subtitle?: string, marks: Mark[],
  *   values: [string, string][], notices: Notice[]}} Summary
  * @typedef {{id: string, title: string, details: string[], marks: Mark[], description: string, photos: Photos,
- *   steps: {text: string, note?: string}[]}} Fault
+ *   steps: {text: string, note?: string, photos?: Photos}[]}} Fault
  * @typedef {{type: 'faults', id: string, icon: string, tone: string, title: string, faults: Fault[]}} Faults
  * @typedef {{id: string, label: string, mark: Mark, reading?: string, details: string[], note?: string,
  *   photos: Photos}} Answer
  * @typedef {{type: 'answers', id: string, title: string, subtitle: string, reference: string,
  *   sections: {name: string, answers: Answer[]}[]}} Answers `reference` says which check a loose page is from
  * @typedef {{type: 'statement', id: string, title: string, sentences: string[], signature: string}} Statement
- * @typedef {Notice|Summary|Faults|Answers|Statement} Block
+ * @typedef {{type: 'lines', id: string, title: string, columns: string[], lines: {cells: string[], mark: Mark}[]}} Lines
+ *   on paper only, as are a step's photos
+ * @typedef {Notice|Summary|Faults|Answers|Statement|Lines} Block
  */
 
 /** Leaves out the entries that a condition made false. */
@@ -35,4 +37,10 @@ export const photosOf = ({ photo_paths = [], photo_count = 0 }) => ({
 export const photosIn = (blocks) =>
   blocks
     .flatMap(({ faults = [], sections = [] }) => [...faults, ...sections.flatMap((section) => section.answers)])
-    .flatMap(({ photos }) => photos.photo_paths);
+    .flatMap((entry) => [entry, ...(entry.steps ?? [])])
+    .flatMap(({ photos }) => photos?.photo_paths ?? []);
+
+export function fileName(kind, registration, date) {
+  const safe = registration.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
+  return `${kind}_${safe || 'vehicle'}_${date}`;
+}

@@ -1,17 +1,12 @@
 import { everyTrailerOf } from '@prestart/domain';
 
 import { companyTime } from '../companyTime';
-import { notice, present } from './blocks';
+import { fileName, notice, present } from './blocks';
 import { checkDetail, checkSummary } from './check';
 import { wordingContext } from './context';
 import { faultsBlock } from './faults';
 import { flagNotices } from './flags';
 import { shiftFlagDetails, shiftSummary } from './shift';
-
-function fileName(registration, date) {
-  const safe = registration.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-').replace(/^-|-$/g, '');
-  return `prestart_${safe || 'vehicle'}_${date}`;
-}
 
 function renameNotice(parts) {
   const changes = parts
@@ -63,7 +58,7 @@ export function recordModel({ prestart, otherChecks = [], shift, lead = 'prestar
   const ofShift = shift && shiftSummary(shift, context);
   const faults = (isWhole || defects.length > 0) && faultsBlock(defects, context);
   return {
-    fileName: fileName(first.registration, companyTime(reader.company).date(at)),
+    fileName: fileName('prestart', first.registration, companyTime(reader.company).date(at)),
     head: {
       company_name: prestart?.company_name ?? reader.company.name,
       registration: first.registration,

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -28,6 +29,11 @@ export async function openBrowserDevice(browser, link, problems, options) {
   });
   await context.grantPermissions(location === 'denied' ? [] : ['geolocation']);
   const told = { problem: problems, printed: [], notified: [] };
+  context.on('page', (opened) =>
+    opened.on('download', async (file) => {
+      told.printed.push({ name: file.suggestedFilename(), html: await readFile(await file.path(), 'utf8') });
+    }),
+  );
   await context.exposeFunction('tellDriver', (kind, detail) => void told[kind].push(detail));
   await context.exposeFunction('isServerWorking', () => !link.isIdle());
   await context.addInitScript(`(${stretchTimeouts})(() => window.isServerWorking())`);
@@ -69,6 +75,11 @@ export async function openBrowserDevice(browser, link, problems, options) {
     async pickPhoto(openPicker) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
       await chooser.setFiles(join(ROOT, PHOTO));
+    },
+
+    async pickFile(openPicker, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), openPicker()]);
+      await chooser.setFiles({ mimeType: 'application/octet-stream', ...file });
     },
 
     async setOnline(isOnline) {

@@ -14,7 +14,7 @@ export const CAPS = Object.freeze({
   'owners and admins': 200,
   checklists: 200,
   'items on its checklists, counting drafts': 10_000,
-  'pending invites': 2000,
+  'pending invites': 5000,
 });
 
 /** What one person may have. Only `companies` refuses more: in the others, the oldest gives way. */

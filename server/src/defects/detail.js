@@ -1,4 +1,5 @@
 import { isAdmin, readableRecord } from '../http/access.js';
+import { companyNameOn } from '../records/queries.js';
 import { alertSteps } from './alertSteps.js';
 import { factsOf } from './facts.js';
 import { defectsOf, findDefect, findRoot, hasOtherCritical, presentDefect } from './queries.js';
@@ -47,5 +48,6 @@ export async function describeDefect({ db }, caller, id) {
   if (!isAdmin(caller)) return { ...detail, repeats: [], timeline: driverTimeline(facts, defect) };
   const repeats = await defectsOf(db, 'repeat_of', root.id);
   const timeline = adminTimeline(facts, await alertSteps(db, root.id));
-  return { ...detail, repeats, timeline, linked: await linkedFaults(db, root) };
+  const company_name = await companyNameOn(db, 'defects', defect.id);
+  return { ...detail, company_name, repeats, timeline, linked: await linkedFaults(db, root) };
 }

@@ -28,15 +28,16 @@ export const firstFact = (root) => ({
   related_id: root.shift_id,
 });
 
-/** A fault's facts in the order that they arrived, each with its `member_name` and the `revision` that it left. */
-export async function factsOf(db, root) {
-  const later = await db
+export const selectFacts = (db) =>
+  db
     .selectFrom('fault_facts as facts')
     .selectAll('facts')
     .select(memberNameAt('facts.member_id', 'facts.at').as('member_name'))
-    .where('defect_id', '=', root.id)
-    .orderBy('seq')
-    .execute();
+    .orderBy('seq');
+
+/** A fault's facts in the order that they arrived, each with its `member_name` and the `revision` that it left. */
+export async function factsOf(db, root) {
+  const later = await selectFacts(db).where('defect_id', '=', root.id).execute();
   return [{ ...firstFact(root), member_name: root.driver_name }, ...later];
 }
 

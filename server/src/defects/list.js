@@ -85,11 +85,16 @@ async function readWorstFirst(db, caller, { status, ...filters }) {
   return { items, next_cursor: next_cursor && `${items.at(-1).severity}.${next_cursor}` };
 }
 
+const statusesOf = (status = 'any') => STATUS_GROUPS[status] ?? [status];
+
+export const countDefects = (db, caller, filters) =>
+  readerFor(caller, filters).count(db, caller, filters, { statuses: statusesOf(filters.status) });
+
 /** Admins get each fault once, found by any of its reports. A driver gets each of their own reports. */
-export async function listDefects(db, caller, { order, status = 'any', ...filters }) {
+export async function listDefects(db, caller, { order, status, ...filters }, size) {
   const page =
     order === 'worst'
       ? await readWorstFirst(db, caller, { status, ...filters })
-      : await readerFor(caller, filters)(db, caller, filters, { statuses: STATUS_GROUPS[status] ?? [status] });
+      : await readerFor(caller, filters).page(db, caller, filters, { statuses: statusesOf(status), size });
   return { ...page, items: page.items.map((row) => presentDefect(caller, row)) };
 }

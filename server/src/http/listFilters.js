@@ -1,14 +1,14 @@
 import { object, string } from 'yup';
 
-import { choiceField, dateField } from '#domain';
+import { choiceField, dateField, DEFECT_STATUSES, PRESTART_STATUSES, SHIFT_STATUSES } from '#domain';
 
 import { idField } from './forms.js';
 
 const blankAsNone = (value) => value || undefined;
 
-export const statusFilter = (name, statuses) => choiceField(name, statuses).transform(blankAsNone);
+const statusFilter = (name, statuses) => choiceField(name, statuses).transform(blankAsNone);
 
-export const listFilters = (statuses) =>
+const listFilters = (statuses) =>
   object({
     status: statusFilter('status', statuses),
     driver_id: idField('driver_id'),
@@ -17,3 +17,9 @@ export const listFilters = (statuses) =>
     to: dateField('to'),
     cursor: string().transform(blankAsNone),
   });
+
+export const LIST_FILTERS = {
+  prestarts: listFilters(PRESTART_STATUSES),
+  shifts: listFilters(SHIFT_STATUSES).shape({ shown_as: statusFilter('shown_as', SHIFT_STATUSES) }),
+  defects: listFilters([...DEFECT_STATUSES, 'unresolved']).shape({ order: statusFilter('order', ['newest', 'worst']) }),
+};

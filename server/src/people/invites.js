@@ -38,23 +38,25 @@ export const listInvites = ({ db, clock }, caller, { include_expired }) =>
     .limit(CAPS['pending invites'])
     .execute();
 
+export const newInvite = (caller, { client_id, phone, role, display_name }, now) => ({
+  id: client_id ?? randomUUID(),
+  company_id: caller.company.id,
+  phone,
+  role,
+  display_name: display_name || null,
+  status: 'pending',
+  invited_by: caller.member.id,
+  created_at: toIso(now),
+  expires_at: toIso(now + SPANS.inviteLife),
+});
+
 /** A new invite to a number replaces the one that it had. */
 export function createInvite(deps, caller, { client_id, phone: typed, role, display_name }) {
   const phone = readMobile(deps, caller, typed);
   const { db, clock, alerts } = deps;
   const now = clock.now();
   const companyId = caller.company.id;
-  const invite = {
-    id: client_id ?? randomUUID(),
-    company_id: companyId,
-    phone,
-    role,
-    display_name: display_name || null,
-    status: 'pending',
-    invited_by: caller.member.id,
-    created_at: toIso(now),
-    expires_at: toIso(now + SPANS.inviteLife),
-  };
+  const invite = newInvite(caller, { client_id, phone, role, display_name }, now);
   return createOnce({
     create: () =>
       asCaller(db, caller, async (tx) => {

@@ -49,10 +49,15 @@ export async function describePrestart(db, row) {
   };
 }
 
-const readPage = lister({ table: 'prestarts', date: 'submitted_at', select: selectPrestarts });
+const list = lister({ table: 'prestarts', date: 'submitted_at', select: selectPrestarts });
 
-export async function listPrestarts(db, caller, filters) {
-  const page = await readPage(db, caller, filters, { statuses: filters.status ? [filters.status] : STORED_STATUSES });
+const statusesOf = ({ status }) => (status ? [status] : STORED_STATUSES);
+
+export const countPrestarts = (db, caller, filters) =>
+  list.count(db, caller, filters, { statuses: statusesOf(filters) });
+
+export async function listPrestarts(db, caller, filters, size) {
+  const page = await list.page(db, caller, filters, { statuses: statusesOf(filters), size });
   const shifts = await shiftsByPrestart(
     db,
     page.items.map((row) => row.id),

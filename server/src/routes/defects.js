@@ -1,21 +1,15 @@
-import { DEFECT_STATUSES } from '#domain';
-
 import { eventBody, faultBody, statusBody } from '../defects/bodies.js';
 import { addEvent, changeStatus } from '../defects/decisions.js';
 import { describeDefect } from '../defects/detail.js';
 import { listDefects } from '../defects/list.js';
 import { reportAlone } from '../defects/reportAlone.js';
 import { sendOnce } from '../http/idempotency.js';
-import { listFilters, statusFilter } from '../http/listFilters.js';
+import { LIST_FILTERS } from '../http/listFilters.js';
 import { route } from '../http/route.js';
 import { shownTo } from '../records/evidence.js';
 
-const filters = listFilters([...DEFECT_STATUSES, 'unresolved']).shape({
-  order: statusFilter('order', ['newest', 'worst']),
-});
-
 export function defectRoutes(app, deps) {
-  app.get('/defects', route('member', 'A page of faults', { query: filters }), ({ caller, query }) =>
+  app.get('/defects', route('member', 'A page of faults', { query: LIST_FILTERS.defects }), ({ caller, query }) =>
     listDefects(deps.db, caller, query),
   );
 

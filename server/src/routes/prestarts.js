@@ -1,8 +1,6 @@
-import { PRESTART_STATUSES } from '#domain';
-
 import { readableRecord } from '../http/access.js';
 import { sendOnce } from '../http/idempotency.js';
-import { listFilters } from '../http/listFilters.js';
+import { LIST_FILTERS } from '../http/listFilters.js';
 import { route } from '../http/route.js';
 import { prestartBody } from '../prestarts/body.js';
 import { describePrestart, listPrestarts } from '../prestarts/queries.js';
@@ -37,7 +35,7 @@ export function prestartRoutes(app, deps) {
 
   app.get(
     '/prestarts',
-    route('member', 'A page of pre-starts', { query: listFilters(PRESTART_STATUSES) }),
+    route('member', 'A page of pre-starts', { query: LIST_FILTERS.prestarts }),
     ({ caller, query }) => listPrestarts(db, caller, query),
   );
 

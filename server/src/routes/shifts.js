@@ -1,9 +1,7 @@
-import { SHIFT_STATUSES } from '#domain';
-
 import { defectsOf } from '../defects/queries.js';
 import { isAdmin, readableRecord } from '../http/access.js';
 import { sendOnce } from '../http/idempotency.js';
-import { listFilters, statusFilter } from '../http/listFilters.js';
+import { LIST_FILTERS } from '../http/listFilters.js';
 import { route } from '../http/route.js';
 import { shownTo } from '../records/evidence.js';
 import { attachBody, correctionBody, detachBody, endBody, pointsBody, startBody } from '../shifts/bodies.js';
@@ -14,15 +12,13 @@ import { describeClashes, findShift, listShifts, presentShift } from '../shifts/
 import { startFromSavedPrestart } from '../shifts/start.js';
 import { attachTrailer, detachTrailer } from '../shifts/trailers.js';
 
-const shiftFilters = listFilters(SHIFT_STATUSES).shape({ shown_as: statusFilter('shown_as', SHIFT_STATUSES) });
-
 const sendShift = (reply, caller, { created, record }) => sendOnce(reply, { created, record: shownTo(caller, record) });
 
 export function shiftRoutes(app, deps) {
   const { db } = deps;
   const readShift = async ({ caller, params }) => readableRecord(caller, await findShift(db, params.id), 'Shift');
 
-  app.get('/shifts', route('member', 'A page of shifts', { query: shiftFilters }), ({ caller, query }) =>
+  app.get('/shifts', route('member', 'A page of shifts', { query: LIST_FILTERS.shifts }), ({ caller, query }) =>
     listShifts(db, caller, query),
   );
 

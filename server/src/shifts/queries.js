@@ -115,17 +115,23 @@ const towedView =
 
 const TOWED_VIEWS = [...SHIFT_STATUSES, ...Object.keys(VIEWS)].map((status) => [`towed_${status}`, towedView(status)]);
 
-const readPage = lister({
+const list = lister({
   table: 'shifts',
   date: 'start_at',
   select: selectShifts,
   views: { ...VIEWS, ...Object.fromEntries(TOWED_VIEWS) },
 });
 
-export async function listShifts(db, caller, filters) {
+function statusesOf(filters) {
   const status = SHOWN_AS[filters.shown_as] ?? filters.status;
   const driven = status ? [status] : SHIFT_STATUSES;
   const towed = filters.vehicle_id ? driven.map((each) => `towed_${each}`) : [];
-  const page = await readPage(db, caller, filters, { statuses: [...driven, ...towed] });
+  return [...driven, ...towed];
+}
+
+export const countShifts = (db, caller, filters) => list.count(db, caller, filters, { statuses: statusesOf(filters) });
+
+export async function listShifts(db, caller, filters, size) {
+  const page = await list.page(db, caller, filters, { statuses: statusesOf(filters), size });
   return { ...page, items: (await withFacts(db, page.items)).map(presentShift) };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { searchKey, toIso } from '#domain';
+import { registrationKey, toIso } from '#domain';
 
 import { refuseOverCap } from '../db/caps.js';
 import { asCaller } from '../db/locks.js';
@@ -10,8 +10,6 @@ import { keepFormerNames } from '../records/names.js';
 import { describeVehicles } from './queries.js';
 
 const findVehicle = (db, id) => db.selectFrom('vehicles').selectAll().where('id', '=', id).executeTakeFirst();
-
-const keyOf = (registration) => searchKey(registration) || registration;
 
 /** Runs a write to one vehicle, and answers with the vehicle as it then is. */
 const saveVehicle = ({ db, clock, alerts }, caller, id, write) =>
@@ -33,7 +31,7 @@ export function addVehicle(deps, caller, { client_id, registration, name = '', t
     id,
     company_id,
     registration,
-    registration_key: keyOf(registration),
+    registration_key: registrationKey(registration),
     name,
     type,
     towed,
@@ -68,7 +66,7 @@ function meterChange(vehicle, change) {
 export const changeVehicle = (deps, caller, id, change) =>
   saveVehicle(deps, caller, id, async (tx) => {
     const vehicle = inOwnCompany(caller, await findVehicle(tx, id), 'Vehicle');
-    const registration_key = keyOf(change.registration ?? vehicle.registration);
+    const registration_key = registrationKey(change.registration ?? vehicle.registration);
     const now = toIso(deps.clock.now());
     await keepFormerNames(tx, 'vehicles', id, change, now);
     const archiving = await dateArchiving(tx, vehicle, change, now);

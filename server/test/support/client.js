@@ -12,7 +12,7 @@ const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
  */
 export function clientOf(server, token) {
   async function send(method, path, body, extraHeaders) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData) && !Buffer.isBuffer(body);
     const response = await fetch(server.url + path, {
       method: method.toUpperCase(),
       headers: {
