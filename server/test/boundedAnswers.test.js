@@ -73,6 +73,27 @@ test('a fleet with very many faults lists a share of each vehicle’s, in shorte
   assert.equal(items.find(({ id }) => id === truck.id).faults[0].description, `${'x'.repeat(300)}…`);
 });
 
+test('a fault or a shift with very many reports gives the worst and the latest, and counts the rest', async (t) => {
+  const { server, clock, owner, sam, truck, submit } = await startFleet(t);
+  const { shift } = await submit(sam);
+  const report = (fields) =>
+    sam.post('/defects', { client_id: randomUUID(), shift_id: shift.id, description: 'Soft pedal', ...fields });
+  const fault = await report({ severity: 'minor' });
+  const worse = await report({ severity: 'critical', repeat_of: fault.id });
+  clock.advance(MINUTE);
+  const repeat = await report({ severity: 'minor', repeat_of: fault.id });
+  await copy(server.db, 'defects', repeat.id, 600);
+  await copy(server.db, 'fault_facts', repeat.id, 10_000, (n) => ({ seq: n + 3 }));
+
+  const { repeats, timeline, unlisted_steps, severity } = await owner.get(`/defects/${fault.id}`);
+  assert.deepEqual([repeats.length, repeats[0].id, severity], [500, worse.id, 'critical']);
+  assert.deepEqual([timeline[0].step, timeline.filter(({ id }) => id).length, unlisted_steps], ['reported', 501, 9502]);
+  assert.equal((await sam.get(`/defects/${worse.id}`)).timeline[0].id, worse.id);
+  const { defects, unlisted_defects } = await owner.get(`/shifts/${shift.id}`);
+  assert.deepEqual([defects.length, defects[0].id, unlisted_defects], [500, worse.id, 103]);
+  assertRefused(await owner.try.get(`/vehicles/${truck.id}/history`), 413, 'too_large');
+});
+
 test('a shift takes only so many corrections', async (t) => {
   const { owner, sam, submit, endShift } = await startFleet(t);
   const { shift } = await submit(sam);

@@ -52,7 +52,8 @@ export function recordModel({ prestart, otherChecks = [], shift, lead = 'prestar
   const defects = parts.flatMap((part) => part.defects ?? []);
   const isWhole =
     checks.filter((check) => check.answers).length >= Math.max(checkIdsOf(shift).length, 1) &&
-    !(shift?.received_at && !shift.defects);
+    !(shift?.received_at && !shift.defects) &&
+    !shift?.unlisted_defects;
 
   const ofCheck = prestart && checkSummary({ ...prestart, shift }, context);
   const ofShift = shift && shiftSummary(shift, context);

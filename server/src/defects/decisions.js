@@ -14,7 +14,7 @@ import { asCaller } from '../db/locks.js';
 import { inOwnCompany } from '../http/access.js';
 import { createOnce } from '../http/idempotency.js';
 import { applyDecision } from './applyDecision.js';
-import { appendFact, factsOf, findFact } from './facts.js';
+import { appendFact, findFact, latestFacts } from './facts.js';
 import { findDefect, findRoot } from './queries.js';
 import { presentStep } from './timeline.js';
 
@@ -29,7 +29,7 @@ async function refuseIfBarred(tx, root, step) {
   const refusal = decisionRefusal(root, step);
   if (!refusal) return;
   if (refusal !== 'fault_changed') throw REFUSALS[refusal](root);
-  const changes = changesSince((await factsOf(tx, root)).map(presentStep), step.base_revision);
+  const changes = changesSince((await latestFacts(tx, root)).map(presentStep), step.base_revision);
   throw problems.faultChanged(`${SEVERITY_LABELS[root.severity]}: ${root.worst_description}`, changes);
 }
 

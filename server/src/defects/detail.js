@@ -1,8 +1,10 @@
+import { LIMITS } from '#domain';
+
 import { isAdmin, readableRecord } from '../http/access.js';
 import { companyNameOn } from '../records/queries.js';
 import { alertSteps } from './alertSteps.js';
-import { factsOf } from './facts.js';
-import { defectsOf, findDefect, findRoot, hasOtherCritical, presentDefect } from './queries.js';
+import { latestFacts } from './facts.js';
+import { findDefect, findRoot, hasOtherCritical, presentDefect, worstReportsOf } from './queries.js';
 import { adminTimeline, driverTimeline } from './timeline.js';
 
 /** Whether resolving this fault clears its vehicle's last Critical, or did. */
@@ -30,6 +32,7 @@ async function linkedFaults(db, root) {
     .selectAll()
     .where('follows', '=', root.id)
     .orderBy('created_at')
+    .limit(LIMITS.pageSize)
     .execute();
   return {
     earlier: await byId(root.follows),
@@ -43,11 +46,12 @@ export async function describeDefect({ db }, caller, id) {
   const defect = readableRecord(caller, await findDefect(db, id), 'Fault');
   const root = await findRoot(db, defect);
   // Read after the revision, so that the timeline holds at least all that the revision stands for.
-  const facts = await factsOf(db, root);
+  const facts = await latestFacts(db, root, defect.id);
   const detail = { ...presentDefect(caller, defect), returns_to_service: await returnsToService(db, root) };
   if (!isAdmin(caller)) return { ...detail, repeats: [], timeline: driverTimeline(facts, defect) };
-  const repeats = await defectsOf(db, 'repeat_of', root.id);
+  const { reports: repeats } = await worstReportsOf(db, 'repeat_of', root.id);
   const timeline = adminTimeline(facts, await alertSteps(db, root.id));
   const company_name = await companyNameOn(db, 'defects', defect.id);
-  return { ...detail, company_name, repeats, timeline, linked: await linkedFaults(db, root) };
+  const unlisted_steps = (facts.at(-1).seq ?? 0) + 1 - facts.length;
+  return { ...detail, company_name, repeats, timeline, unlisted_steps, linked: await linkedFaults(db, root) };
 }

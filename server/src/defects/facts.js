@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { criticalSpans, faultState } from '#domain';
 
 import { insertRows } from '../db/prepared.js';
 import { memberNameAt } from '../records/names.js';
+
+const SHOWN_FACTS = 500;
 
 const BLANK_FACT = {
   member_id: null,
@@ -36,9 +40,17 @@ export const selectFacts = (db) =>
     .orderBy('seq');
 
 /** A fault's facts in the order that they arrived, each with its `member_name` and the `revision` that it left. */
-export async function factsOf(db, root) {
-  const later = await selectFacts(db).where('defect_id', '=', root.id).execute();
+export async function factsOf(db, root, narrow = (facts) => facts) {
+  const later = await narrow(selectFacts(db).where('defect_id', '=', root.id)).execute();
   return [{ ...firstFact(root), member_name: root.driver_name }, ...later];
+}
+
+/** The same for an answer: only the first, the latest few hundred and, however old, the one with `alsoId`. */
+export function latestFacts(db, root, alsoId = root.id) {
+  const last = sql`(select max(seq) from fault_facts where defect_id = ${root.id})`;
+  return factsOf(db, root, (facts) =>
+    facts.where((eb) => eb('seq', '>', sql`${last} - ${sql.lit(SHOWN_FACTS)}`).or('id', '=', alsoId)),
+  );
 }
 
 export const findFact = (db, id) => db.selectFrom('fault_facts').selectAll().where('id', '=', id).executeTakeFirst();

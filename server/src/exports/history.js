@@ -4,6 +4,8 @@ import { groupDigits, LIMITS } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { dayBounds } from '../core/zones.js';
+import { countOf } from '../db/caps.js';
+import { isAnyOf } from '../db/prepared.js';
 import { factsOf } from '../defects/facts.js';
 import { defectsOf, findDefect, presentDefect } from '../defects/queries.js';
 import { adminTimeline } from '../defects/timeline.js';
@@ -11,6 +13,7 @@ import { inOwnCompany } from '../http/access.js';
 import { listPrestarts } from '../prestarts/queries.js';
 
 const BATCH = 200;
+const MOST_STEPS = 10_000;
 
 const tooMany = (most, things) =>
   problems.tooLarge(`A history holds at most ${groupDigits(most)} ${things}. Choose fewer dates.`);
@@ -53,6 +56,9 @@ async function faultsOf(db, caller, { vehicle_id, from, to }) {
     .limit(LIMITS.historyFaults + 1)
     .execute();
   if (found.length > LIMITS.historyFaults) throw tooMany(LIMITS.historyFaults, 'faults');
+  const ids = found.map(({ id }) => id);
+  const steps = await countOf(db.selectFrom('fault_facts').where(isAnyOf(db, 'defect_id', ids)));
+  if (steps > MOST_STEPS) throw tooMany(MOST_STEPS, 'repeats, notes and decisions');
 
   const faults = [];
   for (const { id } of found) {

@@ -1,4 +1,4 @@
-import { defectsOf } from '../defects/queries.js';
+import { worstReportsOf } from '../defects/queries.js';
 import { isAdmin, readableRecord } from '../http/access.js';
 import { sendOnce } from '../http/idempotency.js';
 import { LIST_FILTERS } from '../http/listFilters.js';
@@ -24,10 +24,12 @@ export function shiftRoutes(app, deps) {
 
   app.get('/shifts/:id', route('member', 'A shift, with the faults reported during it'), async (request) => {
     const shift = await readShift(request);
+    const { reports, unlisted } = await worstReportsOf(db, 'shift_id', shift.id);
     return {
       ...presentShift(shift),
       clashes: isAdmin(request.caller) ? await describeClashes(db, shift) : [],
-      defects: await defectsOf(db, 'shift_id', shift.id),
+      defects: reports,
+      unlisted_defects: unlisted,
     };
   });
 

@@ -7,6 +7,8 @@ import { lister } from '../records/listing.js';
 import { presentRecord, selectRecords } from '../records/queries.js';
 import { withFacts } from './facts.js';
 
+const SHOWN_CLASHES = 100;
+
 export const selectShifts = (db) => selectRecords(db, 'shifts');
 
 /** @param {object} row from withFacts */
@@ -25,7 +27,7 @@ export const presentShift = (row) =>
     ended_by_name: row.ended_by_name,
     given_start_odometer: row.given_start_odometer,
     corrections: row.corrections,
-    clashes_with: row.clashes_with,
+    clashes_with: row.clashes_with.slice(0, SHOWN_CLASHES),
     unfit_vehicle_ids: row.unfit_vehicle_ids,
     trailers: row.trailers,
     facts: row.facts,
@@ -38,7 +40,10 @@ export const findShift = async (db, id) => (await withFacts(db, await shiftById(
 /** Who had what, and when, on each shift that one clashes with. */
 export async function describeClashes(db, { clashes_with }) {
   if (clashes_with.length === 0) return [];
-  const rows = await selectShifts(db).where('shifts.id', 'in', clashes_with).orderBy('start_at').execute();
+  const rows = await selectShifts(db)
+    .where('shifts.id', 'in', clashes_with.slice(0, SHOWN_CLASHES))
+    .orderBy('start_at')
+    .execute();
   return rows.map(({ id, driver_name, registration, start_at, end_at }) => ({
     id,
     driver_name,
