@@ -4,11 +4,9 @@ import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Provider } from 'react-redux';
-
 import { AppFrame } from './components/common';
 import CrashBoundary from './components/Crash/CrashBoundary';
 import HaltedScreen from './components/Crash/HaltedScreen';
-import useCrashKeys from './hooks/account/useCrashKeys';
 import useAlertReceiver from './hooks/alerts/useAlertReceiver';
 import useLaunch from './hooks/common/useLaunch';
 import useRuntime, { RuntimeContext } from './hooks/common/useRuntime';
@@ -20,6 +18,14 @@ import RootNavigator from './navigation/RootNavigator';
 import { crashReporter } from './services/crash/crashReporter';
 import { keyValueStore } from './services/device/keyValueStore';
 import { AppearanceProvider } from './settings/appearance';
+
+/** Tags crash reports with the member and company that are signed in. */
+function useCrashKeys() {
+  const { member } = useSession();
+  const memberId = member?.id ?? null;
+  const companyId = member?.company_id ?? null;
+  useEffect(() => void crashReporter.identify({ memberId, companyId }), [memberId, companyId]);
+}
 
 // These two draw nothing. They are components so that their hooks don't redraw the screens.
 

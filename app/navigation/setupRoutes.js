@@ -21,7 +21,7 @@ export const setupScreens = [
   { name: 'VehicleForm', component: memberScreen('VehicleForm'), title: 'Vehicle', adminOnly: true },
   { name: 'Templates', component: memberScreen('Templates'), title: 'Checklists', adminOnly: true },
   { name: 'TemplateEditor', component: memberScreen('TemplateEditor'), title: 'Checklist', adminOnly: true },
-  { name: 'ChecksDue', component: memberScreen('ChecksDue'), title: 'Checks due', adminOnly: true },
+  { name: 'CheckSchedule', component: memberScreen('CheckSchedule'), title: 'Checks due', adminOnly: true },
   { name: 'People', component: memberScreen('People'), title: 'People', adminOnly: true },
   { name: 'InviteForm', component: memberScreen('InviteForm'), title: 'Invite someone', adminOnly: true },
 ];

@@ -6,7 +6,7 @@ import NotificationNotice from '../components/Alerts/NotificationNotice';
 import RunRow from '../components/Alerts/RunRow';
 import { AppText, Button, FilterRow, NothingHere, Page, Row } from '../components/common';
 import PagedList from '../components/common/PagedList';
-import useAlertList from '../hooks/alerts/useAlertList';
+import useAlerts from '../hooks/alerts/useAlerts';
 import useCompanyTime from '../hooks/common/useCompanyTime';
 import useSession from '../hooks/common/useSession';
 
@@ -23,7 +23,7 @@ const WHAT_ARRIVES = {
 
 export default function Alerts() {
   const [group, setGroup] = useState();
-  const { query, rows, toggleRun, unread, markAllRead, markingAll } = useAlertList(group);
+  const { query, rows, toggleRun, unread, markAllRead, markingAll } = useAlerts(group);
   const { isAdmin } = useSession();
   const { day } = useCompanyTime();
   return (

@@ -5,7 +5,7 @@ import ScheduleRow from '../components/Alerts/ScheduleRow';
 import { FilterRow, NothingHere, Page, Panel, SearchField } from '../components/common';
 import PagedList from '../components/common/PagedList';
 import ReadinessRow from '../components/Dashboard/ReadinessRow';
-import useReadiness from '../hooks/home/useReadiness';
+import useFleetReadiness from '../hooks/home/useFleetReadiness';
 import { conditionLook, isCheckMissing } from '../utils/readiness';
 import { matchingVehicles } from '../utils/search';
 
@@ -25,7 +25,7 @@ const NONE_MISSING = {
 };
 
 export default function FleetReadiness({ route, navigation }) {
-  const { query, ranked } = useReadiness();
+  const { query, ranked } = useFleetReadiness();
   const [search, setSearch] = useState('');
   const show = route.params?.show === 'not-checked' ? 'not-checked' : 'all';
   const missing = useMemo(() => ranked.filter(isCheckMissing), [ranked]);

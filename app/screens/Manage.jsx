@@ -1,6 +1,6 @@
 import ScheduleRow from '../components/Alerts/ScheduleRow';
 import { ListRow, Page, Panel, Pill } from '../components/common';
-import useSetupState from '../hooks/setup/useSetupState';
+import { useSetupState } from '../hooks/setup/useSetupReads';
 import { counted } from '../utils/counted';
 
 export default function Manage({ navigation }) {

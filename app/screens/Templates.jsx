@@ -1,13 +1,12 @@
 import { AppText, Button, GroupTitle, ListRow, Loaded, NothingHere, Page, Panel, Pill } from '../components/common';
 import UncheckedNotice from '../components/Templates/UncheckedNotice';
-import useStarterChecklists from '../hooks/setup/useStarterChecklists';
-import useTemplateList from '../hooks/setup/useTemplateList';
+import useTemplates, { useStarterChecklists } from '../hooks/setup/useTemplates';
 import { counted } from '../utils/counted';
 
 const about = ({ vehicle_type, items }) => `${vehicle_type ?? 'Any vehicle'} · ${counted(items.length, 'item')}`;
 
 export default function Templates({ navigation }) {
-  const { query, checklists, starters, unchecked } = useTemplateList();
+  const { query, checklists, starters, unchecked } = useTemplates();
   const { adopt, adopting } = useStarterChecklists();
   const edit = (id) => navigation.navigate('TemplateEditor', { id });
 

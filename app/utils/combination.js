@@ -1,5 +1,5 @@
 /** Who has a vehicle and what it is coupled to, as short phrases. Only admins are told the driver's name. */
-export const whoHas = ({ in_use_by, towed_by, towing }) =>
+export const inUseLines = ({ in_use_by, towed_by, towing }) =>
   [
     in_use_by && `with ${in_use_by}`,
     towed_by && `behind ${towed_by.registration}`,

@@ -44,7 +44,7 @@ test('the toast of a fault is not hidden by the shift that follows it', async ()
   ]);
 });
 
-test('a toast that a graver alert replaces at once is not confirmed until it has had its own turn', async () => {
+test('a toast that a more urgent alert replaces at once is not confirmed until it has had its own turn', async () => {
   const { take, toasts, seen } = await announcing();
   take(fault('A', 'major'));
   await pass(300);

@@ -1,7 +1,7 @@
 import { SECOND } from '@prestart/domain';
 import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
-import { createNewsReloads } from '../../services/notifications/newsReloads';
+import { createAlertReloads } from '../../services/notifications/alertReloads';
 import { createReadCache } from '../../services/reads/readCache';
 
 const NO_STORE = { getItem: async () => null, setItem: async () => {} };
@@ -11,9 +11,9 @@ const STATE = {
   outbox: [],
   live: { starting: {} },
 };
-let inFront, loads, news, reads;
+let inFront, loads, reloads, reads;
 
-/** Counts the requests that follow from some news, by resource. */
+/** Counts the requests that follow from some alerts, by resource. */
 async function loadsAfter(arrive) {
   loads = {};
   await arrive();
@@ -34,17 +34,17 @@ beforeEach(async () => {
   await list.refetch();
   await list.fetchNextPage();
   const runtime = { reload: reads.reload, session: { refresh: counting('me') }, store: { getState: () => STATE } };
-  news = createNewsReloads(runtime, () => inFront);
+  reloads = createAlertReloads(runtime, () => inFront);
 });
 
 afterEach(() => {
-  news.stop();
+  reloads.stop();
   reads.close();
   jest.useRealTimers();
 });
 
 test('a fault reloads what it can have changed, and nothing else', async () => {
-  expect(await loadsAfter(() => news.alert({ kind: 'fault' }))).toEqual({
+  expect(await loadsAfter(() => reloads.alert({ kind: 'fault' }))).toEqual({
     alerts: 1,
     dashboard: 1,
     vehicles: 1,
@@ -55,7 +55,7 @@ test('a fault reloads what it can have changed, and nothing else', async () => {
 test('through a change of shifts the counts keep up, while the fleet and long lists load seldom', async () => {
   const counts = await loadsAfter(async () => {
     for (let driver = 0; driver < 9; driver += 1) {
-      news.alert({ kind: 'shift_start', shift_id: 'theirs' });
+      reloads.alert({ kind: 'shift_start', shift_id: 'theirs' });
       await jest.advanceTimersByTimeAsync(SECOND + 1);
     }
   });
@@ -63,20 +63,23 @@ test('through a change of shifts the counts keep up, while the fleet and long li
 });
 
 test('a route that arrives with no alert reaches an open record', async () => {
-  expect((await loadsAfter(news.changed)).points).toBe(1);
+  expect((await loadsAfter(reloads.changed)).points).toBe(1);
 });
 
 test("behind other apps only the bell, a vehicle's fitness and one's own shift are kept up", async () => {
   inFront = false;
-  expect(await loadsAfter(() => news.alert({ kind: 'shift_end', shift_id: 'theirs' }))).toEqual({ alerts: 1 });
-  expect(await loadsAfter(() => news.alert({ kind: 'shift_closed', shift_id: 'mine' }))).toEqual({ alerts: 1, me: 1 });
-  expect(await loadsAfter(() => news.alert({ kind: 'vehicle_unfit' }))).toEqual({ alerts: 1, vehicles: 1 });
-  expect(await loadsAfter(news.changed)).toEqual({});
+  expect(await loadsAfter(() => reloads.alert({ kind: 'shift_end', shift_id: 'theirs' }))).toEqual({ alerts: 1 });
+  expect(await loadsAfter(() => reloads.alert({ kind: 'shift_closed', shift_id: 'mine' }))).toEqual({
+    alerts: 1,
+    me: 1,
+  });
+  expect(await loadsAfter(() => reloads.alert({ kind: 'vehicle_unfit' }))).toEqual({ alerts: 1, vehicles: 1 });
+  expect(await loadsAfter(reloads.changed)).toEqual({});
 });
 
 test('a read that is off screen is not loaded, but is stale when next opened', async () => {
   const queryKey = ['defects', 'one', 'mirror'];
   await reads.client.fetchQuery({ queryKey, queryFn: async () => (loads.defect = 1) });
-  expect((await loadsAfter(() => news.alert({ kind: 'fault' }))).defect).toBeUndefined();
+  expect((await loadsAfter(() => reloads.alert({ kind: 'fault' }))).defect).toBeUndefined();
   expect(reads.client.getQueryState(queryKey).isInvalidated).toBe(true);
 });

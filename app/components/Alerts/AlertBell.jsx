@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useLatestAlerts } from '../../hooks/alerts/useAlerts';
+import { useLatestAlerts } from '../../hooks/alerts/useAlertReads';
 import { badgeText } from '../../utils/counted';
 import { IconButton } from '../common';
 

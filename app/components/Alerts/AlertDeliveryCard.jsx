@@ -1,4 +1,4 @@
-import { useAlertRoutes, useTestAlert } from '../../hooks/alerts/useAlerts';
+import { useAlertRoutes, useTestAlert } from '../../hooks/alerts/useAlertReads';
 import useSession from '../../hooks/common/useSession';
 import { testOutcome } from '../../utils/alertWarnings';
 import { Button, ListRow, Loaded, Notice, Panel, Pill } from '../common';

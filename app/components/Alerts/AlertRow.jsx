@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
-import { useMarkRead } from '../../hooks/alerts/useAlerts';
+import { useMarkRead } from '../../hooks/alerts/useAlertReads';
 import useCompanyTime, { useWhen } from '../../hooks/common/useCompanyTime';
 import useTheme from '../../hooks/common/useTheme';
 import { alertLook, alertTarget } from '../../utils/alertLook';

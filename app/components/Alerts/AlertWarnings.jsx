@@ -1,4 +1,4 @@
-import { useAlertRoutes } from '../../hooks/alerts/useAlerts';
+import { useAlertRoutes } from '../../hooks/alerts/useAlertReads';
 import { useWhen } from '../../hooks/common/useCompanyTime';
 import { alertWarnings } from '../../utils/alertWarnings';
 import { Notice } from '../common';

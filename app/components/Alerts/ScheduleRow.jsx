@@ -14,7 +14,7 @@ export default function ScheduleRow({ tone }) {
       tone={tone}
       title="Checks due"
       subtitle={data ? scheduleInWords(data) : 'Hear who hasn’t checked'}
-      onPress={() => navigation.navigate('ChecksDue')}
+      onPress={() => navigation.navigate('CheckSchedule')}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@prestart/domain';
 import { useState } from 'react';
 
-import useDraftPhotos from '../../hooks/checklist/useDraftPhotos';
+import { useDraftPhotos } from '../../hooks/checklist/useDraft';
 import { Button, Sheet, TextBox } from '../common';
 import PhotoField from '../FaultReport/PhotoField';
 

@@ -1,6 +1,6 @@
 import { SEVERITY_LABELS } from '@prestart/domain';
 
-import useItemFaultSheet from '../../hooks/checklist/useItemFaultSheet';
+import { useItemFaultSheet } from '../../hooks/checklist/useChecklistRun';
 import FaultSheet from '../FaultReport/FaultSheet';
 
 /** The sheet of whichever item's fault is open, also after the app was killed with it open. */

@@ -7,12 +7,7 @@ export default function CreatePanel({ form, timeZones }) {
     <Panel icon="business-outline" tone="accent" title="Create a company" subtitle="You become its owner.">
       <TextField form={form} name="name" label="Company name" autoCapitalize="words" autoComplete="organization" />
       <OwnNameField form={form} />
-      <TimeZoneField
-        zones={timeZones}
-        value={form.values.timezone}
-        error={form.errorOf('timezone')}
-        onChange={form.setFieldValue}
-      />
+      <TimeZoneField form={form} zones={timeZones} />
       <FormFailure form={form} />
       <Button label="Create company" busy={form.isSubmitting} onPress={form.submit} />
     </Panel>

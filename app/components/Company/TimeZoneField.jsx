@@ -6,7 +6,7 @@ import useTheme from '../../hooks/common/useTheme';
 import { FieldFrame } from '../common';
 
 /** Memoised, because the list is some 400 zones long and sits beside fields that are typed in. */
-export default memo(function TimeZoneField({ zones, value, error, onChange }) {
+const ZonePicker = memo(function ZonePicker({ zones, value, error, onChange }) {
   const { colors } = useTheme();
   const text = { color: colors.text, fontSize: TYPE.heading.fontSize };
   return (
@@ -29,3 +29,14 @@ export default memo(function TimeZoneField({ zones, value, error, onChange }) {
     </FieldFrame>
   );
 });
+
+export default function TimeZoneField({ form, zones }) {
+  return (
+    <ZonePicker
+      zones={zones}
+      value={form.values.timezone}
+      error={form.errorOf('timezone')}
+      onChange={form.setFieldValue}
+    />
+  );
+}

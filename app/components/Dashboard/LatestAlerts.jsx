@@ -1,7 +1,7 @@
 import { foldRoutineAlerts } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { useLatestAlerts } from '../../hooks/alerts/useAlerts';
+import { useLatestAlerts } from '../../hooks/alerts/useAlertReads';
 import useCompanyTime from '../../hooks/common/useCompanyTime';
 import AlertRow from '../Alerts/AlertRow';
 import RunRow from '../Alerts/RunRow';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { whoHas } from '../../utils/combination';
+import { inUseLines } from '../../utils/combination';
 import { counted } from '../../utils/counted';
 import { conditionLook } from '../../utils/readiness';
 import RecordRow from '../RecordLists/RecordRow';
@@ -24,7 +24,7 @@ export default function ReadinessRow({ vehicle }) {
       details={[
         vehicle.name,
         vehicle.faults.length > 0 && counted(vehicle.faults.length + (vehicle.unlisted_faults ?? 0), 'fault'),
-        ...whoHas(vehicle),
+        ...inUseLines(vehicle),
       ]}
       marks={[
         condition,

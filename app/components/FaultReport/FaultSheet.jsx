@@ -1,4 +1,4 @@
-import useDraftPhotos from '../../hooks/checklist/useDraftPhotos';
+import { useDraftPhotos } from '../../hooks/checklist/useDraft';
 import useFaultForm from '../../hooks/faults/useFaultForm';
 import { Button, FormFailure, Sheet, Stack, TextField } from '../common';
 import PhotoField from './PhotoField';

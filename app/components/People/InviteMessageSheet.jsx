@@ -1,4 +1,4 @@
-import useInviteMessage from '../../hooks/setup/useInviteMessage';
+import { useInviteMessage } from '../../hooks/setup/usePeople';
 import { AppText, Button, Notice, Sheet } from '../common';
 
 export default function InviteMessageSheet({ invite, onClose }) {

@@ -1,6 +1,6 @@
 import MobileField from './MobileField';
 import useCompanyTime from '../../hooks/common/useCompanyTime';
-import useMemberNumber from '../../hooks/setup/useMemberNumber';
+import { useMemberNumber } from '../../hooks/setup/usePeople';
 import { Button, FormFailure, Notice, Sheet } from '../common';
 
 export default function MemberNumberSheet({ member, onClose }) {

@@ -1,10 +1,10 @@
-import useServerChange from '../../hooks/account/useServerChange';
+import useServerAddress from '../../hooks/account/useServerAddress';
 import { Button, FormFailure, Panel, TextField } from '../common';
 import QrScanner from './QrScanner';
 
 /** Points this phone at a server, by QR code or by typing. */
 export default function ServerChanger({ title }) {
-  const { form, scanning, setScanning, scanned } = useServerChange();
+  const { form, scanning, setScanning, scanned } = useServerAddress();
   return (
     <Panel icon="swap-horizontal" title={title} subtitle="An admin of your company has its code and address.">
       <Button kind="outline" icon="qr-code-outline" label="Scan QR code" onPress={() => setScanning(true)} />

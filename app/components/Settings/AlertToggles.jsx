@@ -2,7 +2,7 @@ import { SEVERITIES } from '@prestart/domain';
 import { useState } from 'react';
 
 import { statusLook } from '../../constants/statuses';
-import { useAlertRoutes } from '../../hooks/alerts/useAlerts';
+import { useAlertRoutes } from '../../hooks/alerts/useAlertReads';
 import useAlertToggles from '../../hooks/alerts/useAlertToggles';
 import ScheduleRow from '../Alerts/ScheduleRow';
 import { ChoiceSheet, ListRow, Panel, SwitchRow } from '../common';

@@ -7,12 +7,7 @@ export default function CompanySheet({ company, onClose }) {
   return (
     <Sheet title="Edit company" subtitle="Past records keep the name that they were made under." {...sheet}>
       <TextField form={form} name="name" label="Company name" autoCapitalize="words" />
-      <TimeZoneField
-        zones={timeZones}
-        value={form.values.timezone}
-        error={form.errorOf('timezone')}
-        onChange={form.setFieldValue}
-      />
+      <TimeZoneField form={form} zones={timeZones} />
       <FormFailure form={form} />
       <Button label="Save company" busy={form.isSubmitting} onPress={form.submit} />
     </Sheet>

@@ -1,6 +1,6 @@
 import { spacedPhone } from '@prestart/domain';
 
-import useOwnNumber from '../../hooks/account/useOwnNumber';
+import { useOwnNumber } from '../../hooks/account/useProfileChange';
 import { Button, FormFailure, Sheet, TextField } from '../common';
 import MobileField from '../People/MobileField';
 

@@ -2,14 +2,14 @@ import { nameSchema, spacedPhone } from '@prestart/domain';
 import { useState } from 'react';
 
 import OwnNumberSheet from './OwnNumberSheet';
-import useOwnChange from '../../hooks/account/useOwnChange';
+import useProfileChange from '../../hooks/account/useProfileChange';
 import useSession from '../../hooks/common/useSession';
 import useSheetForm from '../../hooks/common/useSheetForm';
 import { Button, FormFailure, Initials, ListRow, Panel, Sheet, StatusPill } from '../common';
 import OwnNameField from '../Company/OwnNameField';
 
 function NameSheet({ name, onClose }) {
-  const change = useOwnChange();
+  const change = useProfileChange();
   const { form, sheet } = useSheetForm({
     initialValues: { display_name: name },
     schema: nameSchema,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import useSetupState from '../../hooks/setup/useSetupState';
-import useStarterChecklists from '../../hooks/setup/useStarterChecklists';
+import { useSetupState } from '../../hooks/setup/useSetupReads';
+import { useStarterChecklists } from '../../hooks/setup/useTemplates';
 import { AppText, Button, IconChip, Panel, ProgressBar, Row, Stack } from '../common';
 import StarterSheet from './StarterSheet';
 

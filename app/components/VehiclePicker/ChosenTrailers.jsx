@@ -24,7 +24,7 @@ export default function ChosenTrailers({ chosen, others, add, remove }) {
           <TrailerRow
             key={choice.vehicle.id}
             {...choice}
-            note={choice.hindrance && 'Left behind'}
+            note={choice.blockReason && 'Left behind'}
             trailing={
               <IconButton icon="close" label={`Remove ${choice.vehicle.registration}`} onPress={() => remove(choice)} />
             }

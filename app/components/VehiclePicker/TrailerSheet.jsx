@@ -9,7 +9,7 @@ import { AppText, SearchField, Sheet } from '../common';
 const SEARCH_FROM = 7;
 const MOST_SHOWN = 50;
 
-const rankOf = ({ vehicle, hindrance }) => (hindrance ? 2 : Number(vehicle.in_use));
+const rankOf = ({ vehicle, blockReason }) => (blockReason ? 2 : Number(vehicle.in_use));
 
 /** Picks one of useTrailerChoices' trailers, free ones first. One that can't be taken is listed with the reason. */
 export default function TrailerSheet({ choices, onChoose, ...sheet }) {
@@ -33,7 +33,7 @@ export default function TrailerSheet({ choices, onChoose, ...sheet }) {
           <TrailerRow
             key={choice.vehicle.id}
             {...choice}
-            onPress={choice.hindrance ? undefined : () => choose(choice)}
+            onPress={choice.blockReason ? undefined : () => choose(choice)}
           />
         ))}
       {(found.length === 0 || found.length > MOST_SHOWN) && (

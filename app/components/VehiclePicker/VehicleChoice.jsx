@@ -1,12 +1,12 @@
 import { statusLook } from '../../constants/statuses';
 import { SPACE } from '../../constants/tokens';
-import { whoHas } from '../../utils/combination';
+import { inUseLines } from '../../utils/combination';
 import { counted } from '../../utils/counted';
 import { conditionLook } from '../../utils/readiness';
 import { faultLine, groundingFault } from '../../utils/vehicleFaults';
 import { AppText, Icon, Pill, Row, Stack, StatusPill, Touch } from '../common';
 
-function troubleOf(vehicle) {
+function faultSummaryOf(vehicle) {
   const grounding = groundingFault(vehicle);
   if (grounding) return faultLine(grounding);
   return vehicle.faults.length > 0
@@ -17,8 +17,8 @@ function troubleOf(vehicle) {
 /** A vehicle in the picker, with its registration large enough to match against the plate in the dark. */
 export default function VehicleChoice({ vehicle, onPress }) {
   const { registration, name, type, in_use } = vehicle;
-  const details = [name, type, ...whoHas(vehicle)].filter(Boolean).join(' · ');
-  const trouble = troubleOf(vehicle);
+  const details = [name, type, ...inUseLines(vehicle)].filter(Boolean).join(' · ');
+  const trouble = faultSummaryOf(vehicle);
   const condition = conditionLook(vehicle);
   const spoken = [registration, in_use && statusLook('condition', 'in_use').label, condition.label, details, trouble];
   return (

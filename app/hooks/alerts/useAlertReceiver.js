@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useMarkRead } from './useAlerts';
+import { useMarkRead } from './useAlertReads';
 import { pushGateway } from '../../services/notifications/pushGateway';
 import { startAlertReceiver } from '../../services/notifications/receiver';
 import { alertLook, alertTarget } from '../../utils/alertLook';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { getAlertRoutes } from '../../services/api/alerts.service';
 import { showFailure } from '../../utils/toast';
-import useOwnChange from '../account/useOwnChange';
+import useProfileChange from '../account/useProfileChange';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
@@ -20,7 +20,7 @@ export default function useAlertToggles() {
   const { api } = useRuntime();
   const { member } = useSession();
   const confirm = useConfirm();
-  const change = useOwnChange();
+  const change = useProfileChange();
   const [wanted, setWanted] = useState({});
 
   const mayStopFaults = async () => (await getAlertRoutes(api)).fault_recipients > 1 || confirm(LAST_LISTENER);

@@ -1,9 +1,8 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
-
 import useDraft from './useDraft';
-import { outlineOf, progressOf, stillToAnswer, unfitUnits } from '../../services/checklist/draftView';
+import { itemsOf, outlineOf, progressOf, stillToAnswer, unfitUnits } from '../../services/checklist/draftView';
 import useRuntime from '../common/useRuntime';
 import useFleet from '../vehicles/useFleet';
 
@@ -65,4 +64,18 @@ export default function useChecklistRun() {
 export function useRunTally() {
   const draft = useDeferredValue(useDraft());
   return useMemo(() => ({ percent: progressOf(draft).percent, missing: stillToAnswer(draft) }), [draft]);
+}
+
+/** The open form, if it is on one of the run's items. */
+export function useItemFaultSheet() {
+  const { faults } = useRuntime();
+  const open = useDraft(({ draft, forms, openForm }) => {
+    const { answer_id, repeat_of } = forms[openForm] ?? {};
+    return {
+      formKey: openForm,
+      repeatOf: repeat_of,
+      item: answer_id && itemsOf(draft).find(({ id }) => id === answer_id),
+    };
+  }, shallowEqual);
+  return { ...open, close: faults.setAside };
 }

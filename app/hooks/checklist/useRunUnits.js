@@ -9,7 +9,7 @@ import { counted } from '../../utils/counted';
 import useConfirm from '../common/useConfirm';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
-import useTrailerChoices from '../vehicles/useTrailerChoices';
+import { useTrailerChoices } from '../vehicles/useFleet';
 
 /** What a driver reads before a unit's first item. `vehicle` is the fleet's, and undefined once it is archived. */
 export function useUnitOpening(unit, vehicle) {

@@ -14,9 +14,9 @@ const REMOVE_QUESTION = {
 /**
  * What a PhotoField needs but its photos. `adding` names the source that is open, and `problem` is why the last photo
  * wasn't added.
- * @param {{add: (pick: (limit: number) => Promise<string[]>) => Promise, remove: (name: string) => void}} keeper
+ * @param {{add: (pick: (limit: number) => Promise<string[]>) => Promise, remove: (name: string) => void}} owner
  */
-export default function usePhotoPicking(keeper) {
+export default function usePhotoPicking(owner) {
   const confirm = useConfirm();
   const [adding, setAdding] = useState(null);
   const [problem, setProblem] = useState(null);
@@ -34,12 +34,12 @@ export default function usePhotoPicking(keeper) {
   async function add(source) {
     setProblem(null);
     setAdding(source);
-    await keeper.add((limit) => pick(source, limit)).catch(() => setProblem(NOT_KEPT));
+    await owner.add((limit) => pick(source, limit)).catch(() => setProblem(NOT_KEPT));
     setAdding(null);
   }
 
   async function remove(name) {
-    if (await confirm(REMOVE_QUESTION)) keeper.remove(name);
+    if (await confirm(REMOVE_QUESTION)) owner.remove(name);
   }
 
   return { adding, problem, add, remove };

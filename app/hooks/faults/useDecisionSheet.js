@@ -1,11 +1,30 @@
-import { changesSince } from '@prestart/domain';
+import { changesSince, LIMITS } from '@prestart/domain';
 import { useRef, useState } from 'react';
-
-import usePickedPhotos from './usePickedPhotos';
 import { newId } from '../../services/device/ids';
 import useLeaveGuard from '../common/useLeaveGuard';
+import usePhotoPicking from '../common/usePhotoPicking';
+import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
 import { useNoteSheet } from '../common/useSheetForm';
+
+/** Photos for an admin's note or resolution, held for as long as its form is. `handOver` leaves them to the upload. */
+function usePickedPhotos() {
+  const { photos: files } = useRuntime();
+  const [photos, setPhotos] = useState([]);
+  const picking = usePhotoPicking({
+    async add(pick) {
+      for (const uri of await pick(LIMITS.photosPerFault - photos.length)) {
+        const name = await files.hold(uri);
+        setPhotos((before) => [...before, name]);
+      }
+    },
+    remove(name) {
+      setPhotos((before) => before.filter((each) => each !== name));
+      files.release(name);
+    },
+  });
+  return { ...picking, photos, handOver: () => setPhotos([]) };
+}
 
 /** The same id while the same values are sent again, so that a lost answer makes nothing twice and no edit is lost. */
 function useAttemptId() {
@@ -33,11 +52,11 @@ export default function useDecisionSheet({ defect, send, decides = true, ...form
   const [seen, setSeen] = useState(defect.revision);
   const attemptId = useAttemptId();
   const photos = usePickedPhotos();
-  const isMoot = decides && defect.status === 'resolved';
+  const isAlreadyResolved = decides && defect.status === 'resolved';
 
   const sheet = useNoteSheet({
     ...formOptions,
-    needed: !isMoot,
+    needed: !isAlreadyResolved,
     async onSubmit(values) {
       await send({ ...values, client_id: attemptId.of(values), base_revision: seen }, photos.photos);
       attemptId.forget();
@@ -47,7 +66,7 @@ export default function useDecisionSheet({ defect, send, decides = true, ...form
   });
 
   const { form } = sheet;
-  useLeaveGuard(photos.photos.length > 0 && !form.dirty && !isMoot);
+  useLeaveGuard(photos.photos.length > 0 && !form.dirty && !isAlreadyResolved);
   const isSettled = !form.isSubmitting;
   // Its own resolution, whose answer was lost, may be sent again to finish with its photos.
   const isOwn = defect.resolved_by === member.id && defect.resolution_note === form.values.resolution_note?.trim();
@@ -58,8 +77,8 @@ export default function useDecisionSheet({ defect, send, decides = true, ...form
   return {
     ...sheet,
     photos,
-    beaten: isSettled && isMoot && !isOwn,
-    changes: isSettled && decides && !isMoot ? changesSince(defect.timeline, seen) : [],
+    beaten: isSettled && isAlreadyResolved && !isOwn,
+    changes: isSettled && decides && !isAlreadyResolved ? changesSince(defect.timeline, seen) : [],
     acceptChanges,
     open() {
       acceptChanges();

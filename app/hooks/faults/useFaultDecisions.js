@@ -1,12 +1,43 @@
 import { calendarDay, defectStepSchema, faultEventSchema, SEVERITY_LABELS } from '@prestart/domain';
-
+import { useState } from 'react';
 import useDecisionSheet from './useDecisionSheet';
-import useStepPhotoUploads from './useStepPhotoUploads';
 import { RESOURCE } from '../../constants/resources';
 import { addDefectEvent, stepDefect } from '../../services/api/defects.service';
 import { showFailure, showToast } from '../../utils/toast';
-import { useLatestAlerts, useMarkRead } from '../alerts/useAlerts';
+import { useLatestAlerts, useMarkRead } from '../alerts/useAlertReads';
+import useLeaveGuard from '../common/useLeaveGuard';
 import useRemoteAction from '../common/useRemoteAction';
+import useRuntime from '../common/useRuntime';
+
+/** Sends the photos of an admin's notes and resolutions, once those are stored. Any that fail wait for `retry`. */
+function useStepPhotoUploads(defectId) {
+  const { photos } = useRuntime();
+  const [unsent, setUnsent] = useState([]);
+  useLeaveGuard(unsent.length > 0);
+
+  const upload = useRemoteAction(
+    async (api, batch) => {
+      for (const photo of batch) {
+        await photos.sendHeld(api, `/defects/${defectId}/events/${photo.stepId}`, photo.name);
+        setUnsent((before) => before.filter((each) => each !== photo));
+      }
+    },
+    { invalidates: [RESOURCE.defects] },
+  );
+
+  return {
+    count: unsent.length,
+    isSending: upload.isPending,
+    error: upload.error,
+    retry: () => upload.mutate(unsent),
+    send(stepId, names) {
+      const batch = names.map((name) => ({ stepId, name }));
+      if (batch.length === 0) return;
+      setUnsent((before) => [...before, ...batch]);
+      upload.mutate(batch);
+    },
+  };
+}
 
 const AFFECTED = [RESOURCE.defects, RESOURCE.dashboard, RESOURCE.vehicles, RESOURCE.prestarts, RESOURCE.shifts];
 

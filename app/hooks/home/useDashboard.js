@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import useReadiness from './useReadiness';
+import useFleetReadiness from './useFleetReadiness';
 import { RESOURCE } from '../../constants/resources';
 import { getDashboard } from '../../services/api/dashboard.service';
 import useRemote, { useLiveInterval } from '../common/useRemote';
@@ -9,7 +9,7 @@ import useRuntime from '../common/useRuntime';
 
 export default function useDashboard() {
   const navigation = useNavigation();
-  const readiness = useReadiness();
+  const readiness = useFleetReadiness();
   const tabBarBadge = readiness.unanswered.length;
   useEffect(() => {
     navigation.setOptions({ tabBarBadge });

@@ -6,7 +6,7 @@ import { crashReporter } from '../../services/crash/crashReporter';
 import { pointStore } from '../../services/location/pointStore';
 import useNow from '../common/useNow';
 
-/** A point is due every minute, so one missed is a tunnel and two are worth saying. */
+/** A point is due every minute, so one may be missed, as in a tunnel, and two are worth saying. */
 const QUIET_AFTER = 2 * MINUTE;
 const NO_POINTS = [];
 

@@ -36,8 +36,8 @@ export default function useInviteForm() {
     async onSubmit(values) {
       const phone = toE164(values.phone, homeCountry(me.company, me.phone)) ?? values.phone;
       const holders = members.filter((member) => member.phone === phone);
-      const isLeavers = holders.length > 0 && !holders.some(({ active }) => active);
-      if (isLeavers && !(await confirm(asNewPerson(holders[0])))) return;
+      const wasDeactivated = holders.length > 0 && !holders.some(({ active }) => active);
+      if (wasDeactivated && !(await confirm(asNewPerson(holders[0])))) return;
       const { display_name } = await inviting.mutateAsync({ ...values, phone });
       showToast({ title: `${display_name || spacedPhone(phone)} invited`, message: 'Ask them to sign in and accept.' });
       leave();

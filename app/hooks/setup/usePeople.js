@@ -1,17 +1,19 @@
-import { spacedPhone } from '@prestart/domain';
+import { numberSchema, spacedPhone } from '@prestart/domain';
 import { useMemo, useState } from 'react';
-
 import { useAllMembers, useInvites } from './useSetupReads';
 import { RESOURCE } from '../../constants/resources';
 import { createInvite, revokeInvite } from '../../services/api/invites.service';
-import { changeMember, signOutMember } from '../../services/api/members.service';
+import { changeMember, changeMemberNumber, signOutMember } from '../../services/api/members.service';
+import { shareText } from '../../services/device/shareText';
 import { actionsFor } from '../../utils/personActions';
+import { isLoopback } from '../../utils/serverAddress';
 import { showFailure, showToast } from '../../utils/toast';
 import useConfirm from '../common/useConfirm';
 import useNow from '../common/useNow';
 import useRemoteAction from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
+import useSheetForm from '../common/useSheetForm';
 
 const GROUPS = ['Invited', 'Owners and admins', 'Drivers', 'Deactivated'];
 const [INVITED, OFFICE, DRIVERS, DEACTIVATED] = GROUPS;
@@ -89,5 +91,34 @@ export default function usePeople() {
     actionsFor: (person) => actionsFor(me, person),
     apply,
     busyWith: request.isPending ? request.variables.person.id : null,
+  };
+}
+
+/** The form in which an admin moves a member to a new number. */
+export function useMemberNumber(member, onClose) {
+  const moving = useRemoteAction((api, phone) => changeMemberNumber(api, member.id, phone), {
+    invalidates: [RESOURCE.members, RESOURCE.invites],
+  });
+  return useSheetForm({
+    initialValues: { phone: '' },
+    schema: numberSchema,
+    onClose,
+    async onSubmit(values) {
+      const { display_name, phone } = await moving.mutateAsync(values.phone);
+      showToast({ title: `${display_name} now has ${spacedPhone(phone)}` });
+      onClose();
+    },
+  });
+}
+
+/** What to send someone who has been invited. It grants nothing: they still sign in with a code. */
+export function useInviteMessage({ phone }) {
+  const { company, server, public_url } = useSession();
+  const address = public_url ?? server;
+  const message = `${company.name} has invited you to Driver Pre-Start. Sign in with ${spacedPhone(phone)} and accept: ${address}/app/`;
+  return {
+    message,
+    unreachable: isLoopback(address),
+    share: () => shareText(message).then((copied) => copied && showToast({ title: 'Message copied' }), showFailure),
   };
 }

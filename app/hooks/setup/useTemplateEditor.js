@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import useReplaceQuestion from './useReplaceQuestion';
 import { useAllTemplates } from './useSetupReads';
-import { publicationOf } from './useTemplateList';
+import { publicationOf } from './useTemplates';
 import { RESOURCE } from '../../constants/resources';
 import { retireTemplate } from '../../services/api/templates.service';
 import { createTemplateWriter } from '../../services/api/templateWriter';

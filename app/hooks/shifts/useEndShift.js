@@ -1,14 +1,25 @@
 import { endReadingSchema, endsOf, formatReading, meterName, odometerWarning, trailersOn } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-
 import useMyShift from './useMyShift';
 import { elapsed } from '../../utils/durations';
 import { showToast } from '../../utils/toast';
 import useConfirm from '../common/useConfirm';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
-import useShiftFault from '../faults/useShiftFault';
+import { useReportForms } from '../faults/useReportFault';
+
+/** The half-typed fault of a shift, for the screen that ends it. */
+function useShiftFault(shiftId) {
+  const { faults } = useRuntime();
+  const { formOfShift, reopen } = useReportForms();
+  const key = formOfShift(shiftId)?.key;
+  return {
+    isPutAside: Boolean(key),
+    open: () => reopen(key),
+    discard: () => key && faults.discard(key),
+  };
+}
 
 const NOT_SAVED = { tone: 'error', title: 'The end of your shift is not saved', message: 'Keep the app open.' };
 

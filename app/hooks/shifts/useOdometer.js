@@ -5,12 +5,11 @@ import { useEffect, useState } from 'react';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
 import useLocationAccess from '../location/useLocationAccess';
-import useFleet, { useVehicle } from '../vehicles/useFleet';
-import useTrailerChoices from '../vehicles/useTrailerChoices';
+import useFleet, { useVehicle, useTrailerChoices } from '../vehicles/useFleet';
 
 /**
  * The step between picking a vehicle and checking it: its reading and its trailers. `template` is null when no
- * checklist fits the vehicle. A chosen trailer that has a `hindrance` is left behind.
+ * checklist fits the vehicle. A chosen trailer that has a `blockReason` is left behind.
  * @param {{vehicleId: string, trailers?: string}} params `trailers` holds ids, between commas
  */
 export default function useOdometer({ vehicleId, trailers: offered = '' }) {
@@ -24,7 +23,7 @@ export default function useOdometer({ vehicleId, trailers: offered = '' }) {
   const choices = useTrailerChoices();
   const [trailerIds, setTrailerIds] = useState(offered.split(','));
   const chosen = trailerIds.flatMap((id) => choices.find((choice) => choice.vehicle.id === id) ?? []);
-  const going = chosen.filter((choice) => !choice.hindrance).slice(0, MOST_TRAILERS);
+  const going = chosen.filter((choice) => !choice.blockReason).slice(0, MOST_TRAILERS);
   const unfit = chosen.map((choice) => choice.vehicle).filter(({ condition }) => condition === 'unfit');
 
   const form = useForm({

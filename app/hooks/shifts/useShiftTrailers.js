@@ -8,7 +8,7 @@ import useOpenDraft from '../checklist/useOpenDraft';
 import useConfirm from '../common/useConfirm';
 import useRuntime from '../common/useRuntime';
 import { useLocalRecords } from '../records/useKnownRecord';
-import useTrailerChoices from '../vehicles/useTrailerChoices';
+import { useTrailerChoices } from '../vehicles/useFleet';
 
 const NOT_SAVED = { tone: 'error', title: 'The drop is not saved', message: 'Keep the app open.' };
 

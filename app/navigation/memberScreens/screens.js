@@ -1,7 +1,7 @@
 export { default as ActiveShift } from '../../screens/ActiveShift';
 export { default as Alerts } from '../../screens/Alerts';
 export { default as ChecklistRun } from '../../screens/ChecklistRun';
-export { default as ChecksDue } from '../../screens/ChecksDue';
+export { default as CheckSchedule } from '../../screens/CheckSchedule';
 export { default as Dashboard } from '../../screens/Dashboard';
 export { default as DefectDetail } from '../../screens/DefectDetail';
 export { default as DriverHome } from '../../screens/DriverHome';

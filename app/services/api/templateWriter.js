@@ -33,7 +33,7 @@ export function createTemplateWriter(base, client_id) {
     async save(api, wording) {
       // Creating and saving are two steps, because a repeated create ignores whatever was edited since the first.
       if (!base.id) base = await createTemplate(api, { ...wording, items: [], client_id });
-      // A save with no answer may have landed. Sending it again gives its revision, so it isn't taken for a rival's.
+      // A save with no answer may have landed. Sending it again gives its revision, so it isn't taken for another admin's.
       if (unanswered) await put(api, unanswered);
       await put(api, wording);
     },

@@ -1,3 +1,3 @@
-import { browserShelf } from './browserShelf';
+import { browserStore } from './browserStore';
 
-export const keyValueStore = browserShelf('values');
+export const keyValueStore = browserStore('values');

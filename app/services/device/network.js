@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-/** Calls back when the phone joins or leaves a network. That is a hint to try the server, never a gate. */
+/** Calls back when the phone joins or leaves a network. That is a hint to try the server, and never stops a request. */
 export function onNetworkChange(listener) {
   // Left on, NetInfo would probe a Google host. The connection monitor asks our own server instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });

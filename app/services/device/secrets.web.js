@@ -1,4 +1,4 @@
-import { browserShelf } from './browserShelf';
+import { browserStore } from './browserStore';
 
 /** A browser has no keychain. The page's content security policy is what keeps other scripts away from these. */
-export const secrets = browserShelf('secrets');
+export const secrets = browserStore('secrets');

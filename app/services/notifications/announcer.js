@@ -1,15 +1,15 @@
 import { oneAtATime, SECOND } from '@prestart/domain';
 
 import { mostUrgentFirst, isSerious, summaryOf } from './priority';
-import { createToastLine } from './toastLine';
+import { createToastQueue } from './toastQueue';
 
 /** Long enough for the rest of a backlog to arrive. */
 const GATHER_FOR = 400;
 /** Of alerts that are told together, more than this become the most urgent few and a summary. */
 const MOST_AT_ONCE = 6;
-const GRAVEST_FEW = 3;
+const MOST_URGENT_FEW = 3;
 /** After this many rings in so long, only serious faults ring until it has passed. */
-const CROWD = { rings: 10, within: 10 * SECOND };
+const BURST = { rings: 10, within: 10 * SECOND };
 
 /**
  * Tells the person of each alert once, in the tray and, when the app is in front, as a toast.
@@ -25,11 +25,11 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
   let rings = 0;
   let stopped = false;
 
-  const toasts = createToastLine({ timers, isInFront, showToast, onSeen });
+  const toasts = createToastQueue({ timers, isInFront, showToast, onSeen });
 
   async function ring(alert) {
     if (stopped) return false;
-    if (!timers.isPending('crowd')) timers.after('crowd', CROWD.within, endCrowd);
+    if (!timers.isPending('burst')) timers.after('burst', BURST.within, endBurst);
     rings += 1;
     const shown = await gateway.show(alert).catch((error) => void report(error));
     if (shown && !alert.isSummary) onSeen(alert);
@@ -38,7 +38,7 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
 
   /** @returns {Promise<boolean>} whether the tray took any */
   async function ringAll(alerts) {
-    const few = alerts.length > MOST_AT_ONCE ? mostUrgentFirst(alerts).slice(0, GRAVEST_FEW) : alerts;
+    const few = alerts.length > MOST_AT_ONCE ? mostUrgentFirst(alerts).slice(0, MOST_URGENT_FEW) : alerts;
     const rest = alerts.filter((alert) => !few.includes(alert));
     let shown = false;
     for (const alert of rest.length > 0 ? [...few, summaryOf(rest)] : few) shown = (await ring(alert)) || shown;
@@ -68,7 +68,7 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
     tell();
   }
 
-  function endCrowd() {
+  function endBurst() {
     rings = 0;
     release();
   }
@@ -83,7 +83,7 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
     take(alert, { late } = {}) {
       if (alert.read_at || untold.has(alert.id) || memory.wasShown(alert.id)) return;
       untold.set(alert.id, alert);
-      const waits = late || (rings >= CROWD.rings && !isSerious(alert));
+      const waits = late || (rings >= BURST.rings && !isSerious(alert));
       (waits ? held : due).push(alert);
       if (late) timers.after('gather', GATHER_FOR, release);
       else if (!waits) tell();

@@ -5,7 +5,7 @@ import { subscribe, turnOffWebPush, webPushKey } from './webPush';
 import { workerRegistration, workers } from '../webApp/releases';
 import { alertInAddress, MESSAGE, notificationOf } from '../webApp/workerMessages';
 
-const DESK_EMPTY_AFTER = 5 * MINUTE;
+const UNATTENDED_AFTER = 5 * MINUTE;
 const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'refused' };
 
 // A page that loads out of sight, as it does to update itself, was not opened by anybody.
@@ -73,5 +73,5 @@ export const pushGateway = {
   ...createLocalGateway(),
   ...(workers && 'Notification' in window && workerNotifications()),
   /** A page left open in an empty office must not stop the text to its admin's phone. */
-  isAttended: () => Date.now() - usedAt < DESK_EMPTY_AFTER,
+  isAttended: () => Date.now() - usedAt < UNATTENDED_AFTER,
 };

@@ -2,9 +2,9 @@ import { isDelayed, oneAtATime } from '@prestart/domain';
 import { AppState } from 'react-native';
 
 import { openAlertMemory } from './alertMemory';
+import { createAlertReloads } from './alertReloads';
 import { openAlertStream } from './alertStream';
 import { createAnnouncer } from './announcer';
-import { createNewsReloads } from './newsReloads';
 import { createRegistration } from './registration';
 import { selectAccount, selectMe } from '../../redux/sessionSlice';
 import { ago } from '../../utils/durations';
@@ -29,9 +29,9 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
   const account = selectAccount(store.getState());
   const server = runtime.session.server();
   const timers = createTimers(globalThis);
-  const news = createNewsReloads(runtime, isInFront);
+  const reloads = createAlertReloads(runtime, isInFront);
   const opening = openAlertMemory(keyValueStore, account, selectMe(store.getState()).last_alert_seq ?? null);
-  const closers = [timers.stop, news.stop];
+  const closers = [timers.stop, reloads.stop];
   let stopped = false;
 
   const isSignedIn = () => store.getState().session.accounts[account]?.state === 'active';
@@ -80,7 +80,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
         },
         { late },
       );
-      news.alert(alert);
+      reloads.alert(alert);
     }
 
     const stream = openAlertStream({
@@ -92,8 +92,8 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
         position = event.position;
         // Changes that raised no alert are not replayed, so a stream that opens may have missed some.
         if (event.type === 'ready') [registration.ensure, sendReceipts, runtime.refresh].forEach(tryNow);
-        if (event.type === 'changed') news.changed();
-        if (event.type === 'fleet') news.fleetChanged();
+        if (event.type === 'changed') reloads.changed();
+        if (event.type === 'fleet') reloads.fleetChanged();
         if (!connection.isReachable(server)) connection.probe(server);
         if (event.type === 'alert') take(event.data, Date.parse(event.data.created_at) < event.openedAt);
         if (announcer.isIdle()) memory.moveTo(position);
@@ -111,7 +111,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
       gateway.onReceive((alert) => {
         if (!isMine(alert)) return;
         announcer.take(alert);
-        news.alert(alert);
+        reloads.alert(alert);
       }),
       gateway.onOpen((alert) => {
         if (!isMine(alert)) return;

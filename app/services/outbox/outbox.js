@@ -124,7 +124,7 @@ export function createOutbox({
     }
   }
 
-  const lane = (next, afterEach) =>
+  const sendLoop = (next, afterEach) =>
     oneAtATime(async () => {
       const seq = state().localRecords.seq;
       for (let entry = next(); entry && !isStopped(); entry = next()) {
@@ -134,8 +134,8 @@ export function createOutbox({
       if (!isStopped()) onIdle({ sentAny: state().localRecords.seq !== seq });
     });
 
-  const drainBulk = lane(() => nextBulk(state().outbox, state().live.tracks, tests));
-  const drainEvents = lane(() => nextEvent(state().outbox, tests), drainBulk);
+  const drainBulk = sendLoop(() => nextBulk(state().outbox, state().live.tracks, tests));
+  const drainEvents = sendLoop(() => nextEvent(state().outbox, tests), drainBulk);
 
   /** Sends all that can go now. Resolves when both lanes have nothing more that they can send. */
   async function drain() {

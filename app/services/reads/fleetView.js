@@ -3,7 +3,7 @@ import { faultsWithReports, latestReading, trailersOn, vehicleCondition } from '
 import { isUnsentCritical } from '../../utils/isUnsent';
 
 /** A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news. */
-const isOldNews = (endAt, vehicle) => Date.parse(endAt) < Date.parse(vehicle.last_checked_at);
+const endedBeforeLastCheck = (endAt, vehicle) => Date.parse(endAt) < Date.parse(vehicle.last_checked_at);
 
 function readingsOf(prestarts, shifts) {
   return [
@@ -28,7 +28,7 @@ function usageOf(vehicle, shifts) {
       .filter((trailer) => trailer.vehicle_id === vehicle.id)
       .map((trailer) => ({ until: trailer.detached_at, towed_by: shift })),
   ]);
-  const latest = spells.filter(({ until }) => !isOldNews(until, vehicle));
+  const latest = spells.filter(({ until }) => !endedBeforeLastCheck(until, vehicle));
   if (latest.length === 0) return {};
   const { until, ...coupling } = latest.find((spell) => spell.until === null) ?? { in_use_by: null };
   return { in_use: until === null, towing: [], towed_by: null, ...coupling };
@@ -38,7 +38,9 @@ function usageOf(vehicle, shifts) {
 function mergeVehicle(vehicle, { defects, prestarts, shifts }, wasRefused) {
   const reports = [...defects].sort((a, b) => Date.parse(a.created_at) - Date.parse(b.created_at));
   const faults = faultsWithReports(vehicle, reports);
-  const latest = shifts.filter((shift) => shift.vehicle_id === vehicle.id && !isOldNews(shift.end_at, vehicle));
+  const latest = shifts.filter(
+    (shift) => shift.vehicle_id === vehicle.id && !endedBeforeLastCheck(shift.end_at, vehicle),
+  );
   const seen = prestarts.flatMap((prestart) => (prestart.repairs_seen ?? []).map((repair) => repair.id));
   return {
     ...vehicle,

@@ -5,7 +5,7 @@ const EXPIRED = 'You have been signed out. Sign in again to carry on.';
 
 const DELETED = { account_deleted: 'account', company_deleted: 'company' };
 
-function fateOfUnsent(deleted, mayUpload) {
+function unsentWorkNotice(deleted, mayUpload) {
   if (!deleted) return 'Your unsent work is not lost.';
   return mayUpload
     ? 'This phone still sends the work that you did before, and deletes the rest.'
@@ -15,7 +15,7 @@ function fateOfUnsent(deleted, mayUpload) {
 /** What a 401 does to an account, and what its member is told. */
 function signOutFor({ reason, message, mayUpload }, hasUnsent) {
   const deleted = DELETED[reason];
-  const unsent = fateOfUnsent(deleted, mayUpload);
+  const unsent = unsentWorkNotice(deleted, mayUpload);
   const notice = [reason ? message : EXPIRED, ...(hasUnsent ? [unsent] : [])].join(' ');
   return { expired: !mayUpload, deleted, notice };
 }

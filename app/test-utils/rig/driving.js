@@ -23,7 +23,7 @@ export function vehiclesOn(phone) {
 export const templatesOn = (phone) => phone.app.queryClient.getQueryData(templatesQuery({}).queryKey);
 
 /** A vehicle with its checklist: by default, the first that is no trailer. */
-export function unitOn(phone, vehicleId) {
+function unitOn(phone, vehicleId) {
   const vehicle = vehiclesOn(phone).find(({ id, towed }) => (vehicleId ? id === vehicleId : !towed));
   return { vehicle, template: templateFor(templatesOn(phone), vehicle.type) };
 }

@@ -30,7 +30,7 @@ function stepsOf(defect, { when }) {
 }
 
 /** One report as its driver made it, and what the office did. With `context.namesUnits` it says which unit it is on. */
-export const faultEntry = (defect, context) => ({
+const faultEntry = (defect, context) => ({
   id: defect.id,
   title: defect.item_label ?? (defect.shift_id ? 'Reported on shift' : 'Reported outside a check'),
   details: present([

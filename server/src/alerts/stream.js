@@ -7,7 +7,7 @@ import { maySee, showAlert } from './inbox.js';
 const PADDING = `:${' '.repeat(2048)}\n\n`;
 const BACKLOG_BATCH = 100;
 const STALLED_HEARTBEATS = 4;
-const FLEET_NEWS_DELAY = SECOND;
+const FLEET_EVENT_DELAY = SECOND;
 
 const HEADERS = {
   'content-type': 'text/event-stream; charset=utf-8',
@@ -107,7 +107,7 @@ export class AlertStream {
     this.#fleetTimer ??= setTimeout(() => {
       this.#fleetTimer = null;
       write('fleet');
-    }, FLEET_NEWS_DELAY).unref();
+    }, FLEET_EVENT_DELAY).unref();
   }
 
   heartbeat() {

@@ -5,7 +5,7 @@ import { appendFact } from './facts.js';
 import { defectsOf, hasOtherCritical } from './queries.js';
 import { recordRepair } from './repairs.js';
 
-const NEWS = {
+const REPORTER_ALERT_KINDS = {
   acknowledge: 'fault_acknowledged',
   regrade: 'fault_regraded',
   defer: 'fault_deferred',
@@ -70,7 +70,15 @@ export async function applyDecision({ alerts }, tx, { root, fact, by, kept }) {
   await answerRepeats(tx, root, fact);
   await alerts.stopReminders(tx, root.id);
 
-  const news = { kind: NEWS[kind], occurred_at: at, by_name: by.display_name, note, outcome, until, severity };
+  const news = {
+    kind: REPORTER_ALERT_KINDS[kind],
+    occurred_at: at,
+    by_name: by.display_name,
+    note,
+    outcome,
+    until,
+    severity,
+  };
   const events = await withDriversTold(tx, fault, fact, news, tellReporters(reports, fact, news));
   if (kept) events.push(...(await merge(tx, kept, root, fact)));
 

@@ -4,7 +4,7 @@ import { copyFile, open } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 
 import { databaseFile, openDatabase } from '../db/open.js';
-import { accessBroughtBack } from './broughtBack.js';
+import { restoredAccessIn } from './restoredAccess.js';
 import { besides } from './partialCopies.js';
 import { existingDatabase, isInUse, setAside, using } from './sqliteFiles.js';
 
@@ -56,8 +56,8 @@ export async function backUp(config, file) {
 
 /**
  * Puts a backup in the database's place, once it has proved whole and been migrated.
- * @returns {Promise<{replaced: string|null, broughtBack: string[]|null}>} where the database that it replaced is kept,
- *   and what accessBroughtBack makes of that
+ * @returns {Promise<{replaced: string|null, restoredAccess: string[]|null}>} where the database that it replaced is kept,
+ *   and what restoredAccessIn makes of that
  */
 export async function restore(config, file) {
   const live = databaseFile(dataDirOf(config));
@@ -70,9 +70,9 @@ export async function restore(config, file) {
     await (await openDatabase({ dataDir })).destroy();
     await flush(copy);
     if (isInUse(live)) throw new Error('The server is running on this data folder. Stop it, then restore.');
-    const broughtBack = accessBroughtBack(copy, live);
+    const restoredAccess = restoredAccessIn(copy, live);
     const replaced = setAside(live, 'replaced');
     renameSync(copy, live);
-    return { replaced, broughtBack };
+    return { replaced, restoredAccess };
   });
 }

@@ -15,14 +15,14 @@ export async function backupCommand(config, file) {
 }
 
 export async function restoreCommand(config, file) {
-  const { replaced, broughtBack } = await restore(config, path.resolve(file));
+  const { replaced, restoredAccess } = await restore(config, path.resolve(file));
   console.log(`Restored from ${path.resolve(file)}`);
   if (replaced) console.log(`The database that it replaced is kept at ${replaced}`);
-  if (!broughtBack) {
+  if (!restoredAccess) {
     console.log('There is no readable database to compare with. Ask admins to check People for anyone who has left.');
-  } else if (broughtBack.length > 0) {
+  } else if (restoredAccess.length > 0) {
     console.log('The restore has undone these changes of access. Have each made again:');
-    for (const line of broughtBack) console.log(`  ${line}`);
+    for (const line of restoredAccess) console.log(`  ${line}`);
   }
 }
 

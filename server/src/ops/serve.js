@@ -11,7 +11,7 @@ import { removePartialCopies } from './partialCopies.js';
 /** Inside the 30 s that container platforms allow before they kill. */
 const STOP_WITHIN = 25 * SECOND;
 
-const blame = (setting, what) => (error) => {
+const failOnSetting = (setting, what) => (error) => {
   throw new SettingError(setting(error), `${what}: ${(error.message || error.code).replace(/\.$/, '')}`);
 };
 
@@ -56,11 +56,11 @@ export async function serve(config) {
   const storage = () => (config.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR');
   const address = ({ code }) => (code === 'EADDRINUSE' || code === 'EACCES' ? 'PORT' : 'HOST');
 
-  const server = await createServer({ config, log }).catch(blame(storage, 'gave no usable database'));
+  const server = await createServer({ config, log }).catch(failOnSetting(storage, 'gave no usable database'));
   if (config.databaseUrl) await refuseUnmovedData(server.db, config);
   else removePartialCopies(config.dataDir);
   stopOnSignal(server, log);
-  const url = await server.listen().catch(blame(address, 'cannot be listened on'));
+  const url = await server.listen().catch(failOnSetting(address, 'cannot be listened on'));
 
   if (!config.sms) log.warn('SMS_URL is not set: passcodes print here, and no fault is texted');
   log.info({ url }, `ready: open ${url}/app/`);

@@ -70,7 +70,7 @@ async function reactivate(tx, deps, member) {
 }
 
 /** Runs `work(tx, member, by)` on one of the company's members, and answers with the member as they then are. */
-export const withMember = ({ db, alerts }, caller, id, work) =>
+const withMember = ({ db, alerts }, caller, id, work) =>
   asCaller(db, caller, async (tx) => {
     const member = inOwnCompany(caller, await findMember(tx, id), 'Member');
     await work(tx, member, caller.member);

@@ -36,7 +36,7 @@ async function temporaryFile() {
   return file;
 }
 
-function refuseIfCrowded(companyId) {
+function refuseIfBusy(companyId) {
   const bytesOf = (uploads) => uploads.reduce((sum, { bytes }) => sum + bytes, 0);
   const own = bytesOf([...waiting].filter((upload) => upload.companyId === companyId));
   // A company that has next to nothing waiting is never kept out by the others.
@@ -74,7 +74,7 @@ async function contentsOf(file) {
 /** Receives a photo's form, and runs `work({client_id, photo})` when its turn comes. */
 export async function withUpload(request, work) {
   const companyId = request.caller.company.id;
-  refuseIfCrowded(companyId);
+  refuseIfBusy(companyId);
   const file = await temporaryFile();
   const declared = Number(request.headers['content-length'] ?? Infinity);
   const upload = { companyId, bytes: Math.min(declared, LIMITS.photoBytes) };

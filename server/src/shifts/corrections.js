@@ -5,7 +5,7 @@ import { isAdmin } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
 import { changeShift } from './change.js';
-import { doubts, madeBy } from './facts.js';
+import { timeFlags, madeBy } from './facts.js';
 
 /** A driver's say ends with their own end. One closed for them still waits for its reading, which may need this first. */
 function refuseIfDriverHasEnded(shift, at) {
@@ -32,6 +32,6 @@ export const correctShift = (deps, caller, id, body) =>
       at,
       ...values,
       ...madeBy(caller.member, now),
-      ...doubts(times, late),
+      ...timeFlags(times, late),
     };
   });

@@ -7,7 +7,7 @@ import { isAdmin } from '../http/access.js';
 import { readForm } from '../http/forms.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
 import { changeShift } from './change.js';
-import { doubts, madeBy, setBackFlags } from './facts.js';
+import { timeFlags, madeBy, setBackFlags } from './facts.js';
 import { findShift, shiftsUnderWay } from './queries.js';
 import { addFacts } from './review.js';
 
@@ -31,7 +31,7 @@ function driverEnd(shift, member, body, now) {
   const isSame = (end) => end.end_odometer === end_odometer && (end.at === at || !body.end_at || times.reported);
   if (shift.facts.some((fact) => fact.kind === 'driver_end' && isSame(fact))) return null;
   const id = body.client_id ?? randomUUID();
-  const doubted = doubts(times, [...late, ...setBackFlags(body)]);
+  const doubted = timeFlags(times, [...late, ...setBackFlags(body)]);
   return { id, kind: 'driver_end', at, end_odometer, ...madeBy(member, now), ...doubted };
 }
 

@@ -44,7 +44,7 @@ export const madeBy = (member, now) => ({ by_id: member.id, by_name: member.disp
 export const setBackFlags = (end) => (end.clock_set_back ? ['clock'] : []);
 
 /** The fields that say what was doubted about a fact, if anything was. */
-export function doubts(times, moreFlags = []) {
+export function timeFlags(times, moreFlags = []) {
   const flags = [...new Set([...times.flags, ...moreFlags])];
   return withoutBlanks({ flags: flags.length > 0 ? flags : null, reported_times: times.reported });
 }

@@ -7,7 +7,7 @@ import { readForm } from '../http/forms.js';
 import { createOnce } from '../http/idempotency.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
 import { findPrestart, noteRefusal } from '../records/prestarts.js';
-import { doubts, setBackFlags } from './facts.js';
+import { timeFlags, setBackFlags } from './facts.js';
 import { findShift, presentShift } from './queries.js';
 import { addFacts, addShift } from './review.js';
 import { readStartChecks } from './startChecks.js';
@@ -25,7 +25,7 @@ function endsWith(prestart, { end, path }, now) {
     const times = timesReceivedAt(now);
     const driver = { by_id: prestart.driver_id, by_name: prestart.driver_name, received_at: now };
     const at = times.take('end_at', end.end_at);
-    const doubted = doubts(times, setBackFlags(end));
+    const doubted = timeFlags(times, setBackFlags(end));
     ends.push({ id: end.client_id ?? 'driver_end', kind: 'driver_end', at, end_odometer, ...driver, ...doubted });
   }
   const { deactivated_at: at } = prestart;

@@ -5,7 +5,7 @@ import { inOwnCompany, ownRecord } from '../http/access.js';
 import { lateWorkFlags, timesReceivedAt } from '../records/evidence.js';
 import { findPrestart } from '../records/prestarts.js';
 import { changeShift } from './change.js';
-import { doubts } from './facts.js';
+import { timeFlags } from './facts.js';
 import { shiftsThatTowed } from './nearby.js';
 import { readStartChecks } from './startChecks.js';
 
@@ -57,7 +57,7 @@ function timeOf(shift, vehicleId, field, reported, now) {
     .sort()
     .slice(-1);
   if (at !== given && reported) Object.assign(times, { flags: ['clock'], reported: { [field]: reported } });
-  return { at, ...doubts(times, lateWorkFlags(shift.deactivated_at, at)) };
+  return { at, ...timeFlags(times, lateWorkFlags(shift.deactivated_at, at)) };
 }
 
 /** A trailer joins a shift through its own pre-start, by the same driver. */

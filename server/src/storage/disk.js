@@ -22,12 +22,12 @@ async function measure(db, { dataDir, storage }) {
   return { size: blocks * bsize, free: bavail * bsize + rows[0].bytes };
 }
 
-export const PLENTY = Object.freeze({ state: 'ok', free: Infinity });
+export const UNLIMITED_DISK = Object.freeze({ state: 'ok', free: Infinity });
 
-/** @returns {Promise<{state: 'ok'|'low'|'full', free: number}>} for a disk that can't be seen, `PLENTY` */
+/** @returns {Promise<{state: 'ok'|'low'|'full', free: number}>} for a disk that can't be seen, `UNLIMITED_DISK` */
 export async function readDisk(db, config) {
   const disk = await measure(db, config);
-  if (!disk) return PLENTY;
+  if (!disk) return UNLIMITED_DISK;
   const free = Math.max(disk.free, 0);
   const reserve = config.storage.diskReserve ?? Math.min(USUAL_RESERVE, disk.size / 10);
   if (free < FULL_UNDER) return { state: 'full', free };

@@ -4,7 +4,7 @@ import { SECOND, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { isEstablished } from '../gateways/strangers.js';
-import { PLENTY, readDisk } from './disk.js';
+import { UNLIMITED_DISK, readDisk } from './disk.js';
 
 // Transactions count what they insert (see db/open.js). The counts are added to `companies` every few seconds, so a
 // submit needs no statement for them, and are read back from there, so every server knows of the others'.
@@ -19,7 +19,7 @@ const CRITICAL_ALLOWANCES = 2;
 export async function watchStorage({ db, clock, config, log, jobs }) {
   const limits = config.storage;
   const today = () => toIso(clock.now()).slice(0, 10);
-  let disk = PLENTY;
+  let disk = UNLIMITED_DISK;
   /** The companies that are anywhere near a limit: `{used, usedToday, quota}` by id. */
   let known = new Map();
 

@@ -34,7 +34,7 @@ function lossOf(member, since, signedOut) {
  * The access that a restore gives back, though it had been taken away since the backup.
  * @returns {string[]|null} a line for each company and person, or null if the replaced database can't be read
  */
-export function accessBroughtBack(restoredFile, replacedFile) {
+export function restoredAccessIn(restoredFile, replacedFile) {
   const restored = readAccess(restoredFile);
   let replaced;
   try {

@@ -7,7 +7,7 @@ import useCompanyTime, { useToday } from '../common/useCompanyTime';
 import { useAllVehicles } from '../setup/useSetupReads';
 
 /** The fleet as the server last gave it: `ranked` worst first, each with `due_today`, and its `unanswered` faults. */
-export default function useReadiness() {
+export default function useFleetReadiness() {
   const query = useAllVehicles();
   const { data } = query;
   const { date } = useCompanyTime();

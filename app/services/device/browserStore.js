@@ -1,7 +1,7 @@
 import { openDB } from 'idb';
 
 /** A named IndexedDB store of values by key, for the web twins. A write resolves once it is on disk. */
-export function browserShelf(name) {
+export function browserStore(name) {
   let opening;
   const database = () => (opening ??= openDB(`prestart-${name}`, 1, { upgrade: (db) => db.createObjectStore(name) }));
   return {

@@ -7,11 +7,11 @@ const TOAST_LASTS = 6 * SECOND;
 const SEEN_AFTER = 2 * SECOND;
 
 /**
- * There is room for one toast. An alert takes it from one no graver, and otherwise waits, so that "shift started"
+ * There is room for one toast. An alert takes it from one no more urgent, and otherwise waits, so that "shift started"
  * never hides the fault that came with it. Those that waited, or were replaced unseen, follow as one toast.
  * @param {(alert: object) => () => boolean} options.showToast gives whether that toast is still the latest
  */
-export function createToastLine({ timers, isInFront, showToast, onSeen }) {
+export function createToastQueue({ timers, isInFront, showToast, onSeen }) {
   let onScreen = null;
   let unseen = [];
   let waiting = [];

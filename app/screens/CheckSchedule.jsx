@@ -7,7 +7,7 @@ import PagedList from '../components/common/PagedList';
 import useCheckSchedule from '../hooks/alerts/useCheckSchedule';
 import { matchingVehicles } from '../utils/search';
 
-export default function ChecksDue() {
+export default function CheckSchedule() {
   const { saved, fleet, schedule, vehicles, toggleDay, setTime, setDue } = useCheckSchedule();
   const [search, setSearch] = useState('');
   const found = useMemo(() => matchingVehicles(vehicles, search), [vehicles, search]);

@@ -9,7 +9,7 @@ import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
 
 /** Moves this phone to another server, typed or scanned, once the user has seen its address and agreed. */
-export default function useServerChange() {
+export default function useServerAddress() {
   const { session } = useRuntime();
   const { status, server } = useSession();
   const navigation = useNavigation();

@@ -17,7 +17,7 @@ const short = (test) => (query) => test(query) && !isLong(query);
  * a rush, the costly reads wait longer than the cheap ones. Coming to the front reloads everything, so behind other
  * apps most are left alone.
  */
-export function createNewsReloads({ reload, session, store }, isInFront) {
+export function createAlertReloads({ reload, session, store }, isInFront) {
   const paced = (ms, test) =>
     debounce(
       oneAtATime(() => reload(test)),
