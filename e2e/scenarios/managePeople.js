@@ -146,6 +146,9 @@ scenario('a driver who has lost access is told that the office lacks their Criti
   phone.link.restore();
   await phone.see('No access');
   await phone.see(warning);
+  await phone.tap('Sign out');
+  await phone.see(/Work from after your deactivation may wait until an admin brings you back/);
+  await phone.tap('Cancel');
 
   await owner.patch(`/members/${driver.member.id}`, { active: true });
   await phone.tap('Check again');

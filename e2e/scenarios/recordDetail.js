@@ -130,3 +130,17 @@ scenario('a record and its PDF hold each trailer’s check, and a fault from the
     [],
   );
 });
+
+scenario('an open record shows a route that arrives after the end', async (world) => {
+  const fleet = await world.api.fleet();
+  const { shift } = await world.api.prestart(fleet);
+  await world.api.endShift(fleet.driver, shift);
+  const phone = await officePhone(world, fleet.owner);
+  await openList(phone, 'Shifts');
+  await phone.tap(/^Shift · ABC123/);
+  await phone.see('No location was recorded.');
+  const point = { client_id: randomUUID(), lat: -33.87, lng: 151.21, recorded_at: shift.start_at };
+  await fleet.driver.post(`/shifts/${shift.id}/points`, { points: [point] });
+  await phone.see('Route map');
+  await phone.notSee('No location was recorded.');
+});

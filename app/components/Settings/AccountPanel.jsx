@@ -24,7 +24,7 @@ export default function AccountPanel() {
         <ListRow
           icon="log-out-outline"
           title="Sign out"
-          subtitle={pendingCount > 0 && `${counted(pendingCount, 'item')} still to send`}
+          subtitle={pendingCount > 0 && `${counted(pendingCount, 'item')} not sent`}
           chevron={false}
           onPress={signOut}
         />

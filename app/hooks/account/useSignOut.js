@@ -20,6 +20,7 @@ export default function useSignOut() {
     const message = [
       pendingCount > 0 &&
         `The office does not have ${counted(pendingCount, 'item')} of yours yet. Unsent work stays on this phone, and is sent as you when there is a connection${deactivated ? ', for up to 48 hours after your deactivation' : ''}.`,
+      pendingCount > 0 && deactivated && 'Work from after your deactivation may wait until an admin brings you back.',
       attentionCount > 0 && !deactivated && 'What needs attention may have to wait until you sign in again.',
       shift && !deactivated && 'Your shift keeps running, but its location is no longer recorded.',
       'You will need a connection and a new code to sign in again.',
