@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { hash, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
 
 import { sql } from 'kysely';
@@ -97,6 +99,41 @@ for (const [reason, end] of Object.entries(ENDINGS)) {
 }
 
 const critical = (place) => ({ client_id: randomUUID(), description: 'No brakes', severity: 'critical', ...place });
+
+test('a signed-out token gets no new work in by leaving out its time, or giving one that cannot be true', async (t) => {
+  const fleet = await startFleet(t);
+  const { clock, owner, sam, van } = fleet;
+  const [before, earlier, longAgo] = [
+    clock.iso(),
+    fleet.check({ faults: { Brakes: 'critical' } }),
+    '2001-01-01T00:00:00Z',
+  ];
+  const { shift } = await fleet.submit(sam, { vehicle: van });
+  await ENDINGS.signed_out(fleet);
+  clock.advance(HOUR);
+  const inList = ({ fault, ...answer }) => ({ ...answer, faults: fault && [{ ...fault, created_at: clock.iso() }] });
+  const attempts = [
+    ['/prestarts', { ...earlier, started_at: longAgo, submitted_at: longAgo }],
+    ['/prestarts', { ...earlier, answers: earlier.answers.map(inList) }],
+    ['/defects', critical({ vehicle_id: van.id, noticed_at: before })],
+    [`/shifts/${shift.id}/end`, { end_odometer: shift.start_odometer, noticed_at: before }],
+  ];
+  for (const [path, body] of attempts) assertSignedOut(await sam.try.post(path, body), 'signed_out');
+  assert.deepEqual((await owner.get('/defects')).items, []);
+});
+
+for (const [reason, end] of Object.entries(ENDINGS)) {
+  test(`a submit that was begun before its token was ${reason} can't be finished with later work`, async (t) => {
+    const fleet = await startFleet(t);
+    const headers = { authorization: `Bearer ${fleet.sam.token}`, expect: '100-continue' };
+    const slow = request(`${fleet.server.url}/prestarts`, { method: 'POST', headers, agent: false });
+    await once(slow, 'continue');
+    await end(fleet);
+    fleet.clock.advance(MINUTE);
+    const [response] = await once(slow.end(JSON.stringify(fleet.check())), 'response');
+    assert.equal(response.resume().statusCode, 401);
+  });
+}
 
 test('a driver who was deactivated and brought back, and heard of neither, can report on that shift', async (t) => {
   const fleet = await startFleet(t);

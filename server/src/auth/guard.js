@@ -1,4 +1,4 @@
-import { SPANS, isAdminRole } from '#domain';
+import { SPANS, believableTime, isAdminRole, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { isUuid, withFullOffset } from '../http/jsonSchemas.js';
@@ -19,10 +19,12 @@ function refuseEndedToken({ ended, member }, rule, now) {
   throw member?.deactivated_at && hasAccount ? problems.deactivated() : problems.notSignedIn(ended.reason, mayUpload);
 }
 
-/** The times in a body, at any depth: its fields named like `submitted_at`. */
-const timesIn = (value, depth = 4) =>
+const isTime = (field) => field.endsWith('_at');
+
+/** The times in a body, down to those of an answer's faults: its fields named like `submitted_at`. */
+const timesIn = (value, depth = 5) =>
   Object.entries(depth > 0 && typeof value === 'object' ? (value ?? {}) : {}).flatMap(([field, inner]) =>
-    field.endsWith('_at') && typeof inner === 'string' ? [withFullOffset(inner)] : timesIn(inner, depth - 1),
+    isTime(field) && typeof inner === 'string' ? [withFullOffset(inner)] : timesIn(inner, depth - 1),
   );
 
 /**
@@ -30,11 +32,15 @@ const timesIn = (value, depth = 4) =>
  * other time, it is done here. The refusal is a 401, at which a phone keeps the work until its member signs in again.
  * A route that `takesShiftFaults` does its own dating for a member who was deactivated and brought back, too.
  */
-async function refuseLaterWork({ caller: { ended, member }, body, routeOptions }) {
+function refuseLaterWork({ caller: { ended, member }, body, routeOptions }, now) {
   if (!ended || ended.at === member.deactivated_at || !body) return;
   if (ended.reason === 'deactivated' && routeOptions.config.takesShiftFaults) return;
-  const times = timesIn(body).map(Date.parse);
-  if (times.length === 0 || times.some((time) => time > Date.parse(ended.at))) throw problems.notSignedIn(ended.reason);
+  // Work whose time is left out, or can't be true, would be stored as done now.
+  const isUndated = Object.keys(routeOptions.schema.body?.properties ?? {}).some(
+    (field) => isTime(field) && !body[field],
+  );
+  const isLater = timesIn(body).some((time) => believableTime(time, toIso(now)).at > ended.at);
+  if (isUndated || isLater) throw problems.notSignedIn(ended.reason);
 }
 
 /** An `onRoute` hook. Every route must say who may call it, and that is checked before its body is read. */
@@ -60,15 +66,24 @@ export const guardRoutes = (deps) => (route) => {
         const { ended, member } = await admit(tx, request);
         request.caller.ended = ended;
         if (request.caller.member) Object.assign(request.caller.member, member);
-        if (storesLateWork) await refuseLaterWork(request);
+        if (storesLateWork) refuseLaterWork(request, deps.clock.now());
       },
     };
+
+    request.caller.wasStillSending = !request.raw.complete;
 
     const { params } = request;
     if (params.id === undefined) return;
     if (!isUuid(params.id)) throw problems.notFound('Record');
     params.id = params.id.toLowerCase();
   }
+
+  /** The busiest uploads don't ask again in their transaction, so one whose body came after its headers asks here. */
+  async function guardUpload(request) {
+    if (request.caller.wasStillSending) await request.caller.confirm(deps.db);
+    else refuseLaterWork(request, deps.clock.now());
+  }
+
   route.onRequest = [guard, ...[route.onRequest ?? []].flat()];
-  if (storesLateWork) route.preHandler = [refuseLaterWork, ...[route.preHandler ?? []].flat()];
+  if (storesLateWork) route.preHandler = [guardUpload, ...[route.preHandler ?? []].flat()];
 };
