@@ -62,6 +62,17 @@ test('a waiting text has the words, driver and registration of the moment that i
   assert.deepEqual(wordsIn(texts), [`Fault: NEW111\nMajor: Hanging off\nKim Wu ${kim.phone}\nReported 5 min ago`]);
 });
 
+test('a fault that took over a duplicate’s words is texted with the driver who wrote them', async (t) => {
+  const { owner, sam, kim, report, texts, pass, mend } = await startOutage(t);
+  const kept = await report(sam, 'minor');
+  await pass(HOUR);
+  const { id } = await report(kim, { severity: 'critical', description: 'Burst' });
+  const duplicate = { status: 'resolved', outcome: 'duplicate', duplicate_of: kept.id, resolution_note: 'Same tyre' };
+  await owner.patch(`/defects/${id}`, duplicate);
+  await mend();
+  assert.equal(wordsIn(texts)[0], `Fault: ABC123\nCritical: Burst\nKim Wu ${kim.phone}\nReported 5 min ago`);
+});
+
 test('a waiting push never calls a vehicle fit that is unfit again, nor stops one that is fit', async (t) => {
   const { sam, kim, submit, report, resolve, pushes, pass, mend } = await startOutage(t);
   await registerPhone(kim, 'kim');

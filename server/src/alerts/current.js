@@ -27,10 +27,28 @@ const findFault = prepared((db, p) =>
     .innerJoin('members', (join) => join.on((eb) => eb('members.id', '=', eb.fn.coalesce('member_id', 'driver_id'))))
     .select(['status', 'worsened', 'overdue', 'defects.severity', 'worst_description as description'])
     .select(['vehicles.registration', 'display_name', 'phone', 'defects.created_at', 'worse.at as worse_at'])
+    .select(['vehicle_id', db.fn.coalesce('worse.note', 'defects.description').as('reported_as')])
     .where('defects.id', '=', p.id)
     .orderBy('worse.seq', 'desc')
     .limit(1),
 );
+
+/** A fault that took a duplicate's severity took its words too, so the driver to ring is the one who wrote them. */
+async function reportBehind(db, fault) {
+  const own = { name: fault.display_name, phone: fault.phone, at: fault.worse_at ?? fault.created_at };
+  if (fault.reported_as === fault.description) return own;
+  const merged = await db
+    .selectFrom('defects')
+    .innerJoin('members', 'members.id', 'defects.driver_id')
+    .select(['display_name as name', 'phone', 'defects.created_at as at'])
+    .where('vehicle_id', '=', fault.vehicle_id)
+    .where('duplicate_of', 'is not', null)
+    .where('description', '=', fault.description)
+    .where((eb) => eb('repeat_of', 'is', null).or('worse', '=', true))
+    .orderBy('defects.received_at', 'desc')
+    .executeTakeFirst();
+  return merged ?? own;
+}
 
 const alertsOnFault = prepared((db, p) =>
   db
@@ -52,7 +70,7 @@ async function aboutFault(db, alert, dueBy) {
   if (!fault || fault.status === 'resolved') return null;
   if (!asksForResponse(alert)) return alert;
   if (!needsResponse(fault) || (await isSuperseded(db, alert, dueBy))) return null;
-  const report = { name: fault.display_name, phone: fault.phone, at: fault.worse_at ?? fault.created_at };
+  const report = await reportBehind(db, fault);
   return { ...alert, ...KINDS[alert.kind].admins(fault), severity: fault.severity, report };
 }
 
