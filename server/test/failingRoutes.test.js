@@ -112,6 +112,27 @@ test('a text that times out is tried three times, and each try counts against th
   assert.deepEqual([texts.requests.length, (await routesOf(owner)).text_capped], [4, true]);
 });
 
+for (const status of [303, 500, 502]) {
+  test(`a gateway that answers ${status} may have sent the text, so its tries stop at the cap`, async (t) => {
+    const { report, texts, pass } = await startAlerting(t, { env: { TEXTS_PER_NUMBER: '2' } });
+    texts.answer = () => ({ status });
+    await report({ Mirrors: 'minor' });
+    for (let round = 0; round < 5; round += 1) await pass(MINUTE);
+    assert.equal(texts.requests.length, 2);
+  });
+}
+
+test('hours of such answers leave enough of the day’s texts for when the gateway is back', async (t) => {
+  const { owner, report, texts, pass } = await startAlerting(t);
+  texts.answer = () => ({ status: 502 });
+  await report({ Mirrors: 'minor' });
+  for (let round = 0; round < 45; round += 1) await pass(5 * MINUTE);
+  texts.answer = () => ({});
+  await pass(30 * MINUTE);
+  const { text_failing, text_capped } = await routesOf(owner);
+  assert.deepEqual([text_failing, text_capped], [false, false]);
+});
+
 test('a gateway that cannot be reached uses up none of the caps', async (t) => {
   const { server, report, texts, pass } = await startAlerting(t, { env: { TEXTS_PER_NUMBER: '1' } });
   const stopped = await startMockGateway();

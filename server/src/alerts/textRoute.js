@@ -1,13 +1,16 @@
-import { SECOND, severityRank, toIso } from '#domain';
+import { MINUTE, SECOND, severityRank, toIso } from '#domain';
 
 import { inCompany } from '../db/locks.js';
 import { alertTextAllowances, capNotice, refund, spend } from '../gateways/caps.js';
 import { sendText } from '../gateways/send.js';
-import { isEstablished } from '../gateways/strangers.js';
+import { isTrustedRecipient } from '../gateways/strangers.js';
 import { asksForResponse } from './faultKinds.js';
 import { textFor } from './texts.js';
 
 const CAPPED = { problem: 'reached a daily limit', isCapped: true };
+
+/** A failure that may have sent the text counts against the caps, so a long run of them slows down to spare the day's. */
+const DOUBTFUL = { afterTries: 12, waitMs: 30 * MINUTE };
 
 const isTest = (alert) => alert.kind === 'test';
 const worstFirst = (a, b) => severityRank(b.severity) - severityRank(a.severity);
@@ -17,8 +20,8 @@ const isWanted = (alert) => isTest(alert) || severityRank(alert.severity) >= sev
 export function textRoute({ db, clock, config, log }, raise) {
   /** Counts one attempt against the caps. Gives the allowances that it took from, or null if one has run out. */
   async function pay(tx, { phone, company_id, severity }, now) {
-    const sender = { phone, company_id, isEstablished: await isEstablished(tx, config, company_id, now) };
-    const allowances = alertTextAllowances(config.caps, sender, severity);
+    const isTrusted = await isTrustedRecipient(tx, config, { phone, company_id }, now);
+    const allowances = alertTextAllowances(config.caps, { phone, company_id, isTrusted }, severity);
     const spent = await spend(tx, allowances, now);
     if (!spent) return allowances;
     log.warn({ cap: spent.name, company_id }, 'alert text not sent: daily cap reached');
@@ -39,7 +42,8 @@ export function textRoute({ db, clock, config, log }, raise) {
     const outcome = await sendText(config.sms, worst.phone, text, clock);
     // Otherwise an outage would use up the day's texts, and none would go when it ended.
     if (!outcome.mayHaveSent) await db.transact((tx) => refund(tx, allowances, now));
-    return { ...outcome, carried };
+    const leastWait = outcome.mayHaveSent && delivery.attempts >= DOUBTFUL.afterTries ? DOUBTFUL.waitMs : 0;
+    return { ...outcome, retryAfterMs: Math.max(outcome.retryAfterMs, leastWait), carried };
   }
 
   return (

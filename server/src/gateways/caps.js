@@ -29,12 +29,12 @@ const strangersAllowance = ({ textsForStrangers: limit }, isCritical) => ({
   limit: isCritical ? limit : Math.ceil(limit * 0.95),
 });
 
-export function alertTextAllowances(caps, { phone, company_id, isEstablished }, severity) {
+export function alertTextAllowances(caps, { phone, company_id, isTrusted }, severity) {
   const share = (limit) => (severity === 'critical' ? limit : routineShare(limit));
   return [
     { name: 'TEXTS_PER_NUMBER', of: phone, limit: share(caps.textsPerNumber) },
     { name: 'TEXTS_PER_COMPANY', of: company_id, limit: share(caps.textsPerCompany) },
-    ...(isEstablished ? [] : [strangersAllowance(caps, severity === 'critical')]),
+    ...(isTrusted ? [] : [strangersAllowance(caps, severity === 'critical')]),
     serverAllowance(caps, false),
   ];
 }
@@ -48,17 +48,34 @@ export const numberPasscodes = ({ passcodesPerNumber: limit }, { phone, address 
 const NO_LIMIT = 2 ** 31 - 1;
 
 const NEW_NUMBER_CODES = 10;
+const OWN_CODES = 3;
+const SPONSORED_CODES = 20;
+
+/**
+ * The ways in which a passcode can stay out of the strangers' allowance: any one list will do. Anyone can ask for a
+ * number's passcodes, so only its first few do, and then the one that it is owed each hour.
+ * @returns {Allowance[][]}
+ */
+export function ownPasscodes({ phone, isOwed, isTrusted, sponsors }) {
+  const own = { name: 'OWN_CODES', of: phone, limit: isOwed ? NO_LIMIT : OWN_CODES };
+  const sponsored = ({ phone: of, people }) => ({
+    name: 'SPONSORED_CODES',
+    of,
+    limit: Math.max(SPONSORED_CODES, people),
+  });
+  return isTrusted ? [[own]] : sponsors.map((sponsor) => [own, sponsored(sponsor)]);
+}
 
 /**
  * With `isOwed`, the number's own allowances count this passcode but can't refuse it. `askedBy` is the present number of
- * a member who is moving to this one.
+ * a member who is moving to this one. With `isOwn`, one of `ownPasscodes` has paid for it.
  */
-export const passcodeAllowances = (caps, { phone, address, askedBy, isKnown, isEstablished, isOwed }) => [
+export const passcodeAllowances = (caps, { phone, address, askedBy, isKnown, isOwn, isOwed }) => [
   ...(askedBy ? [{ name: 'NEW_NUMBER_CODES', of: askedBy, limit: NEW_NUMBER_CODES }] : []),
   ...numberPasscodes(caps, { phone, address }).map((each) => (isOwed ? { ...each, limit: NO_LIMIT } : each)),
   { name: 'PASSCODES_PER_ADDRESS', of: address, limit: caps.passcodesPerAddress },
   ...(isKnown ? [] : [{ name: 'PASSCODES_TO_NEWCOMERS', limit: caps.passcodesToNewcomers }]),
-  ...(isEstablished ? [] : [strangersAllowance(caps, false)]),
+  ...(isOwn ? [] : [strangersAllowance(caps, false)]),
   serverAllowance(caps, isKnown),
 ];
 

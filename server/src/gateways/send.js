@@ -82,7 +82,7 @@ async function problemWith(response, { success, failure }) {
  * @param {import('./settings.js').Gateway} gateway
  * @param {() => {url: URL, headers: object, body?: string|Buffer}} makeRequest
  * @returns {Promise<object>} an Outcome (see alerts/routes.js). `retryable` tells an outage from a refusal, and
- *   `mayHaveSent` is false only if the gateway never had the request or plainly turned it down
+ *   `mayHaveSent` is false only if the gateway never had the request or plainly turned it down, with a 4xx or 503
  */
 export async function attemptRequest(gateway, makeRequest, clock) {
   let isWritten = false;
@@ -98,7 +98,7 @@ export async function attemptRequest(gateway, makeRequest, clock) {
       retryAfterMs: retryAfterMs(response, clock.now()),
       affectsAll: retryable || [401, 402].includes(status),
       timedOut: status === 504,
-      mayHaveSent: status < 300 || status === 504,
+      mayHaveSent: !(status >= 400 && status < 500) && status !== 503,
     };
   } catch (error) {
     return {

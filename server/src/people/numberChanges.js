@@ -6,7 +6,7 @@ import { sendPasscode, tryPasscode } from '../auth/passcodes.js';
 import { problems } from '../core/problems.js';
 import { refuseIfInTooManyCompanies } from './capacity.js';
 import { revokeInvites } from './invites.js';
-import { accountFor, detachLeavers, memberWithPhone, readMobile } from './numbers.js';
+import { accountFor, detachLeavers, memberWithPhone, provedAccountFor, readMobile } from './numbers.js';
 import { lockMembersOf } from './queries.js';
 
 const MOST_LISTED = 2000;
@@ -77,6 +77,7 @@ export async function changeOwnNumber(deps, caller, { phone: typed, code }) {
     const wrong = await tryPasscode(tx, deps, { phone, code });
     if (wrong) return wrong;
     const now = toIso(deps.clock.now());
+    await provedAccountFor(tx, phone, now);
     for (const member of members.filter(({ active }) => active)) {
       await moveMember(tx, member, { phone, by: member, now });
       tx.afterCommit(() => deps.alerts.changed(member.company_id));

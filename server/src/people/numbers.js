@@ -40,6 +40,13 @@ export async function accountFor(tx, phone, now) {
   return id;
 }
 
+/** The same, for a number whose passcode has just been typed. */
+export async function provedAccountFor(tx, phone, now) {
+  const id = await accountFor(tx, phone, now);
+  await tx.updateTable('accounts').set({ proved_at: now }).where('id', '=', id).execute();
+  return id;
+}
+
 /** Who in a company has this number: its active member, else the last to leave. */
 export const memberWithPhone = (db, companyId, phone) =>
   db

@@ -3,7 +3,7 @@ import { toIso } from '#domain';
 import { tryPasscode } from '../auth/passcodes.js';
 import { endTokens, issueToken, makeRoomForToken } from '../auth/tokens.js';
 import { problems } from '../core/problems.js';
-import { accountFor } from './numbers.js';
+import { provedAccountFor } from './numbers.js';
 import { findOwnMember, lockMembersOf, refuseOldSignIn } from './queries.js';
 
 /** The account's active members that a passcode typed at `verifiedAt` is recent enough for. */
@@ -29,7 +29,7 @@ export async function signIn(deps, { phone, code }) {
   const { refusal, session } = await deps.db.transact(async (tx) => {
     const wrong = await tryPasscode(tx, deps, { phone, code });
     if (wrong) return { refusal: wrong };
-    const holder = { accountId: await accountFor(tx, phone, toIso(now)), verifiedAt: toIso(now) };
+    const holder = { accountId: await provedAccountFor(tx, phone, toIso(now)), verifiedAt: toIso(now) };
     return { session: await openSession(tx, holder, now) };
   });
   if (refusal) throw refusal;
