@@ -11,7 +11,10 @@ export const ANSWER_VALUES = Object.freeze(['pass', 'fail', 'na']);
 export const PRESTART_STATUSES = Object.freeze(['draft', 'passed', 'failed', 'unfit']);
 
 /** An answer's faults. `fault` is the same as a list of one. */
-export const faultsOf = (answer) => [answer?.fault ?? [], answer?.faults ?? []].flat();
+export function faultsOf(answer) {
+  const faults = answer?.faults ?? [];
+  return answer?.fault ? [answer.fault, ...faults] : faults;
+}
 
 /** A Fail counts only once a fault is saved on it. */
 export const isAnswered = (answer) => answer != null && (answer.value !== 'fail' || faultsOf(answer).length > 0);

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, toIso } from '#domain';
 
 import { inCompany } from '../db/locks.js';
-import { prepared } from '../db/prepared.js';
+import { queueInsert } from '../db/prepared.js';
 
 /** How long after the server got a fault it is raised again, and how often after that, until someone responds. */
 const REMIND = {
@@ -17,21 +17,18 @@ function nextDue(severity, startedAt, now) {
   return toIso(startedAt + (after.find((span) => span > age) ?? after.at(-1) + repeats * thenEvery));
 }
 
-const schedule = prepared((db, p) => {
-  const timing = { severity: p.severity, started_at: p.started_at, due_at: p.due_at };
-  return db
-    .insertInto('fault_reminders')
-    .values({ root_defect_id: p.root_id, company_id: p.company_id, ...timing })
-    .onConflict((conflict) => conflict.column('root_defect_id').doUpdateSet(timing));
-});
-
-/** Starts the reminders for each fault that is new, worse or no longer deferred among `events`, afresh if they were running. */
-export function startReminders(tx, companyId, events, now) {
-  for (const { kind, quiet, root_id, severity } of events) {
-    if (!['fault', 'deferral_ended'].includes(kind) || quiet || !REMIND[severity]) continue;
-    const due_at = nextDue(severity, now, now);
-    schedule.queue(tx, { root_id, company_id: companyId, severity, started_at: toIso(now), due_at });
+/** Starts the reminders for each fault that is new, worse or no longer deferred in `causes`, afresh if they were running. */
+export function startReminders(tx, causes, now) {
+  const started_at = toIso(now);
+  const rows = new Map();
+  for (const { company_id, events } of causes) {
+    for (const { kind, quiet, root_id, severity } of events) {
+      if (!['fault', 'deferral_ended'].includes(kind) || quiet || !REMIND[severity]) continue;
+      const due_at = nextDue(severity, now, now);
+      rows.set(root_id, { root_defect_id: root_id, company_id, severity, started_at, due_at });
+    }
   }
+  queueInsert(tx, 'fault_reminders', [...rows.values()], { replaceBy: 'root_defect_id' });
 }
 
 export const stopReminders = (tx, rootId) =>

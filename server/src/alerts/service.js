@@ -5,7 +5,6 @@ import { forgetOldCounts } from '../gateways/caps.js';
 import { createDeliveryWorker } from './deliveryWorker.js';
 import { createHub } from './hub.js';
 import { createPeers, NO_PEERS } from './peers.js';
-import { createPendingAlerts, takePending } from './pending.js';
 import { planDeliveries } from './planDeliveries.js';
 import { sendReminders, startReminders, stopReminders } from './reminders.js';
 import { openRoutes } from './routes.js';
@@ -18,7 +17,6 @@ const ofRoute = (route, deliveries) => deliveries.filter((delivery) => delivery.
 export function createAlerts(deps) {
   const { db, clock, log, jobs } = deps;
   const hub = createHub(deps);
-  const pending = createPendingAlerts(deps, write);
 
   jobs.add('reminders', 5 * SECOND, () => sendReminders(deps, raise));
   jobs.add('stream heartbeats', 15 * SECOND, hub.heartbeat);
@@ -54,18 +52,23 @@ export function createAlerts(deps) {
     return deliveries;
   }
 
+  /** `raise` for several causes, each a `{company_id, events}`, in their order. */
+  async function raiseAll(tx, causes) {
+    startReminders(tx, causes, clock.now());
+    await write(
+      tx,
+      causes.map(({ company_id, events }) => ({ company_id, events: events.map(withWords) })),
+    );
+  }
+
   /**
-   * Stores some events in the transaction of their cause, from `inCompany` or `inVehicle`, so that a crash loses
+   * Stores the alerts of some events in the transaction of their cause, under its company's lock, so that a crash loses
    * neither without the other. The faults of one call share a text.
    * @param {import('./kinds.js').AlertEvent[]} events
    */
   async function raise(tx, companyId, events) {
-    if (events.length === 0) return void tx.afterCommit(() => announce(companyId, []));
-    const cause = { company_id: companyId, events: events.map(withWords) };
-    startReminders(tx, companyId, events, clock.now());
-    if (tx.sharesCompany) return pending.add(tx, cause);
-    // Those still pending happened first, so they are numbered first.
-    await write(tx, [...(await takePending(tx, [companyId])), cause]);
+    if (events.length === 0) tx.afterCommit(() => announce(companyId, []));
+    else await raiseAll(tx, [{ company_id: companyId, events }]);
   }
 
   /** Sends the caller a test alert by every route, and gives each one's first result. Retries go on as usual. */
@@ -81,6 +84,7 @@ export function createAlerts(deps) {
 
   return {
     raise,
+    raiseAll,
     sendTest,
     describeRoutes: (companyId) => describeRoutes(deps, routes, companyId),
     stopReminders,
@@ -98,7 +102,7 @@ export function createAlerts(deps) {
     /** Resolves once no delivery is due or under way. */
     settle: () => Promise.all(workers.map((worker) => worker.settle())),
 
-    start: () => Promise.all([peers.start(), pending.start()]),
+    start: peers.start,
 
     /** Ends the streams, which would otherwise keep the server from closing, and lets deliveries under way finish. */
     async stop() {

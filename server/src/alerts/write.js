@@ -12,7 +12,6 @@ import { KINDS, reachesAdmin } from './kinds.js';
  * @typedef {{company_id: string, events: (import('./kinds.js').AlertEvent & {words: object})[]}} Cause
  */
 
-/** Events are worded inside their cause's transaction, so a malformed one fails there and holds up no later alert. */
 export function withWords(event) {
   const { admins, member } = KINDS[event.kind];
   return { ...event, words: { admins: admins?.(event), member: member?.(event) } };
@@ -83,7 +82,7 @@ function alertRow(event, { member, audience }, createdAt) {
 }
 
 /**
- * Writes one alert for each person whom each event concerns. It needs each company's lock, or its numbering lock.
+ * Writes one alert for each person whom each event concerns. It needs each company's lock.
  * A member's `alert_seq` is the number of their latest alert, and moves in the transaction that writes the alert, so
  * the numbers have no gaps and become visible in order.
  * @param {Cause[]} causes

@@ -54,20 +54,22 @@ function transactionsOn(db, runTransaction) {
    * @param {string} [options.locks] SQL that PostgreSQL runs first
    * @param {(tx: object) => Promise<unknown>} [options.read] gives `found`. It must not write, since it shares a round
    *   trip with `begin` and the locks.
+   * @param {number} [options.retryFor] how long it may keep meeting locks
    */
-  return async function transact(work, { companyId, locks, read = async () => {}, sharesCompany = false } = {}) {
+  return async function transact(work, { companyId, locks, read = async () => {}, retryFor = RETRY_FOR } = {}) {
     async function attempt() {
       const [hooks, stored] = [[], new Map(companyId && [[companyId, OTHER_BYTES]])];
       const extras = {
         companyId,
-        sharesCompany,
         afterCommit: (hook) => hooks.push(hook),
-        countStored: (rows, owner = companyId) => owner && addTo(stored, owner, bytesOf(rows)),
+        countStored(rows, owner = companyId) {
+          for (const row of rows) if (owner ?? row.company_id) addTo(stored, owner ?? row.company_id, bytesOf([row]));
+        },
       };
       const write = (tx, found) => work(Object.assign(tx, extras), found);
       return { result: await runTransaction({ locks, read, write }), hooks, stored };
     }
-    const until = performance.now() + RETRY_FOR;
+    const until = performance.now() + retryFor;
     const run = () => retryWhileLocked(attempt, until);
     const { result, hooks, stored } = await (db.isPostgres && companyId ? inCompanysTurn(companyId, run) : run());
     for (const [owner, bytes] of stored) addTo(db.storedBytes, owner, bytes);

@@ -31,10 +31,12 @@ function sessionOn(client) {
   const { stream } = client.connection;
   let ended = false;
   let firstFailure;
+  let beforeStatement;
 
   function run(statement, values) {
     // It would otherwise run outside the transaction, or in someone else's.
     if (ended) throw new Error('The transaction has ended.');
+    beforeStatement?.();
     stream.cork();
     process.nextTick(() => stream.uncork());
     return send(client, statement, values).catch((error) => Promise.reject((firstFailure ??= error)));
@@ -49,6 +51,7 @@ function sessionOn(client) {
         runPrepared: async (statement, values) => (await run(statement, values)).rows,
         // Its failure is reported by the next statement that is waited for, at the latest by the commit.
         queuePrepared: (statement, values) => void run(statement, values).catch(() => {}),
+        beforeEachStatement: (hook) => void (beforeStatement = hook),
       },
     ),
     async commit() {

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { sql } from 'kysely';
 
@@ -27,6 +28,17 @@ function valueOf(slot, values, statement) {
   throw new TypeError(`No value was given for "${slot.name}" in: ${statement.sql}`);
 }
 
+/** One statement that runs a query for each row of the JSON in `p.rows`. `offset 0` keeps the query's own plan. */
+const forEachRow = (build, types) => (db, p) => {
+  const columns = Object.entries(types).map(([name, type]) => sql`${sql.ref(name)} ${sql.raw(type)}`);
+  const given = Object.fromEntries(Object.keys(types).map((name) => [name, sql.ref(`given.${name}`)]));
+  return db
+    .selectFrom(sql`json_to_recordset(${p.rows})`.as(sql`given(given_index integer, ${sql.join(columns)})`))
+    .crossJoinLateral(build(db, given).offset(sql.lit(0)).as('found'))
+    .select('given_index')
+    .selectAll('found');
+};
+
 /**
  * A query that is built and compiled once for each kind of database, since building costs more than running. It is for
  * the paths that the benchmarks measure; use plain Kysely elsewhere. A parameter that is missing or undefined throws: NULL is `null`.
@@ -49,6 +61,22 @@ export function prepared(build) {
   return run;
 }
 
+/**
+ * A prepared select that is asked for several sets of values at once, which on PostgreSQL is one statement.
+ * @param {Record<string, string>} types PostgreSQL's type for each parameter
+ * @returns {(db: import('kysely').Kysely, sets: object[]) => Promise<object[][]>} the rows for each set
+ */
+export function preparedForEach(types, build) {
+  const [forOne, forAll] = [prepared(build), prepared(forEachRow(build, types))];
+  return async (db, sets) => {
+    if (!db.isPostgres || sets.length === 1) return together(sets.map((values) => forOne(db, values)));
+    const rows = JSON.stringify(sets.map((values, given_index) => ({ given_index, ...values })));
+    const found = sets.map(() => []);
+    for (const { given_index, ...row } of await forAll(db, { rows })) found[given_index].push(row);
+    return found;
+  };
+}
+
 /** `column in (…)` for a prepared query, whose one value is an array of any length. */
 export const isAnyOf = (db, column, list) =>
   db.isPostgres
@@ -69,22 +97,40 @@ const insertOfShape = preparedByShape();
 const isJson = (value) => typeof value === 'object' && value !== null && !Buffer.isBuffer(value);
 const storable = (value) => (isJson(value) ? JSON.stringify(value) : (value ?? null));
 
-/** The prepared inserts for rows that all have the same columns, each with its values. */
-function insertsFor(table, rows, skipDuplicates) {
+/** Rows that all have the same columns, as one list of values. */
+function flatten(rows) {
   const columns = Object.keys(rows[0] ?? {});
+  const values = [];
+  for (const row of rows) for (const name of columns) values.push(storable(row[name]));
+  return { columns, values };
+}
+
+const buildInsert =
+  (table, columns, count, { skipDuplicates, replaceBy }) =>
+  (db, p) => {
+    const slotsOf = (_, row) => Object.fromEntries(columns.map((name, at) => [name, p[row * columns.length + at]]));
+    const query = db.insertInto(table).values(Array.from({ length: count }, slotsOf));
+    if (skipDuplicates) return query.onConflict((conflict) => conflict.doNothing()).returning(skipDuplicates);
+    if (!replaceBy) return query;
+    const newValues = Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
+    return query.onConflict((conflict) => conflict.column(replaceBy).doUpdateSet(newValues));
+  };
+
+/** The prepared inserts for some rows, each with its values. Their sizes are powers of two, to keep them few. */
+function insertsFor(table, { columns, values }, options = {}) {
   const inserts = [];
-  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_A_STATEMENT);
-    const insert = insertOfShape(`${table} ${columns} ${batch.length} ${skipDuplicates}`, (builder, p) => {
-      const slotsOf = (_, row) => Object.fromEntries(columns.map((name, at) => [name, p[row * columns.length + at]]));
-      const query = builder.insertInto(table).values(batch.map(slotsOf));
-      return skipDuplicates ? query.onConflict((conflict) => conflict.doNothing()).returning(skipDuplicates) : query;
-    });
-    const values = [];
-    for (const row of batch) for (const name of columns) values.push(storable(row[name]));
-    inserts.push({ insert, values });
+  for (let start = 0; start < values.length;) {
+    const left = (values.length - start) / columns.length;
+    const count = left >= ROWS_A_STATEMENT ? ROWS_A_STATEMENT : 2 ** Math.floor(Math.log2(left));
+    const shape = `${table} ${columns} ${count} ${options.skipDuplicates} ${options.replaceBy}`;
+    const insert = insertOfShape(shape, buildInsert(table, columns, count, options));
+    inserts.push({ insert, values: values.slice(start, (start += count * columns.length)) });
   }
   return inserts;
+}
+
+function queueFlattened(tx, table, flattened, options) {
+  for (const { insert, values } of insertsFor(table, flattened, options)) insert.queue(tx, values);
 }
 
 /**
@@ -94,15 +140,36 @@ function insertsFor(table, rows, skipDuplicates) {
  */
 export async function insertRows(db, table, rows, { skipDuplicates } = {}) {
   db.countStored?.(rows);
-  const inserts = insertsFor(table, rows, skipDuplicates);
+  const inserts = insertsFor(table, flatten(rows), { skipDuplicates });
   return (await together(inserts.map(({ insert, values }) => insert(db, values)))).flat();
 }
 
 /**
  * Adds an insert to a transaction without waiting for it, which on PostgreSQL saves a round trip. Later statements see
  * its rows. If it fails, so does the whole transaction, with its error, so don't use it where you would catch that.
+ * @param {{replaceBy?: string, companyId?: string}} options with `replaceBy`, a row replaces one that has the same value
+ *   in that column; `companyId` is whose storage they use, if neither the transaction nor the rows say
  */
-export function queueInsert(tx, table, rows) {
-  tx.countStored(rows);
-  for (const { insert, values } of insertsFor(table, rows)) insert.queue(tx, values);
+export function queueInsert(tx, table, rows, options = {}) {
+  tx.countStored(rows, options.companyId);
+  const flattened = flatten(rows);
+  const held = !options.replaceBy && tx.heldInserts?.get(table);
+  if (!held) return queueFlattened(tx, table, flattened, options);
+  const alike = held.find(({ columns }) => isDeepStrictEqual(columns, flattened.columns));
+  if (alike) alike.values.push(...flattened.values);
+  else held.push(flattened);
+}
+
+/**
+ * From now on, rows that `queueInsert` is given for these tables are held until the transaction's next other statement,
+ * so that those of many records go in one insert. SQLite has no round trips, and gains nothing by it.
+ * @param {string[]} tables parents before their children
+ */
+export function mergeInserts(tx, tables) {
+  if (!tx.isPostgres) return;
+  tx.heldInserts = new Map(tables.map((table) => [table, []]));
+  tx.beforeEachStatement(() => {
+    const due = [...tx.heldInserts].map(([table, held]) => [table, held.splice(0)]);
+    for (const [table, held] of due) for (const flattened of held) queueFlattened(tx, table, flattened);
+  });
 }

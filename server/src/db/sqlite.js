@@ -4,8 +4,8 @@ import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 import { sharedCommits } from './sharedCommits.js';
 
 const CACHED_STATEMENTS = 400;
-/** At four times SQLite's default, more pages are copied once for several commits. */
-const CHECKPOINT_PAGES = 4000;
+/** A log of 64 MB. At 16 times SQLite's default, a page that many commits change is copied to the database once. */
+const CHECKPOINT_PAGES = 16_000;
 const READERS = { boolean: Boolean, json: JSON.parse };
 
 function bindable(value) {

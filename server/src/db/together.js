@@ -11,3 +11,14 @@ export async function together(steps) {
     throw error;
   }
 }
+
+/**
+ * Runs `step(item)` for items that don't depend on each other. On PostgreSQL they share their round trips. On SQLite
+ * they take turns, since a full disk ends the transaction at once and nothing may be written after that.
+ */
+export async function forEachTogether(tx, items, step) {
+  if (tx.isPostgres) return together(items.map(step));
+  const results = [];
+  for (const item of items) results.push(await step(item));
+  return results;
+}

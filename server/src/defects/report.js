@@ -112,7 +112,7 @@ async function warnDrivers(tx, source, faults, rows) {
 }
 
 /**
- * Stores the faults of one pre-start, or one that was reported on its own. Needs the company's lock, or with no Critical the vehicle's.
+ * Stores the faults of one pre-start, or one that was reported on its own. Needs the company's lock.
  * @param {object} source where they were found: its ids, `flags` and `received_at`, and `names` of driver and vehicle
  * @param {object[]} faults from readFault, each with its checklist `item` if it has one
  * @returns {Promise<{defects: object[], events: object[]}>}

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { LIMITS } from '#domain';
 
-import { prepared } from '../db/prepared.js';
+import { prepared, preparedForEach } from '../db/prepared.js';
 
 // A vehicle's standing faults are those not yet fixed, and repairs that no driver has seen. Any number can be stored,
 // so lists take the first few in the order of the index defects_standing: the worst, then the newest, then repairs.
@@ -70,8 +70,8 @@ export async function standingFaults(db, companyId) {
   return { counts, listed: await listedOf(db, { companyId, share, longest }) };
 }
 
-/** The unresolved faults that a vehicle had at a time, as far as a driver is shown them: `{companyId, vehicleId, at}`. */
-export const knownFaults = prepared((db, p) =>
+/** The unresolved faults that each of some vehicles had at a time, as far as a driver is shown them. */
+export const knownFaults = preparedForEach({ companyId: 'uuid', vehicleId: 'uuid', at: 'timestamptz' }, (db, p) =>
   standingOf(db, p)
     .select(['id', 'item_key'])
     .where('vehicle_id', '=', p.vehicleId)

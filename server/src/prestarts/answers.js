@@ -21,9 +21,11 @@ function stored(answer) {
 }
 
 /** @param {object[]} answers each with its checklist `item` */
-export function insertAnswers(tx, prestart_id, answers) {
+export function insertAnswers(tx, prestart, answers) {
   const byPosition = Object.fromEntries(answers.map((answer) => [answer.item.position, stored(answer)]));
-  queueInsert(tx, 'checklist_answers', [{ prestart_id, answers: byPosition }]);
+  queueInsert(tx, 'checklist_answers', [{ prestart_id: prestart.id, answers: byPosition }], {
+    companyId: prestart.company_id,
+  });
 }
 
 async function storedAnswers(db, prestartId) {

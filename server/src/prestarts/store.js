@@ -1,8 +1,9 @@
+import { sql } from 'kysely';
+
 import { checkFlags, prestartStatus, worstSeverity } from '#domain';
 
-import { problems } from '../core/problems.js';
-import { prepared, queueInsert } from '../db/prepared.js';
-import { together } from '../db/together.js';
+import { mergeInserts, preparedForEach, queueInsert } from '../db/prepared.js';
+import { forEachTogether, together } from '../db/together.js';
 import { raiseRepeats } from '../defects/lowestSeverity.js';
 import { notePasses } from '../defects/passes.js';
 import { markRepairsSeen } from '../defects/repairs.js';
@@ -15,23 +16,31 @@ import { startWithCheck } from '../shifts/start.js';
 import { insertAnswers } from './answers.js';
 import { presentPrestart } from './queries.js';
 
-const vehicleAndDriver = prepared((db, p) =>
+const IDS = { id: 'uuid', company_id: 'uuid', driver_id: 'uuid', vehicle_id: 'uuid' };
+
+const vehiclesAndDrivers = preparedForEach(IDS, (db, p) =>
   db
     .selectFrom('vehicles')
     .innerJoin('members', (join) => join.on('members.id', '=', p.driver_id))
     .select(['registration', 'name as vehicle_name', 'meter', 'towed', 'display_name as driver_name', 'deactivated_at'])
+    .select(sql`exists (select 1 from prestarts where id = ${p.id})`.as('is_resent'))
     .where('vehicles.id', '=', p.vehicle_id)
     .where('vehicles.company_id', '=', p.company_id),
 );
 
-/** What a submit must read under its lock. An archived vehicle is found too, since evidence is never refused. */
-export async function readContext(tx, { ids, check }) {
-  const [[subjects], known] = await together([
-    vehicleAndDriver(tx, ids),
-    knownFaults(tx, { companyId: ids.company_id, vehicleId: ids.vehicle_id, at: check.submitted_at }),
-  ]);
-  if (!subjects) throw problems.notFound('Vehicle');
-  return { subjects, known };
+/**
+ * What each submit must read under its company's lock, as `{submission, subjects, known}`. There are no `subjects` if
+ * its vehicle is unknown. An archived vehicle is found, since evidence is never refused.
+ */
+export async function readContexts(tx, submissions) {
+  const ids = submissions.map((submission) => submission.ids);
+  const times = submissions.map(({ ids, check }) => ({
+    companyId: ids.company_id,
+    vehicleId: ids.vehicle_id,
+    at: check.submitted_at,
+  }));
+  const [subjects, known] = await together([vehiclesAndDrivers(tx, ids), knownFaults(tx, times)]);
+  return submissions.map((submission, index) => ({ submission, subjects: subjects[index][0], known: known[index] }));
 }
 
 function prestartRow({ ids, body, template, check, now }, { vehicle, faults, late, repairs_seen }) {
@@ -76,12 +85,8 @@ const sourceOf = ({ id, company_id, driver_id, vehicle_id, received_at }, names,
   names,
 });
 
-/**
- * Stores the pre-start, its answers and its faults whatever else is true. Whether a shift starts is decided on its own.
- * @param {object} context from readContext
- * @param {object} [startChecks] if they have been read, and this check's faults can't change them
- */
-export async function storeSubmit(tx, alerts, submission, { subjects, known }, startChecks) {
+/** Stores the pre-start, its answers and its faults whatever else is true. Whether a shift starts is decided on its own. */
+async function storeSubmit(tx, { submission, subjects, known, startChecks }) {
   const { ids, body, template, check, now } = submission;
   const { driver_name, registration, vehicle_name, towed, deactivated_at } = subjects;
   const names = { driver_name, registration, vehicle_name };
@@ -91,14 +96,32 @@ export async function storeSubmit(tx, alerts, submission, { subjects, known }, s
   const row = prestartRow(submission, { vehicle: subjects, faults, late, repairs_seen });
 
   queueInsert(tx, 'prestarts', [row]);
-  insertAnswers(tx, row.id, check.answers);
-  recordCheck.queue(tx, { id: row.vehicle_id, odometer: row.odometer, meter: check.meter, at: row.submitted_at });
+  insertAnswers(tx, row, check.answers);
   await notePasses(tx, row, check.answers, known);
   const { defects, events } = await reportFaults(tx, sourceOf(row, names, late), faults);
 
   const prestart = Object.assign(row, names, { template_name: template.name, towed, deactivated_at });
   const start = await startWithCheck(tx, prestart, body, now, startChecks);
   if (start.refused) await noteRefusal(tx, Object.assign(prestart, { shift_refused: start.refused }));
-  await alerts.raise(tx, row.company_id, [...events, ...start.events]);
-  return { prestart: presentPrestart(prestart, start.shift), defects };
+  return {
+    cause: { company_id: row.company_id, events: [...events, ...start.events] },
+    outcome: { prestart: presentPrestart(prestart, start.shift), defects },
+  };
+}
+
+/**
+ * Stores submits that can't affect each other, with their alerts, and gives each one's outcome.
+ * @param {object[]} contexts from readContexts, each with `startChecks` if its own faults can't change them
+ */
+export async function storeSubmits(tx, alerts, contexts) {
+  for (const { ids, check } of contexts.map((context) => context.submission)) {
+    recordCheck.queue(tx, { id: ids.vehicle_id, odometer: check.odometer, meter: check.meter, at: check.submitted_at });
+  }
+  mergeInserts(tx, ['prestarts', 'checklist_answers', 'defects', 'shifts']);
+  const stored = await forEachTogether(tx, contexts, (context) => storeSubmit(tx, context));
+  await alerts.raiseAll(
+    tx,
+    stored.map((each) => each.cause),
+  );
+  return stored.map((each) => each.outcome);
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { autoCloseTime } from '#domain';
 
-import { prepared } from '../db/prepared.js';
+import { preparedForEach } from '../db/prepared.js';
 import { isUnfit, mayHaveBeenUnfit } from '../records/criticals.js';
 import { ANY_STATUS, earliestStart, ranDuring } from './nearby.js';
 
@@ -32,23 +32,34 @@ const CHECKS = {
     or ${mayHaveBeenUnfit(p.vehicle_id, p.from)})`,
 };
 
-const readChecks = prepared((db, p) =>
+const IDS = { driver_id: 'uuid', vehicle_id: 'uuid', prestart_id: 'uuid' };
+const TIMES = { checkedAt: 'timestamptz', from: 'timestamptz', earliest: 'timestamptz', until: 'timestamptz' };
+
+const readChecks = preparedForEach({ ...IDS, ...TIMES }, (db, p) =>
   db
     .selectFrom('vehicles')
     .select(Object.entries(CHECKS).map(([name, check]) => check(p).as(name)))
     .where('id', '=', p.vehicle_id),
 );
 
-/** What domain's startRefusal needs to know about a pre-start's vehicle setting off at a time, in one statement. */
-export async function readStartChecks(tx, prestart, at) {
-  const [checks] = await readChecks(tx, {
-    driver_id: prestart.driver_id,
-    vehicle_id: prestart.vehicle_id,
-    prestart_id: prestart.id,
-    checkedAt: prestart.submitted_at,
-    from: at,
-    earliest: earliestStart(at),
-    until: autoCloseTime(at),
-  });
-  return Object.fromEntries(Object.entries(checks ?? {}).map(([name, value]) => [name, Boolean(value)]));
+const parametersOf = ({ prestart, at }) => ({
+  driver_id: prestart.driver_id,
+  vehicle_id: prestart.vehicle_id,
+  prestart_id: prestart.id,
+  checkedAt: prestart.submitted_at,
+  from: at,
+  earliest: earliestStart(at),
+  until: autoCloseTime(at),
+});
+
+function asBooleans([checks = {}]) {
+  for (const name in checks) checks[name] = Boolean(checks[name]);
+  return checks;
 }
+
+/** `readStartChecks` for each of several `{prestart, at}`. */
+export const readChecksOfStarts = async (tx, starts) =>
+  (await readChecks(tx, starts.map(parametersOf))).map(asBooleans);
+
+/** What domain's startRefusal needs to know about a pre-start's vehicle setting off at a time, in one statement. */
+export const readStartChecks = async (tx, prestart, at) => (await readChecksOfStarts(tx, [{ prestart, at }]))[0];

@@ -57,6 +57,35 @@ export const RACES = {
     assert.deepEqual((await fleet.owner.get('/shifts?status=active')).items, []);
   },
 
+  async 'a start racing its vehicle’s archiving is refused, or set off before it'(fleet, servers) {
+    const crew = await crewOf(fleet, 6);
+    await Promise.all(
+      crew.map(async ({ driver, vehicle }, n) => {
+        const [{ shift, shift_refused }] = await Promise.all([
+          fleet.submit(via(servers, n, driver), { vehicle }),
+          via(servers, n + 1, fleet.owner).patch(`/vehicles/${vehicle.id}`, { archived: true }),
+        ]);
+        assert.deepEqual([shift_refused, shift?.flags], shift ? [null, []] : ['vehicle_archived', undefined]);
+      }),
+    );
+  },
+
+  async 'a start racing an offline start of its vehicle is refused, or both are flagged'(fleet, servers) {
+    const crew = await crewOf(fleet, 8);
+    for (let n = 0; n < crew.length; n += 2) {
+      const [{ driver, vehicle }, { driver: offline }] = crew.slice(n);
+      const outcomes = await Promise.all([
+        fleet.submit(via(servers, n / 2, driver), { vehicle }),
+        fleet.submit(via(servers, n / 2 + 1, offline), { vehicle, shift: { started_offline: true } }),
+      ]);
+      const { items } = await fleet.owner.get(`/shifts?vehicle_id=${vehicle.id}`);
+      assert.deepEqual(
+        [outcomes[0].shift_refused, items.map((shift) => shift.clashes_with.length)],
+        outcomes[0].shift ? [null, [1, 1]] : ['vehicle_in_use', [0]],
+      );
+    }
+  },
+
   async 'a depot’s submits, ends and repairs at once reach every stream whole, each cause before its effect'(
     fleet,
     servers,

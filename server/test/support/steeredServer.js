@@ -12,12 +12,13 @@ const config = readConfig(process.env);
 const log = createLog(config);
 let now = Number(process.env.NOW);
 const server = await createServer({ config, log, clock: { now: () => now } });
-const { raise } = server.alerts;
 
-function raiseAndDie(tx, ...rest) {
-  tx.afterCommit(() => process.kill(process.pid, 'SIGKILL'));
-  return raise(tx, ...rest);
-}
+const thenDie =
+  (raise) =>
+  (tx, ...rest) => {
+    tx.afterCommit(() => process.kill(process.pid, 'SIGKILL'));
+    return raise(tx, ...rest);
+  };
 
 async function freeze() {
   await new Promise((sent) => process.send({ done: true }, sent));
@@ -26,7 +27,8 @@ async function freeze() {
 
 process.on('message', async (message) => {
   now = message.now ?? now;
-  if (message.dieAfterCommit) server.alerts.raise = raiseAndDie;
+  if (message.dieAfterCommit)
+    for (const name of ['raise', 'raiseAll']) server.alerts[name] = thenDie(server.alerts[name]);
   if (message.freezeInCompany) return inCompany(server.db, message.freezeInCompany, freeze).catch(() => {});
   if (message.jobs) {
     await server.jobs.runNow();
