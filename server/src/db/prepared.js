@@ -18,9 +18,16 @@ const SLOTS = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
 /** A statement's name on PostgreSQL, the same for the same SQL. */
 const nameOf = (text) => hash('md5', text);
 
-function compile(query) {
-  const compiled = query.compile();
-  return { ...compiled, name: nameOf(compiled.sql) };
+/** Gives a function that gives the statement for a database, which is built the first time for each kind. */
+function compiledOnce(build) {
+  const byDatabase = new Map();
+  return (db) => {
+    if (!byDatabase.has(db.isPostgres)) {
+      const compiled = build(db, SLOTS).compile();
+      byDatabase.set(db.isPostgres, { ...compiled, name: nameOf(compiled.sql) });
+    }
+    return byDatabase.get(db.isPostgres);
+  };
 }
 
 function valueOf(slot, values, statement) {
@@ -47,10 +54,9 @@ const forEachRow = (build, types) => (db, p) => {
  *   write as `queueInsert` is to `insertRows`
  */
 export function prepared(build) {
-  const byDatabase = new Map();
+  const statementFor = compiledOnce(build);
   function bind(db, values = {}) {
-    if (!byDatabase.has(db.isPostgres)) byDatabase.set(db.isPostgres, compile(build(db, SLOTS)));
-    const statement = byDatabase.get(db.isPostgres);
+    const statement = statementFor(db);
     return [
       statement,
       statement.parameters.map((each) => (each instanceof Slot ? valueOf(each, values, statement) : each)),
@@ -84,15 +90,15 @@ export const isAnyOf = (db, column, list) =>
     : sql`${sql.ref(column)} in (select value from json_each(${list}))`;
 
 /** One `prepared` query for each shape that a caller names. Shapes must be few, as they are kept for good. */
-export function preparedByShape() {
+export function preparedByShape(prepare = prepared) {
   const queries = new Map();
   return (shape, build) => {
-    if (!queries.has(shape)) queries.set(shape, prepared(build));
+    if (!queries.has(shape)) queries.set(shape, prepare(build));
     return queries.get(shape);
   };
 }
 
-const insertOfShape = preparedByShape();
+const insertOfShape = preparedByShape(compiledOnce);
 
 const isJson = (value) => typeof value === 'object' && value !== null && !Buffer.isBuffer(value);
 const storable = (value) => (isJson(value) ? JSON.stringify(value) : (value ?? null));
@@ -108,8 +114,8 @@ function flatten(rows) {
 const buildInsert =
   (table, columns, count, { skipDuplicates, replaceBy }) =>
   (db, p) => {
-    const slotsOf = (_, row) => Object.fromEntries(columns.map((name, at) => [name, p[row * columns.length + at]]));
-    const query = db.insertInto(table).values(Array.from({ length: count }, slotsOf));
+    const slots = Object.fromEntries(columns.map((name) => [name, p[name]]));
+    const query = db.insertInto(table).values(Array(count).fill(slots));
     if (skipDuplicates) return query.onConflict((conflict) => conflict.doNothing()).returning(skipDuplicates);
     if (!replaceBy) return query;
     const newValues = Object.fromEntries(columns.map((name) => [name, sql.ref(`excluded.${name}`)]));
@@ -123,14 +129,15 @@ function insertsFor(table, { columns, values }, options = {}) {
     const left = (values.length - start) / columns.length;
     const count = left >= ROWS_A_STATEMENT ? ROWS_A_STATEMENT : 2 ** Math.floor(Math.log2(left));
     const shape = `${table} ${columns} ${count} ${options.skipDuplicates} ${options.replaceBy}`;
-    const insert = insertOfShape(shape, buildInsert(table, columns, count, options));
-    inserts.push({ insert, values: values.slice(start, (start += count * columns.length)) });
+    const statementFor = insertOfShape(shape, buildInsert(table, columns, count, options));
+    inserts.push({ statementFor, values: values.slice(start, (start += count * columns.length)) });
   }
   return inserts;
 }
 
 function queueFlattened(tx, table, flattened, options) {
-  for (const { insert, values } of insertsFor(table, flattened, options)) insert.queue(tx, values);
+  for (const { statementFor, values } of insertsFor(table, flattened, options))
+    tx.queuePrepared(statementFor(tx), values);
 }
 
 /**
@@ -141,7 +148,9 @@ function queueFlattened(tx, table, flattened, options) {
 export async function insertRows(db, table, rows, { skipDuplicates } = {}) {
   db.countStored?.(rows);
   const inserts = insertsFor(table, flatten(rows), { skipDuplicates });
-  return (await together(inserts.map(({ insert, values }) => insert(db, values)))).flat();
+  return (
+    await together(inserts.map(async ({ statementFor, values }) => db.runPrepared(statementFor(db), values)))
+  ).flat();
 }
 
 /**

@@ -4,7 +4,6 @@ import { NO_DEVICE, keepOtherDevicesUploading, noteDeletedTokens } from '../auth
 import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
 import { asCaller } from '../db/locks.js';
-import { prepared } from '../db/prepared.js';
 import { keepFormerNames } from '../records/names.js';
 import { presentShift, shiftsUnderWay } from '../shifts/queries.js';
 import { presentCompany } from './companies.js';
@@ -13,20 +12,19 @@ import { deactivate } from './members.js';
 import { findOwnMember, lockMembersOf, membershipsOf } from './queries.js';
 import { mayCreateCompany } from './signUp.js';
 
-const contactsOf = prepared((db, p) =>
+const contactsOf = (db, member) =>
   db
     .selectFrom('members')
     .select(['display_name', 'phone'])
-    .where('company_id', '=', p.company_id)
+    .where('company_id', '=', member.company_id)
     .where('role', 'in', ['owner', 'admin'])
     .where('active', '=', true)
-    .where('id', '<>', p.id)
-    .orderBy('created_at'),
-);
+    .where('id', '<>', member.id)
+    .orderBy('created_at')
+    .execute();
 
-const alertPosition = prepared((db, p) =>
-  db.selectFrom('members').select('alert_seq').where('id', '=', p.id).where('auth_uid', 'is not', null),
-);
+const alertPosition = (db, member) =>
+  db.selectFrom('members').select('alert_seq').where('id', '=', member.id).where('auth_uid', 'is not', null).execute();
 
 async function describeMember(db, { member, company }, now) {
   const shifts = await shiftsUnderWay(db, company.id, { driverId: member.id });

@@ -13,6 +13,5 @@ const prestartById = prepared((db, p) => selectPrestarts(db).where('prestarts.id
 export const findPrestart = async (db, id) => (await prestartById(db, { id }))[0];
 
 /** Notes on a pre-start, as `{id, shift_refused}`, why it started no shift. */
-export const noteRefusal = prepared((db, p) =>
-  db.updateTable('prestarts').set({ shift_refused: p.shift_refused }).where('id', '=', p.id),
-);
+export const noteRefusal = (tx, { id, shift_refused }) =>
+  tx.updateTable('prestarts').set({ shift_refused }).where('id', '=', id).execute();

@@ -65,11 +65,11 @@ export async function shiftsLinkedTo(tx, versions) {
 
 const towedSince = (p) => sql`select shift_id from shift_facts where vehicle_id = ${p.vehicleId} and at >= ${p.since}`;
 
-const rowsThatTowed = prepared((db, p) => selectShifts(db).where('shifts.id', 'in', sql`(${towedSince(p)})`));
-
 /** The shifts that may have had a trailer at or after a time. */
-export const shiftsThatTowed = async (db, vehicleId, at) =>
-  withFacts(db, await rowsThatTowed(db, { vehicleId, since: earliestStart(at) }));
+export async function shiftsThatTowed(db, vehicleId, at) {
+  const ids = sql`(${towedSince({ vehicleId, since: earliestStart(at) })})`;
+  return withFacts(db, await selectShifts(db).where('shifts.id', 'in', ids).execute());
+}
 
 const rowsSetOffSince = prepared((db, p) => {
   const driven = sql`select id from shifts where vehicle_id = ${p.vehicleId} and ${ANY_STATUS} and start_at >= ${p.since}`;

@@ -28,16 +28,14 @@ const noteTrack = prepared((db, { id, point_count, last_lat, last_lng, last_poin
     .where('id', '=', id),
 );
 
-const trackOf = prepared((db, p) =>
+export const readTrack = (db, id) =>
   db
     .selectFrom('location_points')
     .select(['id', 'shift_id', 'client_id', 'lat', 'lng', 'accuracy_m', 'recorded_at'])
-    .where('shift_id', '=', p.id)
+    .where('shift_id', '=', id)
     .orderBy('recorded_at')
-    .orderBy('id'),
-);
-
-export const readTrack = (db, id) => trackOf(db, { id });
+    .orderBy('id')
+    .execute();
 
 /** For the driver's privacy, no position is kept from after the shift's end. */
 export async function dropLaterPoints(tx, { id, end_at }) {

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { deriveShifts, latestReading, unitsOf, withShiftFacts } from '#domain';
 
-import { prepared, queueInsert } from '../db/prepared.js';
+import { queueInsert } from '../db/prepared.js';
 import { unfitSpans as readUnfitSpans } from '../records/criticals.js';
 import { recordReading } from '../records/readings.js';
 import { eventsOfChange } from './events.js';
@@ -23,13 +23,12 @@ const DERIVED = [...STATE, ...JSON_STATE];
 
 const pick = (source, columns) => Object.fromEntries(columns.map((column) => [column, source[column]]));
 
-const setState = prepared((db, p) => db.updateTable('shifts').set(pick(p, DERIVED)).where('id', '=', p.id));
-
 async function storeState(tx, before, after) {
   if (!before) return queueInsert(tx, 'shifts', [pick(after, [...START, ...DERIVED])]);
   if (isDeepStrictEqual(pick(before, DERIVED), pick(after, DERIVED))) return;
   const asJson = JSON_STATE.map((column) => [column, after[column] && JSON.stringify(after[column])]);
-  await setState(tx, { ...pick(after, ['id', ...STATE]), ...Object.fromEntries(asJson) });
+  const state = { ...pick(after, STATE), ...Object.fromEntries(asJson) };
+  await tx.updateTable('shifts').set(state).where('id', '=', after.id).execute();
   if (after.end_at !== before.end_at) await dropLaterPoints(tx, after);
 }
 

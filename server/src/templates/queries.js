@@ -11,14 +11,14 @@ const selectVersions = (db) =>
     .innerJoin('templates', 'templates.id', 'template_versions.template_id')
     .select(['id', 'company_id', 'name', 'vehicle_type', 'version', 'published_at']);
 
-const itemsOf = prepared((db, p) =>
+const itemsOf = (db, { id, version }) =>
   db
     .selectFrom('template_items')
     .select(['id as item_id', ...ITEM_COLUMNS])
-    .where('template_id', '=', p.id)
-    .where('version', '=', p.version)
-    .orderBy('position'),
-);
+    .where('template_id', '=', id)
+    .where('version', '=', version)
+    .orderBy('position')
+    .execute();
 
 const itemOf = (row) => ({ id: row.item_id, ...presentItem(row) });
 const present = (version, items) => ({ ...version, published: version.published_at !== null, items });
