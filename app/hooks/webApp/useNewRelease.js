@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { selectDrafts } from '../../redux/draftsSlice';
 import { activate, newRelease } from '../../services/webApp/releases';
@@ -15,12 +15,15 @@ export default function useNewRelease() {
   const worker = useSyncExternalStore(newRelease.subscribe, newRelease.get);
   const { store, save } = useRuntime();
   const navigation = useNavigation();
+  const [isUpdating, setUpdating] = useState(false);
 
   const update = useCallback(async () => {
     const isAtRest = () => navigation.isFocused() && !isSheetOpen();
     if (!isAtRest()) return;
+    setUpdating(true);
     await activate(worker);
     if ((await save()) && isAtRest()) location.reload();
+    else setUpdating(false);
   }, [worker, navigation, save]);
 
   useEffect(() => {
@@ -30,5 +33,5 @@ export default function useNewRelease() {
     return () => document.removeEventListener('visibilitychange', updateIfHidden);
   }, [worker, store, update]);
 
-  return { isReady: Boolean(worker), update };
+  return { isReady: Boolean(worker), isUpdating, update };
 }

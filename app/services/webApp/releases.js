@@ -1,4 +1,4 @@
-import { HOUR } from '@prestart/domain';
+import { HOUR, SECOND } from '@prestart/domain';
 
 import { browserState } from './browserState';
 import { MESSAGE } from './workerMessages';
@@ -39,7 +39,8 @@ export function keepAppInBrowser() {
   addEventListener('online', look);
   document.addEventListener('visibilitychange', look);
   setInterval(look, HOUR);
-  download().catch(() => {});
+  // The first screen gets the connection to itself.
+  setTimeout(() => download().catch(() => {}), SECOND);
 }
 
 /** Resolves once the next load of the page would be the new release. */

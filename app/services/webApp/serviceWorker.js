@@ -10,6 +10,13 @@ precacheAndRoute(self.RELEASE_FILES);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
 clientsClaim();
 
+// Where a browser can, calls to the API skip this worker. Each would wake it, and so put off a new release's takeover.
+const ROUTES = [
+  { condition: { urlPattern: { pathname: '/app/*' } }, source: 'fetch-event' },
+  { condition: { urlPattern: { pathname: '/*' } }, source: 'network' },
+];
+self.addEventListener('install', (event) => event.addRoutes?.(ROUTES));
+
 /** A push sends no receipt: nobody may be there to see it, and a receipt would stop the text. */
 self.addEventListener('push', (event) => {
   event.waitUntil(self.registration.showNotification(...notificationOf(event.data.json())));
