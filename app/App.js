@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { Provider } from 'react-redux';
+
 import { AppFrame } from './components/common';
 import CrashBoundary from './components/Crash/CrashBoundary';
 import HaltedScreen from './components/Crash/HaltedScreen';

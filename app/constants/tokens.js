@@ -6,9 +6,9 @@ export const CORNER = Object.freeze({ sm: 8, md: 12, lg: 16, xl: 20, pill: 999 }
 
 /**
  * `tap` is the least that a thumb needs, `glove` the least for a gloved one, and `column` the widest a page gets. In a
- * window of `desk` or more, lists and the dashboard take up to `wide`.
+ * window of `desktop` or more, lists and the dashboard take up to `wide`.
  */
-export const SIZE = Object.freeze({ tap: 44, glove: 56, column: 720, desk: 1000, wide: 1400 });
+export const SIZE = Object.freeze({ tap: 44, glove: 56, column: 720, desktop: 1000, wide: 1400 });
 
 export const TYPE = Object.freeze({
   display: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.4 },

@@ -9,7 +9,7 @@ import { screensFor } from './routes';
 import SideBar from './SideBar';
 import StackHeader from './StackHeader';
 import Tabs from './Tabs';
-import useIsDesk from '../hooks/common/useIsDesk';
+import useIsDesktop from '../hooks/common/useIsDesktop';
 import useSession from '../hooks/common/useSession';
 import useTheme from '../hooks/common/useTheme';
 
@@ -27,7 +27,7 @@ function useNavigationTheme() {
 }
 
 function Frame({ children, ...stack }) {
-  const hasSideBar = useIsDesk() && stack.state.routes[0].name === 'Tabs';
+  const hasSideBar = useIsDesktop() && stack.state.routes[0].name === 'Tabs';
   return (
     <View style={{ flex: 1, flexDirection: 'row' }}>
       {hasSideBar && <SideBar {...stack} />}

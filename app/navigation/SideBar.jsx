@@ -6,7 +6,7 @@ import { CORNER, SIZE, SPACE } from '../constants/tokens';
 import useSession from '../hooks/common/useSession';
 import useTheme from '../hooks/common/useTheme';
 
-/** The tabs at a desk. It is given the stack's state, since it stays beside the screens that open over them. */
+/** The tabs at desktop width. It is given the stack's state, since it stays beside the screens that open over them. */
 export default function SideBar({ state, descriptors, navigation }) {
   const { colors, tones } = useTheme();
   const { company, isAdmin } = useSession();

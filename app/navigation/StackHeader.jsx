@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Row } from '../components/common';
 import { COLUMN, WIDE_COLUMN } from '../components/common/column';
 import { SIZE, SPACE } from '../constants/tokens';
-import useIsDesk from '../hooks/common/useIsDesk';
+import useIsDesktop from '../hooks/common/useIsDesktop';
 import useTheme from '../hooks/common/useTheme';
 
 /** A centred title between the round back chip and the screen's `headerRight`. */
 export default function StackHeader({ navigation, options, back }) {
   const { colors } = useTheme();
-  const column = useIsDesk() ? WIDE_COLUMN : COLUMN;
+  const column = useIsDesktop() ? WIDE_COLUMN : COLUMN;
   return (
     <View style={{ backgroundColor: colors.page }}>
       <Row style={[column, styles.bar]}>

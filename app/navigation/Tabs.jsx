@@ -3,15 +3,15 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { tabsFor } from './routes';
 import TabDock from './TabDock';
 import Insets from '../components/common/Insets';
-import useIsDesk from '../hooks/common/useIsDesk';
+import useIsDesktop from '../hooks/common/useIsDesktop';
 import useSession from '../hooks/common/useSession';
 
 const Tab = createBottomTabNavigator();
 
-/** The tabs of the signed-in member's role. At a desk, SideBar stands in for their dock. */
+/** The tabs of the signed-in member's role. At desktop width, SideBar stands in for their dock. */
 export default function Tabs() {
   const tabs = tabsFor(useSession().isAdmin);
-  const isDocked = !useIsDesk();
+  const isDocked = !useIsDesktop();
   return (
     <Tab.Navigator
       tabBar={(props) => isDocked && <TabDock {...props} tabs={tabs} />}

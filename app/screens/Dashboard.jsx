@@ -11,7 +11,7 @@ import StorageNotice from '../components/Dashboard/StorageNotice';
 import UnansweredFaults from '../components/Dashboard/UnansweredFaults';
 import FirstRunCard from '../components/Setup/FirstRunCard';
 import { UpdateNotice } from '../components/WebApp';
-import useIsDesk from '../hooks/common/useIsDesk';
+import useIsDesktop from '../hooks/common/useIsDesktop';
 import useSession from '../hooks/common/useSession';
 import useDashboard from '../hooks/home/useDashboard';
 
@@ -20,11 +20,11 @@ const LEAST_COLUMN = 320;
 export default function Dashboard() {
   const { member, company } = useSession();
   const { today, readiness, refresh, openRecords } = useDashboard();
-  const isDesk = useIsDesk();
+  const isDesktop = useIsDesktop();
 
   const hello = <HelloPanel name={member.display_name} caption={company.name} action={<AlertBell />} />;
   const counts = (
-    <Loaded query={today}>{(data) => <Counts counts={data} onOpen={openRecords} inLine={isDesk} />}</Loaded>
+    <Loaded query={today}>{(data) => <Counts counts={data} onOpen={openRecords} inLine={isDesktop} />}</Loaded>
   );
   const urgent = (
     <>
@@ -40,10 +40,10 @@ export default function Dashboard() {
       <NotificationNotice onlyIfAskable />
     </>
   );
-  const drivers = today.data && <LiveDrivers drivers={today.data.drivers} first={isDesk ? 3 : 5} />;
+  const drivers = today.data && <LiveDrivers drivers={today.data.drivers} first={isDesktop ? 3 : 5} />;
   const fleet = <ReadinessPanel query={readiness.query} vehicles={readiness.ranked} />;
 
-  if (isDesk) {
+  if (isDesktop) {
     return (
       <Page wide onRefresh={refresh}>
         <Columns least={LEAST_COLUMN} spans={[1, 2]}>

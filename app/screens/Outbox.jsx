@@ -4,13 +4,13 @@ import { Button, NothingHere, Page } from '../components/common';
 import PagedList from '../components/common/PagedList';
 import OthersWork from '../components/Outbox/OthersWork';
 import PendingItem from '../components/Outbox/PendingItem';
-import useOthersWork from '../hooks/outbox/useOthersWork';
-import usePendingItems from '../hooks/outbox/usePendingItems';
+import useOutbox from '../hooks/outbox/useOutbox';
+import { useOthersWork } from '../hooks/outbox/useUnsentWork';
 
 const groupOf = ({ problem }) => (problem ? WORDS.needsAttention : 'Sends by itself when there is signal');
 
 export default function Outbox() {
-  const { rows, isSending, retry, discard } = usePendingItems();
+  const { rows, isSending, retry, discard } = useOutbox();
   const others = useOthersWork();
   const othersWait = others.count > 0;
   return (

@@ -5,7 +5,7 @@ import ListExport from '../components/RecordLists/ListExport';
 import RecordFilters from '../components/RecordLists/RecordFilters';
 import { listLayout, RECORD_LISTS } from '../components/RecordLists/recordLists';
 import useCompanyTime from '../hooks/common/useCompanyTime';
-import useIsDesk from '../hooks/common/useIsDesk';
+import useIsDesktop from '../hooks/common/useIsDesktop';
 import useRecords from '../hooks/records/useRecords';
 
 const LISTS = Object.entries(RECORD_LISTS).map(([value, { label }]) => ({ value, label }));
@@ -14,8 +14,8 @@ export default function Records({ route }) {
   const { list, filters, isFiltered, query, change, showList, clear } = useRecords(route.params);
   const { label, statuses, dateField, groupOf, renderRow, empty } = listLayout(list, filters.status);
   const { day } = useCompanyTime();
-  const isDesk = useIsDesk();
-  const Filters = isDesk ? Row : Stack;
+  const isDesktop = useIsDesktop();
+  const Filters = isDesktop ? Row : Stack;
   const noMatch = {
     icon: 'funnel-outline',
     tone: 'neutral',
@@ -36,9 +36,9 @@ export default function Records({ route }) {
         groupOf={groupOf ?? ((record) => day(record[dateField]))}
         renderRow={renderRow}
         header={
-          <Filters {...(isDesk && { wrap: true, spread: true })} gap="sm">
+          <Filters {...(isDesktop && { wrap: true, spread: true })} gap="sm">
             <FilterRow
-              wrap={isDesk}
+              wrap={isDesktop}
               label="Status"
               options={statuses}
               value={filters.status ?? null}

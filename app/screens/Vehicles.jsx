@@ -2,7 +2,7 @@ import { Button, ListRow, NothingHere, Page, Pill, Row, SearchField } from '../c
 import PagedList from '../components/common/PagedList';
 import ImportButton from '../components/Import/ImportButton';
 import { VEHICLE_IMPORT } from '../components/Import/importKinds';
-import useVehicleList from '../hooks/vehicles/useVehicleList';
+import useVehicles from '../hooks/vehicles/useVehicles';
 import { conditionLook } from '../utils/readiness';
 
 const SEARCH_FROM = 6;
@@ -15,7 +15,7 @@ function iconOf({ archived, towed }) {
 }
 
 export default function Vehicles({ navigation }) {
-  const { query, vehicles, total, setSearch, lacksChecklist } = useVehicleList();
+  const { query, vehicles, total, setSearch, lacksChecklist } = useVehicles();
 
   const renderRow = (vehicle) => (
     <ListRow

@@ -6,7 +6,7 @@ import Fault from './Fault';
 import RegradeSheet from './RegradeSheet';
 import ResolveSheet from './ResolveSheet';
 import useFaultDecisions from '../../hooks/faults/useFaultDecisions';
-import useFaultPdf from '../../hooks/records/useFaultPdf';
+import { useFaultPdf } from '../../hooks/records/useExportPdf';
 import { counted } from '../../utils/counted';
 import { Button, Notice, Page, Row } from '../common';
 

@@ -34,8 +34,8 @@ export default function DecisionSheet({
   disabled,
   children,
 }) {
-  const { form, beaten, changes } = sheet;
-  const isBarred = beaten || changes.length > 0 || disabled;
+  const { form, resolvedByOther, changes } = sheet;
+  const isBarred = resolvedByOther || changes.length > 0 || disabled;
   const subtitle = `${SEVERITY_LABELS[defect.severity]}: ${excerpt(defect.worst_description)}`;
   return (
     <Sheet open={sheet.isOpen} title={title} subtitle={subtitle} onClose={sheet.close}>
@@ -43,7 +43,7 @@ export default function DecisionSheet({
       <TextField multiline form={form} {...field} />
       {extras}
       {withPhotos && <PhotoField {...sheet.photos} />}
-      {beaten && (
+      {resolvedByOther && (
         <Notice
           tone="warning"
           title={`${defect.resolved_by_name} has already resolved it`}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import ImportSheet from './ImportSheet';
-import useImportSaving from '../../hooks/imports/useImportSaving';
+import { useImportSaving } from '../../hooks/imports/useImport';
 import { counted } from '../../utils/counted';
 import { showToast } from '../../utils/toast';
 import { Button } from '../common';

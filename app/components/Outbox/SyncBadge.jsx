@@ -5,15 +5,14 @@ import { StyleSheet } from 'react-native';
 import { statusLook } from '../../constants/statuses';
 import { CORNER, SIZE, SPACE } from '../../constants/tokens';
 import useTheme from '../../hooks/common/useTheme';
-import useOthersWork from '../../hooks/outbox/useOthersWork';
-import useOutbox from '../../hooks/outbox/useOutbox';
+import useUnsentWork, { useOthersWork } from '../../hooks/outbox/useUnsentWork';
 import { AppText, Icon, Row, Touch } from '../common';
 
 /** How much is waiting to be sent. It opens the list. */
 export default function SyncBadge() {
   const navigation = useNavigation();
   const { tones } = useTheme();
-  const { pendingCount, attentionCount } = useOutbox();
+  const { pendingCount, attentionCount } = useUnsentWork();
   const othersWait = useOthersWork().count > 0;
   const waiting = attentionCount > 0 ? 'attention' : 'pending';
   const { tone, icon } = statusLook('sync', pendingCount > 0 || othersWait ? waiting : 'sent');

@@ -1,6 +1,6 @@
 import { WORDS } from '@prestart/domain';
 
-import useUnsentCriticals from '../../hooks/outbox/useUnsentCriticals';
+import { useUnsentCriticals } from '../../hooks/outbox/useUnsentWork';
 import { Notice } from '../common';
 
 /** For the screens of someone who has lost access, whose Critical fault may have no way to the office. */

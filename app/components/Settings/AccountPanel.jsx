@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import DeleteCompanySheet from './DeleteCompanySheet';
-import useAccountDeletion from '../../hooks/account/useAccountDeletion';
-import useSignOut, { useSignOutElsewhere } from '../../hooks/account/useSignOut';
+import { useAccountDeletion, useSignOut, useSignOutElsewhere } from '../../hooks/account/useAccount';
 import useSession from '../../hooks/common/useSession';
-import useOutbox from '../../hooks/outbox/useOutbox';
+import useUnsentWork from '../../hooks/outbox/useUnsentWork';
 import { counted } from '../../utils/counted';
 import { ListRow, Panel } from '../common';
 
@@ -13,7 +12,7 @@ const DANGER = { tone: 'error', titleColor: 'error', chevron: false };
 /** The ways out. It also serves someone in no company, and a deactivated member, whose token can only sign out. */
 export default function AccountPanel() {
   const { status, member, company } = useSession();
-  const { pendingCount } = useOutbox();
+  const { pendingCount } = useUnsentWork();
   const signOut = useSignOut();
   const signOutElsewhere = useSignOutElsewhere();
   const deleteAccount = useAccountDeletion();

@@ -1,4 +1,4 @@
-import { useCompanyDeletion } from '../../hooks/account/useAccountDeletion';
+import { useCompanyDeletion } from '../../hooks/account/useAccount';
 import { Button, FormFailure, Notice, Sheet, TextField } from '../common';
 
 /** The owner types the company's name, which the server checks, before everything in it is erased. */

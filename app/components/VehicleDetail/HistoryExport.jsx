@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import useHistoryPdf from '../../hooks/records/useHistoryPdf';
+import { useHistoryPdf } from '../../hooks/records/useExportPdf';
 import { Button } from '../common';
 import DateRangeSheet from '../RecordLists/DateRangeSheet';
 

@@ -6,14 +6,14 @@ import { COLUMN, WIDE_COLUMN, WideListContext } from './column';
 import Row from './Row';
 import useRefreshControl from './useRefreshControl';
 import { SPACE } from '../../constants/tokens';
-import useIsDesk from '../../hooks/common/useIsDesk';
+import useIsDesktop from '../../hooks/common/useIsDesktop';
 import useTheme from '../../hooks/common/useTheme';
 
 /**
  * A screen's frame. Children scroll between a fixed `header` and a docked `footer`. A tab's screen gives a large
  * `title` and an `action` beside it. With `scroll={false}` the child, such as a PagedList, scrolls itself.
  * A `floating` footer has no dock, for above the tab bar. AppFrame keeps all of it clear of the status bar and the keyboard.
- * A `wide` page fills a desk's window, as a list does unless told not to.
+ * A `wide` page fills a desktop's window, as a list does unless told not to.
  */
 export default function Page({
   title,
@@ -31,7 +31,7 @@ export default function Page({
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const isWide = useIsDesk() && wide;
+  const isWide = useIsDesktop() && wide;
   const column = isWide ? WIDE_COLUMN : COLUMN;
   const end = footer ? 0 : bottom;
   return (

@@ -12,5 +12,5 @@ export const COLUMN = Object.freeze({
 
 export const WIDE_COLUMN = Object.freeze({ ...COLUMN, maxWidth: SIZE.wide });
 
-/** True inside a list that has a desk's width, where each row takes one line. */
+/** True inside a list that has a desktop's width, where each row takes one line. */
 export const WideListContext = createContext(false);

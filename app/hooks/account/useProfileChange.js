@@ -1,5 +1,6 @@
 import { newNumberSchema, numberSchema, spacedPhone } from '@prestart/domain';
 import { useState } from 'react';
+
 import { RESOURCE } from '../../constants/resources';
 import { profileLoaded, selectAccount, selectMe } from '../../redux/sessionSlice';
 import { changeMe, changeOwnNumber, requestNumberCode } from '../../services/api/account.service';

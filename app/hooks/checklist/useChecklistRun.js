@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
+
 import useDraft from './useDraft';
 import { itemsOf, outlineOf, progressOf, stillToAnswer, unfitUnits } from '../../services/checklist/draftView';
 import useRuntime from '../common/useRuntime';

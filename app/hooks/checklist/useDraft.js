@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+
 import { selectDrafts } from '../../redux/draftsSlice';
 import usePhotoPicking from '../common/usePhotoPicking';
 import useRuntime from '../common/useRuntime';

@@ -10,7 +10,7 @@ export const withoutRefusedData = (query) => (query.error?.refused ? { ...query,
 /**
  * A read from the server, kept on the phone for this member. With no signal it has both the last `data` and an
  * `error` whose `offline` is true.
- * @param {unknown[]} key starts with the resource: `['vehicles']`, `['defects', 'one', id]`
+ * @param {unknown[]} key starts with the resource: `[RESOURCE.defects, 'one', id]`
  * @param {(api: object) => Promise} load
  */
 export default function useRemote(key, load, options) {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useState } from 'react';
+
 import useRuntime from './useRuntime';
 import { newId } from '../../services/device/ids';
 import { ofResources } from '../../services/reads/readCache';

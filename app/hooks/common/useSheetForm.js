@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import useConfirm from './useConfirm';
 import useForm from './useForm';
 import useLeaveGuard, { DISCARD_QUESTION } from './useLeaveGuard';

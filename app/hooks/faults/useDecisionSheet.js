@@ -1,5 +1,6 @@
 import { changesSince, LIMITS } from '@prestart/domain';
 import { useRef, useState } from 'react';
+
 import { newId } from '../../services/device/ids';
 import useLeaveGuard from '../common/useLeaveGuard';
 import usePhotoPicking from '../common/usePhotoPicking';
@@ -77,7 +78,7 @@ export default function useDecisionSheet({ defect, send, decides = true, ...form
   return {
     ...sheet,
     photos,
-    beaten: isSettled && isAlreadyResolved && !isOwn,
+    resolvedByOther: isSettled && isAlreadyResolved && !isOwn,
     changes: isSettled && decides && !isAlreadyResolved ? changesSince(defect.timeline, seen) : [],
     acceptChanges,
     open() {

@@ -1,5 +1,6 @@
 import { calendarDay, defectStepSchema, faultEventSchema, SEVERITY_LABELS } from '@prestart/domain';
 import { useState } from 'react';
+
 import useDecisionSheet from './useDecisionSheet';
 import { RESOURCE } from '../../constants/resources';
 import { addDefectEvent, stepDefect } from '../../services/api/defects.service';

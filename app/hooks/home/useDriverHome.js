@@ -2,6 +2,7 @@ import { awaitsReading, DAY } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useEffect, useRef } from 'react';
+
 import { isUnsent } from '../../utils/isUnsent';
 import { mostPressingFirst } from '../../utils/vehicleFaults';
 import useOpenDraft from '../checklist/useOpenDraft';

@@ -1,6 +1,7 @@
 import { LIMITS, WORDS } from '@prestart/domain';
 import { useState } from 'react';
 
+import { RESOURCE } from '../../constants/resources';
 import { importRows } from '../../services/api/transfers.service';
 import { pickFile } from '../../services/device/files';
 import useConfirm from '../common/useConfirm';
@@ -40,4 +41,11 @@ export default function useImport(kind, onClose) {
     failure: reading.error?.message,
     close: async () => (!pasted.trim() || (await confirm(DISCARD))) && onClose(),
   };
+}
+
+const RELOADS = { invalidates: [RESOURCE.vehicles, RESOURCE.invites, RESOURCE.dashboard] };
+
+/** Stores what was previewed. The answer may hold problems that have arisen since, and then nothing was stored. */
+export function useImportSaving(kind) {
+  return useRemoteAction((api, { content }) => importRows(api, kind, content), RELOADS);
 }

@@ -1,12 +1,17 @@
 import { useState } from 'react';
 
+import { getVehicleHistory } from '../../services/api/transfers.service';
 import { crashReporter } from '../../services/crash/crashReporter';
 import { deliverPdf } from '../../services/pdf/deliverPdf';
 import { recordReport } from '../../services/pdf/recordReport';
 import { thumbnailsOf } from '../../services/pdf/thumbnails';
 import { photosIn } from '../../utils/recordModel/blocks';
-import { showToast } from '../../utils/toast';
+import { faultModel, historyModel } from '../../utils/recordModel/history';
+import { showFailure, showToast } from '../../utils/toast';
+import useNow from '../common/useNow';
+import useRemoteAction from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
+import useSession from '../common/useSession';
 
 /** `exportPdf(model)` shares a model from utils/recordModel as a PDF. It shows its own failure. */
 export default function useExportPdf() {
@@ -27,4 +32,22 @@ export default function useExportPdf() {
   }
 
   return { exportPdf, isExporting };
+}
+
+/** The props of the button that exports a fault. */
+export function useFaultPdf(defect) {
+  const reader = { company: useSession().company, now: useNow() };
+  const { exportPdf, isExporting } = useExportPdf();
+  return { busy: isExporting, onPress: () => exportPdf(faultModel(defect, reader)) };
+}
+
+/** `exportHistory({from, to})` shares a vehicle's checks and faults on those dates as one PDF. */
+export function useHistoryPdf(vehicle) {
+  const reader = { company: useSession().company, now: useNow() };
+  const { exportPdf } = useExportPdf();
+  const exporting = useRemoteAction(
+    async (api, range) => exportPdf(historyModel(await getVehicleHistory(api, vehicle.id, range), range, reader)),
+    { onError: showFailure },
+  );
+  return { exportHistory: exporting.mutate, isExporting: exporting.isPending };
 }

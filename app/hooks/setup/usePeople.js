@@ -1,5 +1,6 @@
 import { numberSchema, spacedPhone } from '@prestart/domain';
 import { useMemo, useState } from 'react';
+
 import { useAllMembers, useInvites } from './useSetupReads';
 import { RESOURCE } from '../../constants/resources';
 import { createInvite, revokeInvite } from '../../services/api/invites.service';

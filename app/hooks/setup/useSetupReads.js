@@ -1,6 +1,7 @@
 import { templateFor } from '@prestart/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+
 import { RESOURCE } from '../../constants/resources';
 import { listInvites } from '../../services/api/invites.service';
 import { listMembers } from '../../services/api/members.service';

@@ -1,5 +1,6 @@
 import { STARTER_CHECKLISTS, templateFor } from '@prestart/domain';
 import { useState } from 'react';
+
 import useReplaceQuestion from './useReplaceQuestion';
 import { useAllTemplates, useSetupState } from './useSetupReads';
 import { RESOURCE } from '../../constants/resources';

@@ -1,6 +1,7 @@
 import { endReadingSchema, endsOf, formatReading, meterName, odometerWarning, trailersOn } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+
 import useMyShift from './useMyShift';
 import { elapsed } from '../../utils/durations';
 import { showToast } from '../../utils/toast';

@@ -2,6 +2,7 @@ import { templateFor } from '@prestart/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+
 import { selectAccount } from '../../redux/sessionSlice';
 import { templatesQuery, vehiclesQuery } from '../../services/reads/fleetQueries';
 import { fleetView } from '../../services/reads/fleetView';

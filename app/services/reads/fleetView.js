@@ -2,7 +2,7 @@ import { faultsWithReports, latestReading, trailersOn, vehicleCondition } from '
 
 import { isUnsentCritical } from '../../utils/isUnsent';
 
-/** A shift that ended before the vehicle's latest check, as one given a late reading may have, is old news. */
+/** A shift that ended before the vehicle's latest check, as one given a late reading may have, says nothing of it now. */
 const endedBeforeLastCheck = (endAt, vehicle) => Date.parse(endAt) < Date.parse(vehicle.last_checked_at);
 
 function readingsOf(prestarts, shifts) {
@@ -60,14 +60,14 @@ function mergeVehicle(vehicle, { defects, prestarts, shifts }, wasRefused) {
  * @param {{items: object[], seq: number}} snapshot `seq` is the local records' count when the list was asked for
  */
 export function fleetView(snapshot, localRecords, account) {
-  const news = (table) =>
+  const notInList = (table) =>
     Object.values(table).filter((entry) => entry.sent_seq == null || entry.sent_seq > snapshot.seq);
   const isMine = (entry) => entry.account === account;
-  const defects = news(localRecords.defects).filter(
+  const defects = notInList(localRecords.defects).filter(
     (defect) => defect.status !== 'resolved' && !defect.relayed && (isMine(defect) || defect.severity === 'critical'),
   );
-  const prestarts = news(localRecords.prestarts).filter(isMine);
-  const shifts = news(localRecords.shifts).filter(isMine);
+  const prestarts = notInList(localRecords.prestarts).filter(isMine);
+  const shifts = notInList(localRecords.shifts).filter(isMine);
   const refused = refusedSince(snapshot.seq, localRecords);
   const units = shifts.flatMap((shift) => [shift, ...shift.trailers]);
   const touched = new Set([...refused, ...[...defects, ...prestarts, ...units].map((entry) => entry.vehicle_id)]);

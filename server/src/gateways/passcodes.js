@@ -8,7 +8,7 @@ import { sendText } from './send.js';
 import { classifyNumber } from './strangers.js';
 
 /** Anyone can ask for a number's passcodes. Once they are used up it still gets one this often, not none all day. */
-const TRICKLE = HOUR;
+const CAPPED_INTERVAL = HOUR;
 
 const NETWORK_CAPPED = 'Too many codes were asked for from this network today. Try mobile data, or another network.';
 const SERVER_CAPPED = 'This server has sent all the codes that it may today. Try again tomorrow, or tell your admin.';
@@ -63,7 +63,7 @@ export function createPasscodeTexts({ db, clock, config, log, print = (line) => 
         throw problems.invalid({ phone: `Phone number must be from a country that this server texts: ${allowed}.` });
       }
       const now = clock.now();
-      const owedIn = lastSentAt ? (Date.parse(lastSentAt) + TRICKLE - now) / SECOND : Infinity;
+      const owedIn = lastSentAt ? (Date.parse(lastSentAt) + CAPPED_INTERVAL - now) / SECOND : Infinity;
       const kind = await classifyNumber(tx, config, { phone, askedBy }, now);
       const sender = { phone, address: networkOf(address), askedBy, ...kind, isOwed: owedIn <= 0 };
       const own = await spendAny(tx, ownPasscodes(sender), now);

@@ -3,7 +3,7 @@ import { DAY, toIso } from '#domain';
 // Anyone can sign up and create a company, so a company's texts count as strangers' until it is established. Anyone
 // can wait a week too, so even then it is trusted freely only with numbers that its people have proved to be theirs.
 
-const SETTLING_IN = 7 * DAY;
+const ESTABLISHED_AFTER = 7 * DAY;
 
 const itsOwn = (eb, table) => eb.selectFrom(`${table} as own`).whereRef('own.company_id', '=', 'companies.id');
 const itsMembers = (eb) => itsOwn(eb, 'members').where('own.active', '=', true);
@@ -16,7 +16,9 @@ function vouchedFor(eb, { signUp, ownerNumbers }) {
 }
 
 const inUse = (eb, now) =>
-  eb('companies.created_at', '<=', toIso(now - SETTLING_IN)).and(eb.exists(itsOwn(eb, 'prestarts').select('own.id')));
+  eb('companies.created_at', '<=', toIso(now - ESTABLISHED_AFTER)).and(
+    eb.exists(itsOwn(eb, 'prestarts').select('own.id')),
+  );
 
 /** A company is established after a week if it has a pre-start, and at once if the operator vouches for it. */
 const establishedCompanies = (db, config, now) =>

@@ -7,7 +7,7 @@ import { closeShiftsOf } from '../shifts/end.js';
 import { refuseIfCompanyFull, refuseIfInTooManyCompanies } from './capacity.js';
 import { revokeInvites } from './invites.js';
 import { moveMember, numberChangesIn } from './numberChanges.js';
-import { accountFor, detachLeavers, memberWithPhone, readMobile } from './numbers.js';
+import { accountFor, detachDeactivated, memberWithPhone, readMobile } from './numbers.js';
 import { findMember, selectMembers } from './queries.js';
 import { signOutMember } from './sessions.js';
 
@@ -62,7 +62,7 @@ async function reactivate(tx, deps, member) {
   const accountId = await accountFor(tx, member.phone, toIso(deps.clock.now()));
   // A sign-in that raced the deactivation may have left a token that it missed.
   await signOutMember(tx, deps, member.id, 'deactivated', member.deactivated_at);
-  await detachLeavers(tx, member.company_id, accountId);
+  await detachDeactivated(tx, member.company_id, accountId);
   const { signed_out_at } = holder;
   await update(tx, member, { active: true, deactivated_at: null, auth_uid: accountId, signed_out_at });
   await revokeInvites(tx, member.company_id, 'phone', member.phone);

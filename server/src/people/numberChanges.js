@@ -6,7 +6,7 @@ import { sendPasscode, tryPasscode } from '../auth/passcodes.js';
 import { problems } from '../core/problems.js';
 import { refuseIfInTooManyCompanies } from './capacity.js';
 import { revokeInvites } from './invites.js';
-import { accountFor, detachLeavers, memberWithPhone, provedAccountFor, readMobile } from './numbers.js';
+import { accountFor, detachDeactivated, memberWithPhone, provedAccountFor, readMobile } from './numbers.js';
 import { lockMembersOf } from './queries.js';
 
 const MOST_LISTED = 2000;
@@ -45,7 +45,7 @@ export async function moveMember(tx, member, { phone, by, now }) {
   const { id, company_id } = member;
   if ((await memberWithPhone(tx, company_id, phone))?.active) throw problems.alreadyMember();
   const accountId = await accountFor(tx, phone, now);
-  await detachLeavers(tx, company_id, accountId);
+  await detachDeactivated(tx, company_id, accountId);
   await tx
     .updateTable('members')
     .set({ phone, auth_uid: accountId, signed_out_at: now })

@@ -59,7 +59,7 @@ export const memberWithPhone = (db, companyId, phone) =>
     .executeTakeFirst();
 
 /** An account is one member of a company. Whoever left with its number keeps their records, but gives up the account. */
-export const detachLeavers = (tx, companyId, accountId) =>
+export const detachDeactivated = (tx, companyId, accountId) =>
   tx
     .updateTable('members')
     .set({ auth_uid: null })

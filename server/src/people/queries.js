@@ -6,7 +6,7 @@ import { problems } from '../core/problems.js';
 import { lockCompany } from '../db/locks.js';
 import { prepared } from '../db/prepared.js';
 import { refuseIfInTooManyCompanies } from './capacity.js';
-import { detachLeavers } from './numbers.js';
+import { detachDeactivated } from './numbers.js';
 
 const MEMBER_COLUMNS = [
   ...['id', 'company_id', 'auth_uid', 'phone', 'display_name', 'role', 'active', 'notify_fault', 'notify_shift'],
@@ -88,7 +88,7 @@ export async function joinCompany(tx, caller, { companyId, role, name, now, sign
     created_at: toIso(now),
     signed_out_at,
   };
-  await detachLeavers(tx, companyId, caller.accountId);
+  await detachDeactivated(tx, companyId, caller.accountId);
   await tx.insertInto('members').values(member).execute();
   await tx.updateTable('accounts').set({ company_deleted_at: null }).where('id', '=', caller.accountId).execute();
   await refuseIfInTooManyCompanies(tx, caller.accountId);

@@ -5,7 +5,7 @@ import { matchingVehicles } from '../../utils/search';
 import { useAllTemplates, useAllVehicles } from '../setup/useSetupReads';
 
 /** The admin's vehicles by registration, active ones first, narrowed by a search. */
-export default function useVehicleList() {
+export default function useVehicles() {
   const query = useAllVehicles();
   const templates = useAllTemplates().data;
   const [search, setSearch] = useState('');
