@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { needsResponse, toIso } from '#domain';
 
 import { prepared } from '../db/prepared.js';
@@ -115,6 +117,10 @@ async function asOfNow(db, id, dueBy) {
  */
 export async function currentAlerts(db, { alert_ids }, dueBy) {
   const alerts = [];
-  for (const id of alert_ids) alerts.push(await asOfNow(db, id, dueBy));
+  for (const id of alert_ids) {
+    // One text can stand for hundreds of faults, and SQLite's reads would give no other request a turn.
+    if (alerts.length > 0) await nextTurn();
+    alerts.push(await asOfNow(db, id, dueBy));
+  }
   return alerts.filter(Boolean);
 }

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND, backoffMs } from '#domain';
 
-import { limitEach } from '../core/turns.js';
+import { limitEach } from '../core/queues.js';
 import { asProblem, isLockFailure } from './errors.js';
 import { loadMigrations, migrate } from './migrate.js';
 import { bytesOf } from './sizes.js';

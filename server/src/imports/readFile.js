@@ -3,7 +3,7 @@ import { Piscina } from 'piscina';
 import { SECOND } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { fairQueue } from '../core/turns.js';
+import { fairQueue } from '../core/queues.js';
 
 const LONGEST = 15 * SECOND;
 const TOO_MUCH = 'This file takes too much to read. Copy its rows to a new sheet, or save it as CSV UTF-8.';

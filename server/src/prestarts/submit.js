@@ -1,17 +1,13 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { isDelayed, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { fairQueue } from '../core/turns.js';
+import { fairQueue } from '../core/queues.js';
 import { inCompany } from '../db/locks.js';
 import { createOnce } from '../http/idempotency.js';
 import { findPrestart } from '../records/prestarts.js';
 import { isLargeCheck, readCheck } from './body.js';
 import { withOutcome } from './queries.js';
 import { readContexts, storeSubmits } from './store.js';
-
-const LARGE_CHECK_PAUSE = 25;
 
 const submitAlone = ({ db, alerts }, submission) =>
   inCompany(db, submission.ids.company_id, async (tx) => {
@@ -40,9 +36,7 @@ async function submit(deps, caller, body) {
 
 const largeChecks = fairQueue();
 
-/** One at a time, and each after a pause in which everyone else's requests are served. */
-const submitInTurn = (deps, caller, body) =>
-  largeChecks(caller.company.id, () => sleep(LARGE_CHECK_PAUSE).then(() => submit(deps, caller, body)));
+const submitInTurn = (deps, caller, body) => largeChecks(caller.company.id, () => submit(deps, caller, body));
 
 /** @param {object} deps with `findVersion` from publishedVersions, and `submitInBatch` from batchSubmits */
 export const submitPrestart = (deps, caller, body) =>

@@ -8,7 +8,7 @@ import { mixed, object, string } from 'yup';
 import { LIMITS } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { fairQueue } from '../core/turns.js';
+import { fairQueue } from '../core/queues.js';
 import { readForm } from '../http/forms.js';
 import { WRITE_ID } from '../http/jsonSchemas.js';
 
@@ -65,13 +65,16 @@ async function receive(request, file) {
   return form;
 }
 
+/** Each photo is read into the same memory in its turn, since buffers that await collection add up. */
+let photoMemory;
+
 async function contentsOf(file) {
-  const bytes = Buffer.allocUnsafe((await file.stat()).size);
-  await file.read(bytes, { position: 0 });
-  return bytes;
+  photoMemory ??= Buffer.allocUnsafe(LIMITS.photoBytes);
+  const { bytesRead } = await file.read(photoMemory, { position: 0 });
+  return photoMemory.subarray(0, bytesRead);
 }
 
-/** Receives a photo's form, and runs `work({client_id, photo})` when its turn comes. */
+/** Receives a photo's form, and runs `work({client_id, photo})` when its turn comes. It must not keep `photo`. */
 export async function withUpload(request, work) {
   const companyId = request.caller.company.id;
   refuseIfBusy(companyId);

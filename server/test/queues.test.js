@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { fairQueue } from '../src/core/turns.js';
+import { fairQueue } from '../src/core/queues.js';
 import { startFleet } from './support/fleet.js';
 import { photoForm } from './support/photos.js';
 

@@ -1,0 +1,44 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import pLimit from 'p-limit';
+
+/**
+ * Lets so many pieces of work run at once for each key, and queues the rest in order.
+ * @returns {<T>(key: string, work: () => Promise<T>) => Promise<T>}
+ */
+export function limitEach(atOnce) {
+  const queues = new Map();
+  return async (key, work) => {
+    const queue = queues.get(key) ?? { run: pLimit(atOnce), size: 0 };
+    queues.set(key, queue);
+    queue.size += 1;
+    try {
+      return await queue.run(work);
+    } finally {
+      queue.size -= 1;
+      if (queue.size === 0) queues.delete(key);
+    }
+  };
+}
+
+const LONGEST_REST_MS = 1000;
+
+/**
+ * Runs heavy work one piece at a time. Companies take turns, so one's backlog delays another by one piece at most. After
+ * each piece, the server's thread is left to other requests for as long as it was kept busy.
+ */
+export function fairQueue() {
+  const [ofCompany, ofServer] = [limitEach(1), pLimit(1)];
+  let restUntil = 0;
+
+  async function afterRest(work) {
+    if (restUntil > performance.now()) await sleep(restUntil - performance.now());
+    const before = performance.eventLoopUtilization();
+    try {
+      return await work();
+    } finally {
+      restUntil = performance.now() + Math.min(performance.eventLoopUtilization(before).active, LONGEST_REST_MS);
+    }
+  }
+  return (companyId, work) => ofCompany(companyId, () => ofServer(afterRest, work));
+}
