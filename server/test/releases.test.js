@@ -35,6 +35,9 @@ for (const name of readdirSync(FIXTURES).filter((file) => file.endsWith('.json.g
     const owner = clientOf(server, release.token);
     assert.deepEqual(cutTo(release.answers, await readCompany(owner)), release.answers);
 
+    const { stored_bytes } = await server.db.selectFrom('companies').select('stored_bytes').executeTakeFirst();
+    assert.ok(stored_bytes > 10_000 && stored_bytes < 100_000, 'What it holds counts against its quota.');
+
     for (const group of ['faults', 'shifts']) {
       const expected = (await owner.get('/alerts')).items.filter((alert) => alert.group === group);
       assert.deepEqual((await owner.get(`/alerts?group=${group}`)).items, expected);

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
 import { test } from 'node:test';
 
 import { DAY } from '#domain';
@@ -92,4 +94,31 @@ test('near a full disk, photos and points wait while checks are stored, and owne
   await setReserve(0);
   assert.deepEqual([await warning(), (await server.anyone.get('/health')).disk], [undefined, undefined]);
   assert.deepEqual([(await photo()).status, (await points()).body.stored], [201, 1]);
+});
+
+test('ordinary checks, photos and points all count against the quota', async (t) => {
+  const { server, kim, van, submit, photo, points } = await working(await startFleet(t));
+  async function stored() {
+    await server.jobs.runNow();
+    return (await server.db.selectFrom('companies').select('stored_bytes').executeTakeFirst()).stored_bytes;
+  }
+  for (const write of [() => submit(kim, { vehicle: van }), photo, points]) {
+    const before = await stored();
+    await write();
+    assert.ok((await stored()) > before + 500);
+  }
+});
+
+test('a full disk fails /health, and what is stored can still be read', async (t) => {
+  const { server, owner } = await startFleet(t, { env: { LOG_LEVEL: 'silent' }, onDisk: true });
+  server.config.storage.databaseDisk = 1;
+  const statfs = t.mock.method(fs, 'statfsSync', () => ({ bsize: 4096, blocks: 1e6, bavail: 0 }));
+  syncBuiltinESMExports();
+  await server.jobs.runNow();
+  statfs.mock.restore();
+  syncBuiltinESMExports();
+
+  const { status, body } = await server.anyone.try.get('/health');
+  assert.deepEqual([status, body.ok, body.disk], [507, false, 'full']);
+  assert.equal((await owner.get('/dashboard')).storage_warning.reason, 'disk_low');
 });
