@@ -61,6 +61,8 @@ const IMPORT_ORDER = {
 
 const withoutGlobals = (names) => Object.fromEntries(Object.keys(names).map((name) => [name, 'off']));
 
+const REACT_RULES = expo.flatMap(({ rules = {} }) => Object.keys(rules)).filter((name) => name.startsWith('react'));
+
 export default defineConfig([
   globalIgnores(['app/dist*', 'app/.expo', 'app/ios', 'app/android', 'data']),
   expo,
@@ -74,6 +76,11 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    // React's rules are the slowest, and only the app has components.
+    ignores: ['app/**'],
+    rules: Object.fromEntries(REACT_RULES.map((name) => [name, 'off'])),
   },
   {
     files: ['server/**', 'domain/**', 'scripts/**'],

@@ -1,4 +1,5 @@
 // Installs the packages unless those of the lockfile are already there. It needs nothing but Node.
+// Usage: node scripts/install.js [--no-sqlite], which leaves building SQLite to a later run.
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -31,7 +32,7 @@ if (!isInstalled()) {
   console.error('Installing packages.');
   npm('ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund');
 }
-if (!sqliteLoads()) {
+if (!process.argv.includes('--no-sqlite') && !sqliteLoads()) {
   console.error('Building SQLite. Where no binary can be downloaded, this takes a minute or two.');
   npm('rebuild', 'better-sqlite3');
 }

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { ROOT } from './run.js';
+import { LARGER_HEAP, ROOT } from './run.js';
 
 /** The test files directly in these folders of the checkout. Node 20's runner takes no patterns. */
 export const testsIn = (folders, ending = '.test.js') =>
@@ -20,7 +20,7 @@ export const asNamed = (args) => ['--test', '--test-reporter=spec', '--test-conc
 
 /** A failure sets this process's exit code. */
 export function runNodeTests(args, env) {
-  const { status } = spawnSync(process.execPath, args, {
+  const { status } = spawnSync(process.execPath, [LARGER_HEAP, ...args], {
     cwd: ROOT,
     stdio: 'inherit',
     env: { ...process.env, ...env },

@@ -3,6 +3,9 @@ import { resolve } from 'node:path';
 
 export const ROOT = resolve(import.meta.dirname, '../..');
 
+/** Node's option for bundlers and tests, whose short-lived garbage V8's default has them collect too often. */
+export const LARGER_HEAP = '--max-semi-space-size=64';
+
 /** Runs a command in the checkout with its output shown, and throws unless it succeeds. */
 export function run(command, args, { env, ...options } = {}) {
   const { error, status, signal, stdout } = spawnSync(command, args, {

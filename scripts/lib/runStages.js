@@ -3,13 +3,11 @@ import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { stripVTControlCharacters } from 'node:util';
 
-import { ROOT } from './run.js';
+import { LARGER_HEAP, ROOT } from './run.js';
 
 /** One more than the cores, since every stage also waits for timers, sockets and the disk. */
 const AT_ONCE = Number(process.env.STAGES_AT_ONCE ?? Math.min(availableParallelism() + 1, 8));
 const LONGEST_STAGE_MS = 20 * 60_000;
-/** Bundlers and renderers make much short-lived garbage, which V8's default has them collect too often. */
-const ROOMY_HEAP = '--max-semi-space-size=64';
 
 const sumOf = (text, pattern) => [...text.matchAll(pattern)].reduce((sum, [, count]) => sum + Number(count), 0);
 
@@ -24,7 +22,7 @@ function countResults(output, isOk) {
 async function runStage({ name, args, cwd = ROOT, env }) {
   const started = performance.now();
   const options = { cwd, env: { ...process.env, ...env }, stdio: ['ignore', 'pipe', 'pipe'] };
-  const child = spawn(process.execPath, [ROOMY_HEAP, ...args], { ...options, timeout: LONGEST_STAGE_MS });
+  const child = spawn(process.execPath, [LARGER_HEAP, ...args], { ...options, timeout: LONGEST_STAGE_MS });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
   const [status, signal] = await once(child, 'close');

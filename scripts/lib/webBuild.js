@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
 
 import { writeIconFont } from './iconFont.js';
-import { ROOT, run } from './run.js';
+import { LARGER_HEAP, ROOT, run } from './run.js';
 import { writeServiceWorker } from './webFiles.js';
 
 const APP = join(ROOT, 'app');
@@ -29,7 +29,7 @@ function sourceFingerprint() {
 /** Runs `expo export` with no call to Expo's servers. */
 export function expoExport(args, env) {
   const cli = createRequire(join(APP, 'package.json')).resolve('expo/bin/cli');
-  run(process.execPath, [cli, 'export', ...args], {
+  run(process.execPath, [LARGER_HEAP, cli, 'export', ...args], {
     cwd: APP,
     // Progress goes to stderr, so that `npm pack` still prints only its tarball's name.
     stdio: ['ignore', 2, 2],
