@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { fairQueue } from '../src/core/queues.js';
 import { startFleet } from './support/fleet.js';
-import { photoForm } from './support/photos.js';
+import { photoForm, smallJpeg } from './support/photos.js';
 
 test('heavy work runs one piece at a time, and a company’s backlog delays another by one piece', async () => {
   const [inTurn, events] = [fairQueue(), []];
@@ -29,4 +31,28 @@ test('photos that arrive together all wait their turn, and are stored', async (t
   await Promise.all(uploads);
   const counts = (await owner.get('/defects')).items.map(({ photo_paths }) => photo_paths.length);
   assert.deepEqual(counts, [4, 4, 4]);
+});
+
+test('large uploads that are abandoned, part-way or before their turn, give up their places', async (t) => {
+  const { server, sam, submit } = await startFleet(t);
+  const path = `/defects/${(await submit(sam, { faults: { Mirrors: 'minor' } })).defects[0].id}/photos`;
+  const headers = {
+    authorization: `Bearer ${sam.token}`,
+    'content-type': 'multipart/form-data; boundary=edge',
+    'content-length': 5e6,
+  };
+  const uploads = [];
+  while (uploads.length < 4) {
+    const upload = request(server.url + path, { method: 'POST', headers, agent: false }).on('error', () => {});
+    upload.write('--edge\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\nThe start');
+    const [received] = await once(server.app.server, 'request');
+    uploads.unshift({ upload, received });
+  }
+  await sam.post(path, photoForm());
+  for (const { upload, received } of uploads) {
+    upload.destroy();
+    await new Promise((resolve) => received.once('close', resolve));
+  }
+  const { photo_paths } = await sam.post(path, photoForm(Buffer.concat([smallJpeg, Buffer.alloc(3e6)])));
+  assert.equal(photo_paths.length, 2);
 });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import fc from 'fast-check';
@@ -117,6 +118,15 @@ test('only the faults that a text had room for are recorded as texted', async (t
     (await owner.get(`/defects/${id}`)).timeline.some((step) => step.detail === 'text');
   assert.deepEqual(await Promise.all(defects.map(wasTexted)), [true, true, false]);
   assert.match(text, /Critical: Mirrors.*\nCritical: Tyres.*\nSam Lee[^]*\nAnd 1 more in the app$/);
+});
+
+test('a text for very many faults leads with the worst, and does not claim to count them all', async (t) => {
+  const { sam, check, texts, pass } = await startAlerting(t);
+  const body = check({ faults: { Mirrors: 'minor', Brakes: 'critical' }, shift: null });
+  body.answers[0].faults = Array.from({ length: 40 }, () => ({ ...body.answers[0].fault, client_id: randomUUID() }));
+  await sam.post('/prestarts', body);
+  await pass(10 * SECOND);
+  assert.match(wordsIn(texts)[0], /^.*\nCritical: Brakes[^]*\nAnd at least \d+ more in the app$/);
 });
 
 test('any text is within 3 segments, or 5 in another script, with its title, number and link whole', () => {

@@ -118,7 +118,7 @@ async function asOfNow(db, id, dueBy) {
 export async function currentAlerts(db, { alert_ids }, dueBy) {
   const alerts = [];
   for (const id of alert_ids) {
-    // One text can stand for hundreds of faults, and SQLite's reads would give no other request a turn.
+    // One text can stand for dozens of faults, and SQLite's reads would give no other request a turn.
     if (alerts.length > 0) await nextTurn();
     alerts.push(await asOfNow(db, id, dueBy));
   }

@@ -12,6 +12,9 @@ const CAPPED = { problem: 'reached a daily limit', isCapped: true };
 /** A failure that may have sent the text counts against the caps, so a long run of them slows down to spare the day's. */
 const DOUBTFUL = { afterTries: 12, waitMs: 30 * MINUTE };
 
+/** A text stands for only the worst of a cause's faults, as each is read again before it is sent. */
+const MOST_ALERTS = 30;
+
 const isTest = (alert) => alert.kind === 'test';
 const worstFirst = (a, b) => severityRank(b.severity) - severityRank(a.severity);
 const isWanted = (alert) => isTest(alert) || severityRank(alert.severity) >= severityRank(alert.text_min_severity);
@@ -38,7 +41,8 @@ export function textRoute({ db, clock, config, log }, raise) {
     const now = clock.now();
     const allowances = await inCompany(db, worst.company_id, (tx) => pay(tx, worst, now));
     if (!allowances) return CAPPED;
-    const { text, carried } = textFor(alerts, { now, publicUrl: config.publicUrl });
+    const mayBeMore = delivery.alert_ids.length === MOST_ALERTS;
+    const { text, carried } = textFor(alerts, { now, publicUrl: config.publicUrl, mayBeMore });
     const outcome = await sendText(config.sms, worst.phone, text, clock);
     // Otherwise an outage would use up the day's texts, and none would go when it ended.
     if (!outcome.mayHaveSent) await db.transact((tx) => refund(tx, allowances, now));
@@ -56,7 +60,7 @@ export function textRoute({ db, clock, config, log }, raise) {
       targets: (tx, memberIds) => memberIds.map((member_id) => ({ member_id, token_id: null })),
       batches(alerts) {
         const texted = alerts.filter((alert) => isTest(alert) || asksForResponse(alert));
-        return texted.length > 0 ? [texted] : [];
+        return texted.length > 0 ? [texted.sort(worstFirst).slice(0, MOST_ALERTS)] : [];
       },
       send,
     }

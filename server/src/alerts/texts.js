@@ -41,7 +41,7 @@ function frameOf({ title, report }, now) {
   return { title: plain(title), below: below.filter(Boolean).map(plain) };
 }
 
-function layOut(alerts, { count, longestBody, now, link }) {
+function layOut(alerts, { count, longestBody, now, link, mayBeMore }) {
   const blocks = [];
   for (const alert of alerts.slice(0, count)) {
     const frame = frameOf(alert, now);
@@ -51,7 +51,9 @@ function layOut(alerts, { count, longestBody, now, link }) {
   }
   const lines = blocks.flatMap(({ title, bodies, below }, index) => [title, ...bodies, ...below, index === 0 && link]);
   const left = alerts.length - count;
-  return [...lines, left > 0 && `And ${left} more in the app`].filter(Boolean).join('\n');
+  return [...lines, left > 0 && `And ${mayBeMore ? 'at least ' : ''}${left} more in the app`]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** The largest of `least` to `most` that passes `test`, or `least` if none does. */
@@ -65,10 +67,10 @@ function largest(least, most, test) {
  * One text for several alerts, given worst first. Only descriptions are ever cut, and the link opens the worst.
  * @returns {{text: string, carried: object[]}} `carried` are the alerts that it has room for
  */
-export function textFor(alerts, { now, publicUrl }) {
+export function textFor(alerts, { now, publicUrl, mayBeMore }) {
   const [{ root_defect_id: id }] = alerts;
   const link = publicUrl && id && `${publicUrl}/app/defects/${id}`;
-  const textOf = (count, longestBody) => layOut(alerts, { count, longestBody, now, link });
+  const textOf = (count, longestBody) => layOut(alerts, { count, longestBody, now, link, mayBeMore });
   const count = largest(1, Math.min(alerts.length, MOST_FAULTS), (each) => fits(textOf(each, SHORTEST_BODY)));
   const least = fits(textOf(count, SHORTEST_BODY)) ? SHORTEST_BODY : 'Critical: ...'.length;
   const longestBody = largest(least, LONGEST_TEXT, (each) => fits(textOf(count, each)));

@@ -8,7 +8,7 @@ import { mixed, object, string } from 'yup';
 import { LIMITS } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { fairQueue } from '../core/queues.js';
+import { fairQueue, limitEach } from '../core/queues.js';
 import { readForm } from '../http/forms.js';
 import { WRITE_ID } from '../http/jsonSchemas.js';
 
@@ -26,6 +26,9 @@ export const uploadSchema = object({
 export const UPLOAD_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 8, fieldSize: 1024 };
 
 const inTurn = fairQueue();
+/** Larger than the app ever sends. A company's are read two at a time, and the rest wait in their connections. */
+const LARGE_UPLOAD = 2e6;
+const largeUploads = limitEach(2);
 const waiting = new Set();
 
 /** It has no name, so not even a crash leaves it behind. */
@@ -54,6 +57,8 @@ function uploadProblem(error) {
 async function receive(request, file) {
   const form = { fields: {}, fileField: null };
   try {
+    // The parser would wait for ever on a client that left before its turn.
+    if (request.raw.destroyed) throw new Error('The upload was abandoned.');
     for await (const part of request.parts()) {
       if (part.file) await file.writeFile(part.file).then(() => (form.fileField = part.fieldname));
       else form.fields[part.fieldname] = part.value;
@@ -74,21 +79,25 @@ async function contentsOf(file) {
   return photoMemory.subarray(0, bytesRead);
 }
 
-/** Receives a photo's form, and runs `work({client_id, photo})` when its turn comes. It must not keep `photo`. */
-export async function withUpload(request, work) {
-  const companyId = request.caller.company.id;
-  refuseIfBusy(companyId);
+async function receiveAndWait(request, upload, work) {
+  refuseIfBusy(upload.companyId);
   const file = await temporaryFile();
-  const declared = Number(request.headers['content-length'] ?? Infinity);
-  const upload = { companyId, bytes: Math.min(declared, LIMITS.photoBytes) };
   waiting.add(upload);
   try {
     const { fields, fileField } = await receive(request, file);
-    return await inTurn(companyId, async () =>
+    return await inTurn(upload.companyId, async () =>
       work(readForm(uploadSchema, { ...fields, ...(fileField && { [fileField]: await contentsOf(file) }) })),
     );
   } finally {
     waiting.delete(upload);
     await file.close();
   }
+}
+
+/** Receives a photo's form, and runs `work({client_id, photo})` when its turn comes. It must not keep `photo`. */
+export function withUpload(request, work) {
+  const declared = Number(request.headers['content-length'] ?? 0);
+  const upload = { companyId: request.caller.company.id, bytes: Math.min(declared || Infinity, LIMITS.photoBytes) };
+  const run = () => receiveAndWait(request, upload, work);
+  return declared > LARGE_UPLOAD ? largeUploads(upload.companyId, run) : run();
 }
