@@ -6,6 +6,7 @@ import HistoryExport from '../components/VehicleDetail/HistoryExport';
 import VehicleHistory from '../components/VehicleDetail/VehicleHistory';
 import VehicleSummary from '../components/VehicleDetail/VehicleSummary';
 import useVehicleDetail from '../hooks/faults/useVehicleDetail';
+import { driveOrTow } from '../utils/combination';
 
 const unresolved = () => 'Unresolved faults';
 
@@ -25,8 +26,8 @@ export default function VehicleDetail({ route: { params } }) {
               {vehicle.condition === 'unfit' && (
                 <Notice
                   tone="error"
-                  title="Unfit to drive"
-                  message="No shift can start on it until every Critical fault is resolved."
+                  title={`Unfit to ${driveOrTow(vehicle)}`}
+                  message="It can't go on a shift until every Critical fault is resolved."
                 />
               )}
               <ReportFault vehicle={vehicle} />

@@ -3,6 +3,10 @@ import { isUnderWay, startRefusal } from './shifts.js';
 
 export const MOST_TRAILERS = 4;
 
+/** "Semi-trailer" and "Dolly" are towed, and "Truck and trailer" is not. */
+export const soundsTowed = (type) =>
+  /(trailer|dolly)$/i.test(type) && !/[+&/]|\b(and|with|truck|tractor)\b/i.test(type);
+
 /**
  * Why a trailer's pre-start can't join a shift, or null: a key of SHIFT_REFUSALS.
  * @param {object} start as for startRefusal, about the trailer. Its `prestart` has `vehicle_id` and `towed`.

@@ -23,6 +23,7 @@ scenario(
     await sam.tap('Report fault');
     await sam.see(/don't tow TRL1 any further/);
     await office.see('Fault: TRL1');
+    await office.see(/^Shift · Sam Lee.*TRL1: Unfit/);
     await endShift(sam, 1100);
 
     const kim = await driverPhone(world, await world.api.member(fleet.owner, { name: 'Kim Ray' }));
@@ -41,6 +42,7 @@ scenario(
     await kim.tap('Done');
 
     await office.tap(/^Not acknowledged · Trailer brakes lock on/);
+    await office.see('TRL1 is unfit to tow');
     await office.tap('Resolve');
     await office.fill('Resolution note', 'New brake valve');
     await office.tap('Mark resolved');

@@ -51,6 +51,13 @@ scenario(
   },
 );
 
+scenario("an unfit truck's driver is told what becomes of the trailers' answers", async (world) => {
+  const phone = await driverPhone(world, (await fleetWithTrailers(world.api)).driver);
+  await beginWithTrailers(phone, 'TRL1');
+  await fail(phone, 'Brakes', { severity: 'Critical', description: 'No pedal' });
+  await phone.see('Report now also sends the trailers’ faults, but not their passes.');
+});
+
 scenario('on the road the sheet asks which unit, and only that one is unfit', async (world) => {
   const fleet = await fleetWithTrailers(world.api);
   await startTowing(world.api, fleet, fleet.trailers.slice(0, 2));

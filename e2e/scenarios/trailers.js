@@ -31,7 +31,7 @@ scenario("yesterday's truck and two trailers take at most items + sections + 7 t
     await passTrailer(phone);
   }
   await phone.tap('Submit');
-  await phone.see(/Drive safely/);
+  await phone.see('ABC123 + TRL1 + TRL2 passed. Drive safely.');
   await phone.tap('Done');
   await phone.see('ABC123 + TRL1 + TRL2');
   assert.ok(phone.taps <= ITEMS.length + 2 * TRAILER_ITEMS.length + 3 + 7, `${phone.taps} taps`);
@@ -39,6 +39,9 @@ scenario("yesterday's truck and two trailers take at most items + sections + 7 t
   const office = await officePhone(world, fleet.owner);
   await office.see('Sam Lee started shift on ABC123, towing TRL1 and TRL2');
   await office.see(/^Shift · Sam Lee, ABC123 \+ TRL1 \+ TRL2/);
+  await office.tap(/^Vehicle · TRL1/);
+  await office.see('Behind');
+  await office.back();
   await openList(office, 'Shifts');
   await office.see(/^Shift · ABC123 \+ TRL1 \+ TRL2/, { times: 2 });
 });

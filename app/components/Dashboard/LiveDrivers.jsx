@@ -8,11 +8,14 @@ import { SPACE } from '../../constants/tokens';
 import useCompanyTime from '../../hooks/common/useCompanyTime';
 import useNow from '../../hooks/common/useNow';
 import useShowMore from '../../hooks/common/useShowMore';
+import { useAllVehicles } from '../../hooks/setup/useSetupReads';
 import { counted } from '../../utils/counted';
 import { ago } from '../../utils/durations';
 import { NothingHere, Panel } from '../common';
 import FleetMap, { positionTone } from '../Map/FleetMap';
 import RecordRow from '../RecordLists/RecordRow';
+
+const UNFIT = statusLook('condition', 'unfit');
 
 function whereabouts({ position, location_available }, now) {
   if (position)
@@ -21,11 +24,18 @@ function whereabouts({ position, location_available }, now) {
   return { icon: 'location-outline', label: 'No position yet' };
 }
 
+/** A mark for each unit of a driver's combination that is unfit now. */
+const unfitMarks = (driver, vehicles) =>
+  [driver, ...driver.trailers]
+    .filter(({ vehicle_id }) => vehicles.some(({ id, condition }) => id === vehicle_id && condition === 'unfit'))
+    .map(({ registration }) => ({ ...UNFIT, label: `${registration}: ${UNFIT.label}` }));
+
 /** Who is driving, on the map and as a list that still works when the map doesn't. The list starts with the `first` few. */
 export default function LiveDrivers({ drivers, first }) {
   const navigation = useNavigation();
   const { time } = useCompanyTime();
   const now = useNow();
+  const vehicles = useAllVehicles().data ?? [];
   const { shown, showMore } = useShowMore(drivers, first);
   const open = (driver) => navigation.navigate('RecordDetail', { shiftId: driver.shift_id });
 
@@ -58,7 +68,11 @@ export default function LiveDrivers({ drivers, first }) {
           tone="accent"
           title={driver.driver_name}
           details={[combinationName([driver, ...driver.trailers]), `since ${time(driver.start_at)}`]}
-          marks={[whereabouts(driver, now), ...driver.flags.map((flag) => statusLook('flag', flag))]}
+          marks={[
+            ...unfitMarks(driver, vehicles),
+            whereabouts(driver, now),
+            ...driver.flags.map((flag) => statusLook('flag', flag)),
+          ]}
           onPress={() => open(driver)}
         />
       ))}

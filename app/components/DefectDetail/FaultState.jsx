@@ -2,6 +2,8 @@ import { calendarDay, OUTCOME_LABELS, stepTitle } from '@prestart/domain';
 
 import { SPACE } from '../../constants/tokens';
 import { useWhen } from '../../hooks/common/useCompanyTime';
+import { useVehicle } from '../../hooks/vehicles/useFleet';
+import { driveOrTow } from '../../utils/combination';
 import { AppText, Notice, Stack } from '../common';
 
 export const RETURNS_TO_SERVICE = 'Resolving this fault returns the vehicle to service.';
@@ -61,6 +63,7 @@ function Response({ defect }) {
 
 /** Who has a fault in hand, and what it means for the vehicle. `forAdmin` adds what resolving it would do. */
 export default function FaultState({ defect, forAdmin }) {
+  const vehicle = useVehicle(defect.vehicle_id);
   if (defect.status === 'resolved') return <Resolution defect={defect} />;
   return (
     <>
@@ -68,7 +71,7 @@ export default function FaultState({ defect, forAdmin }) {
         <Notice
           tone="error"
           icon="hand-left"
-          title={`${defect.current_registration} is unfit to drive`}
+          title={`${defect.current_registration} is unfit to ${driveOrTow(vehicle)}`}
           message={defect.returns_to_service ? RETURNS_TO_SERVICE : OTHER_CRITICALS}
         />
       )}

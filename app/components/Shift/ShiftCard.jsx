@@ -19,13 +19,16 @@ function Elapsed({ since }) {
 export default function ShiftCard({ shift, action, children }) {
   const { time } = useCompanyTime();
   return (
-    <Panel icon="truck" tone="accent" title={shiftCombination(shift)} subtitle={shift.vehicle_name} action={action}>
-      <Stack gap="xs">
-        <AppText variant="small" color="muted">
-          On shift since {time(shift.start_at)}
-        </AppText>
-        <Elapsed since={shift.start_at} />
-      </Stack>
+    <Panel icon="truck" tone="accent" title={shiftCombination(shift)} subtitle={shift.vehicle_name}>
+      <Row wrap spread>
+        <Stack gap="xs">
+          <AppText variant="small" color="muted">
+            On shift since {time(shift.start_at)}
+          </AppText>
+          <Elapsed since={shift.start_at} />
+        </Stack>
+        {action}
+      </Row>
       <Row wrap gap="xs">
         <TrackingBadge shift={shift} />
         {shift.started_offline && shift.sync !== 'sent' && (

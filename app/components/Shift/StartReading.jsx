@@ -1,4 +1,4 @@
-import { formatReading, meterName, meterUnit } from '@prestart/domain';
+import { formatReading, meterName } from '@prestart/domain';
 
 import ReadingField from './ReadingField';
 import { useOdometerDoubt } from '../../hooks/shifts/useOdometer';
@@ -8,7 +8,6 @@ import { Notice } from '../common';
 export default function StartReading({ form, vehicle, autoFocus }) {
   const { last_odometer: last, meter } = vehicle ?? {};
   const doubt = useOdometerDoubt(form.values.odometer, last, meter);
-  const first = `No reading${meterUnit(meter) ? ` in ${meterUnit(meter)}` : ''} has been recorded yet.`;
   return (
     <>
       <ReadingField
@@ -17,7 +16,9 @@ export default function StartReading({ form, vehicle, autoFocus }) {
         name="odometer"
         meter={meter}
         label={meterName(meter)}
-        hint={last == null ? first : `Last reading: ${formatReading(last, meter)}`}
+        hint={
+          last == null ? 'This is the first reading from this meter.' : `Last reading: ${formatReading(last, meter)}`
+        }
       />
       {doubt && !form.errorOf('odometer') && <Notice tone="warning" title="Check the reading" message={doubt} />}
     </>

@@ -14,6 +14,8 @@ const HAPTICS = {
   error: Haptics.NotificationFeedbackType.Error,
 };
 
+const oldestFirst = (a, b) => Date.parse(a.submitted_at) - Date.parse(b.submitted_at);
+
 /** A filed run as it stands now, which keeps changing as the server answers. `checks` has the truck's first. */
 export default function useOutcome(id) {
   const { prestarts, shifts } = useLocalRecords();
@@ -21,7 +23,7 @@ export default function useOutcome(id) {
   const myFaults = useMyFaults();
   const { canStart, start } = useStartShift();
 
-  const run = prestarts.filter((prestart) => prestart.id === id || prestart.run_id === id).reverse();
+  const run = prestarts.filter((prestart) => prestart.id === id || prestart.run_id === id).sort(oldestFirst);
   const defects = myFaults.filter((defect) => defect.item_id && run.some((check) => check.id === defect.prestart_id));
   const shift = shifts.find((record) => record.prestart_id === id || record.id === run[0]?.joins?.shift_id);
   const detailed = run.map((prestart) => {

@@ -1,4 +1,4 @@
-import { templateFor, vehicleSchema, STARTER_CHECKLISTS, typeKey } from '@prestart/domain';
+import { soundsTowed, templateFor, vehicleSchema, STARTER_CHECKLISTS, typeKey } from '@prestart/domain';
 
 import { useMemo, useState } from 'react';
 import { RESOURCE } from '../../constants/resources';
@@ -92,11 +92,9 @@ export default function useVehicleForm(vehicle) {
       setFollowsType(false);
       form.setValues({ ...form.values, ...towedValues(towed) });
     },
-    /** A new vehicle is towed if its type is Trailer or that of another towed one, until the admin says otherwise. */
+    /** A new vehicle is towed if its type sounds so, until the admin says otherwise. */
     setType(type) {
-      const towed = [{ type: 'Trailer', towed: true }, ...vehicles].some(
-        (other) => other.towed && other.type && typeKey(other.type) === typeKey(type),
-      );
+      const towed = soundsTowed(type.trim());
       form.setValues({ ...form.values, type, ...(followsType && towed !== form.values.towed && towedValues(towed)) });
     },
     setArchived,

@@ -6,6 +6,7 @@ import {
   plainDigits,
   registrationKey,
   SEVERITIES,
+  soundsTowed,
   templateItemSchema,
   toE164,
   vehicleSchema,
@@ -34,9 +35,6 @@ const METERS = [
   ['hours', list('hours, h, hr, hrs')],
   ['none', list('none, no')],
 ];
-
-/** "Semi-trailer" and "Dolly" are towed, and "Truck and trailer" is not. */
-const soundsTowed = (type) => /(trailer|dolly)$/i.test(type) && !/[+&/]|\b(and|with|truck|tractor)\b/i.test(type);
 
 const looksLikePlate = (text) => /^[\p{L}\p{N} -]{2,10}$/u.test(text) && /\p{N}/u.test(text);
 
