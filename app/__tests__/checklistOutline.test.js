@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 
-import { itemsOf, moveItem, moveSection, outlineOf, putItem, putSection } from '../utils/checklistOutline';
+import {
+  comparedWithOutline,
+  itemsOf,
+  moveItem,
+  moveSection,
+  outlineOf,
+  putItem,
+  putSection,
+  withItems,
+} from '../utils/checklistOutline';
 
 const item = (section, label) => ({
   id: label,
@@ -43,4 +52,14 @@ test('no run of moves loses, doubles or copies an item', () => {
     return after.length === ITEMS.length && ITEMS.every((original) => after.includes(original));
   });
   fc.assert(holds, { seed: 1 });
+});
+
+test('imported items join their sections, and those already there or past the limit are pointed out', () => {
+  const rows = [item('CAB', 'horn'), item('cab', 'Wipers'), item('Rear', 'Horn')];
+  const fresh = comparedWithOutline(outline, { rows, problems: [] }).rows.filter((row) => !row.existing);
+  expect(order(withItems(outline.slice(0, 1), fresh))).toEqual(['Cab/Horn', 'Cab/Belts', 'Cab/Wipers', 'Rear/Horn']);
+
+  const many = Array.from({ length: 497 }, (_, index) => ({ ...item('Cab', `Item ${index}`), line: index + 1 }));
+  const { problems } = comparedWithOutline(outline, { rows: many, problems: [] });
+  expect(problems).toEqual([{ line: 497, message: expect.stringContaining('at most 500 items') }]);
 });
