@@ -33,8 +33,12 @@ function install(folder, source) {
 async function servesTheWebApp(url) {
   const page = await fetch(url);
   assert.equal(page.url, `${url}/app/`);
-  const [, script] = (await page.text()).match(/<script src="([^"]+)"/);
-  const code = await (await fetch(`${url}${script}`)).text();
+  let code = '';
+  for (const [, script] of (await page.text()).matchAll(/<script src="([^"]+)"/g)) {
+    const response = await fetch(`${url}${script}`);
+    assert.match(response.headers.get('content-type'), /javascript/, script);
+    code += await response.text();
+  }
   const assets = code.match(/\/app\/assets\/[^"]+\.(ttf|png)/g);
   for (const asset of new Set(assets)) {
     const response = await fetch(`${url}${asset}`, { method: 'HEAD' });

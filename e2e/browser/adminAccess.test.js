@@ -35,7 +35,7 @@ async function busyFleet(world) {
 
 /** Declares a scan of the screens and sheets that `walk` opens. It calls `at(text)` on each, with a text that it shows. */
 function scan(name, walk) {
-  scenario(`axe finds nothing serious on ${name}, light or dark`, async (world) => {
+  scenario(`axe finds nothing serious on ${name}`, async (world) => {
     const fleet = await busyFleet(world);
     const phone = await officePhone(world, fleet.owner);
     const found = [];

@@ -11,14 +11,19 @@ import { officePhone } from '../support/office.js';
 const GLOVE = 56;
 
 for (const [rig, tour] of Object.entries(DRIVER_TOURS)) {
-  scenario(`axe finds nothing serious on the driver's screens for ${rig}, light or dark`, async (world) => {
+  scenario(`axe finds nothing serious on the driver's screens for ${rig}`, async (world) => {
     const found = [];
     await tour(world, {}, async (phone, name) => {
       found.push(...(await axeFindings(phone)).map((line) => `${name}, ${line}`));
     });
     assert.deepEqual(found, []);
   });
+}
 
+const LARGE_TEXT_RIGS = process.env.E2E_SHORT ? ['a truck'] : Object.keys(DRIVER_TOURS);
+
+for (const rig of LARGE_TEXT_RIGS) {
+  const tour = DRIVER_TOURS[rig];
   scenario(`each step for ${rig} works, and fits, at 320 points wide with text at 200%`, async (world) => {
     const found = [];
     await tour(world, { viewport: { width: 320, height: 640 } }, async (phone, name) => {

@@ -75,7 +75,7 @@ export function stagesBySuite({ matrix }) {
     ],
     browser: [
       WEB_BUILD,
-      ...inChromium('browser tests', 2, testsIn(['e2e/browser'])),
+      ...inChromium('browser tests', 2, testsIn(['e2e/browser']), matrix ? {} : { E2E_SHORT: '1' }),
       ...inChromium('scenarios in Chromium', repeatShards, SCENARIOS, repeatEnv),
     ],
     app: [

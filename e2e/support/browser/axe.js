@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { eventually } from '../eventually.js';
 
 const AXE = readFileSync(fileURLToPath(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+const SCHEMES = process.env.E2E_SHORT ? ['light'] : ['dark', 'light'];
 
 /** Runs in the page. */
 async function seriousViolations() {
@@ -15,12 +16,12 @@ async function seriousViolations() {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${briefly(node)}`));
 }
 
-/** What axe finds serious on the screen as it is, light and dark. */
+/** What axe finds serious on the screen as it is, light and dark. A short run scans only light. */
 export async function axeFindings(phone) {
   const page = phone.page();
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   const found = [];
-  for (const scheme of ['dark', 'light']) {
+  for (const scheme of SCHEMES) {
     await phone.setColorScheme(scheme);
     // A text that is fading in has less contrast, so only what stays wrong counts.
     await eventually(async () => assert.deepEqual(await page.evaluate(seriousViolations), [])).catch((error) => {
