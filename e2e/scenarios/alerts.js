@@ -123,7 +123,7 @@ scenario('an alert that waited for signal says when it really happened', async (
   await phone.see(/Happened 3 h ago/);
   await phone.tap(/^Alerts/);
   await phone.see(/^Happened (Yesterday, )?\d\d:\d\d$/);
-  await phone.see(/^Arrived Today, \d\d:\d\d$/);
+  await phone.see(/^Arrived \d\d:\d\d$/);
 });
 
 scenario('Settings says which routes are on, and sends a test alert', async (world) => {

@@ -103,7 +103,7 @@ scenario(
     await office.see('Choose the fault that this one repeats.');
     await office.tap(/^Tread looks low/);
     await office.tap('Mark resolved');
-    await office.tap(/^Duplicate of: Worn tyre/);
+    await office.tap(/^Duplicate of: Tread looks low/);
 
     await office.tap('Defer');
     await office.tap('1 week');

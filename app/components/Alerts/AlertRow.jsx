@@ -14,7 +14,7 @@ export default function AlertRow({ alert, timeOnly }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const markRead = useMarkRead();
-  const when = useWhen();
+  const when = useWhen(timeOnly);
   const { date } = useCompanyTime();
   const happened = useWhen(timeOnly && date(alert.occurred_at) === date(alert.created_at))(alert.occurred_at);
   const unread = !alert.read_at;

@@ -13,10 +13,10 @@ async function returnsToService(db, root) {
   return root.severity === 'critical' && !(await hasOtherCritical(db, root));
 }
 
-const summary = ({ id, severity, worst_description, status, outcome, created_at, resolved_at }) => ({
+const summary = ({ id, severity, status, outcome, created_at, resolved_at }, description) => ({
   id,
   severity,
-  description: worst_description,
+  description,
   status,
   outcome,
   created_at,
@@ -25,7 +25,10 @@ const summary = ({ id, severity, worst_description, status, outcome, created_at,
 
 /** The faults on its vehicle that this one came after, was found again as, or is a duplicate of. */
 async function linkedFaults(db, root) {
-  const onVehicle = (fault) => (fault?.vehicle_id === root.vehicle_id ? summary(fault) : null);
+  // A fault that took this one's words is named by its first, or this would seem to be a duplicate of itself.
+  const wordsOf = (fault) =>
+    fault.worst_description === root.worst_description ? fault.description : fault.worst_description;
+  const onVehicle = (fault) => (fault?.vehicle_id === root.vehicle_id ? summary(fault, wordsOf(fault)) : null);
   const byId = async (id) => id && onVehicle(await findDefect(db, id));
   const later = await db
     .selectFrom('defects')
