@@ -55,7 +55,10 @@ const revokeExpired = prepared((db, p) =>
 const NO_OWNERS = 'Nobody is invited as an owner. Make them an admin, and an owner once they have joined.';
 
 const people = {
-  /** An old list must not let a leaver back in, so their number counts as already there. */
+  /**
+   * An old list must not let a leaver back in, so their number counts as already there. The limits on people are
+   * checked as each accepts.
+   */
   async compare(db, caller, read, now) {
     const members = await ofCompany(db.selectFrom('members'), caller, ['phone', 'role', 'active']);
     const invites = await ofCompany(pendingInvites(db, now), caller, ['phone']);
@@ -68,8 +71,6 @@ const people = {
     const problems = [
       ...added.filter(({ role }) => role === 'owner').map(({ line }) => ({ line, message: NO_OWNERS })),
       ...overCap('pending invites', invites.length, added),
-      ...overCap('active people', active.length, added),
-      ...overCap('people, counting deactivated ones', members.length, added),
       ...overCap('owners and admins', admins(active).length, admins(added)),
     ];
     return { rows, problems };
