@@ -15,7 +15,7 @@ const seeStored = (world, owner, closed, end_odometer) =>
   world.eventually(async () => {
     const stored = await owner.get(`/shifts/${closed.id}`);
     const facts = [...closed.facts, { ...stored.facts.at(-1), kind: 'driver_end', at: closed.end_at, end_odometer }];
-    assert.deepEqual(stored, { defects: [], clashes: [], ...closed, end_odometer, facts });
+    assert.deepEqual(stored, { defects: [], unlisted_defects: 0, clashes: [], ...closed, end_odometer, facts });
   });
 
 scenario('Home asks for the reading of an auto-closed shift, which keeps its status and end time', async (world) => {
