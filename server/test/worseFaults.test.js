@@ -112,8 +112,9 @@ test('Worse at the same or a lower severity is texted and reminded in its new wo
 });
 
 test('one item carries an answer to each known fault, and a new fault of its own', async (t) => {
-  const { owner, sam, kim, truck, check, report, resolve, vehicleNow } = await startReporting(t);
+  const { clock, owner, sam, kim, truck, check, report, resolve, vehicleNow } = await startReporting(t);
   const [loose, chipped] = [await report(sam, 'minor'), await report(sam, 'minor')];
+  clock.advance(MINUTE);
   const body = check({ shift: null });
   const faults = [
     { severity: 'minor', description: loose.description, repeat_of: loose.id },
