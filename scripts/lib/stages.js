@@ -59,7 +59,13 @@ export function stagesBySuite({ matrix }) {
   const packageTests = [...(matrix ? [] : ['--test-name-pattern=tarball']), 'e2e/package.test.js'];
   const serverEnv = matrix && { KILLS: '50' };
   return {
-    postgres: [{ name: 'server on PostgreSQL', args: ['scripts/test-postgres.js'], env: serverEnv }],
+    postgres: [
+      {
+        name: 'server on PostgreSQL',
+        args: ['scripts/test-postgres.js', ...(matrix ? [] : ['--short'])],
+        env: serverEnv,
+      },
+    ],
     builds: [
       WEB_BUILD,
       { name: 'phone bundles', args: ['scripts/export-phones.js', ...(matrix ? ['--bytecode'] : [])] },
