@@ -5,7 +5,7 @@ import DefectRow from '../components/RecordLists/DefectRow';
 import HistoryExport from '../components/VehicleDetail/HistoryExport';
 import VehicleHistory from '../components/VehicleDetail/VehicleHistory';
 import VehicleSummary from '../components/VehicleDetail/VehicleSummary';
-import useVehicleDetail from '../hooks/faults/useVehicleDetail';
+import useVehicleDetail from '../hooks/vehicles/useVehicleDetail';
 import { driveOrTow } from '../utils/combination';
 
 const unresolved = () => 'Unresolved faults';

@@ -17,7 +17,7 @@ import RecordRow from '../RecordLists/RecordRow';
 
 const UNFIT = statusLook('condition', 'unfit');
 
-function whereabouts({ position, location_available }, now) {
+function positionMark({ position, location_available }, now) {
   if (position)
     return { icon: 'location', tone: positionTone(position, now), label: `Seen ${ago(position.recorded_at, now)}` };
   if (!location_available) return statusLook('flag', 'location_unavailable');
@@ -70,7 +70,7 @@ export default function LiveDrivers({ drivers, first }) {
           details={[combinationName([driver, ...driver.trailers]), `since ${time(driver.start_at)}`]}
           marks={[
             ...unfitMarks(driver, vehicles),
-            whereabouts(driver, now),
+            positionMark(driver, now),
             ...driver.flags.map((flag) => statusLook('flag', flag)),
           ]}
           onPress={() => open(driver)}

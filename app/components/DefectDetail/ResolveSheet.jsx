@@ -2,7 +2,7 @@ import { OUTCOME_LABELS, SEVERITY_LABELS } from '@prestart/domain';
 
 import DecisionSheet from './DecisionSheet';
 import { RETURNS_TO_SERVICE } from './FaultState';
-import { useOtherFaults } from '../../hooks/faults/useVehicleDetail';
+import { useOtherFaults } from '../../hooks/vehicles/useVehicleDetail';
 import { excerpt } from '../../utils/excerpt';
 import { placeOf } from '../../utils/vehicleFaults';
 import { AppText, FieldError, FilterRow, Icon, ListRow, Notice, Panel, Stack, TextField } from '../common';
