@@ -79,7 +79,10 @@ test('a waiting push never calls a vehicle fit that is unfit again, nor stops on
   await registerPhone(kim, 'kim');
   await submit(kim);
   const kindsPushed = () => pushes.bodies().map(({ data }) => data.kind);
-  await resolve(await report(sam, 'critical'));
+  const first = await report(sam, 'critical');
+  // Its push must fail before the repair, or it would be dropped as untrue instead of waiting.
+  await pass();
+  await resolve(first);
   const again = await report(sam, 'critical');
   await mend();
   assert.deepEqual(
