@@ -33,6 +33,7 @@ for (const [how, file] of Object.entries({
   'as Unicode text': Buffer.from(`\uFEFF${TABBED}`, 'utf16le'),
   'with other words and columns': `VEHICLE TYPE;Rego expiry;Plate No.;vehicle\nVan;1/2/27;XY12;Škoda, the old one\nSemi-trailer;; ="007" ;Fridge`,
   'with its header and a row twice': CLEAN + CLEAN,
+  'as printed pages': `${CLEAN}Page 1 of 2\n${CLEAN.replace('Registration,Name', 'REGO #,NAME')}2 vehicles\n`,
   'as a workbook with notes': workbook({ Notes: [['Ask Jo']], Fleet: [['Our fleet'], [], ...TABLE] }),
 })) {
   test(`vehicles are read from a file saved ${how}`, async () => {
@@ -58,6 +59,18 @@ for (const [kind, file, line, cause] of [
   ['vehicles', workbook({ Trucks: TABLE, Trailers: TABLE }), null, /Trucks, Trailers/],
   ['vehicles', workbook({ Fleet: [[], ['Rego', 'Name'], [], ['', 'Mack']] }), 4, /Registration is required/],
   ['vehicles', workbook({ Fleet: TABLE }).subarray(0, 500), null, /damaged/],
+  ['vehicles', 'Rego,Notes\nA1,"old\nA2,new\nA3,"sold"\nA4,', 2, /not closed/],
+  ['vehicles', 'Rego,Name\nA1,Mack\nName,Rego\nFlat,T1', 3, /Line 1 names other columns/],
+  ['vehicles', 'Rego,Name\nA1,Mack\nRego,Name,Type\nT1,Flat,Trailer', 1, /Line 3 names other columns/],
+  ['vehicles', 'Rego\nA1,Mack', 2, /more than a registration/],
+  ['vehicles', 'Rego,Name\nA1,Mack\nTrailers,\nT1,Flat', 3, /heading/],
+  ['vehicles', 'Rego,Name\nTBA,Mack', 2, /not a registration/],
+  ['vehicles', 'Rego,Name\n1-Mar,Mack', 2, /is a date/],
+  ['people', 'Name,Mobile (next of kin),Mobile\nJo,0412345671,0412345672', 1, /could be meant/],
+  ['checklist', 'Item,Description\n1,Horn', 2, /only a number/],
+  ['checklist', 'Cab:\nBrakes\nChecks:\nLights', 3, /lines above it/],
+  ['checklist', 'Cab\tHorn\n\tBrakes', 1, /Start with a line/],
+  ['checklist', 'Cab,Horn\nCab,Brakes', 1, /Section, Item/],
   ['people', 'Name,Mobile\nJo,6.14123E+10', 2, /shortened by the spreadsheet/],
   ['people', 'Name,Mobile\nJo,04123', 2, /too few digits/],
   ['people', 'Name,Mobile,Role\nJo,0412345678,Mechanic', 2, /Role must be/],
@@ -88,6 +101,26 @@ test('numbers that lost their zero or plus are read, with or without a header', 
     const { rows, problems } = await preview('people', file);
     assert.deepEqual([fieldsOf(rows, 'display_name', 'phone'), problems], [expected, []]);
   }
+});
+
+test('a name is read whole and once, and is never a staff number', async () => {
+  for (const file of [
+    'Driver No,Driver,Mobile\n17,Jo Ng,0412345671',
+    'Full name,First name,Mobile\nJo Ng,Jo,0412345671',
+    'Name,Surname,Mobile\nJo Ng,Ng,0412345671',
+    'Name,Surname,Mobile\nJo,Ng,0412345671',
+  ]) {
+    assert.deepEqual(fieldsOf((await preview('people', file)).rows, 'display_name'), [['Jo Ng']], file);
+  }
+});
+
+test('a checklist’s numbering is not its items, and beside a Section column a colon drops no item', async () => {
+  const { rows } = await preview('checklist', 'Item #,Section,Check\n1,Engine,Belts\n2,,Oil level:');
+  assert.deepEqual(fieldsOf(rows, 'section', 'label').flat(), ['Engine', 'Belts', 'Engine', 'Oil level:']);
+  assert.deepEqual(fieldsOf((await preview('checklist', '1.\tHorn\n•\tLights')).rows, 'label').flat(), [
+    'Horn',
+    'Lights',
+  ]);
 });
 
 test('vehicles are stored all or not at all, and only once, even by two imports at a time', async () => {

@@ -1,17 +1,27 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { LIMITS, searchKey } from '#domain';
 
 import { FileProblem, tooManyRows } from './sheets.js';
 
-/** "Rego No. (required)" and "rego" name the same column. */
-const wordOf = (cell) => searchKey(String(cell ?? '').replace(/\(.*\)/, '')).replace(/(?<=.{3})(numbers?|num|no)$/, '');
+/** "Rego (required)" and "rego" name the same column, as do "Rego #" and "Rego No.". */
+const wordOf = (cell) =>
+  searchKey(
+    String(cell ?? '')
+      .replace(/\(.*\)/, '')
+      .replace('#', 'no'),
+  );
+
+/** "Rego No." is a registration, but "Driver No." is not a name, nor "Item No." an item. */
+const wordFor = (field, cell, { numbered }) =>
+  numbered.includes(field) ? wordOf(cell).replace(/(?<=.{3})(numbers?|num|no)$/, '') : wordOf(cell);
 
 /** The columns that a line names, as `{field: index}`. Where several words for a field are there, the first listed wins. */
-function columnsNamed(cells, { words }) {
-  const named = cells.map(wordOf);
-  const places = Object.entries(words).map(([field, list]) => [
-    field,
-    list.map((word) => named.indexOf(wordOf(word))).find((index) => index >= 0),
-  ]);
+function columnsNamed(cells, kind) {
+  const places = Object.entries(kind.words).map(([field, list]) => {
+    const named = cells.map((cell) => wordFor(field, cell, kind));
+    return [field, list.map((word) => named.indexOf(wordFor(field, word, kind))).find((index) => index >= 0)];
+  });
   return Object.fromEntries(places.filter(([, index]) => index !== undefined));
 }
 
@@ -19,17 +29,53 @@ const countOf = ({ columns }) => Object.keys(columns).length;
 
 const bestFirst = (a, b) => countOf(b) - countOf(a) || b.header.cells.length - a.header.cells.length;
 
-/** The line of a table that names the most columns, among them the one that must be there. */
-const headerOf = (table, kind) =>
-  table.head
-    .map((header) => ({ table, header, columns: columnsNamed(header.cells, kind) }))
-    .filter(({ columns }) => kind.required in columns)
-    .sort((a, b) => countOf(b) - countOf(a))[0];
+/** Those of some lines that name the column that must be there, each with all the columns that it names. */
+function headersAmong(lines, kind) {
+  const wordIn = (cell) => wordFor(kind.required, cell, kind);
+  const words = new Set(kind.words[kind.required].map(wordIn));
+  return lines
+    .filter(({ cells }) => cells.some((cell) => cell && words.has(wordIn(cell))))
+    .map((header) => ({ header, columns: columnsNamed(header.cells, kind) }));
+}
 
-function refuseTwoOfAColumn({ header: { line, cells }, columns }) {
-  const twice = Object.values(columns).find((index) => cells.findLastIndex((cell) => cell === cells[index]) > index);
-  if (twice === undefined) return;
-  throw new FileProblem(`Two columns are called "${cells[twice]}". Rename or remove one.`, { line });
+/** The line of a table that names the most columns. */
+function headerOf(table, kind) {
+  const [best] = headersAmong(table.head, kind).sort((a, b) => countOf(b) - countOf(a));
+  return best && { table, ...best };
+}
+
+function refuseTwoOfAColumn({ header: { line, cells }, columns }, kind) {
+  for (const [field, index] of Object.entries(columns)) {
+    const alike = cells.filter((cell) => wordFor(field, cell, kind) === wordFor(field, cells[index], kind));
+    if (alike.length === 1) continue;
+    throw new FileProblem(`Two columns could be meant: "${alike[0]}" and "${alike[1]}". Rename or remove one.`, {
+      line,
+    });
+  }
+}
+
+/** In a list of free text, a line such as "Checks" is no reason to take all that is above it for a title. */
+function refuseHeaderInList({ table, header }, kind) {
+  const above = table.head.filter(({ line }) => line < header.line);
+  if (!kind.freeText || above.length < 2 || header.cells.filter(wordOf).length > 1) return;
+  throw new FileProblem(
+    `"${header.cells.find(wordOf)}" reads as a column's name, which would leave out the lines above it. Reword it, or remove them.`,
+    { line: header.line },
+  );
+}
+
+/** The lines under a header. It may come again, as on each printed page, but a table with other columns may not. */
+function linesUnder({ table, header, columns }, kind) {
+  const lines = table.lines();
+  const headers = headersAmong(lines, kind);
+  const isAgain = (each) => isDeepStrictEqual(each.columns, columns);
+  const other = headers.find((each) => countOf(each) > 1 && !isAgain(each));
+  if (other) {
+    const message = `Line ${header.line} names other columns than this one does. Import each table on its own.`;
+    throw new FileProblem(message, { line: other.header.line });
+  }
+  const again = new Set(headers.filter(isAgain).map((each) => each.header));
+  return lines.filter((each) => each.line > header.line && !again.has(each));
 }
 
 function withHeader(tables, kind) {
@@ -42,14 +88,14 @@ function withHeader(tables, kind) {
   }
   if (found.length === 0) return null;
   const [best] = found.sort(bestFirst);
-  refuseTwoOfAColumn(best);
-  const { table, header, columns } = best;
-  const isHeaderAgain = ({ cells }) => Object.values(columns).every((index) => cells[index] === header.cells[index]);
+  refuseTwoOfAColumn(best, kind);
+  refuseHeaderInList(best, kind);
+  const { header, columns } = best;
   return {
     columns,
     width: header.cells.length,
     ignored: header.cells.filter((cell, index) => wordOf(cell) && !Object.values(columns).includes(index)).map(String),
-    lines: table.lines().filter((each) => each.line > header.line && !isHeaderAgain(each)),
+    lines: linesUnder(best, kind),
   };
 }
 

@@ -7,10 +7,14 @@ import { KINDS } from './kinds.js';
 import { FileProblem, tablesIn } from './sheets.js';
 
 const TOTAL = /^(grand )?totals?\b[\s:\d]*(vehicles|people|drivers|items)?[\s:\d]*$/i;
+const FOOTER = /^(page \d+( of \d+)?|\d+ (vehicles|people|drivers|items))$/i;
 
 const isBlank = (cell) => String(cell ?? '').trim() === '';
 
-const isTotal = ({ cells }) => TOTAL.test(String(cells.find((cell) => !isBlank(cell))).trim());
+function isTotal({ cells }) {
+  const first = String(cells.find((cell) => !isBlank(cell))).trim();
+  return TOTAL.test(first) || FOOTER.test(first);
+}
 
 function cellsByField(cells, { columns, width }) {
   if (!cells.slice(width).every(isBlank)) {

@@ -30,10 +30,16 @@ const MOSTLY_EMPTY = 'This file has a great many empty rows. Copy just the fille
 /** A rule of dashes is as empty as a blank line. */
 const isFilled = (cells) => cells.some((cell) => /[^\s`=_|,;-]/.test(cell ?? ''));
 
+const openQuote = (line) => new FileProblem('A quotation mark here is not closed. Close it or remove it.', { line });
+
+/** An open quotation mark takes in the lines up to the next one, and the parser then keeps both marks. */
+const hasTakenLines = (cell) => /^".*[\r\n]/s.test(cell) && cell.split('"').length % 2 === 0;
+
 /** @param {number} most reading stops at this many lines */
 function textLines(bytes, delimiter, most) {
   const lines = [];
   let records = 0;
+  let problem;
   const options = {
     delimiter,
     bom: true,
@@ -47,6 +53,7 @@ function textLines(bytes, delimiter, most) {
       records += 1;
       if (records > MOST_WITH_EMPTY) throw new FileProblem(MOSTLY_EMPTY, { tooLarge: true });
       if (!isFilled(cells)) return null;
+      if (cells.some(hasTakenLines)) problem ??= openQuote(records + empty_lines);
       lines.push({ line: records + empty_lines, cells });
       if (lines.length > LIMITS.importRows + HEAD_LINES) throw tooManyRows();
       return null;
@@ -54,11 +61,10 @@ function textLines(bytes, delimiter, most) {
   };
   try {
     parse(bytes, options);
-    return { lines };
+    return { lines, problem };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    const line = records + error.empty_lines + 1;
-    return { lines, problem: new FileProblem('A quotation mark here is not closed. Close it or remove it.', { line }) };
+    return { lines, problem: problem ?? openQuote(records + error.empty_lines + 1) };
   }
 }
 
