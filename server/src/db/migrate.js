@@ -27,6 +27,7 @@ async function runPending(tx, migrations) {
   const pending = migrations.filter(({ name }) => !done.includes(name));
   for (const { name, up } of pending) {
     await up(tx);
+    tx.forgetStatements?.();
     await tx.insertInto('migrations').values({ name }).execute();
   }
   if (!tx.isPostgres && pending.length > 0) await refuseOrphans(tx, pending.at(-1).name);

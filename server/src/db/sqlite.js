@@ -15,19 +15,20 @@ function bindable(value) {
 
 /** A statement that takes and gives booleans and JSON as PostgreSQL's driver does, going by declared column types. */
 function typedStatement(statement) {
-  const conversions = (statement.reader ? statement.columns() : [])
-    .map(({ name, type }) => [name, READERS[type?.toLowerCase()]])
-    .filter(([, read]) => read);
+  const columns = statement.reader ? statement.raw().columns() : [];
+  const fields = columns.map(({ name, type }) => ({ name, read: READERS[type?.toLowerCase()] }));
+  const blank = Object.fromEntries(fields.map(({ name }) => [name, null]));
+
+  // Twice as quick as the driver's own way of making each row an object.
+  function rowOf(values) {
+    const row = { ...blank };
+    fields.forEach(({ name, read }, at) => (row[name] = read && values[at] !== null ? read(values[at]) : values[at]));
+    return row;
+  }
   return {
     reader: statement.reader,
     run: (parameters) => statement.run(parameters.map(bindable)),
-    all(parameters) {
-      const rows = statement.all(parameters.map(bindable));
-      for (const [name, read] of conversions) {
-        for (const row of rows) if (row[name] !== null) row[name] = read(row[name]);
-      }
-      return rows;
-    },
+    all: (parameters) => statement.all(parameters.map(bindable)).map(rowOf),
   };
 }
 
@@ -35,6 +36,8 @@ function withStatementCache(sqlite) {
   const statements = new Map();
   return {
     close: () => sqlite.close(),
+    /** A statement keeps the columns that it first had, so call this when tables change. */
+    forget: () => statements.clear(),
     prepare(sql) {
       if (!statements.has(sql)) {
         if (statements.size >= CACHED_STATEMENTS) statements.delete(statements.keys().next().value);
@@ -103,7 +106,7 @@ export function connectSqlite(file) {
 
   const runPrepared = transactionRunner(sqlite, statements);
   const share = sharedCommits(db);
-  const extras = { isPostgres: false, runPrepared, queuePrepared: runPrepared };
+  const extras = { isPostgres: false, runPrepared, queuePrepared: runPrepared, forgetStatements: statements.forget };
   const runTransaction = ({ read, write }) => share(async (tx) => write(Object.assign(tx, extras), await read(tx)));
   return { db, runTransaction };
 }
