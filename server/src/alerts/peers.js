@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND } from '#domain';
-import pg from 'pg';
 
 const NOTES_PER_NOTIFY = 100;
 const GATHER_MS = 5;
@@ -24,7 +23,8 @@ export function createPeers({ db, log, onNotes, onConnect }) {
   let stopped = false;
 
   function connect() {
-    const client = new pg.Client({ ...db.pool.options, keepAlive: true, connectionTimeoutMillis: 5 * SECOND });
+    // The pool's own class, so that a server on SQLite never loads PostgreSQL's driver.
+    const client = new db.pool.Client({ ...db.pool.options, keepAlive: true, connectionTimeoutMillis: 5 * SECOND });
     const current = { client, channel: null };
     listener = current;
 
