@@ -4,9 +4,10 @@ import { test } from 'node:test';
 
 import { parse } from 'csv-parse/sync';
 
-import { DAY, HOUR, LIMITS } from '#domain';
+import { DAY, HOUR, LIMITS, toIso } from '#domain';
 
 import { insertRows } from '../src/db/prepared.js';
+import { LISTS } from '../src/exports/lists.js';
 import { makeFleet, startFleet } from './support/fleet.js';
 
 const rowsAt = async (admin, path) => parse(await admin.get(path), { bom: true, columns: true });
@@ -112,4 +113,46 @@ test('a vehicle’s history holds the checks of its dates, and every fault that 
   );
   const whole = await owner.get(`/vehicles/${truck.id}/history`);
   assert.deepEqual([whole.checks.length, whole.faults.length], [3, 3]);
+});
+
+test('a history holds the fault of each of its checks, even one that was first dated later', async (t) => {
+  const { owner, sam, kim, truck, submit, clock } = await startFleet(t);
+  const submitted_at = toIso(clock.now());
+  clock.advance(DAY);
+  const [{ id }] = (await submit(sam, { shift: null, faults: { Tyres: 'major' } })).defects;
+  await submit(kim, { shift: null, submitted_at, faults: { Tyres: { severity: 'major', repeat_of: id } } });
+
+  const { checks, faults } = await owner.get(`/vehicles/${truck.id}/history?to=2027-01-06`);
+  assert.deepEqual([checks.length, faults.map((fault) => fault.id)], [1, [id]]);
+});
+
+test('an export that fails part-way is a failed download, compressed or not', async (t) => {
+  const { owner, sam, submit } = await startFleet(t);
+  await submit(sam);
+  const { read } = LISTS.prestarts;
+  t.mock.method(LISTS.prestarts, 'read', async (db, caller, filters, size) => {
+    if (filters.cursor) throw new Error('The database went away');
+    return { ...(await read(db, caller, filters, size)), next_cursor: 'more' };
+  });
+  for (const encoding of ['identity', 'gzip']) {
+    const answer = owner.try.get('/prestarts.csv', undefined, { 'accept-encoding': encoding });
+    assert.notEqual((await answer.catch(() => ({}))).status, 200, encoding);
+  }
+});
+
+test('hours are those that passed, when the clocks went back during a shift', async (t) => {
+  const { owner, sam, submit, endShift, clock } = await startFleet(t);
+  while (clock.now() + 20 * DAY < Date.parse('2027-04-03T12:00:00Z')) {
+    clock.advance(20 * DAY);
+    await Promise.all([owner.get('/me'), sam.get('/me')]);
+  }
+  clock.advance(Date.parse('2027-04-03T12:00:00Z') - clock.now());
+  const { shift } = await submit(sam);
+  clock.advance(8 * HOUR);
+  await endShift(sam, shift);
+  assertHas((await rowsAt(owner, '/shifts.csv'))[0], {
+    Start: '2027-04-03 23:00',
+    End: '2027-04-04 06:00',
+    Hours: '8',
+  });
 });

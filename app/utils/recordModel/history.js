@@ -4,7 +4,7 @@ import { companyTime } from '../companyTime';
 import { counted } from '../counted';
 import { defectMarks, prestartMarks } from '../recordMarks';
 import { placeOf } from '../vehicleFaults';
-import { fileName, photosOf, present } from './blocks';
+import { fileName, notice, photosOf, present } from './blocks';
 import { flagNotices } from './flags';
 import { statusLook } from '../../constants/statuses';
 
@@ -45,6 +45,12 @@ const wholeFault = (fault, when, details = []) => ({
   steps: stepsOf(fault, when),
 });
 
+const unlistedNotice = (count) =>
+  notice('unlisted', 'warning', {
+    title: `This leaves out ${counted(count, 'earlier step')}`,
+    message: "The vehicle's history has them all.",
+  });
+
 const footnote = ({ company, now }) =>
   `As at ${companyTime(company).dateTime(now)}. Times are local to ${company.timezone}.`;
 
@@ -70,6 +76,7 @@ export function faultModel(fault, reader) {
     },
     blocks: [
       ...flagNotices([fault, ...fault.repeats].flatMap((report) => report.flags)),
+      ...(fault.unlisted_steps > 0 ? [unlistedNotice(fault.unlisted_steps)] : []),
       { type: 'faults', id: 'faults', title: 'Reports and decisions', faults: [wholeFault(fault, dateTime)] },
     ],
     footnotes: [footnote(reader), `Record ${fault.id}`],

@@ -36,21 +36,27 @@ async function checksOf(db, caller, filters) {
   return checks.reverse();
 }
 
-/** The faults that the vehicle had on any of those days, so also those that it carried into the first. */
+/**
+ * The faults that the vehicle had on any of those days, so also those that it carried into the first. A repeat counts
+ * too: one that arrived late may be dated before the report that it joined.
+ */
 async function faultsOf(db, caller, { vehicle_id, from, to }) {
   const { timezone } = caller.company;
   const since = from && dayBounds(timezone, from).start;
-  const found = await db
+  const onDates = db
     .selectFrom('defects')
-    .select('id')
+    .select((eb) => eb.fn.coalesce('repeat_of', 'id').as('id'))
     .where('vehicle_id', '=', vehicle_id)
-    .where('repeat_of', 'is', null)
     .$if(Boolean(to), (query) => query.where('created_at', '<', dayBounds(timezone, to).end))
     .$if(Boolean(from), (query) =>
       query.where((is) =>
         is.or([is('resolved_at', 'is', null), is('resolved_at', '>=', since), is('created_at', '>=', since)]),
       ),
-    )
+    );
+  const found = await db
+    .selectFrom('defects')
+    .select('id')
+    .where('id', 'in', onDates)
     .orderBy('created_at')
     .orderBy('position')
     .limit(LIMITS.historyFaults + 1)
