@@ -9,7 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import Database from 'better-sqlite3';
 
-import { databaseFile } from '../src/db/open.js';
+import { databaseFile, openDatabase } from '../src/db/open.js';
 import { makeFleet } from './support/fleet.js';
 import { CLI, runCli, serveScratch } from './support/serverProcess.js';
 import { fillCompany, readCompany } from './support/wholeCompany.js';
@@ -44,7 +44,7 @@ test('a backup made while serving brings back every record and photo after the d
 
   await server.stop();
   await rm(env.DATA_DIR, { recursive: true });
-  assert.match(await succeeds('restore'), /no readable database to compare/);
+  assert.match(await succeeds('restore'), /no later records to compare/);
   await server.start();
   assert.deepEqual(await readCompany(owner), before);
 });
@@ -114,6 +114,18 @@ test('a restore names those whose access it brings back', async (t) => {
     'Sam Lee of Test Haulage was deactivated',
     'The company Gone Freight was deleted',
   ]);
+});
+
+test('a restore over a database that was started afresh calls no company deleted', async (t) => {
+  const { server, env, succeeds } = await servedFleet(t);
+  await succeeds('backup');
+  await server.stop('SIGTERM');
+  await rm(databaseFile(env.DATA_DIR));
+  await (await openDatabase({ dataDir: env.DATA_DIR })).destroy();
+
+  const printed = await succeeds('restore');
+  assert.doesNotMatch(printed, /was deleted/);
+  assert.match(printed, /Ask admins to check People/);
 });
 
 test('an interrupted backup removes its partial copy; a killed one’s goes at the next, but a running one’s stays', async (t) => {

@@ -19,7 +19,7 @@ export async function restoreCommand(config, file) {
   console.log(`Restored from ${path.resolve(file)}`);
   if (replaced) console.log(`The database that it replaced is kept at ${replaced}`);
   if (!restoredAccess) {
-    console.log('There is no readable database to compare with. Ask admins to check People for anyone who has left.');
+    console.log('There are no later records to compare with. Ask admins to check People for anyone who has left.');
   } else if (restoredAccess.length > 0) {
     console.log('The restore has undone these changes of access. Have each made again:');
     for (const line of restoredAccess) console.log(`  ${line}`);

@@ -4,7 +4,7 @@ import { using } from './sqliteFiles.js';
 
 function readAccess(file) {
   return using(file, (sqlite) => {
-    const [members, companies, tokens] = ['members', 'companies', 'tokens'].map(
+    const [accounts, members, companies, tokens] = ['accounts', 'members', 'companies', 'tokens'].map(
       (table) =>
         new Map(
           sqlite
@@ -15,7 +15,7 @@ function readAccess(file) {
     );
     for (const [id, { deleted_at }] of companies) if (deleted_at) companies.delete(id);
     for (const [id, { ended_at }] of tokens) if (ended_at) tokens.delete(id);
-    return { members, companies, tokens };
+    return { accounts, members, companies, tokens };
   });
 }
 
@@ -32,7 +32,8 @@ function lossOf(member, since, signedOut) {
 
 /**
  * The access that a restore gives back, though it had been taken away since the backup.
- * @returns {string[]|null} a line for each company and person, or null if the replaced database can't be read
+ * @returns {string[]|null} a line for each company and person, or null if the replaced database can't be read, or
+ *   did not follow from the backup
  */
 export function restoredAccessIn(restoredFile, replacedFile) {
   const restored = readAccess(restoredFile);
@@ -42,6 +43,11 @@ export function restoredAccessIn(restoredFile, replacedFile) {
   } catch {
     return null;
   }
+  // A server that was started on an empty folder has none of the companies, though nobody deleted them.
+  const isRelated = ['accounts', 'companies'].some((kind) =>
+    [...restored[kind].keys()].some((id) => replaced[kind].has(id)),
+  );
+  if (!isRelated) return null;
   const revived = [...restored.tokens.values()].filter(({ id }) => !replaced.tokens.has(id));
   const signedOut = new Set(revived.map((token) => token.member_id));
   const deleted = [...restored.companies.values()].filter(({ id }) => !replaced.companies.has(id));
