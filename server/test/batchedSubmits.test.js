@@ -78,3 +78,45 @@ test('a submit that fails its batch is the only one refused, and nothing is stor
   assert.deepEqual(await alertKinds(one.owner), ['shift_start']);
   assert.equal((await other.vehicleNow(other.van)).last_checked_at, null);
 });
+
+test('a check sent twice in one batch is stored once, and two that repeat one fault both count', async (t) => {
+  const { one, server } = await startTwoFleets(t);
+  const known = (await one.submit(one.owner, { faults: { Tyres: 'minor' }, shift: null })).defects[0];
+  const repeating = () => one.check({ faults: { Tyres: { severity: 'minor', repeat_of: known.id } }, shift: null });
+  const twice = one.check({ vehicle: one.van, faults: { Mirrors: 'major' } });
+  const outcomes = await sendTogether(server, [
+    [one.sam, twice],
+    [one.kim, repeating()],
+    [one.sam, twice],
+    [one.owner, repeating()],
+  ]);
+  assert.deepEqual(
+    outcomes.map((outcome) => outcome.status),
+    [201, 201, 200, 201],
+  );
+  assert.equal(outcomes[2].shift.id, outcomes[0].shift.id);
+  assert.equal((await one.owner.get(`/defects/${known.id}`)).repeat_count, 2);
+  const numbers = (await one.owner.get('/alerts')).items.map((alert) => alert.seq);
+  assert.deepEqual(numbers.sort(), [1, 2, 3, 4, 5]);
+});
+
+test('a batch starts no shift on an unfit vehicle, for a deactivated driver or in another company', async (t) => {
+  const { one, other, server } = await startTwoFleets(t);
+  await one.submit(one.owner, { faults: { Brakes: 'critical' }, shift: null });
+  await one.owner.patch(`/members/${one.kim.member.id}`, { active: false });
+  const outcomes = await sendTogether(server, [
+    [one.sam, one.check()],
+    [one.kim, one.check({ vehicle: one.van })],
+    [other.sam, other.check({ vehicle: await one.addVehicle('UTE789') })],
+    [other.kim, other.check()],
+  ]);
+  assert.deepEqual(
+    outcomes.map(({ status, shift, shift_refused }) => [status, Boolean(shift), shift_refused]),
+    [
+      [201, false, 'vehicle_unfit'],
+      [201, false, null],
+      [404, false, undefined],
+      [201, true, null],
+    ],
+  );
+});

@@ -24,6 +24,19 @@ test('heavy work runs one piece at a time, and a company’s backlog delays anot
   );
 });
 
+test('a piece that stalls holds up only its own company', async () => {
+  const [inTurn, done] = [fairQueue({ slowMs: 1 }), []];
+  let resume;
+  const piece = (company, name) => inTurn(company, async () => done.push(name));
+  const stalled = inTurn('a', () => new Promise((resolve) => (resume = resolve)));
+  const behind = piece('a', 'a2');
+  await piece('b', 'b1');
+  assert.deepEqual(done, ['b1']);
+  resume('a1');
+  await behind;
+  assert.deepEqual([await stalled, done], ['a1', ['b1', 'a2']]);
+});
+
 test('photos that arrive together all wait their turn, and are stored', async (t) => {
   const { owner, sam, submit } = await startFleet(t);
   const { defects } = await submit(sam, { faults: { Mirrors: 'minor', Tyres: 'minor', Brakes: 'minor' } });

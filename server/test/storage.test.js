@@ -72,6 +72,21 @@ test('at its quota, a company’s photos and points wait first, then its checks,
   assert.deepEqual([(await photo()).status, await warning()], [201, undefined]);
 });
 
+test('past the daily allowance, a fault that its item raises to Critical is stored, and a resent check is answered', async (t) => {
+  const fleet = await working(await startFleet(t, { env: TINY }));
+  const { owner, kim, van, check, fill } = fleet;
+  const path = `/templates/${fleet.template.id}`;
+  await owner.put(path, { name: 'Strict', items: [{ section: 'Cab', label: 'Brakes', min_severity: 'critical' }] });
+  const template = await owner.post(`${path}/publish`);
+  const stored = check({ vehicle: van, shift: null });
+  await kim.post('/prestarts', stored);
+  await fill('minor');
+
+  assert.equal((await kim.try.post('/prestarts', stored)).status, 200);
+  const { prestart } = await fleet.submit(kim, { template, faults: { Brakes: 'minor' }, shift: null });
+  assert.equal(prestart.status, 'unfit');
+});
+
 test('near a full disk, photos and points wait while checks are stored, and owners and /health say so', async (t) => {
   const env = { STORAGE_DAILY_ALLOWANCE_MB: '1', DATABASE_DISK_MB: '1000000', LOG_LEVEL: 'silent' };
   const fleet = await working(await startFleet(t, { env, onDisk: true }));

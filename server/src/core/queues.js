@@ -21,24 +21,32 @@ export function limitEach(atOnce) {
   };
 }
 
+/** Waits for `work` to end, well or badly, but with `slowMs` for no longer than that. */
+export const untilDoneOrSlow = (work, slowMs) =>
+  new Promise((resolve) => {
+    const timer = slowMs && setTimeout(resolve, slowMs);
+    const done = () => resolve(clearTimeout(timer));
+    work.then(done, done);
+  });
+
 const LONGEST_REST_MS = 1000;
 
 /**
  * Runs heavy work one piece at a time. Companies take turns, so one's backlog delays another by one piece at most. After
  * each piece, the server's thread is left to other requests for as long as it was kept busy.
+ * @param {{slowMs?: number}} options a piece that takes longer, as behind a lock, then holds up only its own company
  */
-export function fairQueue() {
+export function fairQueue({ slowMs } = {}) {
   const [ofCompany, ofServer] = [limitEach(1), pLimit(1)];
   let restUntil = 0;
 
   async function afterRest(work) {
     if (restUntil > performance.now()) await sleep(restUntil - performance.now());
     const before = performance.eventLoopUtilization();
-    try {
-      return await work();
-    } finally {
-      restUntil = performance.now() + Math.min(performance.eventLoopUtilization(before).active, LONGEST_REST_MS);
-    }
+    const piece = Promise.resolve().then(work);
+    await untilDoneOrSlow(piece, slowMs);
+    restUntil = performance.now() + Math.min(performance.eventLoopUtilization(before).active, LONGEST_REST_MS);
+    return { piece };
   }
-  return (companyId, work) => ofCompany(companyId, () => ofServer(afterRest, work));
+  return (companyId, work) => ofCompany(companyId, async () => (await ofServer(afterRest, work)).piece);
 }

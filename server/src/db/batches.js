@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { untilDoneOrSlow } from '../core/queues.js';
 import { isLockFailure, isOutage } from './errors.js';
 import { inCompany, inFreeCompanies } from './locks.js';
 
@@ -9,12 +10,6 @@ const LARGEST_BATCH = 32;
 const SLOW_BATCH_MS = 500;
 
 const ANY_COMPANY = Symbol('any company');
-
-const untilDoneOrSlow = (batch) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, SLOW_BATCH_MS);
-    batch.then(() => resolve(clearTimeout(timer)));
-  });
 
 /**
  * Lets writes of one kind that arrive together share a transaction, under their companies' locks. A write on a quiet
@@ -81,7 +76,10 @@ export function inBatches({ db, log }, { read, write }) {
       await gather(waiting);
       const entries = waiting.splice(0, LARGEST_BATCH);
       const batch = key === ANY_COMPANY ? runForAny(entries) : runForCompany(key, entries);
-      await untilDoneOrSlow(batch.catch((error) => fail(entries, error)));
+      await untilDoneOrSlow(
+        batch.catch((error) => fail(entries, error)),
+        SLOW_BATCH_MS,
+      );
     }
     queues.delete(key);
   }

@@ -1,9 +1,7 @@
-import { raisedSeverity } from '#domain';
-
 import { inBatches } from '../db/batches.js';
 import { together } from '../db/together.js';
 import { readChecksOfStarts } from '../shifts/startChecks.js';
-import { isLargeCheck } from './body.js';
+import { holdsCritical, isLargeCheck } from './body.js';
 import { readContexts, storeSubmits } from './store.js';
 
 // Every submit runs under its company's lock. The usual one changes only its own driver's and vehicle's records, so
@@ -14,8 +12,7 @@ const MOST_KNOWN_FAULTS = 20;
 
 /** A Critical fault, and a shift that has already begun or that tows something, can change other drivers' shifts. */
 const mayAffectOthers = ({ body: { shift }, faults }) =>
-  faults.some((fault) => raisedSeverity(fault.item, fault.severity) === 'critical') ||
-  Boolean(shift?.started_offline || shift?.end || shift?.trailers?.length);
+  holdsCritical(faults) || Boolean(shift?.started_offline || shift?.end || shift?.trailers?.length);
 
 const isUsual = ({ submission: { body }, subjects, known, startChecks }) =>
   subjects && !subjects.is_resent && !(body.shift && startChecks.meetsOthers) && known.length <= MOST_KNOWN_FAULTS;

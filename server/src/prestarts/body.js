@@ -81,6 +81,10 @@ const faultCount = (body) => body.answers.reduce((count, answer) => count + faul
 /** Whether storing it takes long enough that others would notice. */
 export const isLargeCheck = (body) => faultCount(body) > LARGE_CHECK_FAULTS;
 
+/** Whether one of a check's faults is Critical, as its driver gave it or by its item's lowest severity. */
+export const holdsCritical = (faults) =>
+  faults.some(({ item, severity }) => raisedSeverity(item, severity) === 'critical');
+
 function readAnswers(body, template, now) {
   if (faultCount(body) > MOST_FAULTS) {
     throw problems.invalid({ answers: `One check can hold at most ${MOST_FAULTS} faults.` });

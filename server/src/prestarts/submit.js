@@ -1,11 +1,11 @@
-import { isDelayed, toIso } from '#domain';
+import { SECOND, isDelayed, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { fairQueue } from '../core/queues.js';
 import { inCompany } from '../db/locks.js';
 import { createOnce } from '../http/idempotency.js';
 import { findPrestart } from '../records/prestarts.js';
-import { isLargeCheck, readCheck } from './body.js';
+import { holdsCritical, isLargeCheck, readCheck } from './body.js';
 import { withOutcome } from './queries.js';
 import { readContexts, storeSubmits } from './store.js';
 
@@ -22,6 +22,7 @@ async function submit(deps, caller, body) {
   if (!template) throw problems.notFound('That version of the checklist');
   const check = readCheck(body, template, now);
   const faults = check.answers.flatMap((answer) => answer.faults).sort((a, b) => a.item.position - b.item.position);
+  deps.storage.refuseIfNoRoom(caller.company.id, holdsCritical(faults) ? 'critical' : 'record');
   const ids = {
     id: body.client_id.toLowerCase(),
     company_id: caller.company.id,
@@ -34,7 +35,7 @@ async function submit(deps, caller, body) {
   return isDelayed(check.submitted_at, now) ? withOutcome(deps.db, await findPrestart(deps.db, ids.id)) : outcome;
 }
 
-const largeChecks = fairQueue();
+const largeChecks = fairQueue({ slowMs: SECOND });
 
 const submitInTurn = (deps, caller, body) => largeChecks(caller.company.id, () => submit(deps, caller, body));
 

@@ -1,13 +1,9 @@
-import { faultsOf } from '#domain';
-
 const BULK = /\/(photos|points)$/;
-/** Signing in, reading alerts, deciding on a fault, deactivating and deleting store next to nothing, and always go on. */
-const RECORDS = /^\/(prestarts|defects|shifts|vehicles|templates|invites$|imports)/;
-
-const holdsCritical = (body) =>
-  [body, ...(Array.isArray(body?.answers) ? body.answers.flatMap(faultsOf) : [])].some(
-    (fault) => fault?.severity === 'critical',
-  );
+/**
+ * Signing in, reading alerts, acknowledging, resolving, deactivating and deleting store next to nothing, and always go
+ * on. A pre-start asks for room itself, since its checklist may raise a fault to Critical.
+ */
+const RECORDS = /^\/(defects|shifts|vehicles|templates|invites$|imports)/;
 
 const withHook = (hooks, hook) => [...[hooks ?? []].flat(), hook];
 
@@ -19,7 +15,7 @@ export const admitWrites =
     const admit = (kindOf) => async (request) =>
       storage.refuseIfNoRoom(request.caller.company.id, kindOf(request.body));
     const admitBulk = admit(() => 'bulk');
-    const admitRecord = admit((body) => (holdsCritical(body) ? 'critical' : 'record'));
+    const admitRecord = admit((body) => (body?.severity === 'critical' ? 'critical' : 'record'));
     if (BULK.test(route.url)) route.onRequest = withHook(route.onRequest, admitBulk);
     else if (RECORDS.test(route.url)) route.preHandler = withHook(route.preHandler, admitRecord);
   };
