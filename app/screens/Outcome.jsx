@@ -27,6 +27,9 @@ export default function Outcome({ navigation, route }) {
   const isCombination = checks.length > 1;
   const mustStop = verdict.tone === 'error';
   const mustCall = mustStop && checks.some((check) => check.status === 'unfit' && isUnsent(check));
+  // A Critical fault found just now, and whether the office has it, come before older faults.
+  const foundUnfit = checks.some((check) => check.status === 'unfit');
+  const stillOpen = <StillOpen faults={checks.flatMap((check) => check.stillOpen)} named={isCombination} />;
   return (
     <Page
       footer={
@@ -39,10 +42,11 @@ export default function Outcome({ navigation, route }) {
     >
       <Verdict {...verdict} />
       {isUnsent(lead) && lead.status !== 'unfit' && !lead.starting && <LastUpdated />}
-      <StillOpen faults={checks.flatMap((check) => check.stillOpen)} named={isCombination} />
+      {!foundUnfit && stillOpen}
       {shift && !mustStop && <ShiftWarnings shift={shift} />}
       <DeliveryNotice prestart={checks.find(({ sync }) => ['unsaved', 'attention'].includes(sync)) ?? lead} />
       <ReportedFaults title="Faults reported" defects={defects} named={isCombination} callable={!mustStop} />
+      {foundUnfit && stillOpen}
       {checks.map((check) => (
         <Panel
           key={check.id}
