@@ -212,3 +212,33 @@ test('filtering shifts by a trailer finds those that towed it', async (t) => {
   assert.deepEqual(await found(owner, `&driver_id=${kim.member.id}`), [kims.id]);
   assert.deepEqual(await found(sam), [sams.id]);
 });
+
+test('a trailer that was dropped and taken again keeps both spells when its moves overtake each other', async (t) => {
+  const { clock, owner, sam, trailers, submit, checkTrailer, attach, drop, endShift } = await startWithTrailers(t);
+  for (const order of ['0 1 2 3', '0 2 1 3', '0 2 3 1', '2 0 1 3', '2 0 3 1']) {
+    const { shift } = await submit(sam);
+    const checks = [await checkTrailer(sam, trailers[0]), await checkTrailer(sam, trailers[0])];
+    const times = [0, 1, 2, 3].map(() => (clock.advance(HOUR), clock.iso()));
+    for (const move of order.split(' ').map(Number)) {
+      if (move % 2 === 1) await drop(sam, shift, trailers[0], { detached_at: times[move] });
+      else await attach(sam, shift, checks[move / 2], { ...OFFLINE, attached_at: times[move] });
+    }
+    const stored = await owner.get(`/shifts/${shift.id}`);
+    const spells = stored.trailers.flatMap((spell) => [spell.attached_at, spell.detached_at]);
+    assert.deepEqual([order, spells, stored.flags], [order, times, []]);
+    await endShift(sam, shift);
+  }
+});
+
+test('a clock that was set back never puts a trailer’s move before the one that it follows', async (t) => {
+  const { clock, owner, sam, trailers, submit, tow, drop } = await startWithTrailers(t);
+  const { shift } = await submit(sam);
+  const earlier = clock.iso();
+  clock.advance(HOUR);
+  await tow(sam, shift, trailers[0]);
+  await drop(sam, shift, trailers[0], { detached_at: earlier });
+  await tow(sam, shift, trailers[0], { ...OFFLINE, attached_at: earlier });
+  const stored = await owner.get(`/shifts/${shift.id}`);
+  const spells = stored.trailers.flatMap((spell) => [spell.attached_at, spell.detached_at]);
+  assert.deepEqual([spells, stored.flags], [[clock.iso(), clock.iso(), clock.iso(), null], ['clock']]);
+});

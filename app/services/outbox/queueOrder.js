@@ -17,6 +17,11 @@ const sharesDriverOrVehicle = (a, b) => a.account === b.account || a.vehicle.id 
 export const endInTheWay = (items, start) =>
   items.find((item) => item.kind === 'shift_end' && sharesDriverOrVehicle(item, start));
 
+const movesTrailer = ({ kind }) => ['trailer_attach', 'trailer_detach'].includes(kind);
+
+/** The server takes a trailer's move that is dated before its last for a clock set back, so they go in order. */
+const moveInTheWay = (items, move) => items.some((item) => movesTrailer(item) && item.vehicle.id === move.vehicle.id);
+
 function readyItems(items, { isLive, isDue }) {
   const queued = new Set(items.map((item) => item.id));
   return items.filter((item) => isLive(item) && isDue(item) && !item.needs.some((id) => queued.has(id)));
@@ -26,9 +31,11 @@ function readyItems(items, { isLive, isDue }) {
 export function nextEvent(items, tests) {
   const moving = movingIds(items, tests.isLive);
   const earlierThan = (item) => items.slice(0, items.indexOf(item)).filter(({ id }) => moving.has(id));
-  return readyItems(items, tests).find(
-    (item) => item.kind !== 'photo' && !(item.kind === 'shift_start' && endInTheWay(earlierThan(item), item)),
-  );
+  const mustWait = (item) =>
+    item.kind === 'shift_start'
+      ? endInTheWay(earlierThan(item), item)
+      : movesTrailer(item) && moveInTheWay(earlierThan(item), item);
+  return readyItems(items, tests).find((item) => item.kind !== 'photo' && !mustWait(item));
 }
 
 /** Once no event can go: a running shift's newest point, then photos, then older points. */

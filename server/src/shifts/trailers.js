@@ -49,13 +49,23 @@ export async function attachAtStart(tx, start, trailers, { hasHappened, now }) {
   return shift.facts;
 }
 
-/** The time of a trailer's fact. A clock that was set back must not put it before the one that it follows. */
-function timeOf(shift, vehicleId, field, reported, now) {
+/** A trailer's attaches and drops on a shift, by when they happened. */
+const movesOf = (shift, vehicleId) =>
+  shift.facts.filter((fact) => fact.vehicle_id === vehicleId).sort((a, b) => a.at.localeCompare(b.at));
+
+/** Whether a move fills a gap that is left for it, as when a later one overtook it on the way from the phone. */
+function fillsGap(moves, kind, at) {
+  const [before, after] = [moves.findLast((move) => move.at <= at), moves.find((move) => move.at > at)];
+  if (kind === 'attach') return !moves.some((move) => move.kind === 'detach' && move.at > at);
+  return before?.kind === 'attach' && after?.kind !== 'detach';
+}
+
+/** The time of a trailer's move. A clock that was set back must not put it before the one that it follows. */
+function timeOf(shift, moves, kind, reported, now) {
+  const field = `${kind}ed_at`;
   const times = timesReceivedAt(now);
   const given = times.take(field, reported ?? now);
-  const [at] = [given, ...shift.facts.filter((fact) => fact.vehicle_id === vehicleId).map((fact) => fact.at)]
-    .sort()
-    .slice(-1);
+  const at = fillsGap(moves, kind, given) ? given : [given, moves.at(-1).at].sort()[1];
   if (at !== given && reported) Object.assign(times, { flags: ['clock'], reported: { [field]: reported } });
   return { at, ...timeFlags(times, lateWorkFlags(shift.deactivated_at, at)) };
 }
@@ -66,7 +76,7 @@ export const attachTrailer = (deps, caller, id, body) =>
     ownRecord(caller, shift, 'Shift');
     const prestart = inOwnCompany(caller, await findPrestart(tx, body.prestart_id.toLowerCase()), 'Pre-start');
     if (prestart.driver_id !== shift.driver_id) throw problems.othersPrestart();
-    const timed = timeOf(shift, prestart.vehicle_id, 'attached_at', body.attached_at, now);
+    const timed = timeOf(shift, movesOf(shift, prestart.vehicle_id), 'attach', body.attached_at, now);
     const request = { id: body.client_id, at: timed.at, hasHappened: body.started_offline ?? false, now };
     const { fact, refused } = await decideAttach(tx, shift, prestart, request);
     if (refused) throw problems.shiftRefused(refused);
@@ -77,10 +87,11 @@ export const attachTrailer = (deps, caller, id, body) =>
 export const detachTrailer = (deps, caller, { id, vehicle_id }, body) =>
   changeShift(deps, caller, { id, clientId: body.client_id }, (shift, now) => {
     ownRecord(caller, shift, 'Shift');
-    const last = shift.facts.findLast((fact) => fact.vehicle_id === vehicle_id.toLowerCase());
-    if (!last) throw problems.trailerNotOnShift();
+    const moves = movesOf(shift, vehicle_id.toLowerCase());
+    if (moves.length === 0) throw problems.trailerNotOnShift();
+    const timed = timeOf(shift, moves, 'detach', body.detached_at, now);
+    const last = moves.findLast((move) => move.at <= timed.at);
     if (last.kind === 'detach') return null;
-    const timed = timeOf(shift, last.vehicle_id, 'detached_at', body.detached_at, now);
     const driver = { by_id: shift.driver_id, received_at: now };
     return { id: body.client_id, kind: 'detach', vehicle_id: last.vehicle_id, ...driver, ...timed };
   });
