@@ -62,6 +62,18 @@ for (const [kind, file, line, cause] of [
   ['vehicles', 'Rego,Notes\nA1,"old\nA2,new\nA3,"sold"\nA4,', 2, /not closed/],
   ['vehicles', 'Rego,Name\nA1,Mack\nName,Rego\nFlat,T1', 3, /Line 1 names other columns/],
   ['vehicles', 'Rego,Name\nA1,Mack\nRego,Name,Type\nT1,Flat,Trailer', 1, /Line 3 names other columns/],
+  [
+    'vehicles',
+    workbook({
+      Fleet: [
+        ['Rego', 'Type', 'Age'],
+        ['A1', 'Van', { error: '#REF!' }],
+        ['A2', { error: '#N/A' }],
+      ],
+    }),
+    3,
+    /spreadsheet’s error/,
+  ],
   ['vehicles', 'Rego\nA1,Mack', 2, /more than a registration/],
   ['vehicles', 'Rego,Name\nA1,Mack\nTrailers,\nT1,Flat', 3, /heading/],
   ['vehicles', 'Rego,Name\nTBA,Mack', 2, /not a registration/],
@@ -194,6 +206,7 @@ test('what is past a limit is refused, and the limit is named', async () => {
   assert.deepEqual(fieldsOf(problems, 'line'), [[CAPS['active vehicles']]]);
   for (const [file, limit] of [
     [plates(LIMITS.importRows + 1), /10,000 rows/],
+    [`Rego,Name\nA1,Mack\n${',\n'.repeat(7 * LIMITS.importRows)}`, /great many empty rows/],
     [Buffer.alloc(LIMITS.importBytes + 1), /5 MB/],
     [workbook({ Fleet: ' '.repeat(LIMITS.importUnpackedBytes) }), /40 MB/],
   ]) {

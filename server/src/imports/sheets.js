@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { Unzip, UnzipInflate } from 'fflate';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 
 import { groupDigits, LIMITS } from '#domain';
@@ -68,13 +68,17 @@ function textLines(bytes, delimiter, most) {
   }
 }
 
-/** Counts what a workbook really unpacks to, which its own list of sizes may understate. */
-function refuseHugeWorkbook(bytes) {
+/** A workbook's files, each as its name and chunks. It counts what they really unpack to, which their own sizes may understate. */
+function unpack(bytes) {
+  const files = [];
   let size = 0;
   const unzip = new Unzip((entry) => {
+    const chunks = [];
+    files.push([entry.name, chunks]);
     entry.ondata = (error, chunk) => {
       if (error) throw error;
       size += chunk.length;
+      chunks.push(chunk);
     };
     entry.start();
   });
@@ -85,12 +89,21 @@ function refuseHugeWorkbook(bytes) {
     const message = `This workbook unpacks to more than ${LIMITS.importUnpackedBytes / 2 ** 20} MB. Save the sheet as CSV UTF-8.`;
     throw new FileProblem(message, { tooLarge: true });
   }
+  return files;
+}
+
+const ERROR_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=["'])e(?=["'])/g;
+
+/** The reader takes a failed formula for an empty cell. Marked as text, it reads as #N/A or the like, as in a CSV file. */
+function withErrorsAsText(files) {
+  const marked = (chunks) =>
+    Buffer.from(Buffer.concat(chunks).toString('latin1').replace(ERROR_TYPE, '$1str'), 'latin1');
+  return Buffer.from(zipSync(Object.fromEntries(files.map(([name, chunks]) => [name, marked(chunks)])), { level: 0 }));
 }
 
 async function workbookTables(bytes) {
   try {
-    refuseHugeWorkbook(bytes);
-    return (await readWorkbook(bytes)).map(({ sheet, data }) => {
+    return (await readWorkbook(withErrorsAsText(unpack(bytes)))).map(({ sheet, data }) => {
       const lines = data.map((cells, index) => ({ line: index + 1, cells })).filter(({ cells }) => isFilled(cells));
       return { sheet, head: lines.slice(0, HEAD_LINES), lines: () => lines };
     });

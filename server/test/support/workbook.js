@@ -5,13 +5,14 @@ const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relatio
 function cellXml(value, row, column) {
   const place = `r="${String.fromCharCode(65 + column)}${row + 1}"`;
   if (typeof value === 'number') return `<c ${place}><v>${value}</v></c>`;
+  if (value.error) return `<c ${place} t="e"><f>NA()</f><v>${value.error}</v></c>`;
   return `<c ${place} t="inlineStr"><is><t>${value}</t></is></c>`;
 }
 
 const rowXml = (cells, row) =>
   `<row r="${row + 1}">${cells.map((value, column) => cellXml(value, row, column)).join('')}</row>`;
 
-/** The bytes of an xlsx file. Each sheet, by its name, is rows of numbers and plain texts, or the XML of its rows. */
+/** The bytes of an xlsx file. Each sheet, by its name, is rows of numbers, plain texts and `{error}`s, or the XML of its rows. */
 export function workbook(sheets) {
   const each = (xmlOf) =>
     Object.keys(sheets)
