@@ -4,7 +4,7 @@ import { statusLook } from '../constants/statuses';
 
 const rankOf = (vehicle) => severityRank(worstSeverity(vehicle.faults.map((fault) => fault.severity)));
 
-/** For a vehicle from useReadiness. */
+/** For a vehicle from useFleetReadiness. */
 export const isCheckMissing = ({ due_today, checked_today }) => due_today && !checked_today;
 
 const recencyOf = (vehicle) => (isCheckMissing(vehicle) ? Number(Boolean(vehicle.last_checked_at)) : 2);
