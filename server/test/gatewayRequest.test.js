@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { parseEnv } from 'node:util';
 
 import fc from 'fast-check';
 
@@ -60,6 +62,25 @@ test('a GET query keeps what the address already holds', async (t) => {
   assert.deepEqual([request.method, request.body], ['GET', '']);
   assert.match(request.url, /^\/send\/%2B61412345678\?/);
   assert.deepEqual(Object.fromEntries(queryOf(request)), { user: 'fleet', to: TO, text: AWKWARD });
+});
+
+test('the manual’s GET recipe asks as Kannel expects, and tells its yes from its no', async (t) => {
+  const manual = await readFile(new URL('../../docs/alerts.md', import.meta.url), 'utf8');
+  const { SMS_URL, ...env } = parseEnv(/```sh\n([^`]*SMS_METHOD=GET[^`]*)```/.exec(manual)[1]);
+  const { pathname, search } = new URL(SMS_URL);
+  const { mock, send } = await gatewayWith(t, { path: pathname + search, ...env });
+  for (const [body, problem] of [
+    ['0: Accepted for delivery', null],
+    ['3: Queued for later delivery', null],
+    ['Not routable. Do not try again.', 'answered 202, but reported failure'],
+  ]) {
+    mock.answer = () => ({ status: 202, body });
+    assert.equal((await send()).problem, problem);
+  }
+  const [request] = mock.requests;
+  assert.deepEqual([request.method, request.url.split('?')[0]], ['GET', '/cgi-bin/sendsms']);
+  const fields = { username: 'fleet', password: 'secret', charset: 'UTF-8', to: TO.slice(1), text: AWKWARD };
+  assert.deepEqual(Object.fromEntries(queryOf(request)), fields);
 });
 
 test('any text arrives as it was written, in the address and in every format', async (t) => {
