@@ -18,6 +18,7 @@ import { openScreen } from './navigation/outsideNavigation';
 import RootNavigator from './navigation/RootNavigator';
 import { crashReporter } from './services/crash/crashReporter';
 import { keyValueStore } from './services/device/keyValueStore';
+import { pushGateway } from './services/notifications/pushGateway';
 import { AppearanceProvider } from './settings/appearance';
 
 /** Tags crash reports with the member and company that are signed in. */
@@ -28,12 +29,21 @@ function useCrashKeys() {
   useEffect(() => void crashReporter.identify({ memberId, companyId }), [memberId, companyId]);
 }
 
+/** Web Push is a person's choice, so it lasts through a change of company and ends when nobody is signed in. */
+function useUnregisterPush() {
+  const isSignedOut = useSession().status === 'signedOut';
+  useEffect(() => {
+    if (isSignedOut) pushGateway.unregister().catch(crashReporter.record);
+  }, [isSignedOut]);
+}
+
 // These two draw nothing. They are components so that their hooks don't redraw the screens.
 
 function BackgroundWork() {
   useCrashKeys();
   useShiftTracker();
   useLastingStorage();
+  useUnregisterPush();
   return null;
 }
 

@@ -17,4 +17,11 @@ scenario('a second tab takes over with the draft, and the first can take it back
   await phone.tap('Use it here');
   await phone.see('25%');
   await second.getByText('Open in another tab').waitFor();
+
+  // A tab that reloads out of sight, as one does to update itself, leaves the app where it is being used.
+  await second.addInitScript(() => Object.defineProperty(document, 'hidden', { value: true }));
+  await second.reload();
+  await second.getByText('Open in another tab').waitFor();
+  await pass(phone, 'Lights');
+  await phone.see('50%');
 });

@@ -5,6 +5,7 @@ import { SECOND } from '#domain';
 
 import { alertsOf } from '../../server/test/support/alerting.js';
 import { newSubscription, startWithWebPush } from '../../server/test/support/mockPushService.js';
+import { elsewhere } from '../../server/test/support/otherCompany.js';
 import { untilInstalled } from '../support/browser/installed.js';
 import { phoneOn } from '../support/browser/ownServer.js';
 import { builtWebApp } from '../support/browser/world.js';
@@ -117,8 +118,8 @@ test('with no page open the service worker shows a pushed fault, and its tap ope
   await isAtTheFault();
 });
 
-test('Web Push is off until it is turned on, outlasts a lapsed subscription, and ends at sign-out', SLOW, async (t) => {
-  const { phone, browser, turnOn, endpointOnServer } = await adminInSettings(t);
+test('Web Push lasts from its switch until sign-out, through a lapse and a change of company', SLOW, async (t) => {
+  const { phone, browser, turnOn, endpointOnServer, server, owner } = await adminInSettings(t);
   assert.deepEqual([await phone.isChecked(SWITCH), browser.current], [false, null]);
   browser.isDown = true;
   await phone.tap(SWITCH);
@@ -138,6 +139,14 @@ test('Web Push is off until it is turned on, outlasts a lapsed subscription, and
   await phone.untilIdle();
 
   await turnOn();
+  const { member } = await elsewhere(server, owner);
+  await phone.relaunch();
+  await phone.tap('Settings');
+  await phone.tap('Switch to Other Freight');
+  await phone.tap('Settings');
+  const tokens = server.db.selectFrom('tokens').select('push_token').where('member_id', '=', member.id);
+  await eventually(async () => assert.ok(JSON.stringify(await tokens.execute()).includes(browser.current.endpoint)));
+
   await phone.goOffline();
   await phone.tap('Sign out');
   await phone.see('Sign out?');

@@ -5,6 +5,7 @@ import { keyValueStore } from '../device/keyValueStore';
  * How alerts reach a person outside the app's own screens.
  * @typedef {object} PushGateway
  * @property {() => Promise<{token: string, platform: string}>} register this device's token, for `Member.push_token`
+ * @property {() => Promise<void>} unregister undoes what the last person chose here, so the next chooses for themselves
  * @property {(handler: () => void) => () => void} onTokenChange the platform has replaced that token
  * @property {(handler: (alert: Notice) => void) => () => void} onReceive a push that arrives while the app is in front
  * @property {(handler: (alert: Notice) => void) => () => void} onOpen a tap, including the one that launched the app
@@ -38,6 +39,7 @@ export function createLocalGateway() {
   return {
     log,
     register: installToken,
+    unregister: async () => {},
     onTokenChange: nothingToStop,
     onReceive: nothingToStop,
     onOpen: nothingToStop,

@@ -55,6 +55,7 @@ export const pushGateway = {
   permission,
   askPermission,
   isAttended: () => true,
+  unregister: async () => {},
   clear: () => Notifications.dismissAllNotificationsAsync(),
 
   async register() {

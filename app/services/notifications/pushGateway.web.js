@@ -49,9 +49,9 @@ function workerNotifications() {
       return key ? subscribe(key) : installToken();
     },
 
-    /** For a sign-out, so it also ends Web Push. Whoever signs in next chooses for themselves. */
+    unregister: turnOffWebPush,
+
     async clear() {
-      await turnOffWebPush();
       for (const shown of (await (await workerRegistration())?.getNotifications()) ?? []) shown.close();
     },
 
