@@ -7,7 +7,7 @@ import PendingItem from '../components/Outbox/PendingItem';
 import useOutbox from '../hooks/outbox/useOutbox';
 import { useOthersWork } from '../hooks/outbox/useUnsentWork';
 
-const groupOf = ({ problem }) => (problem ? WORDS.needsAttention : 'Sends by itself when there is signal');
+const groupOf = ({ problem }) => (problem ? WORDS.needsAttention : 'Sends when the app is open with signal');
 
 export default function Outbox() {
   const { rows, isSending, retry, discard } = useOutbox();

@@ -5,7 +5,11 @@ import { AppText, Icon, Notice, Row, Stack } from '../common';
 import CallAdminButton from './CallAdminButton';
 
 const NOT_TOLD = {
-  pending: { tone: 'warning', title: WORDS.officeNotTold, message: 'It sends by itself as soon as there is signal.' },
+  pending: {
+    tone: 'warning',
+    title: WORDS.officeNotTold,
+    message: 'Keep the app open, and it sends as soon as there is signal.',
+  },
   attention: { tone: 'error', title: WORDS.officeNotTold, message: 'It could not be sent. See Pending items.' },
   unsaved: {
     tone: 'error',

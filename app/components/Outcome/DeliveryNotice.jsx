@@ -27,13 +27,17 @@ export default function DeliveryNotice({ prestart: { sync, shift, starting, faul
       <Notice
         icon="phone-portrait-outline"
         title="Started on this phone"
-        message="Your check and hours are saved here, and send when there is signal."
+        message="Your check and hours are saved here, and send when the app is open with signal."
       />
     );
   }
   // Each fault says for itself that the office lacks it.
   if (sync === 'sent' || starting || fault_count > 0) return null;
   return (
-    <Notice icon="cloud-upload-outline" title="Check saved on this phone" message="It sends when there is signal." />
+    <Notice
+      icon="cloud-upload-outline"
+      title="Check saved on this phone"
+      message="It sends when the app is open with signal."
+    />
   );
 }

@@ -42,7 +42,7 @@ export default function useOutbox() {
     await outbox.retry(row?.id);
     setSending(false);
     if (connection.isReachable(session.server())) return;
-    showToast({ tone: 'warning', title: 'Still no signal', message: 'Everything sends by itself when there is.' });
+    showToast({ tone: 'warning', title: 'Still no signal', message: 'Keep the app open, and it sends when there is.' });
   }
 
   async function discard(row) {
