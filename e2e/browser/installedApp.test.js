@@ -11,7 +11,7 @@ import { scenario } from '#scenario';
 
 import { writeServiceWorker } from '../../scripts/lib/webFiles.js';
 import { INSECURE_HOST } from '../support/browser/chromium.js';
-import { installedPhone, shutDown } from '../support/browser/installed.js';
+import { installedPhone, shutDown, untilInstalled } from '../support/browser/installed.js';
 import { builtWebApp } from '../support/browser/world.js';
 import { beginCheck, cleanCheck, endShift, fail, pass, signInToDrive } from '../support/driving.js';
 
@@ -96,6 +96,13 @@ const setHidden = (phone, hidden) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, hidden);
 
+/** For a second, has requests restart the old worker whenever the browser stops it for a takeover. */
+const keepWorkerBusy = (phone) =>
+  phone.page().evaluate(() => {
+    const fetching = setInterval(() => fetch('/app/icons/badge.png').catch(() => {}), 3);
+    setTimeout(() => clearInterval(fetching), 1000);
+  });
+
 const isWorkerWaiting = (phone) =>
   phone.page().evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
 
@@ -146,7 +153,7 @@ scenario(
     await phone.tap('Discard draft');
     await phone.tap('Discard');
     await phone.see('Start pre-start');
-    await update('4', () => setHidden(phone, true));
+    await update('4', () => keepWorkerBusy(phone).then(() => setHidden(phone, true)));
 
     phone.link.refuse(null);
     await phone.relaunch();
@@ -205,6 +212,31 @@ scenario('over plain HTTP it says what won’t work, and a check still does', as
   await cleanCheck(phone);
   await phone.see('Shift started');
   assert.equal((await storedCounts(owner)).prestarts, 1);
+});
+
+scenario('a first download that breaks is tried again, with nothing done by the driver', async (world) => {
+  const phone = await installedPhone(world);
+  const { clock } = phone.page().context();
+  await phone.page().evaluate(async () => {
+    await (await navigator.serviceWorker.ready).unregister();
+    for (const name of await caches.keys()) await caches.delete(name);
+  });
+  await phone.kill();
+  phone.link.refuse(/badge\.png/, { status: 503, message: 'No signal.' });
+  await clock.install();
+  const { length: requestsBefore } = phone.link.requests;
+  await phone.launchAt('');
+  await world.eventually(async () => {
+    assert.match(JSON.stringify(phone.link.requests.slice(requestsBefore)), /badge\.png/);
+    const states = await phone.page().evaluate(async () => {
+      const registrations = await navigator.serviceWorker.getRegistrations();
+      return registrations.map((each) => (each.installing ?? each.active)?.state).filter(Boolean);
+    });
+    assert.deepEqual(states, []);
+  });
+  phone.link.refuse(null);
+  await clock.fastForward('00:30');
+  await untilInstalled(phone);
 });
 
 scenario('screens that could not be fetched say so, and can be tried again', async (world) => {

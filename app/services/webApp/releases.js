@@ -39,16 +39,29 @@ export function keepAppInBrowser() {
   addEventListener('online', look);
   document.addEventListener('visibilitychange', look);
   setInterval(look, HOUR);
+  // A weak signal can break the first download and come back with no `online` event.
+  setInterval(() => isKept.get() || look(), 30 * SECOND);
   // The first screen gets the connection to itself.
   setTimeout(() => download().catch(() => {}), SECOND);
 }
 
+/**
+ * Chromium stops the old worker once for a takeover. If a request restarts it just then, the takeover waits for
+ * minutes, or for a navigation. This makes one, to a file that the worker keeps.
+ */
+function navigateInHiddenFrame() {
+  const frame = Object.assign(document.createElement('iframe'), { hidden: true, src: '/app/icons/badge.png' });
+  frame.onload = () => frame.remove();
+  document.body.append(frame);
+}
+
 /** Resolves once the next load of the page would be the new release. */
 export function activate(worker) {
+  const retrying = setInterval(() => worker.state === 'installed' && navigateInHiddenFrame(), 2 * SECOND);
   return new Promise((resolve) => {
     const look = () => ['activated', 'redundant'].includes(worker.state) && resolve();
     worker.addEventListener('statechange', look);
     if (worker.state === 'installed') worker.postMessage({ type: MESSAGE.takeOver });
     look();
-  });
+  }).finally(() => clearInterval(retrying));
 }
