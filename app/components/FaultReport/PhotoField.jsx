@@ -1,7 +1,8 @@
 import { LIMITS } from '@prestart/domain';
 import { Linking, StyleSheet } from 'react-native';
 
-import { AppText, Button, FieldError, PhotoThumb, Row, Stack } from '../common';
+import { AppText, Button, FieldError, Row, Stack } from '../common';
+import PhotoThumb from '../common/PhotoThumb';
 
 const SOURCES = [
   { source: 'camera', words: 'Take photo', name: 'Take photo', icon: 'camera' },

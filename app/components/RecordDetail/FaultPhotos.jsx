@@ -1,5 +1,6 @@
 import { counted } from '../../utils/counted';
-import { AppText, PhotoThumb, Row } from '../common';
+import { AppText, Row } from '../common';
+import PhotoThumb from '../common/PhotoThumb';
 
 /** A report's photos, and how many have yet to leave the driver's phone. `of` finishes each photo's name. */
 export default function FaultPhotos({ report: { photo_paths: photos = [], photo_count }, of, size }) {

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image } from 'react-native';
 
 import mark from '../../assets/mark.png';
 import { SPACE } from '../../constants/tokens';

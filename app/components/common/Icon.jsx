@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
+import { Path, Svg } from './svgShapes';
 import useTheme from '../../hooks/common/useTheme';
 
 const TRUCK =

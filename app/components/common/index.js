@@ -1,4 +1,5 @@
-// PagedList is imported from its own file. Here, it would bring FlashList into the web build's first screen.
+// PagedList and PhotoThumb are imported from their own files, to keep FlashList and expo-image out of the web build's
+// first screen.
 export { default as AppFrame } from './AppFrame';
 export { default as AppText } from './AppText';
 export { default as Button } from './Button';
@@ -25,7 +26,6 @@ export { default as NothingHere } from './NothingHere';
 export { default as Notice } from './Notice';
 export { default as Page } from './Page';
 export { default as Panel } from './Panel';
-export { default as PhotoThumb } from './PhotoThumb';
 export { default as Pill } from './Pill';
 export { default as ProgressBar } from './ProgressBar';
 export { default as Row } from './Row';

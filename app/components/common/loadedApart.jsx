@@ -10,9 +10,10 @@ const FAILURE = { offline: true, message: 'Check your connection. If that is fin
  * For the web build: components in a file that is fetched just after the first screen, or sooner if one is drawn.
  * Unlike with `React.lazy`, they draw at once when the file is here, and a fetch that failed can be tried again.
  * @param {() => Promise<object>} importFile
+ * @param {number} [after] how long the first screen has to itself
  * @returns {(name: string) => Function} gives the component that the file exports under a name
  */
-export function loadedApart(importFile) {
+export function loadedApart(importFile, after = SECOND) {
   let exported;
   const load = () =>
     importFile().then(
@@ -20,7 +21,7 @@ export function loadedApart(importFile) {
       () => false,
     );
 
-  setTimeout(load, SECOND);
+  setTimeout(load, after);
 
   return (name) =>
     function LoadedApart(props) {

@@ -1,11 +1,9 @@
-import { Image } from 'expo-image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { INK, SPACE } from '../../../constants/tokens';
-import usePhotoSource from '../../../hooks/common/usePhotoSource';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -13,8 +11,7 @@ import Row from '../Row';
 const MOST_ZOOM = 5;
 const STEP_ZOOM = 2.5;
 
-export default function ZoomablePhoto({ photo, label, onClose, onRemove }) {
-  const source = usePhotoSource(photo);
+export default function ZoomablePhoto({ label, onClose, onRemove, children }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const zoom = useSharedValue(1);
@@ -50,15 +47,7 @@ export default function ZoomablePhoto({ photo, label, onClose, onRemove }) {
     <View role="dialog" aria-modal aria-label={label} style={styles.stage}>
       <GestureDetector gesture={gestures}>
         <View collapsable={false} style={styles.fill}>
-          <Animated.View style={[styles.fill, placed]}>
-            <Image
-              source={source}
-              contentFit="contain"
-              accessibilityLabel={label}
-              draggable={false}
-              style={styles.fill}
-            />
-          </Animated.View>
+          <Animated.View style={[styles.fill, placed]}>{children}</Animated.View>
         </View>
       </GestureDetector>
       <Row spread style={[styles.bar, { top: insets.top + SPACE.md }]}>
