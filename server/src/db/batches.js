@@ -41,15 +41,15 @@ export function inBatches({ db, log }, { read, write }) {
     }
   }
 
-  async function runForCompany(companyId, entries) {
-    answer(entries, await inCompany(db, companyId, write, readFor(entries)));
+  async function runForCompany(companyId, entries, writeBatch) {
+    answer(entries, await inCompany(db, companyId, writeBatch, readFor(entries)));
   }
 
-  async function runForAny(entries) {
+  async function runForAny(entries, writeBatch) {
     const companyIds = [...new Set(entries.map((entry) => entry.companyId))];
     async function writeFree(tx, found, free) {
       const isFree = (_, index) => free.includes(entries[index].companyId);
-      return { taken: entries.filter(isFree), results: await write(tx, found.filter(isFree)) };
+      return { taken: entries.filter(isFree), results: await writeBatch(tx, found.filter(isFree)) };
     }
     const { taken, results } = await inFreeCompanies(db, companyIds, writeFree, readFor(entries)).catch((error) =>
       isLockFailure(error) ? { taken: [] } : Promise.reject(error),
@@ -71,15 +71,18 @@ export function inBatches({ db, log }, { read, write }) {
     }
   }
 
+  /** Resolves once the batch is written, so that the next can be read while this one commits. */
+  const startBatch = (key, entries) =>
+    new Promise((resolve) => {
+      const writeBatch = (tx, found) => write(tx, found).finally(resolve);
+      const batch = key === ANY_COMPANY ? runForAny(entries, writeBatch) : runForCompany(key, entries, writeBatch);
+      batch.catch((error) => fail(entries, error)).finally(resolve);
+    });
+
   async function drain(key, waiting) {
     while (waiting.length > 0) {
       await gather(waiting);
-      const entries = waiting.splice(0, LARGEST_BATCH);
-      const batch = key === ANY_COMPANY ? runForAny(entries) : runForCompany(key, entries);
-      await untilDoneOrSlow(
-        batch.catch((error) => fail(entries, error)),
-        SLOW_BATCH_MS,
-      );
+      await untilDoneOrSlow(startBatch(key, waiting.splice(0, LARGEST_BATCH)), SLOW_BATCH_MS);
     }
     queues.delete(key);
   }
