@@ -86,7 +86,7 @@ export function stagesBySuite({ matrix }) {
     ],
     app: [
       inJest('unit tests', 'ios', ['__tests__/']),
-      ...scenariosOn('ios', 3),
+      ...scenariosOn('ios', 2),
       ...scenariosOn('android', repeatShards, repeatEnv),
       inJest('unit tests', 'android', [matrix ? '__tests__/' : PLATFORM_TESTS]),
     ],
