@@ -1,4 +1,5 @@
 import { severityRank, worstSeverity } from './faults.js';
+import { LIMITS } from './limits.js';
 
 /**
  * One thing that happened to a fault. A fault's facts are kept in the order that they reached the server.
@@ -101,18 +102,20 @@ const withFact = (fault, fact) =>
 /**
  * A fault as its facts leave it. Each was let in by `placeReport` or `decisionRefusal`.
  * @param {FaultFact[]} facts
+ * @param {{before?: object}} [options] the fault as its earlier facts left it, if these are not all
  */
-export const faultState = (facts) => facts.reduce(withFact, null);
+export const faultState = (facts, { before = null } = {}) => facts.reduce(withFact, before);
 
 /**
  * When a fault made its vehicle unfit: from when it was seen to be Critical, until it was regraded or resolved.
  * @param {FaultFact[]} facts
+ * @param {{before?: object}} [options] as for faultState, with its `critical_spans` so far
  * @returns {{from: string, until: string|null, description: string, shift_id: string|null}[]} with the shift that it
  *   was reported on
  */
-export function criticalSpans(facts) {
-  const spans = [];
-  let fault = null;
+export function criticalSpans(facts, { before = null } = {}) {
+  const spans = (before?.critical_spans ?? []).map((span) => ({ ...span }));
+  let fault = before;
   for (const fact of facts) {
     fault = withFact(fault, fact);
     const start = { from: fact.at, shift_id: (isReport(fact) && fact.related_id) || null };
@@ -127,12 +130,12 @@ export function criticalSpans(facts) {
 
 /**
  * What a report is to the fault that it names: `still_there` or `worse` if it joins it, or `report` if it is a new
- * fault. Only Still there, seen before the repair, joins a resolved fault.
- * @param {{severity: string, resolved_at?: string|null}|undefined} fault
+ * fault. Only Still there, seen before the repair, joins a resolved fault, and nothing joins one that is full.
+ * @param {{severity: string, resolved_at?: string|null, repeat_count?: number}|undefined} fault
  * @param {{severity: string, worse?: boolean, created_at: string}} report
  */
 export function placeReport(fault, report) {
-  if (!fault) return 'report';
+  if (!fault || fault.repeat_count >= LIMITS.repeatsPerFault) return 'report';
   const kind = report.worse || isHigher(report.severity, fault.severity) ? 'worse' : 'still_there';
   if (!fault.resolved_at) return kind;
   return kind === 'still_there' && Date.parse(report.created_at) <= Date.parse(fault.resolved_at) ? kind : 'report';

@@ -106,6 +106,15 @@ test('a fault has an unended span exactly while it is Critical and unresolved', 
   });
 });
 
+test('a fault is the same whether its facts are taken all at once, or laid over what the earlier ones left', () => {
+  holds(severities, attempts, fc.nat(), (severity, tries, at) => {
+    const { facts } = play(severity, tries);
+    const cut = 1 + (at % facts.length);
+    const stateOf = (some, options) => ({ ...faultState(some, options), critical_spans: criticalSpans(some, options) });
+    assert.deepEqual(stateOf(facts.slice(cut), { before: stateOf(facts.slice(0, cut)) }), stateOf(facts));
+  });
+});
+
 test('a span runs from the earliest sighting to the regrade or the repair', () => {
   const facts = [
     first('minor'),

@@ -41,12 +41,13 @@ async function reportBehind(db, fault) {
   if (fault.reported_as === fault.description) return own;
   const merged = await db
     .selectFrom('defects')
+    .innerJoin('defects as root', (join) => join.on('root.id', '=', db.fn.coalesce('defects.repeat_of', 'defects.id')))
     .innerJoin('members', 'members.id', 'defects.driver_id')
     .select(['display_name as name', 'phone', 'defects.created_at as at'])
-    .where('vehicle_id', '=', fault.vehicle_id)
-    .where('duplicate_of', 'is not', null)
-    .where('description', '=', fault.description)
-    .where((eb) => eb('repeat_of', 'is', null).or('worse', '=', true))
+    .where('defects.vehicle_id', '=', fault.vehicle_id)
+    .where('root.duplicate_of', 'is not', null)
+    .where('defects.description', '=', fault.description)
+    .where((eb) => eb('defects.repeat_of', 'is', null).or('defects.worse', '=', true))
     .orderBy('defects.received_at', 'desc')
     .executeTakeFirst();
   return merged ?? own;

@@ -101,7 +101,9 @@ export function preparedByShape(prepare = prepared) {
 const insertOfShape = preparedByShape(compiledOnce);
 
 const isJson = (value) => typeof value === 'object' && value !== null && !Buffer.isBuffer(value);
-const storable = (value) => (isJson(value) ? JSON.stringify(value) : (value ?? null));
+
+/** A value as a column takes it. */
+export const storable = (value) => (isJson(value) ? JSON.stringify(value) : (value ?? null));
 
 /** Rows that all have the same columns, as one list of values. */
 function flatten(rows) {

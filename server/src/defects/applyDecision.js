@@ -2,7 +2,7 @@ import { needsResponse } from '#domain';
 
 import { adminEvent, driverEvents, reporterEvents } from './events.js';
 import { appendFact } from './facts.js';
-import { defectsOf, hasOtherCritical } from './queries.js';
+import { hasOtherCritical, latestReportsOf } from './queries.js';
 import { recordRepair } from './repairs.js';
 
 const REPORTER_ALERT_KINDS = {
@@ -29,12 +29,9 @@ async function merge(tx, kept, duplicate, { at, received_at, member_id }) {
 }
 
 /** An acknowledgement is news only to those whose reports were waiting for it. */
-function tellReporters(reports, fact, news) {
-  const toTell = reports.filter(({ status }) => fact.kind !== 'acknowledge' || status === 'open');
-  return reporterEvents(
-    toTell.filter((report) => report.driver_id !== fact.member_id),
-    news,
-  );
+async function reportsToAnswer(tx, root, { kind, member_id }) {
+  const reports = await latestReportsOf(tx, root.id, kind === 'acknowledge' ? 'open' : undefined);
+  return reports.filter((report) => report.driver_id !== member_id);
 }
 
 /** Whoever is driving hears of a change of severity, once: as a reason to stop if it is now Critical. */
@@ -62,11 +59,10 @@ async function returnEvents(tx, fault, { member_id }, { occurred_at, by_name }) 
  */
 export async function applyDecision({ alerts }, tx, { root, fact, by, kept }) {
   const { kind, at, received_at, member_id, note, outcome, until, severity } = fact;
-  const reports = [root, ...(await defectsOf(tx, 'repeat_of', root.id))];
-  if (kind === 'resolve' && root.status === 'open') {
-    await appendFact(tx, root, { kind: 'acknowledge', at, received_at, member_id });
-  }
-  const fault = await appendFact(tx, root, fact);
+  const toTell = await reportsToAnswer(tx, root, fact);
+  const skipsStep = kind === 'resolve' && root.status === 'open';
+  const before = skipsStep ? await appendFact(tx, root, { kind: 'acknowledge', at, received_at, member_id }) : root;
+  const fault = await appendFact(tx, before, fact);
   await answerRepeats(tx, root, fact);
   await alerts.stopReminders(tx, root.id);
 
@@ -79,7 +75,7 @@ export async function applyDecision({ alerts }, tx, { root, fact, by, kept }) {
     until,
     severity,
   };
-  const events = await withDriversTold(tx, fault, fact, news, tellReporters(reports, fact, news));
+  const events = await withDriversTold(tx, fault, fact, news, reporterEvents(toTell, news));
   if (kept) events.push(...(await merge(tx, kept, root, fact)));
 
   const wasCleared = root.severity === 'critical' && (fault.severity !== 'critical' || kind === 'resolve');

@@ -20,10 +20,9 @@ export const adminEvent = (kind, report, words) => ({
   ...words,
 });
 
-/** Tells each driver once, about their own latest report. */
-export function reporterEvents(reports, news) {
-  const latestByDriver = new Map(reports.map((report) => [report.driver_id, report]));
-  return [...latestByDriver.values()].map(({ id, driver_id, vehicle_id, current_registration, description }) => ({
+/** Tells the driver of each of some reports, in the words of their own. */
+export const reporterEvents = (reports, news) =>
+  reports.map(({ id, driver_id, vehicle_id, current_registration, description }) => ({
     ...news,
     defect_id: id,
     driver_id,
@@ -31,7 +30,6 @@ export function reporterEvents(reports, news) {
     registration: current_registration,
     description,
   }));
-}
 
 /** Tells whoever is driving or towing a fault's vehicle, but for the member who caused the news. */
 export async function driverEvents(tx, fault, news, causedBy) {

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
 import { sql } from 'kysely';
 
 import { criticalSpans, faultState } from '#domain';
 
-import { insertRows } from '../db/prepared.js';
+import { prepared, queueInsert, storable } from '../db/prepared.js';
 import { memberNameAt } from '../records/names.js';
+import { SHARED_STATE } from './queries.js';
 
 const SHOWN_FACTS = 500;
 
@@ -55,46 +57,47 @@ export function latestFacts(db, root, alsoId = root.id) {
 
 export const findFact = (db, id) => db.selectFrom('fault_facts').selectAll().where('id', '=', id).executeTakeFirst();
 
+const STATE = [...SHARED_STATE, 'status', 'acknowledged_at', 'acknowledged_by', 'repeat_count', 'critical_spans'];
+
+const stateOf = (root) => ({
+  ...Object.fromEntries(STATE.map((column) => [column, root[column]])),
+  description: root.worst_description,
+});
+
 /**
- * The columns of `defects` that cache a fault's state.
- * @returns {{shared: object, own: object}} those that all its reports carry, and those of its first report alone
+ * The columns of a fault's first report that cache its state.
+ * @param {object} [root] that report as it is stored, if these are only the facts since
  */
-export function cachedColumns(facts) {
-  const { description, status, acknowledged_at, acknowledged_by, repeat_count, ...shared } = faultState(facts);
-  const spans = criticalSpans(facts);
-  const critical_spans = spans.length > 0 ? JSON.stringify(spans) : null;
-  return {
-    shared: { ...shared, worst_description: description },
-    own: { status, acknowledged_at, acknowledged_by, repeat_count, critical_spans },
-  };
+export function cachedColumns(facts, root) {
+  const before = root && stateOf(root);
+  const { description, ...columns } = faultState(facts, { before });
+  const spans = criticalSpans(facts, { before });
+  return Object.assign(columns, { worst_description: description, critical_spans: spans.length > 0 ? spans : null });
+}
+
+const latestFactOf = prepared((db, p) =>
+  db.selectFrom('fault_facts').select(db.fn.max('seq').as('seq')).where('defect_id', '=', p.id),
+);
+
+async function storeState(tx, root, state) {
+  const changed = STATE.filter((column) => !isDeepStrictEqual(state[column], root[column]));
+  if (changed.length === 0) return;
+  const change = Object.fromEntries(changed.map((column) => [column, storable(state[column])]));
+  await tx.updateTable('defects').set(change).where('id', '=', root.id).execute();
 }
 
 /**
- * Adds a fact to a fault, and brings the cache up to date. Needs the company's lock.
+ * Adds a fact to a fault, and brings the cache up to date. It takes no longer for a long history.
+ * @param {object} root the fault's first report as it now stands, read under the company's lock
  * @param {object} given a fact as domain/ describes it, with its `received_at`, and its `id` if its maker chose one
- * @returns {Promise<{shared: object, own: object}>} as from cachedColumns
+ * @returns {Promise<object>} `root` as the fact leaves it
  */
-export async function storeFact(tx, root, given) {
+export async function appendFact(tx, root, given) {
   const defined = Object.entries(given).filter(([, value]) => value !== undefined);
   const fact = { id: randomUUID(), ...BLANK_FACT, ...Object.fromEntries(defined) };
-  const earlier = await factsOf(tx, root);
-  const { shared, own } = cachedColumns([...earlier, fact]);
-  await insertRows(tx, 'fault_facts', [
-    { ...fact, defect_id: root.id, seq: earlier.length, revision: shared.revision },
-  ]);
-  await tx
-    .updateTable('defects')
-    .set({ ...shared, ...own })
-    .where('id', '=', root.id)
-    .execute();
-  if (Object.entries(shared).some(([column, value]) => root[column] !== value)) {
-    await tx.updateTable('defects').set(shared).where('repeat_of', '=', root.id).execute();
-  }
-  return { shared, own };
-}
-
-/** The same, giving the fault's first report as it now stands. */
-export async function appendFact(tx, root, fact) {
-  const { shared, own } = await storeFact(tx, root, fact);
-  return { ...root, ...shared, ...own };
+  const state = cachedColumns([fact], root);
+  const [{ seq }] = await latestFactOf(tx, root);
+  queueInsert(tx, 'fault_facts', [{ ...fact, defect_id: root.id, seq: (seq ?? 0) + 1, revision: state.revision }]);
+  await storeState(tx, root, state);
+  return { ...root, ...state };
 }

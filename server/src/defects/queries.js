@@ -1,20 +1,34 @@
+import { sql } from 'kysely';
+
 import { countOf } from '../db/caps.js';
-import { prepared, preparedByShape } from '../db/prepared.js';
+import { prepared } from '../db/prepared.js';
 import { isAdmin } from '../http/access.js';
 import { photoPaths } from '../records/attachments.js';
 import { isUnfit } from '../records/criticals.js';
 import { memberNameAt } from '../records/names.js';
 import { presentRecord, selectRecords } from '../records/queries.js';
 
-// Every report is a row. A fault's first report is the root of its repeats, whose `repeat_of` names it. Each row
-// carries the fault's current state (see facts.js), but has its own acknowledgement.
+// Every report is a row. A fault's first report is the root of its repeats, whose `repeat_of` names it. The root caches
+// the fault's current state (see facts.js). Each report has its own status and acknowledgement.
 
 const SHOWN_REPORTS = 500;
 
+/** Read these from the root: a repeat's own are never brought up to date. */
+export const SHARED_STATE = [
+  ...['severity', 'worst_description', 'revision', 'worsened', 'overdue', 'deferred_until', 'deferral_note'],
+  ...['resolved_at', 'resolved_by', 'resolution_note', 'outcome', 'repaired_by', 'job_ref', 'duplicate_of'],
+];
+
+/** Joins each row of `defects` to its fault's first report, as `root`. */
+export const joinRoot = (query) =>
+  query.leftJoin('defects as root', (join) => join.on('root.id', '=', sql`coalesce(defects.repeat_of, defects.id)`));
+
+/** Reports with their faults' state, whose columns come last and so replace the report's own. */
 export const selectDefects = (db) =>
-  selectRecords(db, 'defects').select([
+  joinRoot(selectRecords(db, 'defects')).select([
     memberNameAt('defects.acknowledged_by', 'defects.acknowledged_at').as('acknowledged_by_name'),
-    memberNameAt('defects.resolved_by', 'defects.resolved_at').as('resolved_by_name'),
+    memberNameAt('root.resolved_by', 'root.resolved_at').as('resolved_by_name'),
+    ...SHARED_STATE.map((column) => `root.${column}`),
   ]);
 
 /** A report as its driver made it. */
@@ -84,27 +98,33 @@ export async function namedFault(tx, vehicleId, { repeat_of }) {
   return { root, id: root.id };
 }
 
-const queryByColumn = preparedByShape();
+const inOrder = (db) => selectDefects(db).orderBy('defects.created_at').orderBy('defects.position');
 
 /** The reports whose `prestart_id`, `shift_id` or `repeat_of` is this id, oldest first. */
-export async function defectsOf(db, column, id) {
-  const query = queryByColumn(column, (builder, p) =>
-    selectDefects(builder).where(`defects.${column}`, '=', p.id).orderBy('defects.created_at').orderBy('position'),
-  );
-  return (await query(db, { id })).map(presentReport);
-}
+export const defectsOf = async (db, column, id) =>
+  (await inOrder(db).where(`defects.${column}`, '=', id).execute()).map(presentReport);
 
 /** The same for an answer: at most the worst and newest few hundred, and how many more there are. */
 export async function worstReportsOf(db, column, id) {
   const all = db.selectFrom('defects').where(column, '=', id);
   const worst = all.select('id').orderBy('reported_severity').orderBy('created_at', 'desc').limit(SHOWN_REPORTS);
-  const rows = await selectDefects(db)
-    .where('defects.id', 'in', worst)
-    .orderBy('defects.created_at')
-    .orderBy('position')
-    .execute();
+  const rows = await inOrder(db).where('defects.id', 'in', worst).execute();
   const unlisted = rows.length < SHOWN_REPORTS ? 0 : (await countOf(all)) - rows.length;
   return { reports: rows.map(presentReport), unlisted };
+}
+
+/** Each driver's latest report of a fault, or their latest with a `status`. */
+export function latestReportsOf(db, rootId, status) {
+  const ranked = db
+    .selectFrom('defects')
+    .select([
+      'id',
+      sql`row_number() over (partition by driver_id order by created_at desc, repeat_of is null)`.as('rank'),
+    ])
+    .where((eb) => eb('id', '=', rootId).or('repeat_of', '=', rootId))
+    .$if(Boolean(status), (reports) => reports.where('status', '=', status));
+  const latest = db.selectFrom(ranked.as('ranked')).select('id').where('rank', '=', 1);
+  return inOrder(db).where('defects.id', 'in', latest).execute();
 }
 
 /** Whether a fault's vehicle has another unresolved Critical fault. */

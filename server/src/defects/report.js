@@ -5,7 +5,7 @@ import { readForm } from '../http/forms.js';
 import { timesReceivedAt } from '../records/evidence.js';
 import { reflagShiftsOn } from '../shifts/review.js';
 import { adminEvent, driverEvents } from './events.js';
-import { cachedColumns, firstFact, storeFact } from './facts.js';
+import { appendFact, cachedColumns, firstFact } from './facts.js';
 import { findDefect, namedFault, presentReport } from './queries.js';
 
 /**
@@ -55,27 +55,23 @@ const rowOf = (source, fault, named) => ({
   received_at: source.received_at,
 });
 
-function newFault(report, { worse, follows }) {
-  const { shared, own } = cachedColumns([firstFact(report)]);
-  return { repeat_of: null, worse, follows, ...report, ...shared, ...own };
-}
+const newFault = (report, { worse, follows }) =>
+  Object.assign(report, { repeat_of: null, worse, follows }, cachedColumns([firstFact(report)]));
 
-/** A repeat carries its fault's state, but counts as acknowledged only if an admin has seen the fault as it now is. */
+/** A repeat counts as acknowledged only if an admin has seen its fault as it now is. */
 async function joinFault(tx, report, root, kind) {
-  const { shared, own } = await storeFact(tx, root, { ...firstFact(report), kind });
-  const status = joiningStatus({ ...shared, ...own });
-  const seen = status === 'open' ? {} : own;
+  const fault = await appendFact(tx, root, { ...firstFact(report), kind });
+  const status = joiningStatus(fault);
+  const seen = status === 'open' ? {} : fault;
   return {
     ...report,
-    ...shared,
     repeat_of: root.id,
     worse: kind === 'worse',
-    follows: null,
-    repeat_count: 0,
     status,
     acknowledged_at: seen.acknowledged_at ?? null,
     acknowledged_by: seen.acknowledged_by ?? null,
-    critical_spans: null,
+    // Only a root's are read, but they can't be null.
+    ...{ severity: report.reported_severity, worst_description: '', repeat_count: 0 },
   };
 }
 

@@ -7,7 +7,7 @@ import { dayBounds } from '../core/zones.js';
 import { countOf } from '../db/caps.js';
 import { isAnyOf } from '../db/prepared.js';
 import { factsOf } from '../defects/facts.js';
-import { defectsOf, findDefect, presentDefect } from '../defects/queries.js';
+import { defectsOf, findDefect, joinRoot, presentDefect } from '../defects/queries.js';
 import { adminTimeline } from '../defects/timeline.js';
 import { inOwnCompany } from '../http/access.js';
 import { listPrestarts } from '../prestarts/queries.js';
@@ -43,14 +43,17 @@ async function checksOf(db, caller, filters) {
 async function faultsOf(db, caller, { vehicle_id, from, to }) {
   const { timezone } = caller.company;
   const since = from && dayBounds(timezone, from).start;
-  const onDates = db
-    .selectFrom('defects')
-    .select((eb) => eb.fn.coalesce('repeat_of', 'id').as('id'))
-    .where('vehicle_id', '=', vehicle_id)
-    .$if(Boolean(to), (query) => query.where('created_at', '<', dayBounds(timezone, to).end))
+  const onDates = joinRoot(db.selectFrom('defects'))
+    .select('root.id')
+    .where('defects.vehicle_id', '=', vehicle_id)
+    .$if(Boolean(to), (query) => query.where('defects.created_at', '<', dayBounds(timezone, to).end))
     .$if(Boolean(from), (query) =>
       query.where((is) =>
-        is.or([is('resolved_at', 'is', null), is('resolved_at', '>=', since), is('created_at', '>=', since)]),
+        is.or([
+          is('root.resolved_at', 'is', null),
+          is('root.resolved_at', '>=', since),
+          is('defects.created_at', '>=', since),
+        ]),
       ),
     );
   const found = await db
