@@ -59,27 +59,42 @@ function activeAmong(shifts) {
   return active;
 }
 
+function withFlags(shift, causes) {
+  const { clashes_with = [], unfit_vehicle_ids = [] } = { ...shift, ...causes };
+  const derived = [clashes_with.length > 0 && 'conflict', unfit_vehicle_ids.length > 0 && 'unfit_vehicle'];
+  const others = shift.flags.filter((flag) => !DERIVED_FLAGS.includes(flag)).sort();
+  return { ...shift, ...causes, flags: [...derived.filter(Boolean), ...others] };
+}
+
+/**
+ * A shift flagged for those of its vehicle and trailers that set off unfit.
+ * @param {UnfitSpan[]} unfitSpans
+ */
+export function withUnfitUnits(shift, unfitSpans) {
+  const unfit = unitsOf(shift).filter((unit) => unfitSpans.some((span) => setOffUnfit(shift, unit, span)));
+  return withFlags(shift, { unfit_vehicle_ids: [...new Set(unfit.map((unit) => unit.vehicle_id))].sort() });
+}
+
 /**
  * The state of some shifts, from their starts and facts. Times, readings, trailers and flags depend only on what
  * happened, and not on the order in which it became known. A shift that is under way but can't be active waits as
  * `ended` with no `end_at`.
- * @param {object[]} starts with every shift that any of them clashes or competes with. One that is not stored yet has
- *   the status `ended`, so that it takes its turn.
+ * @param {object[]} starts one that is not stored yet has the status `ended`, so that it takes its turn
  * @param {UnfitSpan[]} unfitSpans of their vehicles and trailers
+ * @param {object[]} [unchanged] shifts that were derived before: all that `starts` clash or compete with, or did, and
+ *   the active ones that those wait for. They are not compared with each other again.
+ * @returns {object[]} `starts`, and then `unchanged`
  */
-export function deriveShifts(starts, unfitSpans) {
-  const shifts = starts.map((start) => withShiftFacts(start));
+export function deriveShifts(starts, unfitSpans, unchanged = []) {
+  const changed = starts.map((start) => withUnfitUnits(withShiftFacts(start), unfitSpans));
+  const shifts = [...changed, ...unchanged];
   const active = activeAmong(shifts);
   return shifts.map((shift) => {
-    const clashes_with = shifts.filter((other) => shiftsClash(shift, other)).map(({ id }) => id);
-    const unfit = unitsOf(shift).filter((unit) => unfitSpans.some((span) => setOffUnfit(shift, unit, span)));
-    const derived = [clashes_with.length > 0 && 'conflict', unfit.length > 0 && 'unfit_vehicle'].filter(Boolean);
-    return {
-      ...shift,
-      ...(isUnderWay(shift) && { status: active.includes(shift) ? 'active' : 'ended' }),
-      clashes_with: clashes_with.sort(),
-      unfit_vehicle_ids: [...new Set(unfit.map((unit) => unit.vehicle_id))].sort(),
-      flags: [...derived, ...shift.flags.filter((flag) => !DERIVED_FLAGS.includes(flag)).sort()],
-    };
+    const clashesIn = (others) => others.filter((other) => shiftsClash(shift, other)).map(({ id }) => id);
+    const clashes = changed.includes(shift)
+      ? clashesIn(shifts)
+      : [...shift.clashes_with.filter((id) => !changed.some((other) => other.id === id)), ...clashesIn(changed)];
+    const status = isUnderWay(shift) ? (active.includes(shift) ? 'active' : 'ended') : shift.status;
+    return withFlags(shift, { status, clashes_with: clashes.sort() });
   });
 }

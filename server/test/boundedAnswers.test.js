@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { MINUTE } from '#domain';
+import { HOUR, LIMITS, MINUTE } from '#domain';
 
 import { insertRows } from '../src/db/prepared.js';
 import { assertRefused } from './support/client.js';
@@ -92,6 +92,49 @@ test('a fault or a shift with very many reports gives the worst and the latest, 
   const { defects, unlisted_defects } = await owner.get(`/shifts/${shift.id}`);
   assert.deepEqual([defects.length, defects[0].id, unlisted_defects], [500, worse.id, 103]);
   assertRefused(await owner.try.get(`/vehicles/${truck.id}/history`), 413, 'too_large');
+});
+
+test('a report on a fault that is full is a new fault that follows it, so a Critical still grounds the truck', async (t) => {
+  const { server, owner, sam, truck, vehicleNow } = await startFleet(t);
+  const report = (fields) =>
+    sam.post('/defects', { client_id: randomUUID(), vehicle_id: truck.id, description: 'Soft pedal', ...fields });
+  const { id } = await report({ severity: 'minor' });
+  await server.db
+    .updateTable('defects')
+    .set({ repeat_count: LIMITS.repeatsPerFault - 1 })
+    .execute();
+  assert.equal((await report({ severity: 'minor', repeat_of: id })).repeat_of, id);
+
+  const next = await report({ severity: 'critical', repeat_of: id });
+  assert.deepEqual([next.repeat_of, next.follows, next.status], [null, id, 'open']);
+  assert.equal((await vehicleNow(truck)).condition, 'unfit');
+  assert.ok((await owner.get('/alerts')).items.some((alert) => alert.defect_id === next.id));
+});
+
+test('a shift overlaps only so many others, and the check of one more is still stored', async (t) => {
+  const { clock, owner, sam, kim, submit, ending, endShift } = await startFleet(t);
+  const long = (await submit(sam)).shift;
+  clock.advance(3 * HOUR);
+  const drive = (minutesAgo, faults) => {
+    const end = ending({ end_at: clock.iso((1 - minutesAgo) * MINUTE) });
+    return submit(kim, {
+      submitted_at: clock.iso(-minutesAgo * MINUTE),
+      faults,
+      shift: { started_offline: true, end },
+    });
+  };
+  for (let count = 1; count <= LIMITS.clashesPerShift; count += 1) {
+    assert.deepEqual((await drive(count)).shift.clashes_with, [long.id]);
+  }
+
+  const { prestart, shift, shift_refused } = await drive(120, { Mirrors: 'major' });
+  assert.deepEqual([shift, shift_refused], [null, 'too_many_clashes']);
+  assert.equal((await owner.get(`/prestarts/${prestart.id}`)).defects.length, 1);
+  assert.deepEqual((await endShift(sam, long, { end_at: clock.iso(-2 * HOUR) })).flags, []);
+  assert.deepEqual(
+    (await owner.get('/shifts')).items.flatMap(({ flags }) => flags),
+    [],
+  );
 });
 
 test('a shift takes only so many corrections', async (t) => {

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { HOUR, MINUTE, shiftNotes } from '#domain';
+import fc from 'fast-check';
+
+import { HOUR, MINUTE, deriveShifts, shiftNotes } from '#domain';
 
 import { assertRefused } from './support/client.js';
 import { alertKinds, startFleet } from './support/fleet.js';
@@ -121,6 +123,32 @@ test('flags are the same in every order of arrival, and a second sending changes
       [count('shift_unfit_vehicle'), count('shift_conflict') - count('shift_conflict_cleared')],
       [1, clash.length],
     );
+  }
+});
+
+test('after every start and end, the stored state is what deriving all the shifts afresh gives', async (t) => {
+  const { clock, owner, sam, kim, truck, van, join, addVehicle, submit, endShift } = await startFleet(t);
+  const [drivers, vehicles] = [
+    [sam, kim, await join('driver', 'Lou')],
+    [truck, van, await addVehicle('UTE1')],
+  ];
+  const stateOf = (shifts) =>
+    shifts.map(({ id, status, flags, clashes_with }) => ({ id, status, flags, clashes_with }));
+  const step = fc.record({ who: fc.nat(2), what: fc.nat(2), hours: fc.nat(14), ends: fc.nat(11) });
+  const underWay = [];
+
+  for (const { who, what, hours, ends } of fc.sample(step, { seed: 15, numRuns: 48, unbiased: true })) {
+    const [ending] = underWay.splice(ends, 1);
+    const at = clock.iso(-hours * HOUR);
+    if (ending) await endShift(ending.driver, ending.shift, { end_at: at });
+    else {
+      const { shift } = await submit(drivers[who], { vehicle: vehicles[what], submitted_at: at, shift: OFFLINE });
+      underWay.push({ driver: drivers[who], shift });
+    }
+    const { items, next_cursor } = await owner.get('/shifts');
+    assert.equal(next_cursor, null);
+    assert.deepEqual(stateOf(items), stateOf(deriveShifts(items, [])));
+    clock.advance(MINUTE);
   }
 });
 

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { prepared } from '../db/prepared.js';
+
 // A fault that is Critical, or once was, has `critical_spans`. The index defects_critical holds only those.
 
 const everCritical = (vehicleId) =>
@@ -15,13 +17,31 @@ export const mayHaveBeenUnfit = (vehicleId, since) =>
   sql`(exists (${everCritical(vehicleId)} and resolved_at is null)
     or exists (${everCritical(vehicleId)} and resolved_at > ${since}))`;
 
-/** The times during which each of some vehicles had an unresolved Critical fault, as domain's UnfitSpans. */
-export async function unfitSpans(db, vehicleIds) {
-  const faults = await db
-    .selectFrom('defects')
-    .select(['vehicle_id', 'critical_spans'])
-    .where('vehicle_id', 'in', vehicleIds)
-    .where('critical_spans', 'is not', null)
-    .execute();
-  return faults.flatMap(({ vehicle_id, critical_spans }) => critical_spans.map((span) => ({ vehicle_id, ...span })));
+/** Of a vehicle's unresolved Critical faults, and again of its resolved ones. Each holds its description. */
+const MOST_READ = 1000;
+
+const criticalsSince = prepared((db, p) => {
+  const run = (condition) =>
+    db
+      .selectFrom(
+        db
+          .selectFrom('defects')
+          .select('critical_spans')
+          .where(sql`vehicle_id = ${p.vehicle_id} and critical_spans is not null and ${condition}`)
+          .orderBy('resolved_at')
+          .limit(sql.lit(MOST_READ))
+          .as('run'),
+      )
+      .selectAll();
+  return run(sql`resolved_at is null`).unionAll(run(sql`resolved_at > ${p.since}`));
+});
+
+/** When each of some vehicles had a Critical fault that was not yet resolved at `since`, as domain's UnfitSpans. */
+export async function unfitSpans(db, vehicleIds, since) {
+  const spans = [];
+  for (const vehicle_id of vehicleIds) {
+    const faults = await criticalsSince(db, { vehicle_id, since });
+    spans.push(...faults.flatMap((fault) => fault.critical_spans).map((span) => ({ vehicle_id, ...span })));
+  }
+  return spans;
 }

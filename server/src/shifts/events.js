@@ -64,7 +64,7 @@ function clashEvents(before, after, shiftsById) {
   });
 }
 
-function unfitEvents(before, after) {
+export function unfitEvents(before, after) {
   const units = unitsOf(after);
   return after.unfit_vehicle_ids
     .filter((id) => !before?.unfit_vehicle_ids.includes(id))

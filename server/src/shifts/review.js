@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { deriveShifts, latestReading, unitsOf, withShiftFacts } from '#domain';
+import { LIMITS, deriveShifts, latestReading, unitsOf, withShiftFacts, withUnfitUnits } from '#domain';
 
+import { problems } from '../core/problems.js';
 import { queueInsert } from '../db/prepared.js';
 import { unfitSpans as readUnfitSpans } from '../records/criticals.js';
 import { recordReading } from '../records/readings.js';
-import { eventsOfChange } from './events.js';
+import { eventsOfChange, unfitEvents } from './events.js';
 import { storeNewFacts } from './facts.js';
 import { shiftsLinkedTo, shiftsSetOffSince } from './nearby.js';
 import { dropLaterPoints } from './points.js';
@@ -39,15 +40,25 @@ async function storeReading(tx, before, after) {
   if (odometer !== known) await recordReading(tx, { id: after.vehicle_id, odometer, meter: after.meter, at });
 }
 
-async function readSurroundings(tx, before, changed) {
-  const others = await shiftsLinkedTo(tx, before ? [changed, before] : [changed]);
-  const vehicleIds = new Set([changed, ...others].flatMap(unitsOf).map((unit) => unit.vehicle_id));
-  return { others, unfitSpans: await readUnfitSpans(tx, [...vehicleIds]) };
+function unfitSpansOf(tx, shifts) {
+  const vehicleIds = new Set(shifts.flatMap(unitsOf).map((unit) => unit.vehicle_id));
+  return readUnfitSpans(tx, vehicleIds, shifts.map((shift) => shift.start_at).sort()[0]);
 }
+
+const readSurroundings = async (tx, before, changed) => ({
+  others: await shiftsLinkedTo(tx, before ? [changed, before] : [changed]),
+  unfitSpans: await unfitSpansOf(tx, [changed]),
+});
+
+const gainsTooManyClashes = (before, after) =>
+  after.clashes_with.length > Math.max(LIMITS.clashesPerShift, before?.clashes_with.length ?? 0);
 
 /** The changed shift is stored first, since it may be giving up its place as the active one. */
 async function store(tx, before, changed, { others, unfitSpans }) {
-  const derived = deriveShifts([changed, ...others], unfitSpans);
+  const derived = deriveShifts([changed], unfitSpans, others);
+  if ([before, ...others].some((stored, index) => gainsTooManyClashes(stored, derived[index]))) {
+    return { refused: 'too_many_clashes', events: [] };
+  }
   const [shift, ...othersNow] = derived;
   await storeState(tx, before, shift);
   await storeNewFacts(tx, before, shift);
@@ -58,9 +69,9 @@ async function store(tx, before, changed, { others, unfitSpans }) {
 }
 
 /**
- * Stores a new shift.
+ * Stores a new shift, unless it is `refused`.
  * @param {{isAlone: boolean}} known the caller has seen that it meets no other shift and no Critical fault
- * @returns {Promise<{shift: object, events: object[]}>}
+ * @returns {Promise<{shift?: object, refused?: string, events: object[]}>}
  */
 export async function addShift(tx, start, { isAlone }) {
   const shift = withShiftFacts({ status: 'ended', ...start });
@@ -70,7 +81,9 @@ export async function addShift(tx, start, { isAlone }) {
 /** @returns {Promise<{shift: object, events: object[]}>} */
 export async function addFacts(tx, before, facts) {
   const shift = withShiftFacts(before, facts);
-  return store(tx, before, shift, await readSurroundings(tx, before, shift));
+  const stored = await store(tx, before, shift, await readSurroundings(tx, before, shift));
+  if (stored.refused) throw problems.shiftRefused(stored.refused);
+  return stored;
 }
 
 /**
@@ -78,9 +91,13 @@ export async function addFacts(tx, before, facts) {
  * @returns {Promise<object[]>} events for alerts.raise
  */
 export async function reflagShiftsOn(tx, vehicleId, since) {
+  const shifts = await shiftsSetOffSince(tx, vehicleId, since);
+  const unfitSpans = await unfitSpansOf(tx, shifts);
   const events = [];
-  for (const shift of await shiftsSetOffSince(tx, vehicleId, since)) {
-    events.push(...(await addFacts(tx, shift, [])).events);
+  for (const shift of shifts) {
+    const flagged = withUnfitUnits(shift, unfitSpans);
+    await storeState(tx, shift, flagged);
+    events.push(...unfitEvents(shift, flagged));
   }
   return events;
 }
