@@ -20,21 +20,22 @@ export default function useAlertReceiver(openScreen) {
       if (target) markRead({ ids: [alert.id] });
     }
 
-    const stop = startAlertReceiver({
-      runtime,
-      gateway: pushGateway,
-      onOpen: open,
-      showToast: (alert) =>
-        showToast({
-          ...alertLook(alert),
-          title: alert.title,
-          message: [excerpt(alert.body, 140), alert.happened].filter(Boolean).join('\n'),
-          onPress: () => open(alert),
-        }),
-    });
+    let isAlertShowing = () => false;
+    function showAlert(alert) {
+      isAlertShowing = showToast({
+        ...alertLook(alert),
+        title: alert.title,
+        message: [excerpt(alert.body, 140), alert.happened].filter(Boolean).join('\n'),
+        onPress: () => open(alert),
+      });
+      return isAlertShowing;
+    }
+
+    const stop = startAlertReceiver({ runtime, gateway: pushGateway, onOpen: open, showToast: showAlert });
     return () => {
       stop();
-      hideToast();
+      // Any other toast may be about this very sign-out, such as "Account deleted".
+      if (isAlertShowing()) hideToast();
     };
   }, [runtime, openScreen, markRead]);
 }
