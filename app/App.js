@@ -13,11 +13,10 @@ import useLaunch from './hooks/common/useLaunch';
 import useRuntime, { RuntimeContext } from './hooks/common/useRuntime';
 import useSession from './hooks/common/useSession';
 import useShiftTracker from './hooks/location/useShiftTracker';
-import useLastingStorage from './hooks/webApp/useLastingStorage';
 import { openScreen } from './navigation/outsideNavigation';
 import RootNavigator from './navigation/RootNavigator';
 import { crashReporter } from './services/crash/crashReporter';
-import { keyValueStore } from './services/device/keyValueStore';
+import { askToKeepStorage, keyValueStore } from './services/device/keyValueStore';
 import { pushGateway } from './services/notifications/pushGateway';
 import { AppearanceProvider } from './settings/appearance';
 
@@ -37,12 +36,20 @@ function useUnregisterPush() {
   }, [isSignedOut]);
 }
 
+/** Asks the browser to keep what the app stores, once there is a member whose work could be lost. */
+function usePersistentStorage() {
+  const isMember = useSession().status === 'member';
+  useEffect(() => {
+    if (isMember) askToKeepStorage();
+  }, [isMember]);
+}
+
 // These two draw nothing. They are components so that their hooks don't redraw the screens.
 
 function BackgroundWork() {
   useCrashKeys();
   useShiftTracker();
-  useLastingStorage();
+  usePersistentStorage();
   useUnregisterPush();
   return null;
 }

@@ -10,10 +10,10 @@ import ShiftOver from '../components/Shift/ShiftOver';
 import ShiftTrailers from '../components/Shift/ShiftTrailers';
 import ShiftWarnings from '../components/Shift/ShiftWarnings';
 import StartCorrection from '../components/Shift/StartCorrection';
-import useMyShift from '../hooks/shifts/useMyShift';
+import useActiveShift from '../hooks/shifts/useActiveShift';
 
 export default function ActiveShift({ navigation, route }) {
-  const { shift, defects, isRunning } = useMyShift(route.params.id);
+  const { shift, defects, isRunning } = useActiveShift(route.params.id);
   if (!isRunning) return <ShiftOver />;
   return (
     <Page

@@ -1,6 +1,6 @@
 import { groupDigits } from '@prestart/domain';
 
-import useListExport from '../../hooks/records/useListExport';
+import { useListExport } from '../../hooks/records/useRecords';
 import { counted } from '../../utils/counted';
 import { AppText, Button, Row } from '../common';
 

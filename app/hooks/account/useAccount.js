@@ -1,6 +1,8 @@
 import { LIMITS, requiredLine } from '@prestart/domain';
+import { useSelector } from 'react-redux';
 import { object } from 'yup';
 
+import { selectActiveShift } from '../../redux/selectors';
 import { signOutOtherDevices } from '../../services/api/account.service';
 import { counted } from '../../utils/counted';
 import { showFailure, showToast } from '../../utils/toast';
@@ -10,13 +12,12 @@ import useRemoteAction from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
 import useUnsentWork from '../outbox/useUnsentWork';
-import useActiveShift from '../shifts/useActiveShift';
 
 /** Signs out after a question that says what is left unfinished. */
 export function useSignOut() {
   const { session } = useRuntime();
   const { pendingCount, attentionCount } = useUnsentWork();
-  const { shift } = useActiveShift();
+  const shift = useSelector(selectActiveShift);
   const deactivated = useSession().status === 'noAccess';
   const confirm = useConfirm();
 
@@ -58,7 +59,7 @@ export function useSignOutElsewhere() {
 /** Deletes the account, after saying what goes and what stays. A refusal stays up until it has been read. */
 export function useAccountDeletion() {
   const { session } = useRuntime();
-  const { shift } = useActiveShift();
+  const shift = useSelector(selectActiveShift);
   const confirm = useConfirm();
   return async () => {
     const agreed = await confirm({

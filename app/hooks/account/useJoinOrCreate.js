@@ -2,8 +2,10 @@ import { companySchema, nameSchema } from '@prestart/domain';
 import { useMutation } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import { useEffect, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { RESOURCE } from '../../constants/resources';
+import { selectActiveShift } from '../../redux/selectors';
 import { listTimeZones } from '../../services/api/companies.service';
 import { showFailure } from '../../utils/toast';
 import useConfirm from '../common/useConfirm';
@@ -12,7 +14,6 @@ import useRemote from '../common/useRemote';
 import { useClientId } from '../common/useRemoteAction';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
-import useActiveShift from '../shifts/useActiveShift';
 
 // The server can do without a name, but alerts and records read badly with a phone number in its place.
 const founderSchema = companySchema.concat(nameSchema);
@@ -75,7 +76,7 @@ export default function useJoinOrCreate() {
 export function useOtherCompanies() {
   const { session } = useRuntime();
   const { member, memberships } = useSession();
-  const { shift } = useActiveShift();
+  const shift = useSelector(selectActiveShift);
   const confirm = useConfirm();
   const entry = useMutation({ mutationFn: session.enterCompany, onError: showFailure });
 

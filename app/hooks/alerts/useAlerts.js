@@ -6,7 +6,7 @@ import { RESOURCE } from '../../constants/resources';
 import { listAlerts } from '../../services/api/alerts.service';
 import { showFailure } from '../../utils/toast';
 import useCompanyTime from '../common/useCompanyTime';
-import useRemotePages from '../common/useRemotePages';
+import { useRemotePages } from '../common/useRemote';
 
 /** The most ids that the server takes at once. */
 const MOST_MARKED = 500;

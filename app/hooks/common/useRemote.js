@@ -1,6 +1,7 @@
 import { SECOND } from '@prestart/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import useRuntime from './useRuntime';
 
@@ -16,6 +17,25 @@ export const withoutRefusedData = (query) => (query.error?.refused ? { ...query,
 export default function useRemote(key, load, options) {
   const { api } = useRuntime();
   return withoutRefusedData(useQuery({ queryKey: key, queryFn: () => load(api), ...options }));
+}
+
+/**
+ * Like useRemote for a list that comes in pages. `items` holds all the pages loaded so far.
+ * @param {(api: object, cursor?: string) => Promise<{items: object[], next_cursor: string|null}>} loadPage
+ */
+export function useRemotePages(key, loadPage, options) {
+  const { api } = useRuntime();
+  const query = withoutRefusedData(
+    useInfiniteQuery({
+      queryKey: key,
+      queryFn: ({ pageParam }) => loadPage(api, pageParam ?? undefined),
+      initialPageParam: null,
+      getNextPageParam: (page) => page.next_cursor,
+      ...options,
+    }),
+  );
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { ...query, items };
 }
 
 /** A read's `refetchInterval` for positions, which arrive with no alert. It rests while the screen is covered. */

@@ -1,8 +1,9 @@
 import { awaitsReading, DAY } from '@prestart/domain';
 import { useNavigation } from '@react-navigation/native';
-
 import { useEffect, useRef } from 'react';
+import { useSelector } from 'react-redux';
 
+import { selectActiveShift } from '../../redux/selectors';
 import { isUnsent } from '../../utils/isUnsent';
 import { mostPressingFirst } from '../../utils/vehicleFaults';
 import useOpenDraft from '../checklist/useOpenDraft';
@@ -10,7 +11,6 @@ import useNow from '../common/useNow';
 import useRuntime from '../common/useRuntime';
 import useMyFaults from '../faults/useMyFaults';
 import useMyRecords from '../records/useMyRecords';
-import useActiveShift from '../shifts/useActiveShift';
 import useStartShift from '../shifts/useStartShift';
 import { useVehicle } from '../vehicles/useFleet';
 
@@ -36,7 +36,7 @@ function closedShift(entries, now) {
 export default function useDriverHome() {
   const navigation = useNavigation();
   const { refresh, save } = useRuntime();
-  const { shift } = useActiveShift();
+  const shift = useSelector(selectActiveShift);
   const { entries, query } = useMyRecords();
   const { canStart, start } = useStartShift();
   const openDraft = useOpenDraft();

@@ -1,8 +1,30 @@
-import useLocationLevel, { rereadLocationLevel } from './useLocationLevel';
+import { useEffect, useState } from 'react';
+
 import { crashReporter } from '../../services/crash/crashReporter';
 import { keyValueStore } from '../../services/device/keyValueStore';
 import { locationAccess } from '../../services/location/locationAccess';
 import useConfirm from '../common/useConfirm';
+
+const listeners = new Set();
+
+/** The system says nothing when a permission changes, so this asks again and tells everything that uses the level. */
+export const rereadLocationLevel = () =>
+  locationAccess.read().then((level) => listeners.forEach((listener) => listener(level)), crashReporter.record);
+
+/**
+ * How much location the phone allows.
+ * @returns {{level?: import('../../services/location/locationAccess').AccessLevel, isAvailable: boolean}} no level until
+ *   it has been read
+ */
+export function useLocationLevel() {
+  const [level, setLevel] = useState();
+  useEffect(() => {
+    listeners.add(setLevel);
+    rereadLocationLevel();
+    return () => void listeners.delete(setLevel);
+  }, []);
+  return { level, isAvailable: level === 'always' || level === 'foreground' };
+}
 
 const DISCLOSED = 'location-disclosed';
 

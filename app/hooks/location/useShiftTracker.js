@@ -3,12 +3,12 @@ import { useEffect, useReducer } from 'react';
 import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import useLocationLevel, { rereadLocationLevel } from './useLocationLevel';
+import { rereadLocationLevel, useLocationLevel } from './useLocationAccess';
+import { selectActiveShift } from '../../redux/selectors';
 import { tracker } from '../../services/location/tracker';
 import useNow from '../common/useNow';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
-import useActiveShift from '../shifts/useActiveShift';
 
 /** Location can be switched off from the quick settings, without the app ever leaving the front. */
 const RECHECK_MS = 15 * SECOND;
@@ -17,7 +17,7 @@ const RECHECK_MS = 15 * SECOND;
 export default function useShiftTracker() {
   const { clock } = useRuntime();
   const { status, account, server } = useSession();
-  const { shift } = useActiveShift();
+  const shift = useSelector(selectActiveShift);
   const { level } = useLocationLevel();
   const clockOffset = useSelector(clock.offset);
   const now = useNow(RECHECK_MS);

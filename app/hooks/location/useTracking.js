@@ -1,7 +1,7 @@
 import { autoCloseTime, MINUTE, SECOND } from '@prestart/domain';
 import { useEffect, useState } from 'react';
 
-import useLocationLevel from './useLocationLevel';
+import { useLocationLevel } from './useLocationAccess';
 import { crashReporter } from '../../services/crash/crashReporter';
 import { pointStore } from '../../services/location/pointStore';
 import useNow from '../common/useNow';

@@ -6,7 +6,7 @@ import { RESOURCE } from '../../constants/resources';
 import { listPrestarts } from '../../services/api/prestarts.service';
 import { listShifts } from '../../services/api/shifts.service';
 import { timeline } from '../../services/reads/timeline';
-import useRemotePages from '../common/useRemotePages';
+import { useRemotePages } from '../common/useRemote';
 import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
 

@@ -1,14 +1,20 @@
 import { useState } from 'react';
 
+import { RESOURCE } from '../../constants/resources';
 import { listDefects } from '../../services/api/defects.service';
 import { listPrestarts } from '../../services/api/prestarts.service';
 import { listShifts } from '../../services/api/shifts.service';
-import useRemotePages from '../common/useRemotePages';
+import { countRecords, getCsvBytes } from '../../services/api/transfers.service';
+import { deliverCsv } from '../../services/device/files';
+import { showFailure } from '../../utils/toast';
+import { useToday } from '../common/useCompanyTime';
+import useRemote, { useRemotePages } from '../common/useRemote';
+import useRemoteAction from '../common/useRemoteAction';
 
 const LOADERS = {
-  shifts: listShifts,
-  prestarts: listPrestarts,
-  defects: (api, filters) =>
+  [RESOURCE.shifts]: listShifts,
+  [RESOURCE.prestarts]: listPrestarts,
+  [RESOURCE.defects]: (api, filters) =>
     listDefects(api, { ...filters, order: filters.status === 'unresolved' ? 'worst' : 'newest' }),
 };
 
@@ -17,7 +23,7 @@ const LOADERS = {
  * @param {object} [params] a `list` and its filters from another screen, which replace those in use
  */
 export default function useRecords(params) {
-  const [view, setView] = useState({ list: 'shifts', ...params });
+  const [view, setView] = useState({ list: RESOURCE.shifts, ...params });
   const [taken, setTaken] = useState(params);
   if (params && params !== taken) {
     setTaken(params);
@@ -36,4 +42,14 @@ export default function useRecords(params) {
     showList: (next) => change({ list: next, status: null }),
     clear: () => setView({ list }),
   };
+}
+
+/** How many of a list's records match its filters, as `{count, more}` once known, and their export. */
+export function useListExport(list, filters) {
+  const name = `${list}_${useToday()}.csv`;
+  const matches = useRemote([list, 'count', filters], (api) => countRecords(api, list, filters));
+  const exporting = useRemoteAction(async (api) => deliverCsv(name, await getCsvBytes(api, list, filters)), {
+    onError: showFailure,
+  });
+  return { matches: matches.data, exportCsv: () => exporting.mutate(), isExporting: exporting.isPending };
 }

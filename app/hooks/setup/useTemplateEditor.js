@@ -1,9 +1,8 @@
 import { templateSchema } from '@prestart/domain';
 import { useEffect, useMemo, useState } from 'react';
 
-import useReplaceQuestion from './useReplaceQuestion';
 import { useAllTemplates } from './useSetupReads';
-import { publicationOf } from './useTemplates';
+import { publicationOf, useReplaceQuestion } from './useTemplates';
 import { RESOURCE } from '../../constants/resources';
 import { retireTemplate } from '../../services/api/templates.service';
 import { createTemplateWriter } from '../../services/api/templateWriter';

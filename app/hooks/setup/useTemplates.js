@@ -1,12 +1,12 @@
-import { STARTER_CHECKLISTS, templateFor } from '@prestart/domain';
+import { STARTER_CHECKLISTS, templateFor, typeKey } from '@prestart/domain';
 import { useState } from 'react';
 
-import useReplaceQuestion from './useReplaceQuestion';
-import { useAllTemplates, useSetupState } from './useSetupReads';
+import { useAllTemplates, useAllVehicles, useSetupState } from './useSetupReads';
 import { RESOURCE } from '../../constants/resources';
 import { createTemplate, publishTemplate } from '../../services/api/templates.service';
 import { newId } from '../../services/device/ids';
 import { showFailure, showToast } from '../../utils/toast';
+import useConfirm from '../common/useConfirm';
 import useRemoteAction from '../common/useRemoteAction';
 
 /** What drivers get of a checklist: its `live` version, if it has one, and the checklist that it is `replacedBy`. */
@@ -40,6 +40,29 @@ export default function useTemplates() {
     checklists: summaries(templates),
     starters: STARTER_CHECKLISTS.filter((starter) => !adopted(starter)),
     unchecked: useSetupState()?.unchecked ?? [],
+  };
+}
+
+/** Gives `mayPublish(checklist)`, which asks first if drivers would get it in place of another. */
+export function useReplaceQuestion() {
+  const confirm = useConfirm();
+  const templates = useAllTemplates().data ?? [];
+  const vehicles = useAllVehicles().data ?? [];
+
+  return async ({ id, name, vehicle_type }) => {
+    const isOfType = (type) => typeKey(type) === typeKey(vehicle_type);
+    const inUse = templateFor(templates, vehicle_type);
+    if (!inUse || inUse.id === id) return true;
+    const sameType = isOfType(inUse.vehicle_type);
+    if (!sameType && !vehicles.some(({ archived, type }) => !archived && isOfType(type))) return true;
+
+    const which = vehicle_type ? `vehicles of the type ${vehicle_type}` : 'vehicles whose type has no checklist';
+    const undo = sameType ? `publish ${inUse.name} again` : `retire ${name}`;
+    return confirm({
+      title: `Replace ${inUse.name}?`,
+      message: `A vehicle has one checklist. Drivers would get ${name} instead, for ${which}. To undo this, ${undo}.`,
+      confirmLabel: 'Replace',
+    });
   };
 }
 

@@ -1,8 +1,11 @@
-import { useSelector } from 'react-redux';
+import { isUnderWay } from '@prestart/domain';
 
-import { selectActiveShift } from '../../redux/selectors';
+import useMyFaults from '../faults/useMyFaults';
+import { useLocalRecords } from '../records/useKnownRecord';
 
-/** `{shift}`: the member's shift that is under way, or null. It has the API's shape, with `sync` and `defects`. */
-export default function useActiveShift() {
-  return { shift: useSelector(selectActiveShift) };
+/** One of this phone's shifts, which may be ended elsewhere while a screen shows it, with the faults found during it. */
+export default function useActiveShift(id) {
+  const shift = useLocalRecords().shifts.find((record) => record.id === id);
+  const defects = useMyFaults().filter((defect) => defect.shift_id === id && !defect.item_id);
+  return { shift, defects, isRunning: Boolean(shift) && isUnderWay(shift) };
 }

@@ -2,25 +2,13 @@ import { endReadingSchema, endsOf, formatReading, meterName, odometerWarning, tr
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import useMyShift from './useMyShift';
+import useActiveShift from './useActiveShift';
 import { elapsed } from '../../utils/durations';
 import { showToast } from '../../utils/toast';
 import useConfirm from '../common/useConfirm';
 import useForm from '../common/useForm';
 import useRuntime from '../common/useRuntime';
 import { useReportForms } from '../faults/useReportFault';
-
-/** The half-typed fault of a shift, for the screen that ends it. */
-function useShiftFault(shiftId) {
-  const { faults } = useRuntime();
-  const { formOfShift, reopen } = useReportForms();
-  const key = formOfShift(shiftId)?.key;
-  return {
-    isPutAside: Boolean(key),
-    open: () => reopen(key),
-    discard: () => key && faults.discard(key),
-  };
-}
 
 const NOT_SAVED = { tone: 'error', title: 'The end of your shift is not saved', message: 'Keep the app open.' };
 
@@ -49,10 +37,11 @@ function outcomeOf(shift) {
 /** The end reading and its confirmation. A half-typed fault is asked about first. */
 export default function useEndShift(id) {
   const navigation = useNavigation();
-  const { shifts, clock } = useRuntime();
+  const { shifts, faults, clock } = useRuntime();
   const confirm = useConfirm();
-  const { shift, defects, isRunning } = useMyShift(id);
-  const fault = useShiftFault(id);
+  const { shift, defects, isRunning } = useActiveShift(id);
+  const { formOfShift, reopen } = useReportForms();
+  const faultKey = formOfShift(id)?.key;
   const [isLeaving, setLeaving] = useState(false);
 
   const dropsFault = () =>
@@ -77,9 +66,9 @@ export default function useEndShift(id) {
     schema: endReadingSchema(shift ?? {}),
     revalidateOn: shift?.start_odometer,
     async onSubmit({ end_odometer }) {
-      if (fault.isPutAside && !(await dropsFault())) return fault.open();
+      if (faultKey && !(await dropsFault())) return reopen(faultKey);
       if (!(await agrees(end_odometer))) return undefined;
-      fault.discard();
+      if (faultKey) faults.discard(faultKey);
       setLeaving(true);
       // The office may have ended it while the question was open, and the reading still counts.
       const ended = await shifts.end(end_odometer, shift);

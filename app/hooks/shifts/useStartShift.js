@@ -1,7 +1,8 @@
 import { startRefusal, toIso } from '@prestart/domain';
+import { useSelector } from 'react-redux';
 
-import useActiveShift from './useActiveShift';
 import useInUseWarning from './useInUseWarning';
+import { selectActiveShift } from '../../redux/selectors';
 import useNow from '../common/useNow';
 import useRuntime from '../common/useRuntime';
 import useLocationAccess from '../location/useLocationAccess';
@@ -12,7 +13,7 @@ const FINAL_REFUSALS = ['vehicle_towed', 'prestart_used', 'prestart_expired', 'p
 export default function useStartShift() {
   const { shifts } = useRuntime();
   const { isAvailable } = useLocationAccess();
-  const { shift } = useActiveShift();
+  const shift = useSelector(selectActiveShift);
   const tryWithWarning = useInUseWarning();
   const at = toIso(useNow());
   return {

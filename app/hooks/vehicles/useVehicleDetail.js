@@ -3,8 +3,7 @@ import { worstFirst } from '@prestart/domain';
 import { RESOURCE } from '../../constants/resources';
 import { listDefects } from '../../services/api/defects.service';
 import { listPrestarts } from '../../services/api/prestarts.service';
-import useRemote from '../common/useRemote';
-import useRemotePages from '../common/useRemotePages';
+import useRemote, { useRemotePages } from '../common/useRemote';
 import { useAllVehicles } from '../setup/useSetupReads';
 
 const useVehicle = (id) => useAllVehicles().data?.find((vehicle) => vehicle.id === id);

@@ -7,3 +7,6 @@ export const keyValueStore = {
   removeItem: (key) => Storage.removeItemAsync(key),
   keys: () => Storage.getAllKeysAsync(),
 };
+
+/** A phone never empties an app's storage by itself; see the web twin. */
+export function askToKeepStorage() {}

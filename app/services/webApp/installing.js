@@ -13,6 +13,3 @@ export function listenForInstallOffer() {
 
 /** Only an iPhone or iPad has `standalone` and a touch screen. They install only by hand, from the Share menu. */
 export const installsByHand = () => navigator.standalone === false && navigator.maxTouchPoints > 0;
-
-/** Without this, a browser that is short of room may empty the queue. It may say no, and may ask the person. */
-export const askToKeepStorage = () => navigator.storage?.persist?.().catch(() => false);
