@@ -1,7 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { tabsFor } from './routes';
-import { AppText, Icon, Touch } from '../components/common';
+import TabButton from './TabButton';
+import { AppText, Icon } from '../components/common';
 import { CORNER, SIZE, SPACE } from '../constants/tokens';
 import useSession from '../hooks/common/useSession';
 import useTheme from '../hooks/common/useTheme';
@@ -21,26 +22,25 @@ export default function SideBar({ state, descriptors, navigation }) {
         {company?.name}
       </AppText>
       <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
-        {tabs.map(({ name, label, icon }) => {
-          const open = name === openTab;
-          const ink = open ? 'accent' : 'soft';
-          return (
-            <Touch
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={open}
-              onPress={() => navigation.popTo('Tabs', { screen: name })}
-              style={[styles.tab, open && { backgroundColor: tones.accent.tint }]}
-            >
-              <Icon name={open ? icon : `${icon}-outline`} size={22} color={ink} />
-              <AppText variant="strong" color={ink} style={styles.label}>
-                {label}
-              </AppText>
-              {name === markedTab && <Icon name="alert-circle" size={18} color="error" />}
-            </Touch>
-          );
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            open={tab.name === openTab}
+            onPress={() => navigation.popTo('Tabs', { screen: tab.name })}
+            style={[styles.tab, tab.name === openTab && { backgroundColor: tones.accent.tint }]}
+          >
+            {(icon, color) => (
+              <>
+                {icon}
+                <AppText variant="strong" color={color} style={styles.label}>
+                  {tab.label}
+                </AppText>
+                {tab.name === markedTab && <Icon name="alert-circle" size={18} color="error" />}
+              </>
+            )}
+          </TabButton>
+        ))}
       </View>
     </ScrollView>
   );

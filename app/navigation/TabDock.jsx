@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, Touch } from '../components/common';
+import TabButton from './TabButton';
+import { AppText, Icon } from '../components/common';
 import { COLUMN } from '../components/common/column';
 import { CORNER, SIZE, SPACE } from '../constants/tokens';
 import useTheme from '../hooks/common/useTheme';
@@ -12,29 +13,26 @@ export default function TabDock({ tabs, state, descriptors, navigation, insets }
   return (
     <View style={[styles.dock, dock, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[COLUMN, styles.tabs]}>
-        {tabs.map(({ name, label, icon }) => {
+        {tabs.map((tab) => {
+          const { name, label } = tab;
           const open = state.routes[state.index].name === name;
           const { tabBarBadge } = descriptors[state.routes.find((route) => route.name === name).key].options;
-          const ink = open ? 'accent' : 'soft';
           return (
-            <Touch
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={open}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, { backgroundColor: open ? tones.accent.tint : colors.card }]}>
-                <Icon name={open ? icon : `${icon}-outline`} size={22} color={ink} />
-                {Boolean(tabBarBadge) && !open && (
-                  <Icon name="alert-circle" size={16} color="error" style={styles.badge} />
-                )}
-              </View>
-              <AppText variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-                {label}
-              </AppText>
-            </Touch>
+            <TabButton key={name} tab={tab} open={open} onPress={() => navigation.navigate(name)} style={styles.tab}>
+              {(icon, color) => (
+                <>
+                  <View style={[styles.pill, { backgroundColor: open ? tones.accent.tint : colors.card }]}>
+                    {icon}
+                    {Boolean(tabBarBadge) && !open && (
+                      <Icon name="alert-circle" size={16} color="error" style={styles.badge} />
+                    )}
+                  </View>
+                  <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                    {label}
+                  </AppText>
+                </>
+              )}
+            </TabButton>
           );
         })}
       </View>
