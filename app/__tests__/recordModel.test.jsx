@@ -1,10 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 
+import Fault from '../components/DefectDetail/Fault';
 import RecordBlocks from '../components/RecordDetail/RecordBlocks';
 import { recordReport } from '../services/pdf/recordReport';
 import { eventfulRecord } from '../test-utils/eventfulRecord';
+import { sampleCompany, samplePrestart } from '../test-utils/samplePrestart';
 import { withRuntime } from '../test-utils/withRuntime';
+import { faultModel } from '../utils/recordModel/history';
 
 const app = withRuntime();
 
@@ -17,13 +21,8 @@ function wordsIn(part) {
 
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(' '));
 
-function drawBoth(model) {
-  render(
-    <NavigationContainer>
-      <RecordBlocks isAdmin model={model} ownReports={[]} />
-    </NavigationContainer>,
-    app,
-  );
+function drawBoth(model, onScreen = <RecordBlocks isAdmin model={model} ownReports={[]} />) {
+  render(<NavigationContainer>{onScreen}</NavigationContainer>, app);
   const { html } = recordReport(model, new Map());
   return [textOf(screen.UNSAFE_root), html.replace(/<[^>]*>/g, '').replaceAll('&#39;', "'")];
 }
@@ -69,4 +68,35 @@ test('the model holds all that happened', () => {
       'I have reviewed the repairs listed.',
     ]),
   );
+});
+
+describe('a fault with more steps than the server lists', () => {
+  const noReads = new QueryClient({ defaultOptions: { queries: { enabled: false } } });
+
+  function drawFault(unlisted_steps) {
+    const [defect] = samplePrestart({ photosPerFault: 0 }).defects;
+    const fault = { ...defect, flags: [], repeats: [], timeline: [], unlisted_steps };
+    return drawBoth(
+      faultModel(fault, { company: sampleCompany, now: Date.now() }),
+      <QueryClientProvider client={noReads}>
+        <Fault defect={fault} />
+      </QueryClientProvider>,
+    );
+  }
+
+  test.each([
+    [1, '1 earlier step'],
+    [9502, '9,502 earlier steps'],
+  ])('says so on its screen and in its PDF, with %d left out', (count, words) => {
+    const [onScreen, onPaper] = drawFault(count);
+    expect(onScreen).toContain('Some of its older reports and steps are not shown.');
+    expect(onPaper).toContain(`This leaves out ${words}The vehicle's history has them all.`);
+  });
+
+  test('and one that is listed in full does not', () => {
+    for (const text of drawFault(0)) {
+      expect(text).toContain('Mirrors clean and secure');
+      expect(text).not.toMatch(/not shown|leaves out/);
+    }
+  });
 });
