@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 /**
  * Storage for redux-persist that closes the ways in which it loses data. On its own it overwrites what is stored
  * after a failed read, lets writes overtake each other, and forgets a write that failed.
@@ -7,7 +9,7 @@
 export function guardedStorage(backend, onOutcome) {
   let writable = false;
   let unwritten = null;
-  let tail = Promise.resolve();
+  const enqueue = pLimit(1);
 
   async function writeLatest() {
     const write = unwritten;
@@ -21,7 +23,7 @@ export function guardedStorage(backend, onOutcome) {
     }
   }
 
-  const write = () => (tail = tail.then(writeLatest));
+  const write = () => enqueue(writeLatest);
 
   return {
     getItem: (key) => backend.getItem(key),

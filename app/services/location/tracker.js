@@ -1,4 +1,5 @@
 import { shouldKeepPoint, SPANS, toIso } from '@prestart/domain';
+import pLimit from 'p-limit';
 
 import { fixSource } from './fixSource';
 import { pointStore } from './pointStore';
@@ -6,14 +7,14 @@ import { trackingOrder } from './trackingOrder';
 import { crashReporter } from '../crash/crashReporter';
 import { newId } from '../device/ids';
 
-let turn = Promise.resolve();
+const enqueue = pLimit(1);
 let watch = null;
 
 /** Fixes arrive while a shift is starting or ending, so each step waits for the one before. A failed one is reported. */
-const inTurn =
+const queued =
   (step) =>
   (...args) =>
-    (turn = turn.then(() => step(...args)).catch((error) => void crashReporter.record(error)));
+    enqueue(step, ...args).catch((error) => void crashReporter.record(error));
 
 /** Android may stamp a fix with satellite time, which is right already, instead of the phone's clock. */
 function offsetOfFixes(fixes, { clockOffset }) {
@@ -52,19 +53,19 @@ async function stopListening() {
 /** Turns the phone's fixes into a shift's points. No call rejects. */
 export const tracker = {
   /** Says which shift fixes belong to, or with null that none does. */
-  follow: inTurn(async (order) => {
+  follow: queued(async (order) => {
     await trackingOrder.write(order);
     await pointStore.prune(order?.shiftId ?? null);
   }),
 
   /** Keeps the task's own notes with a shift's order, until the app next gives one. */
-  note: inTurn(async (shiftId, notes) => {
+  note: queued(async (shiftId, notes) => {
     const order = await trackingOrder.read();
     if (order?.shiftId === shiftId) await trackingOrder.write({ ...order, ...notes });
   }),
 
   /** Listens as far as the access level allows: always, only while the app is open, or with any other value not at all. */
-  listen: inTurn(async (level) => {
+  listen: queued(async (level) => {
     if (level === 'always') {
       stopWatching();
       await fixSource.startTask();
@@ -75,21 +76,21 @@ export const tracker = {
   }),
 
   /** Stops tracking a shift that is over, unless another has taken its place meanwhile. */
-  finish: inTurn(async (shiftId) => {
+  finish: queued(async (shiftId) => {
     if ((await trackingOrder.read())?.shiftId !== shiftId) return;
     await trackingOrder.write(null);
     await stopListening();
   }),
 
   /** Ends what belongs to the open app, and leaves the background task running. */
-  release: inTurn(stopWatching),
+  release: queued(stopWatching),
 
   /**
    * Saves the fixes that are worth keeping, and stops listening once there is no shift or its 16 hours are up.
    * @param {import('expo-location').LocationObject[]} fixes oldest first
    * @returns {Promise<import('./trackingOrder').TrackingOrder|undefined>} the order, if a point was saved
    */
-  record: inTurn(async (fixes) => {
+  record: queued(async (fixes) => {
     const order = await trackingOrder.read();
     if (!order) return stopListening();
     const now = Date.now() + order.clockOffset;

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { conditionOf, emptyModel, takeEvent } from './model';
 
 const ms = (time) => Date.parse(time);
@@ -72,7 +74,6 @@ const UUIDS = /[\da-f]{8}-[\da-f-]{27}/g;
  */
 export function recordHistory(rig) {
   let events = [];
-  let last = Promise.resolve();
 
   const history = {
     model: emptyModel(),
@@ -82,11 +83,7 @@ export function recordHistory(rig) {
     length: () => events.length,
 
     /** Runs a job once no write is on its way, and holds later ones back until it is done. */
-    inTurn(job) {
-      const running = last.then(job);
-      last = running.catch(() => {});
-      return running;
-    },
+    inTurn: pLimit(1),
 
     add(event) {
       takeEvent(history.model, event, events.length);
