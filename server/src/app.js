@@ -1,3 +1,4 @@
+import AjvCompiler from '@fastify/ajv-compiler';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import Fastify, { LogController } from 'fastify';
@@ -43,6 +44,9 @@ const SUBJECTS = [
   exportRoutes,
 ];
 
+/** The servers of one process, as in a test run, share their compiled schemas. */
+const buildValidator = AjvCompiler();
+
 /** A body is JSON whatever its label, because many clients give every POST one of their own, even with no body. */
 function readBodiesAsJson(app) {
   const parse = app.getDefaultJsonParser('error', 'error');
@@ -68,6 +72,7 @@ export async function buildApp(deps) {
     // A request that arrives on an open connection during shutdown is served, and the connection then closed.
     return503OnClosing: false,
     ajv: { customOptions: { coerceTypes: false, removeAdditional: false } },
+    schemaController: { compilersFactory: { buildValidator } },
     frameworkErrors: (error, request, reply) => sendError(error, request, stamp(reply)),
   });
   app.decorateRequest('caller', null);

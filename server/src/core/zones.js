@@ -44,14 +44,17 @@ export function zoneNamed(typed) {
 /** Node 20 has the property, and later releases have the method. */
 const zonesOf = (locale) => locale.getTimeZones?.() ?? locale.timeZones ?? [];
 
-const COUNTRIES = new Map(
-  getCountries().flatMap((region) =>
-    zonesOf(new Intl.Locale('und', { region })).map((zone) => [currentName(zone), region]),
-  ),
-);
+const countriesByZone = () =>
+  new Map(
+    getCountries().flatMap((region) =>
+      zonesOf(new Intl.Locale('und', { region })).map((zone) => [currentName(zone), region]),
+    ),
+  );
+
+let countries;
 
 /** A zone's two-letter country code, or null for one such as UTC. */
-export const countryOfZone = (zone) => COUNTRIES.get(zone) ?? null;
+export const countryOfZone = (zone) => (countries ??= countriesByZone()).get(zone) ?? null;
 
 const offsetOf = (zone, time) => tzOffset(zone, new Date(time));
 

@@ -11,11 +11,14 @@ import { bytesOf } from './sizes.js';
 
 export const databaseFile = (dataDir) => path.join(dataDir, 'prestart.sqlite');
 
+/** The first database in memory, as it was when migrated. Copying it is much quicker than migrating the next. */
+let emptyDatabase;
+
 /** Only the driver in use is loaded, which keeps an idle server small. */
-async function connect({ databaseUrl, dataDir, log }) {
+async function connect({ databaseUrl, dataDir, log }, contents = ':memory:') {
   if (databaseUrl) return (await import('./postgres.js')).connectPostgres(databaseUrl, log);
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : ':memory:');
+  return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : contents);
 }
 
 /** Of PostgreSQL's ten connections. The rest of a company's transactions wait without one. */
@@ -85,7 +88,8 @@ function transactionsOn(db, runTransaction) {
  * @param {{databaseUrl?: string, dataDir?: string, log?: object, migrations?: object[]}} options all migrations by default
  */
 export async function openDatabase(options = {}) {
-  const { db, runTransaction } = await connect(options);
+  const isCopied = !options.databaseUrl && !options.dataDir && !options.migrations;
+  const { db, runTransaction } = await connect(options, isCopied ? emptyDatabase : undefined);
   Object.assign(db, { transact: transactionsOn(db, runTransaction), storedBytes: new Map() });
   try {
     await migrate(db, options.migrations ?? (await loadMigrations()));
@@ -93,5 +97,6 @@ export async function openDatabase(options = {}) {
     await db.destroy();
     throw error;
   }
+  if (isCopied) emptyDatabase ??= db.sqlite.serialize();
   return db;
 }
