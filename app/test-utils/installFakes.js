@@ -16,3 +16,10 @@ performance.now = Date.now;
 // React records a stack for each element until it has made 10,000 in a second, which is a third of a render's time.
 const reactInternals = require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE;
 Object.defineProperty(reactInternals, 'recentlyCreatedOwnerStacks', { get: () => Infinity, set() {} });
+
+// Each export of React Native is a getter that calls Jest's slow `require`, at every use in every render.
+const reactNative = require('react-native');
+for (const [name, { get, configurable }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get && configurable) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}

@@ -67,17 +67,17 @@ scenario(
     await seeTheFault(fresh);
     await phone.see('End shift');
   },
-  { onDisk: true },
+  { crashes: true },
 );
 
 scenario('a browser left open at an empty desk shows a fault, but does not stop its text', async (world) => {
   const fleet = await world.api.fleet();
-  const desk = await officePhone(world, fleet.owner);
-  await desk.page().clock.setSystemTime(Date.now() + 6 * MINUTE);
+  const office = await officePhone(world, fleet.owner);
+  await office.page().clock.setSystemTime(Date.now() + 6 * MINUTE);
   const unattended = await reportFault(world, fleet);
-  await desk.notified('Fault: ABC123');
+  await office.notified('Fault: ABC123');
 
-  await desk.tap('Records');
+  await office.tap('Records');
   const attended = await reportFault(world, fleet);
   await world.eventually(async () => assert.equal(await receiptsOf(fleet.owner, attended), 1));
   assert.equal(await receiptsOf(fleet.owner, unattended), 0);

@@ -87,7 +87,7 @@ scenario(
     await phone.see('Alerts, 4 unread');
     assert.deepEqual(await bodies(phone), ['Minor: offline', 'Minor: closed', 'Minor: restarted']);
   },
-  { onDisk: true },
+  { crashes: true },
 );
 
 scenario(

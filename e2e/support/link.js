@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, request } from 'node:http';
+import { Agent, createServer, request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const LATENCY_MS = Number(process.env.E2E_LATENCY_MS ?? 0);
@@ -15,6 +15,7 @@ export async function openLink(serverUrl, { withWorker } = {}) {
   let refusal = null;
   let unanswered = 0;
   const requests = [];
+  const agent = new Agent({ keepAlive: true });
 
   const proxy = createServer(async (incoming, answer) => {
     const { method, url, headers } = incoming;
@@ -37,7 +38,7 @@ export async function openLink(serverUrl, { withWorker } = {}) {
 
     if (LATENCY_MS) await sleep(Math.random() * LATENCY_MS);
     if (answer.destroyed) return undefined;
-    const forwarded = request(`${serverUrl()}${url}`, { method, headers, agent: false }, (response) => {
+    const forwarded = request(`${serverUrl()}${url}`, { method, headers, agent }, (response) => {
       if (lostAnswers?.test(line)) return answer.destroy();
       answer.writeHead(response.statusCode, response.headers).flushHeaders();
       response.on('error', () => answer.destroy()).pipe(answer);
@@ -74,6 +75,7 @@ export async function openLink(serverUrl, { withWorker } = {}) {
     },
     dropConnections: () => proxy.closeAllConnections(),
     close() {
+      agent.destroy();
       proxy.close();
       proxy.closeAllConnections();
     },

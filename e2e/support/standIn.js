@@ -38,12 +38,11 @@ function ask(host, action, details) {
 }
 
 /**
- * The real server with an empty database, where 123456 signs in any number. One that keeps its records in `dataDir`
- * has a process to itself, so that `kill` is a crash.
- * @param {{webDir?: string, dataDir?: string, sample?: boolean}} settings
+ * The real server with an empty database, where 123456 signs in any number. With its `ownProcess`, `kill` is a crash.
+ * @param {{webDir?: string, dataDir?: string, sample?: boolean, ownProcess?: boolean}} settings
  */
-export async function startStandIn(root, settings) {
-  const host = settings.dataDir ? forkHost(root) : sharedHost(root);
+export async function startStandIn(root, { ownProcess, ...settings }) {
+  const host = ownProcess ? forkHost(root) : sharedHost(root);
   const url = await ask(host, 'start', settings);
   return {
     url,
@@ -51,7 +50,7 @@ export async function startStandIn(root, settings) {
     runJobs: () => ask(host, 'runJobs', { url }),
     setDiskLow: (isLow) => ask(host, 'setDiskLow', { url, isLow }),
     async kill() {
-      if (!settings.dataDir) await ask(host, 'stop', { url });
+      if (!ownProcess) await ask(host, 'stop', { url });
       else if (host.kill('SIGKILL')) await once(host, 'exit');
     },
   };

@@ -19,12 +19,13 @@ function replaceFolder(target, source) {
 /**
  * What a scenario plays in: a server of its own, a way to arrange records on it, and phones.
  * @param {{platform: string, root: string, webDir?: string, openDevice: Function}} driver
- * @param {{sample?: boolean, onDisk?: boolean}} options the demo fleet; a database that outlasts `restartServer`
+ * @param {{sample?: boolean, onDisk?: boolean, crashes?: boolean}} options the demo fleet; a database that outlasts
+ *   `restartServer`; that, and a process of its own, which each restart kills
  */
-export async function openWorld({ platform, root, webDir, openDevice }, { sample, onDisk } = {}) {
+export async function openWorld({ platform, root, webDir, openDevice }, { sample, crashes, onDisk = crashes } = {}) {
   const folder = onDisk && mkdtempSync(join(tmpdir(), 'prestart-e2e-'));
   const dataDir = onDisk ? join(folder, 'live') : undefined;
-  const settings = { webDir, dataDir };
+  const settings = { webDir, dataDir, ownProcess: crashes };
   let server = await startStandIn(root, { ...settings, sample });
   let ahead = 0;
   const serverUrl = () => server.url;

@@ -13,7 +13,7 @@ import { simulate } from '../../test-utils/simulation/simulation';
 const actions = Number(process.env.SIMULATION_ACTIONS ?? 160);
 const seeds = (process.env.SIMULATION_SEEDS ?? '1').split(',').map(Number);
 
-const run = (options) => withRig((rig) => simulate(rig, options), { onDisk: true });
+const run = (options) => withRig((rig) => simulate(rig, options), { crashes: true });
 
 test.each(seeds)(
   'seed %i: through every kind of failure, each saved action is stored exactly once, and each record is true',
