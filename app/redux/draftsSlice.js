@@ -83,14 +83,14 @@ function dropFaults(draft, id, test) {
 function closeUnit(drafts, unitId) {
   const { draft } = drafts;
   const { vehicle } = draft.units.find(({ id }) => id === unitId);
-  const isIts = (id) => id !== undefined && vehicleIdOf(id) === vehicle.id;
+  const isOfVehicle = (id) => id !== undefined && vehicleIdOf(id) === vehicle.id;
   for (const [key, { answer_id, ...form }] of Object.entries(drafts.forms)) {
-    if (!isIts(answer_id)) continue;
+    if (!isOfVehicle(answer_id)) continue;
     dropForm(drafts, key);
     if (isEdited(form) && !form.client_id) drafts.forms[`${unitId} ${key}`] = form;
   }
   for (const table of [draft.answers, draft.inputs])
-    for (const id of Object.keys(table).filter(isIts)) delete table[id];
+    for (const id of Object.keys(table).filter(isOfVehicle)) delete table[id];
   Object.assign(draft, { units: draft.units.filter(({ id }) => id !== unitId), section: 0 });
   if (draft.units.length === 0) drafts.draft = null;
 }

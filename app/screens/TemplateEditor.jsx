@@ -2,7 +2,7 @@ import { hasUnknownKind } from '@prestart/domain';
 import { useState } from 'react';
 
 import { NothingHere, Page } from '../components/common';
-import Opened from '../components/Setup/Opened';
+import LoadedOnce from '../components/Setup/LoadedOnce';
 import Editor from '../components/Templates/Editor';
 import { useAllTemplates } from '../hooks/setup/useSetupReads';
 import { newestWording } from '../utils/checklistChanges';
@@ -29,8 +29,8 @@ export default function TemplateEditor({ route }) {
     );
   }
   return (
-    <Opened query={query} record={template} missing={MISSING}>
+    <LoadedOnce query={query} record={template} missing={MISSING}>
       {(opened) => <Editor key={restart.count} template={restart.theirs ?? opened} onRestart={restartOn} />}
-    </Opened>
+    </LoadedOnce>
   );
 }

@@ -1,5 +1,5 @@
 import { Button, FilterRow, FormFailure, Notice, Page, Panel, SwitchRow, TextField } from '../components/common';
-import Opened from '../components/Setup/Opened';
+import LoadedOnce from '../components/Setup/LoadedOnce';
 import VehicleTypeField from '../components/Setup/VehicleTypeField';
 import { useAllVehicles } from '../hooks/setup/useSetupReads';
 import useVehicleForm from '../hooks/vehicles/useVehicleForm';
@@ -98,8 +98,8 @@ export default function VehicleForm({ route }) {
   const vehicle = query.data?.find((one) => one.id === id);
   if (!id) return <Form />;
   return (
-    <Opened query={query} record={vehicle} missing={MISSING}>
+    <LoadedOnce query={query} record={vehicle} missing={MISSING}>
       {(opened) => <Form vehicle={vehicle ?? opened} />}
-    </Opened>
+    </LoadedOnce>
   );
 }

@@ -14,12 +14,12 @@ function itemChange(old, item) {
 /** What differs between two wordings of a checklist, a line for each change. */
 export function checklistChanges(before, after) {
   const [was, is] = [byKey(before.items), byKey(after.items)];
-  const orderAmong = (items, others) => [...items.keys()].filter((key) => others.has(key)).join();
+  const orderOfShared = (items, others) => [...items.keys()].filter((key) => others.has(key)).join();
   return [
     before.name !== after.name && `Renamed the checklist to ${after.name}`,
     before.vehicle_type !== after.vehicle_type && `Set the vehicle type to ${after.vehicle_type ?? 'any vehicle'}`,
     ...after.items.map((item) => itemChange(was.get(item.key), item)),
     ...before.items.map(({ key, label }) => !is.has(key) && `Removed ${label}`),
-    orderAmong(was, is) !== orderAmong(is, was) && 'Reordered the items',
+    orderOfShared(was, is) !== orderOfShared(is, was) && 'Reordered the items',
   ].filter(Boolean);
 }

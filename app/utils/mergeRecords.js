@@ -1,7 +1,7 @@
 import { withShiftFacts } from '@prestart/domain';
 
-// One record from the server's copy and this phone's, of which either may be missing. The server's word stands, with
-// the facts that only the phone holds laid over it. Fields that only the phone has, such as `sync`, are kept.
+// One record from the server's copy and this phone's, of which either may be missing. The server's fields win, and
+// the facts that only the phone holds are applied. Fields that only the phone has, such as `sync`, are kept.
 
 /** @param {(remote: object, local: object) => object} overrides the fields that are not simply the server's */
 const merging = (overrides) => (remote, local) =>

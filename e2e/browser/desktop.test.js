@@ -6,7 +6,7 @@ import { axeFindings } from '../support/browser/axe.js';
 import { BRAKES, officePhone, openList } from '../support/office.js';
 import { DEPOT } from '../support/world.js';
 
-const DESK = { width: 1440, height: 900 };
+const DESKTOP = { width: 1440, height: 900 };
 
 /** 34 drivers at the depot and one on the road, and five vehicles with a Critical fault. */
 async function largeFleet({ api }) {
@@ -24,9 +24,9 @@ async function largeFleet({ api }) {
   return fleet;
 }
 
-scenario('at a desk, the tabs are at the side, the dashboard fits, and lists show 12 rows', async (world) => {
-  const desk = await officePhone(world, (await largeFleet(world)).owner, { viewport: DESK });
-  const page = desk.page();
+scenario('at desktop width, the tabs are at the side, the dashboard fits, and lists show 12 rows', async (world) => {
+  const office = await officePhone(world, (await largeFleet(world)).owner, { viewport: DESKTOP });
+  const page = office.page();
   const button = (name) => page.getByRole('button', { name });
   const boxesOf = async (things) => Promise.all((await things.all()).map((thing) => thing.boundingBox()));
   const tabs = () => boxesOf(page.getByRole('tab'));
@@ -50,38 +50,38 @@ scenario('at a desk, the tabs are at the side, the dashboard fits, and lists sho
   await showsAtLeast(/^Vehicle · /, 5);
   await showsAtLeast(/^Shift · /, 3);
   await showsAtLeast(/^(Show more faults|See all 41 vehicles|Show more drivers)$/, 3);
-  assert.deepEqual(await axeFindings(desk), []);
+  assert.deepEqual(await axeFindings(office), []);
 
-  await desk.see(/, on the map$/, { times: 2 });
-  await desk.tap(/^34 drivers, /);
-  await desk.see('34 drivers in this area');
-  await desk.tap('Driver 7');
-  await desk.see('Export PDF');
+  await office.see(/, on the map$/, { times: 2 });
+  await office.tap(/^34 drivers, /);
+  await office.see('34 drivers in this area');
+  await office.tap('Driver 7');
+  await office.see('Export PDF');
   const sideTabs = await tabs();
   assert.equal(sideTabs.length, 5);
   assert.ok(sideTabs.every(({ x, width }) => x + width <= 200));
 
-  await openList(desk, 'Shifts');
+  await openList(office, 'Shifts');
   await showsAtLeast(/^Shift · /, 12);
-  await desk.tap('Pre-starts');
+  await office.tap('Pre-starts');
   await showsAtLeast(/^Pre-start · /, 12);
   for (const [list, row] of [
     ['Vehicles', /T1\d\d/],
     ['People', /Driver \d/],
   ]) {
-    await desk.tap('Manage');
-    await desk.tap(list);
+    await office.tap('Manage');
+    await office.tap(list);
     await showsAtLeast(row, 12);
   }
-  await desk.tap('Dashboard');
-  await desk.tap(/^Open defects/);
+  await office.tap('Dashboard');
+  await office.tap(/^Open defects/);
   await page.getByRole('tab', { name: 'Records', selected: true }).waitFor();
-  await desk.tap('Dashboard');
-  await desk.tap('See all 41 vehicles');
+  await office.tap('Dashboard');
+  await office.tap('See all 41 vehicles');
   await showsAtLeast(/^Vehicle · /, 12);
 
   await page.setViewportSize({ width: 390, height: 844 });
-  await desk.back();
+  await office.back();
   await world.eventually(async () =>
     assert.deepEqual(
       (await tabs()).map(({ y }) => y > 760),

@@ -88,7 +88,7 @@ test('when a whole depot starts at once the ringing is held back, but never for 
 
 test('an alert that a push has rung for is toasted and does not ring again', async () => {
   const { take, toasts, rung } = await announcing();
-  take({ ...fault('A', 'major'), rangAlready: true }, { late: true });
+  take({ ...fault('A', 'major'), wasNotified: true }, { late: true });
   await pass(1000);
   expect([toasts, rung()]).toEqual([['Fault: A'], []]);
 });

@@ -104,7 +104,7 @@ rigTest('a draft takes a new checklist until its first Pass, and again once it h
   expect(labelsLeft()).toEqual(['Horn']);
 
   await rig.pass(13 * HOUR);
-  phone.app.checklist.ageDraft();
+  phone.app.checklist.expireDraftAnswers();
   await update(phone);
   expect(labelsLeft()).toEqual(['Wipers']);
   const record = await fleet.owner.get(`/prestarts/${await finish(test)}`);

@@ -49,7 +49,7 @@ function Routes() {
   );
 }
 
-/** For Settings: whether this device can ring, and for an admin which routes are on, with a way to try them. */
+/** For Settings: whether this device can notify, and for an admin which routes are on, with a way to try them. */
 export default function AlertDeliveryCard() {
   const { isAdmin } = useSession();
   return (

@@ -3,7 +3,7 @@ import { Button, Notice } from '../common';
 
 const ONLY_ON_SCREEN = 'Alerts show here only while this app is on screen.';
 
-/** Says when this device can't ring, and how to fix that. With `onlyIfAskable`, only when one tap would. */
+/** Says when this device can't notify, and how to fix that. With `onlyIfAskable`, only when one tap would. */
 export default function NotificationNotice({ onlyIfAskable }) {
   const { permission, ask, settings } = useNotificationAccess();
   const fix = {

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { CORNER, SPACE } from '../../constants/tokens';
-import useSpoken from '../../hooks/common/useSpoken';
+import useAnnouncement from '../../hooks/common/useAnnouncement';
 import useTheme from '../../hooks/common/useTheme';
 import { AppText, Icon } from '../common';
 
@@ -9,7 +9,7 @@ import { AppText, Icon } from '../common';
 export default function Verdict({ tone, icon, title, message }) {
   const { colors, tones } = useTheme();
   const { tint, border, text } = tones[tone];
-  useSpoken(title, message);
+  useAnnouncement(title, message);
   return (
     <View role="alert" aria-live="assertive" style={[styles.card, { backgroundColor: tint, borderColor: border }]}>
       <View style={[styles.disc, { backgroundColor: text }]}>

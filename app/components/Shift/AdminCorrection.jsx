@@ -1,14 +1,14 @@
 import { formatReading, isUnderWay } from '@prestart/domain';
 import { useState } from 'react';
 
-import ReadingField from './ReadingField';
+import MeterField from './MeterField';
 import { useAdminCorrection } from '../../hooks/shifts/useCorrection';
 import { Button, FormFailure, Sheet, TextField } from '../common';
 
 function CorrectionSheet({ shift, onClose }) {
   const { form, sheet } = useAdminCorrection(shift, onClose);
   const field = (name, label) => (
-    <ReadingField
+    <MeterField
       optional={!isUnderWay(shift)}
       form={form}
       name={name}

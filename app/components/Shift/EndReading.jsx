@@ -1,6 +1,6 @@
 import { formatReading, meterName, odometerWarning, readOdometer } from '@prestart/domain';
 
-import ReadingField from './ReadingField';
+import MeterField from './MeterField';
 import StartCorrection from './StartCorrection';
 import { FormFailure } from '../common';
 
@@ -8,10 +8,10 @@ import { FormFailure } from '../common';
 export default function EndReading({ form, shift, autoFocus }) {
   const { start_odometer: start, meter } = shift;
   const reading = readOdometer(form.values.end_odometer, meter);
-  const doubtsStart = form.submitCount > 0 && Boolean(odometerWarning(reading, start, meter));
+  const startLooksWrong = form.submitCount > 0 && Boolean(odometerWarning(reading, start, meter));
   return (
     <>
-      <ReadingField
+      <MeterField
         autoFocus={autoFocus}
         form={form}
         name="end_odometer"
@@ -19,7 +19,7 @@ export default function EndReading({ form, shift, autoFocus }) {
         label={meterName(meter, 'End')}
         hint={`Start reading: ${formatReading(start, meter)}`}
       />
-      <StartCorrection shift={shift} offered={doubtsStart} />
+      <StartCorrection shift={shift} offered={startLooksWrong} />
       <FormFailure form={form} />
     </>
   );

@@ -1,7 +1,7 @@
 import { formatReading } from '@prestart/domain';
 import { useState } from 'react';
 
-import ReadingField from './ReadingField';
+import MeterField from './MeterField';
 import { useStartCorrection } from '../../hooks/shifts/useCorrection';
 import { Button, Divider, FormFailure, TextField } from '../common';
 
@@ -10,7 +10,7 @@ function CorrectionForm({ shift, onDone }) {
   return (
     <>
       <Divider />
-      <ReadingField
+      <MeterField
         autoFocus
         form={form}
         name="start_odometer"

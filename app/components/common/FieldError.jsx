@@ -1,11 +1,11 @@
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
-import useSpoken from '../../hooks/common/useSpoken';
+import useAnnouncement from '../../hooks/common/useAnnouncement';
 
 /** What is wrong with the control above it, or nothing. */
 export default function FieldError({ message }) {
-  useSpoken(message);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">

@@ -4,7 +4,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
 import { CORNER, SPACE } from '../../constants/tokens';
-import useSpoken from '../../hooks/common/useSpoken';
+import useAnnouncement from '../../hooks/common/useAnnouncement';
 import useTheme from '../../hooks/common/useTheme';
 
 const ICONS = { success: 'checkmark-circle', warning: 'warning', error: 'alert-circle' };
@@ -13,7 +13,7 @@ const ICONS = { success: 'checkmark-circle', warning: 'warning', error: 'alert-c
 export default function Notice({ tone = 'info', icon, title, message, style, children }) {
   const { tint, border } = useTheme().tones[tone];
   const isAlert = tone === 'error' || tone === 'warning';
-  useSpoken(isAlert && title, isAlert && message);
+  useAnnouncement(isAlert && title, isAlert && message);
   return (
     <View
       role={isAlert ? 'alert' : undefined}

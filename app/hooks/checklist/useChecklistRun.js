@@ -11,7 +11,7 @@ import useFleet from '../vehicles/useFleet';
  * Follows the draft that the screen opened on: to its outcome once that is filed, by whatever means, and Home if
  * there is nothing to show. Leaving with a Critical fault files it.
  */
-function useLeaving(id, isOver, isUnfit) {
+function useRunNavigation(id, isOver, isUnfit) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { checklist } = useRuntime();
@@ -45,7 +45,7 @@ export default function useChecklistRun() {
   );
   const [openedOn] = useState(id);
   const isOver = !id || id !== openedOn;
-  useLeaving(openedOn, isOver, Boolean(unfitUnit));
+  useRunNavigation(openedOn, isOver, Boolean(unfitUnit));
 
   // The office may have repaired, archived or republished since the draft was begun.
   useEffect(() => void refresh(), [refresh]);

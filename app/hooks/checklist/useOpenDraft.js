@@ -36,7 +36,7 @@ export default function useOpenDraft() {
     draft,
 
     resume() {
-      checklist.ageDraft();
+      checklist.expireDraftAnswers();
       navigation.navigate('ChecklistRun');
     },
 

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const RuntimeContext = createContext(null);
 
-/** The app's working parts: see services/runtime.js. */
+/** The app's services: see services/runtime.js. */
 export default function useRuntime() {
   return useContext(RuntimeContext);
 }

@@ -21,7 +21,7 @@ function statusOf(details) {
   return details.me.member ? 'member' : 'newcomer';
 }
 
-/** Who is signed in, as last heard from the server. `notice` says why they were signed out, if they didn't ask. */
+/** Who is signed in, as last loaded from the server. `notice` says why they were signed out, if they didn't ask. */
 export default function useSession() {
   const { session } = useRuntime();
   const account = useSelector(selectAccount);

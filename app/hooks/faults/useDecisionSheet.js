@@ -8,7 +8,7 @@ import useRuntime from '../common/useRuntime';
 import useSession from '../common/useSession';
 import { useNoteSheet } from '../common/useSheetForm';
 
-/** Photos for an admin's note or resolution, held for as long as its form is. `handOver` leaves them to the upload. */
+/** Photos for an admin's note or resolution, held for as long as its form is. `detach` leaves them to the upload. */
 function usePickedPhotos() {
   const { photos: files } = useRuntime();
   const [photos, setPhotos] = useState([]);
@@ -24,7 +24,7 @@ function usePickedPhotos() {
       files.release(name);
     },
   });
-  return { ...picking, photos, handOver: () => setPhotos([]) };
+  return { ...picking, photos, detach: () => setPhotos([]) };
 }
 
 /** The same id while the same values are sent again, so that a lost answer makes nothing twice and no edit is lost. */
@@ -61,7 +61,7 @@ export default function useDecisionSheet({ defect, send, decides = true, ...form
     async onSubmit(values) {
       await send({ ...values, client_id: attemptId.of(values), base_revision: seen }, photos.photos);
       attemptId.forget();
-      photos.handOver();
+      photos.detach();
       sheet.form.resetForm();
     },
   });

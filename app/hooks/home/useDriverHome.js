@@ -41,7 +41,7 @@ export default function useDriverHome() {
   const { canStart, start } = useStartShift();
   const openDraft = useOpenDraft();
   const isUnfit = useVehicle(shift?.vehicle_id)?.condition === 'unfit';
-  const scrollRef = useTopOnChange([shift?.id, shift?.flags, isUnfit, openDraft.draft?.id].join());
+  const scrollRef = useScrollToTopOnChange([shift?.id, shift?.flags, isUnfit, openDraft.draft?.id].join());
   const now = useNow();
   const faults = faultsToShow(useMyFaults(), now);
 
@@ -79,7 +79,7 @@ export default function useDriverHome() {
 }
 
 /** A Page's `scrollRef`, which takes it back to its top when `news` changes, since what is new appears there. */
-function useTopOnChange(news) {
+function useScrollToTopOnChange(news) {
   const scroller = useRef(null);
   useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [news]);
   return scroller;

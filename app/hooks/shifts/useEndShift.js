@@ -16,12 +16,12 @@ function summaryOf(shift, reading, now) {
   const { start_at, start_odometer: start, meter } = shift;
   const used =
     start === null ? '' : `, and ${formatReading(reading - start, meter)} on the ${meterName(meter).toLowerCase()}`;
-  const isDoubtful = start !== null && odometerWarning(reading, start, meter);
-  const doubt = `That is a ${meter === 'hours' ? 'lot' : 'long way'}: check the reading.`;
+  const isImplausible = start !== null && odometerWarning(reading, start, meter);
+  const warning = `That is a ${meter === 'hours' ? 'lot' : 'long way'}: check the reading.`;
   const trailers = trailersOn(shift).map((trailer) => trailer.registration);
   return [
     `${elapsed(start_at, now)} on shift${used}.`,
-    isDoubtful ? doubt : 'Tracking will stop.',
+    isImplausible ? warning : 'Tracking will stop.',
     ...(trailers.length > 0 ? [`This also drops ${trailers.join(' and ')}.`] : []),
   ].join(' ');
 }

@@ -4,7 +4,7 @@ import useRuntime from '../common/useRuntime';
 import useFleet from '../vehicles/useFleet';
 
 /**
- * With no word from the server, the phone refuses a vehicle that was in use when it last heard. `attempt(evenIfInUse)`
+ * With no answer from the server, the phone refuses a vehicle that was in use when last loaded. `attempt(evenIfInUse)`
  * is tried first without that, and if it is refused so, the driver may say that the vehicle is free.
  */
 export default function useInUseWarning() {

@@ -13,7 +13,7 @@ export default function useLateReading(shift, onClose) {
   const confirm = useConfirm();
   const start = shift.start_odometer;
 
-  const meansIt = (reading) =>
+  const confirmReading = (reading) =>
     confirm({
       title: `${formatReading(reading - start, shift.meter)} in one shift?`,
       message: `That is a ${shift.meter === 'hours' ? 'lot' : 'long way'}. Once it is saved, only an admin can correct it.`,
@@ -27,7 +27,7 @@ export default function useLateReading(shift, onClose) {
     revalidateOn: start,
     onClose,
     async onSubmit({ end_odometer }) {
-      if (odometerWarning(end_odometer, start, shift.meter) && !(await meansIt(end_odometer))) return;
+      if (odometerWarning(end_odometer, start, shift.meter) && !(await confirmReading(end_odometer))) return;
       const added = await shifts.addReading(shift, end_odometer);
       onClose();
       if (!added) showToast({ tone: 'info', title: 'This shift already has its reading' });

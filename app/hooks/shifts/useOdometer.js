@@ -55,7 +55,7 @@ export default function useOdometer({ vehicleId, trailers: offered = '' }) {
 const PAUSE_MS = 900;
 
 /** The warning for a typed reading, or null. One with fewer digits than `last` is left alone until typing pauses. */
-export function useOdometerDoubt(typed, last, meter) {
+export function useOdometerWarning(typed, last, meter) {
   const [pausedOn, setPausedOn] = useState(typed);
   useEffect(() => {
     const timer = setTimeout(() => setPausedOn(typed), PAUSE_MS);

@@ -9,7 +9,7 @@ import useLocationAccess from '../location/useLocationAccess';
 
 const FINAL_REFUSALS = ['vehicle_towed', 'prestart_used', 'prestart_expired', 'prestart_superseded'];
 
-/** Starting a shift from a pre-start that was saved without one. `canStart` leaves the last word to the server. */
+/** Starting a shift from a pre-start that was saved without one. The server may still refuse one that `canStart`. */
 export default function useStartShift() {
   const { shifts } = useRuntime();
   const { isAvailable } = useLocationAccess();

@@ -18,11 +18,11 @@ export default function useNewRelease() {
   const [isUpdating, setUpdating] = useState(false);
 
   const update = useCallback(async () => {
-    const isAtRest = () => navigation.isFocused() && !isSheetOpen();
-    if (!isAtRest()) return;
+    const isIdle = () => navigation.isFocused() && !isSheetOpen();
+    if (!isIdle()) return;
     setUpdating(true);
     await activate(worker);
-    if ((await save()) && isAtRest()) location.reload();
+    if ((await save()) && isIdle()) location.reload();
     else setUpdating(false);
   }, [worker, navigation, save]);
 

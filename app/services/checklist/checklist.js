@@ -29,7 +29,7 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
   }
 
   /** A draft over 12 hours old keeps the faults that the driver wrote, and asks for its other answers again. */
-  function ageDraft() {
+  function expireDraftAnswers() {
     const { draft } = drafts();
     if (draft && clock.now() - Date.parse(draft.started_at) > SPANS.draftLife) act(draftAged, { at: clock.nowIso() });
   }
@@ -117,7 +117,7 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
   }
 
   return {
-    ageDraft,
+    expireDraftAnswers,
     reportNow,
     sendFaults,
 
@@ -183,7 +183,7 @@ export function createChecklist({ store, save, clock, outbox, shifts, faults, ne
      * @returns {Promise<{id: string, saved: boolean, settled: Promise}|null>} null if there is no complete draft
      */
     async submit({ locationAvailable }) {
-      ageDraft();
+      expireDraftAnswers();
       const { draft } = drafts();
       if (!draft || stillToAnswer(draft).length > 0) return null;
       const truck = truckOf(draft);

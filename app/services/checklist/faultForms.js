@@ -80,7 +80,7 @@ export function createFaultForms({ store, save, clock, outbox, photos, newId, pe
   const setPhotos = (place, names) =>
     act(place.answer_id ? inputChanged : formEdited, { id: place.answer_id, key: place, changes: { photos: names } });
 
-  const roomAt = (place) => LIMITS.photosPerFault - (photosAt(place)?.length ?? Infinity);
+  const photosLeftAt = (place) => LIMITS.photosPerFault - (photosAt(place)?.length ?? Infinity);
 
   /** The draft, and where the photos belong, are on disk first, because Android may kill the app behind the camera. */
   async function takePhotos(place, pick) {
@@ -89,8 +89,8 @@ export function createFaultForms({ store, save, clock, outbox, photos, newId, pe
     try {
       act(pickerOpened, { place });
       await save();
-      for (const uri of await pick(roomAt(place))) {
-        await photos.keep(uri, (name) => roomAt(place) > 0 && setPhotos(place, [...photosAt(place), name]));
+      for (const uri of await pick(photosLeftAt(place))) {
+        await photos.keep(uri, (name) => photosLeftAt(place) > 0 && setPhotos(place, [...photosAt(place), name]));
       }
     } finally {
       pickersOpen -= 1;
@@ -156,7 +156,7 @@ export function createFaultForms({ store, save, clock, outbox, photos, newId, pe
 
     /** @param {(limit: number) => Promise<string[]>} pick opens the camera or library, and gives JPEG uris */
     async addPhotos(place, pick) {
-      if (roomAt(place) <= 0) throw new Error(`Photos: a fault holds at most ${LIMITS.photosPerFault}.`);
+      if (photosLeftAt(place) <= 0) throw new Error(`Photos: a fault holds at most ${LIMITS.photosPerFault}.`);
       await takePhotos(place, pick);
     },
 

@@ -30,7 +30,7 @@ async function remindIfSparse({ shiftId, reminded }) {
   await tracker.note(shiftId, { reminded: true });
 }
 
-/** Lets the store hear of the end too, or opening the app with no signal would start tracking again. */
+/** Records the end in the store too, or opening the app with no signal would start tracking again. */
 async function catchUp() {
   const { starting, release } = holdRuntime();
   try {

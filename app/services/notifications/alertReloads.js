@@ -18,7 +18,7 @@ const short = (test) => (query) => test(query) && !isLong(query);
  * apps most are left alone.
  */
 export function createAlertReloads({ reload, session, store }, isInFront) {
-  const paced = (ms, test) =>
+  const throttled = (ms, test) =>
     debounce(
       oneAtATime(() => reload(test)),
       ms,
@@ -26,14 +26,17 @@ export function createAlertReloads({ reload, session, store }, isInFront) {
     );
   const isList = ofResources(RESOURCE.alerts, ...RECORDS);
   const jobs = {
-    bell: paced(PROMPTLY, short(ofResources(RESOURCE.alerts))),
-    records: paced(PROMPTLY, short(ofResources(...RECORDS))),
-    fitness: paced(PROMPTLY, ofResources(RESOURCE.vehicles)),
-    setup: paced(PROMPTLY, ofResources(RESOURCE.templates, RESOURCE.members, RESOURCE.invites, RESOURCE.alertSettings)),
-    fleet: paced(3 * SECOND, ofResources(RESOURCE.vehicles, RESOURCE.templates)),
-    longLists: paced(SELDOM, (query) => isList(query) && isLong(query)),
-    usage: paced(SELDOM, ofResources(RESOURCE.vehicles)),
-    routes: paced(SELDOM, ofResources(RESOURCE.points)),
+    bell: throttled(PROMPTLY, short(ofResources(RESOURCE.alerts))),
+    records: throttled(PROMPTLY, short(ofResources(...RECORDS))),
+    fitness: throttled(PROMPTLY, ofResources(RESOURCE.vehicles)),
+    setup: throttled(
+      PROMPTLY,
+      ofResources(RESOURCE.templates, RESOURCE.members, RESOURCE.invites, RESOURCE.alertSettings),
+    ),
+    fleet: throttled(3 * SECOND, ofResources(RESOURCE.vehicles, RESOURCE.templates)),
+    longLists: throttled(SELDOM, (query) => isList(query) && isLong(query)),
+    usage: throttled(SELDOM, ofResources(RESOURCE.vehicles)),
+    routes: throttled(SELDOM, ofResources(RESOURCE.points)),
   };
   const run = (...names) => names.forEach((name) => jobs[name]());
 

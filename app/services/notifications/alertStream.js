@@ -24,8 +24,8 @@ export function openAlertStream({ server, getToken, position, onEvent, onDrop, t
   /** Resolves with the answer's status when the stream ends or is refused. */
   async function listen(connection) {
     const { signal } = connection;
-    const expectSound = () => timers.after('silence', LONGEST_SILENCE, () => connection.abort());
-    expectSound();
+    const restartSilenceTimer = () => timers.after('silence', LONGEST_SILENCE, () => connection.abort());
+    restartSilenceTimer();
     const response = await fetch(`${server}/alerts/stream`, {
       signal,
       headers: {
@@ -49,7 +49,7 @@ export function openAlertStream({ server, getToken, position, onEvent, onDrop, t
     for (;;) {
       const { done, value } = await reader.read();
       if (done || signal.aborted) return response.status;
-      expectSound();
+      restartSilenceTimer();
       parser.feed(decoder.decode(value, { stream: true }));
     }
   }

@@ -8,8 +8,8 @@ const GATHER_FOR = 400;
 /** Of alerts that are told together, more than this become the most urgent few and a summary. */
 const MOST_AT_ONCE = 6;
 const MOST_URGENT_FEW = 3;
-/** After this many rings in so long, only serious faults ring until it has passed. */
-const BURST = { rings: 10, within: 10 * SECOND };
+/** After this many notifications in so long, only serious faults notify until it has passed. */
+const BURST = { count: 10, within: 10 * SECOND };
 
 /**
  * Tells the person of each alert once, in the tray and, when the app is in front, as a toast.
@@ -22,26 +22,26 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
   let due = [];
   let held = [];
   let missed = [];
-  let rings = 0;
+  let burstCount = 0;
   let stopped = false;
 
   const toasts = createToastQueue({ timers, isInFront, showToast, onSeen });
 
-  async function ring(alert) {
+  async function notify(alert) {
     if (stopped) return false;
     if (!timers.isPending('burst')) timers.after('burst', BURST.within, endBurst);
-    rings += 1;
+    burstCount += 1;
     const shown = await gateway.show(alert).catch((error) => void report(error));
     if (shown && !alert.isSummary) onSeen(alert);
     return Boolean(shown);
   }
 
   /** @returns {Promise<boolean>} whether the tray took any */
-  async function ringAll(alerts) {
+  async function notifyAll(alerts) {
     const few = alerts.length > MOST_AT_ONCE ? mostUrgentFirst(alerts).slice(0, MOST_URGENT_FEW) : alerts;
     const rest = alerts.filter((alert) => !few.includes(alert));
     let shown = false;
-    for (const alert of rest.length > 0 ? [...few, summaryOf(rest)] : few) shown = (await ring(alert)) || shown;
+    for (const alert of rest.length > 0 ? [...few, summaryOf(rest)] : few) shown = (await notify(alert)) || shown;
     return shown;
   }
 
@@ -53,8 +53,8 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
     if (alerts.length === 0 || stopped) return;
     const toasted = isInFront();
     if (toasted) toasts.add(alerts);
-    const rung = await ringAll(alerts.filter((alert) => !alert.rangAlready));
-    if (!toasted && !rung) return void missed.push(...alerts);
+    const notified = await notifyAll(alerts.filter((alert) => !alert.wasNotified));
+    if (!toasted && !notified) return void missed.push(...alerts);
     for (const { id } of alerts) {
       untold.delete(id);
       memory.noteShown(id);
@@ -69,7 +69,7 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
   }
 
   function endBurst() {
-    rings = 0;
+    burstCount = 0;
     release();
   }
 
@@ -83,7 +83,7 @@ export function createAnnouncer({ gateway, memory, timers, isInFront, showToast,
     take(alert, { late } = {}) {
       if (alert.read_at || untold.has(alert.id) || memory.wasShown(alert.id)) return;
       untold.set(alert.id, alert);
-      const waits = late || (rings >= BURST.rings && !isSerious(alert));
+      const waits = late || (burstCount >= BURST.count && !isSerious(alert));
       (waits ? held : due).push(alert);
       if (late) timers.after('gather', GATHER_FOR, release);
       else if (!waits) tell();

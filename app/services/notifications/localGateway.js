@@ -28,7 +28,7 @@ export async function installToken() {
   return { token, platform: 'install' };
 }
 
-const nothingToStop = () => () => {};
+const noSubscription = () => () => {};
 
 /**
  * The gateway of a device with no tray. It logs each alert to `log`, and the app's own lists show them.
@@ -40,9 +40,9 @@ export function createLocalGateway() {
     log,
     register: installToken,
     unregister: async () => {},
-    onTokenChange: nothingToStop,
-    onReceive: nothingToStop,
-    onOpen: nothingToStop,
+    onTokenChange: noSubscription,
+    onReceive: noSubscription,
+    onOpen: noSubscription,
     async show(alert) {
       if (!log.some(({ id }) => id === alert.id)) log.push(alert);
       return false;

@@ -20,19 +20,19 @@ function listenForTaps() {
   if (waiting) history.replaceState(null, '', location.pathname);
   let handler = null;
 
-  function handOver() {
+  function openWaiting() {
     if (!waiting || !handler) return;
     handler(waiting);
     waiting = null;
   }
   workers.onmessage = ({ data }) => {
     if (data.type === MESSAGE.openAlert) waiting = data.alert;
-    handOver();
+    openWaiting();
   };
 
   return function onOpen(next) {
     handler = next;
-    handOver();
+    openWaiting();
     return () => (handler = null);
   };
 }

@@ -76,7 +76,7 @@ export function startAlertReceiver({ runtime, gateway, showToast, onOpen }) {
           member_id: account,
           ...(happened && { happened: `Happened ${happened}` }),
           // The relay has rung for what came while the app was away, even if that has been swiped from the tray since.
-          rangAlready: late && Boolean(alert.pushed_at) && isInFront(),
+          wasNotified: late && Boolean(alert.pushed_at) && isInFront(),
         },
         { late },
       );

@@ -95,6 +95,6 @@ export function isKnownUnfit(snapshot, localRecords, vehicleId) {
 export const isKnownArchived = (snapshot, vehicleId) =>
   Boolean(snapshot) && !snapshot.items.some(({ id, archived }) => id === vehicleId && !archived);
 
-/** Whether the vehicle was on a shift when this phone last heard, and the member has not ended that shift since. */
+/** Whether the vehicle was on a shift when it was last loaded, and the member has not ended that shift since. */
 export const isKnownInUse = (snapshot, localRecords, account, vehicleId) =>
   Boolean(snapshot) && fleetView(snapshot, localRecords, account).some(({ id, in_use }) => id === vehicleId && in_use);

@@ -52,8 +52,8 @@ export function createClients({ store, clock, connection, tokens, beforeLeaving 
     forAccount(account) {
       const { server } = store.getState().session.accounts[account];
       if (byAccount.get(account)?.defaults.baseURL !== server) {
-        const stillHere = () => store.getState().session.accounts[account]?.server === server;
-        const getToken = async () => (stillHere() ? tokens.read(account) : null);
+        const isAccountKept = () => store.getState().session.accounts[account]?.server === server;
+        const getToken = async () => (isAccountKept() ? tokens.read(account) : null);
         byAccount.set(
           account,
           build(server, getToken, (failure, token) => onAccountFailure(account, failure, token)),

@@ -25,18 +25,18 @@ export function createReadings({ store, save, clock, outbox, newId }) {
     return { id: shift.id, saved, shift: work.shift };
   }
 
-  function recordEnd(shift, typedOdometer, at, { isClockInDoubt } = {}) {
+  function recordEnd(shift, typedOdometer, at, { wasClockSetBack } = {}) {
     const { end_odometer } = endReadingSchema(shift).validateSync(
       { end_odometer: typedOdometer },
       { stripUnknown: true },
     );
-    const body = { client_id: newId(), end_at: at, end_odometer, ...(isClockInDoubt && { clock_set_back: true }) };
+    const body = { client_id: newId(), end_at: at, end_odometer, ...(wasClockSetBack && { clock_set_back: true }) };
     const needs = shift.corrections.map(({ id }) => itemId('shift_correction', id));
 
     // An unsent start carries the end too, so that the server sees a finished shift and not a clash.
     const start = shift.corrections.length === 0 && queued(itemId('shift_start', shift.id));
     if (start) store.dispatch(bodyRevised({ id: start.id, body: { ...start.body, end: body } }));
-    const fact = { kind: 'driver_end', at, end_odometer, ...(isClockInDoubt && { flags: ['clock'] }) };
+    const fact = { kind: 'driver_end', at, end_odometer, ...(wasClockSetBack && { flags: ['clock'] }) };
     return queue(shift, { kind: 'shift_end', id: shift.id, body, needs }, fact);
   }
 
@@ -47,7 +47,7 @@ export function createReadings({ store, save, clock, outbox, newId }) {
      */
     async end(typedOdometer, record = selectActiveShift(state())) {
       if (!record || queued(itemId('shift_end', record.id))) return null;
-      return recordEnd(latest(record), typedOdometer, clock.nowIso(), { isClockInDoubt: clock.wasSetBack() });
+      return recordEnd(latest(record), typedOdometer, clock.nowIso(), { wasClockSetBack: clock.wasSetBack() });
     },
 
     /**

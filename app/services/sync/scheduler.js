@@ -72,7 +72,7 @@ export function createScheduler({
   }
 
   function catchUp() {
-    checklist.ageDraft();
+    checklist.expireDraftAnswers();
     outbox.drain();
     refresh();
   }

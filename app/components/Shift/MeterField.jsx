@@ -3,7 +3,7 @@ import { formatReading, hasTenths, meterUnit, readOdometer } from '@prestart/dom
 import { AppText, Notice, TextField } from '../common';
 
 /** A TextField for a reading of a `meter`: large digits and a number pad. It says when it drops an hour's tenths. */
-export default function ReadingField({ form, name, meter, ...props }) {
+export default function MeterField({ form, name, meter, ...props }) {
   const typed = form.values[name];
   const whole = hasTenths(typed, meter) ? readOdometer(typed, meter) : NaN;
   return (

@@ -6,7 +6,7 @@ import { Loaded, NothingHere, Page, Panel } from '../common';
  * Calls `children(record)` with the record as it was first found in a list that `query` loads, so that a reload in the
  * background never replaces what is being edited.
  */
-export default function Opened({ query, record, missing, children }) {
+export default function LoadedOnce({ query, record, missing, children }) {
   const [first, setFirst] = useState(record);
   if (record && !first) setFirst(record);
   if (first) return children(first);
