@@ -38,10 +38,10 @@ export function createAlerts(deps) {
   }
 
   /** Numbers and stores the alerts of some causes, with their deliveries. Nothing leaves the server until the commit. */
-  async function write(tx, causes) {
+  async function write(tx, causes, admins) {
     if (causes.length === 0) return [];
     const now = clock.now();
-    const written = await writeAlerts(tx, causes, now);
+    const written = await writeAlerts(tx, causes, now, admins);
     // A transaction that numbers several companies' alerts belongs to none of them.
     if (!tx.companyId) causes.forEach(({ company_id }, index) => tx.countStored(written[index], company_id));
     const deliveries = await planDeliveries(tx, routes, written, now);
@@ -52,12 +52,13 @@ export function createAlerts(deps) {
     return deliveries;
   }
 
-  /** `raise` for several causes, each a `{company_id, events}`, in their order. */
-  async function raiseAll(tx, causes) {
+  /** `raise` for several causes, each a `{company_id, events}`, in their order. For `admins`, see writeAlerts. */
+  async function raiseAll(tx, causes, admins) {
     startReminders(tx, causes, clock.now());
     await write(
       tx,
       causes.map(({ company_id, events }) => ({ company_id, events: events.map(withWords) })),
+      admins,
     );
   }
 

@@ -23,7 +23,8 @@ const selectRecipients = (db) =>
     .select(['id', 'company_id', 'alert_seq', 'notify_fault', 'notify_shift', 'shift_exceptions_only'])
     .where(sql`active`);
 
-const adminsOf = prepared((db, p) =>
+/** The owners and admins of some `companyIds`. Their `alert_seq` holds only under their company's lock. */
+export const adminsOf = prepared((db, p) =>
   selectRecipients(db)
     .where(isAnyOf(db, 'company_id', p.companyIds))
     .where(sql`role in ('owner', 'admin')`),
@@ -39,10 +40,10 @@ const saveLatestNumbers = prepared((db, p) =>
 );
 
 /** Gives a function that lists who hears of an event, and as what. An admin who is also its driver hears it once. */
-async function findRecipients(tx, causes) {
+async function findRecipients(tx, causes, knownAdmins) {
   const ids = causes.flatMap(({ events }) => events.filter(({ words }) => words.member).map((each) => each.driver_id));
   const [admins, named] = await together([
-    adminsOf(tx, { companyIds: causes.map((cause) => cause.company_id) }),
+    knownAdmins ?? adminsOf(tx, { companyIds: causes.map((cause) => cause.company_id) }),
     ids.length > 0 ? membersById(tx, { ids }) : [],
   ]);
   // One object for each person, since their `alert_seq` is counted up on it.
@@ -86,10 +87,11 @@ function alertRow(event, { member, audience }, createdAt) {
  * A member's `alert_seq` is the number of their latest alert, and moves in the transaction that writes the alert, so
  * the numbers have no gaps and become visible in order.
  * @param {Cause[]} causes
+ * @param {object[]} [admins] from adminsOf, if this transaction has read them and written no alert since
  * @returns {Promise<object[][]>} the alerts that were written for each cause
  */
-export async function writeAlerts(tx, causes, now) {
-  const recipientsOf = await findRecipients(tx, causes);
+export async function writeAlerts(tx, causes, now, admins) {
+  const recipientsOf = await findRecipients(tx, causes, admins);
   const createdAt = toIso(now);
   const written = causes.map(({ company_id, events }) =>
     events.flatMap((event) =>

@@ -10,6 +10,10 @@ const READERS = { [INT8]: Number, [TIMESTAMPTZ]: (text) => new Date(text).toISOS
 // waiting well before that, or each would take those locks in turn and keep them as long again.
 const TIMEOUTS =
   "set idle_in_transaction_session_timeout = '10s'; set tcp_user_timeout = '10s'; set lock_timeout = '5s'";
+// Queries here are short and meant for an index. By the defaults, a few rows of a thousand are found by reading all.
+const PLANNING = 'set random_page_cost = 1.1; set jit = off';
+/** More than this leaves at once, so that PostgreSQL works on it while the next statements are built. */
+const PACKET_BYTES = 4096;
 const BEGIN = "begin; set local lock_timeout = '200ms'";
 
 const kyselyOn = (pool, extras) =>
@@ -24,7 +28,7 @@ const send = (client, { sql, name }, values) =>
 
 /**
  * One transaction's use of a client. Statements run in the order that they are started, and those started in one turn
- * of the event loop leave in one packet. Once one has failed, PostgreSQL refuses the rest and turns `commit` into a
+ * of the event loop share a packet. Once one has failed, PostgreSQL refuses the rest and turns `commit` into a
  * rollback, so from then on they all give that first error.
  */
 function sessionOn(client) {
@@ -37,9 +41,13 @@ function sessionOn(client) {
     // It would otherwise run outside the transaction, or in someone else's.
     if (ended) throw new Error('The transaction has ended.');
     beforeStatement?.();
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return send(client, statement, values).catch((error) => Promise.reject((firstFailure ??= error)));
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    const result = send(client, statement, values);
+    if (stream.writableLength > PACKET_BYTES) stream.uncork();
+    return result.catch((error) => Promise.reject((firstFailure ??= error)));
   }
 
   const connection = { query: (sql, values) => run({ sql }, values), release() {} };
@@ -96,7 +104,7 @@ export function connectPostgres(connectionString, log) {
   const reportLoss = (err) => log?.warn({ err }, 'database connection lost');
   pool
     .on('error', () => {})
-    .on('connect', (client) => client.on('error', reportLoss).query(TIMEOUTS).catch(reportLoss));
+    .on('connect', (client) => client.on('error', reportLoss).query(`${TIMEOUTS}; ${PLANNING}`).catch(reportLoss));
   const runPrepared = async ({ name, sql }, values) => (await pool.query({ name, text: sql, values })).rows;
   return { db: kyselyOn(pool, { pool, runPrepared }), runTransaction: transactionsOn(pool) };
 }

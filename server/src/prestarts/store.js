@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { checkFlags, prestartStatus, worstSeverity } from '#domain';
 
+import { adminsOf } from '../alerts/write.js';
 import { mergeInserts, preparedForEach, queueInsert } from '../db/prepared.js';
 import { forEachTogether, together } from '../db/together.js';
 import { raiseRepeats } from '../defects/lowestSeverity.js';
@@ -29,8 +30,9 @@ const vehiclesAndDrivers = preparedForEach(IDS, (db, p) =>
 );
 
 /**
- * What each submit must read under its company's lock, as `{submission, subjects, known}`. There are no `subjects` if
- * its vehicle is unknown. An archived vehicle is found, since evidence is never refused.
+ * What each submit must read under its company's lock, as `{submission, subjects, known, admins}`. There are no
+ * `subjects` if its vehicle is unknown. An archived vehicle is found, since evidence is never refused. All share one
+ * list of `admins`.
  */
 export async function readContexts(tx, submissions) {
   const ids = submissions.map((submission) => submission.ids);
@@ -39,8 +41,18 @@ export async function readContexts(tx, submissions) {
     vehicleId: ids.vehicle_id,
     at: check.submitted_at,
   }));
-  const [subjects, known] = await together([vehiclesAndDrivers(tx, ids), knownFaults(tx, times)]);
-  return submissions.map((submission, index) => ({ submission, subjects: subjects[index][0], known: known[index] }));
+  const companyIds = [...new Set(ids.map((each) => each.company_id))];
+  const [subjects, known, admins] = await together([
+    vehiclesAndDrivers(tx, ids),
+    knownFaults(tx, times),
+    adminsOf(tx, { companyIds }),
+  ]);
+  return submissions.map((submission, index) => ({
+    submission,
+    subjects: subjects[index][0],
+    known: known[index],
+    admins,
+  }));
 }
 
 function prestartRow({ ids, body, template, check, now }, { vehicle, faults, late, repairs_seen }) {
@@ -122,6 +134,7 @@ export async function storeSubmits(tx, alerts, contexts) {
   await alerts.raiseAll(
     tx,
     stored.map((each) => each.cause),
+    contexts[0]?.admins,
   );
   return stored.map((each) => each.outcome);
 }
