@@ -31,7 +31,10 @@ export function inBatches({ db, log }, { read, write }) {
       tx,
       entries.map((entry) => entry.item),
     );
-  const answer = (entries, results) => entries.forEach((entry, index) => entry.resolve(results[index]));
+
+  /** In the next turn, so that PostgreSQL has begun on the next batch while these answers are sent. */
+  const answer = (entries, results) =>
+    setImmediate(() => entries.forEach((entry, index) => entry.resolve(results[index])));
 
   function fail(entries, err) {
     log.debug({ err }, 'a batch failed');
@@ -41,15 +44,15 @@ export function inBatches({ db, log }, { read, write }) {
     }
   }
 
-  async function runForCompany(companyId, entries, writeBatch) {
-    answer(entries, await inCompany(db, companyId, writeBatch, readFor(entries)));
+  async function runForCompany(companyId, entries) {
+    answer(entries, await inCompany(db, companyId, write, readFor(entries)));
   }
 
-  async function runForAny(entries, writeBatch) {
+  async function runForAny(entries) {
     const companyIds = [...new Set(entries.map((entry) => entry.companyId))];
     async function writeFree(tx, found, free) {
       const isFree = (_, index) => free.includes(entries[index].companyId);
-      return { taken: entries.filter(isFree), results: await writeBatch(tx, found.filter(isFree)) };
+      return { taken: entries.filter(isFree), results: await write(tx, found.filter(isFree)) };
     }
     const { taken, results } = await inFreeCompanies(db, companyIds, writeFree, readFor(entries)).catch((error) =>
       isLockFailure(error) ? { taken: [] } : Promise.reject(error),
@@ -63,7 +66,6 @@ export function inBatches({ db, log }, { read, write }) {
    * reading all that have come, and a commit costs less for each. A request takes two turns to get here.
    */
   async function gather(waiting) {
-    if (db.isPostgres) return nextTurn();
     for (let before = 0; before < waiting.length && waiting.length < LARGEST_BATCH;) {
       before = waiting.length;
       await nextTurn();
@@ -71,18 +73,14 @@ export function inBatches({ db, log }, { read, write }) {
     }
   }
 
-  /** Resolves once the batch is written, so that the next can be read while this one commits. */
-  const startBatch = (key, entries) =>
-    new Promise((resolve) => {
-      const writeBatch = (tx, found) => write(tx, found).finally(resolve);
-      const batch = key === ANY_COMPANY ? runForAny(entries, writeBatch) : runForCompany(key, entries, writeBatch);
-      batch.catch((error) => fail(entries, error)).finally(resolve);
-    });
+  const runBatch = (key, entries) =>
+    (key === ANY_COMPANY ? runForAny(entries) : runForCompany(key, entries)).catch((error) => fail(entries, error));
 
   async function drain(key, waiting) {
+    await nextTurn();
     while (waiting.length > 0) {
-      await gather(waiting);
-      await untilDoneOrSlow(startBatch(key, waiting.splice(0, LARGEST_BATCH)), SLOW_BATCH_MS);
+      if (!db.isPostgres) await gather(waiting);
+      await untilDoneOrSlow(runBatch(key, waiting.splice(0, LARGEST_BATCH)), SLOW_BATCH_MS);
     }
     queues.delete(key);
   }
