@@ -14,24 +14,31 @@ const IN_USE_OFFLINE = {
   message: 'That was so when this phone last had signal. You can check it now, and will be asked if it is free.',
 };
 
-function cannotCheck(vehicle) {
-  if (!vehicle) return { title: 'This vehicle was archived', message: 'Go back and pick another.' };
+const archived = (pickAnother) => ({
+  icon: 'archive-outline',
+  title: 'This vehicle was archived',
+  message: "It can't be checked or go on a shift.",
+  action: { label: 'Pick another vehicle', onPress: pickAnother },
+});
+
+function noChecklist(vehicle, refresh) {
   const scope = vehicle.type ? `for the type "${vehicle.type}", or for any vehicle` : 'for any vehicle';
-  return { title: `No checklist for ${vehicle.registration}`, message: `An admin must publish a checklist ${scope}.` };
+  return {
+    icon: 'clipboard-outline',
+    title: `No checklist for ${vehicle.registration}`,
+    message: `An admin must publish a checklist ${scope}.`,
+    action: { label: 'Check again', onPress: refresh },
+  };
 }
 
-export default function Odometer({ route }) {
+export default function Odometer({ navigation, route }) {
   const { vehicle, template, form, trailers, refresh } = useOdometer(route.params);
   const { offline } = useConnection();
   if (!template) {
+    const reason = vehicle ? noChecklist(vehicle, refresh) : archived(() => navigation.popTo('VehiclePicker'));
     return (
       <Page centered>
-        <NothingHere
-          icon="clipboard-outline"
-          tone="warning"
-          {...cannotCheck(vehicle)}
-          action={{ label: 'Check again', onPress: refresh }}
-        />
+        <NothingHere tone="warning" {...reason} />
       </Page>
     );
   }

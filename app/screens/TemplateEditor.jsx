@@ -10,6 +10,7 @@ import { newestWording } from '../utils/checklistChanges';
 const MISSING = { title: 'Checklist not found', message: 'It may have been retired. Go back to see those in use.' };
 const TOO_NEW = {
   icon: 'cloud-download-outline',
+  tone: 'warning',
   title: 'Update the app to edit this checklist',
   message: 'It has a kind of item that this version doesn’t know.',
 };
@@ -23,7 +24,7 @@ export default function TemplateEditor({ route }) {
   const restartOn = (theirs) => setRestart({ count: restart.count + 1, theirs });
   if (template && hasUnknownKind(template)) {
     return (
-      <Page>
+      <Page centered>
         <NothingHere {...TOO_NEW} />
       </Page>
     );

@@ -104,3 +104,15 @@ scenario('the reading screen hears of an archiving, and leads on to a checklist 
   await phone.see('Radio: Pass');
   await phone.notSee('Brakes: Pass');
 });
+
+scenario('a vehicle that is archived at its reading leads back to the picker', async (world) => {
+  const { owner, driver, vehicle } = await world.api.fleet();
+  await world.api.vehicle(owner, { registration: 'XYZ789' });
+  const phone = await driverPhone(world, driver);
+  await phone.tap('Start pre-start');
+  await phone.tap('ABC123');
+  await owner.patch(`/vehicles/${vehicle.id}`, { archived: true });
+  await phone.tap('Pick another vehicle');
+  await phone.tap('XYZ789');
+  await phone.see('Continue');
+});

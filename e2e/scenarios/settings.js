@@ -136,7 +136,14 @@ scenario('an owner corrects the company, moves to a new number and signs out the
   await phone.tap('Save company');
   await phone.see('Best Haulage');
 
+  const driver = await world.api.member(owner);
   await phone.tap('Change your number');
+  await phone.fill('New number', driver.phone);
+  await phone.tap('Send code');
+  await phone.fill('Code', '123456');
+  await phone.tap('Change number');
+  await phone.see('This phone number is already in the company.');
+  await phone.tap('Start again');
   await phone.fill('New number', '0499 111 222');
   await phone.tap('Send code');
   await phone.fill('Code', '123456');

@@ -114,7 +114,7 @@ function ChecklistItem(props) {
       {kindOf(item) ? (
         <Answers item={item} answer={answer} input={input} actions={actions} />
       ) : (
-        <Notice tone="warning" icon="download" title="Update the app" message="This version can't ask this item." />
+        <Notice tone="warning" icon="download" title="Update the app" message="This version can't show this item." />
       )}
       {lacksReading && !input?.typed && (
         <Notice

@@ -1,7 +1,7 @@
 import { spacedPhone } from '@prestart/domain';
 
 import { useOwnNumber } from '../../hooks/account/useProfileChange';
-import { Button, FormFailure, Sheet, TextField } from '../common';
+import { Button, FormFailure, Notice, Sheet, TextField } from '../common';
 import MobileField from '../People/MobileField';
 
 export default function OwnNumberSheet({ onClose }) {
@@ -15,7 +15,6 @@ export default function OwnNumberSheet({ onClose }) {
           name="code"
           label="Code"
           hint="6 digits. It works for 5 minutes."
-          error={form.errorOf('code') ?? form.errorOf('phone')}
           inputMode="numeric"
           autoComplete="one-time-code"
           onSubmitEditing={form.submit}
@@ -23,6 +22,7 @@ export default function OwnNumberSheet({ onClose }) {
       ) : (
         <MobileField form={form} label="New number" onSubmitEditing={form.submit} />
       )}
+      {sentTo && form.errorOf('phone') && <Notice tone="error" title={form.errorOf('phone')} />}
       <FormFailure form={form} />
       <Button label={sentTo ? 'Change number' : 'Send code'} busy={form.isSubmitting} onPress={form.submit} />
       {sentTo && <Button small kind="plain" label="Start again" onPress={startAgain} />}

@@ -35,7 +35,7 @@ export function useOwnNumber(onClose) {
       if (!sentTo) return setSentTo((await requestNumberCode(api, phone)).phone);
       await changeOwnNumber(api, sentTo, code);
       await refresh();
-      showToast({ title: `Your number is now ${spacedPhone(sentTo)}` });
+      showToast({ title: 'Your number is now', message: spacedPhone(sentTo) });
       onClose();
     },
   });

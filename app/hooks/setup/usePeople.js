@@ -106,7 +106,7 @@ export function useMemberNumber(member, onClose) {
     onClose,
     async onSubmit(values) {
       const { display_name, phone } = await moving.mutateAsync(values.phone);
-      showToast({ title: `${display_name} now has ${spacedPhone(phone)}` });
+      showToast({ title: `${display_name} has a new number`, message: spacedPhone(phone) });
       onClose();
     },
   });
