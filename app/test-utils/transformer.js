@@ -22,6 +22,8 @@ const BABEL_CODE = /@flow|EXPO_|codegenNative|jest\./;
 const WORKLET_CODE = /worklet|reanimated/i;
 /** Under Jest these run their web form, which needs no plugin for its own worklets. */
 const WORKLET_LIBRARY = /node_modules.react-native-(reanimated|worklets)/;
+/** The Android picker reads a `const` before declaring it, which works only once Babel has made it a `var`. */
+const BABEL_LIBRARY = /@react-native-picker/;
 
 const hashOf = (...parts) => createHash('sha1').update(parts.join('\0')).digest('hex');
 const toolsHash = hashOf(...TOOLS.map((file) => readFileSync(require.resolve(file), 'utf8')));
@@ -29,7 +31,7 @@ const toolsHash = hashOf(...TOOLS.map((file) => readFileSync(require.resolve(fil
 /** esbuild compiles a library many times faster. Undefined for the app's own code, and for any that needs Babel. */
 function compileLibrary(source, path) {
   const needsBabel = BABEL_CODE.test(source) || (WORKLET_CODE.test(source) && !WORKLET_LIBRARY.test(path));
-  if (needsBabel || !path.includes('node_modules')) return undefined;
+  if (needsBabel || BABEL_LIBRARY.test(path) || !path.includes('node_modules')) return undefined;
   try {
     const { code, map } = require('esbuild').transformSync(source, {
       loader: { '.ts': 'ts', '.tsx': 'tsx' }[extname(path)] ?? 'jsx',
