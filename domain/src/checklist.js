@@ -21,7 +21,7 @@ export const isAnswered = (answer) => answer != null && (answer.value !== 'fail'
 
 /** @param {Answer[]} answers */
 export function prestartStatus(answers) {
-  if (answers.flatMap(faultsOf).some((fault) => fault.severity === 'critical')) return 'unfit';
+  if (answers.some((answer) => faultsOf(answer).some((fault) => fault.severity === 'critical'))) return 'unfit';
   return answers.some((answer) => answer.value === 'fail') ? 'failed' : 'passed';
 }
 

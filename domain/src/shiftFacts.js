@@ -36,7 +36,7 @@ export const endsOf = (shift) =>
 function deriveEnd(shift) {
   const [end] = endsOf(shift);
   const nobody = { ended_by: null, ended_by_name: null, end_reason: null };
-  if (!end) return { ...nobody, status: shift.status ?? 'active', end_at: null };
+  if (!end) return { status: shift.status ?? 'active', end_at: null, ...nobody };
   const limit = autoCloseTime(shift.start_at);
   if (end.at >= limit) return { ...nobody, status: 'auto_closed', end_at: limit };
   const admin = { ended_by: end.by_id ?? null, ended_by_name: end.by_name ?? null, end_reason: end.reason };
@@ -90,16 +90,13 @@ function deriveFlags(shift) {
  */
 export function withShiftFacts(start, more = []) {
   const isNew = (fact) => !start.facts.some(({ id }) => id === fact.id);
-  const shift = { ...start, facts: [...start.facts, ...more.filter(isNew)] };
+  // Several times quicker than spreading, where fields are added.
+  const shift = Object.assign({}, start, { facts: [...start.facts, ...more.filter(isNew)] });
   const end = deriveEnd(shift);
-  return {
-    ...shift,
-    ...end,
-    ...deriveReadings(shift),
-    ...deriveFlags(shift),
+  return Object.assign(shift, end, deriveReadings(shift), deriveFlags(shift), {
     started_offline: Boolean(shift.started_offline) || factsOf(shift, 'phone_start').length > 0,
     trailers: deriveTrailers(shift, end.end_at),
-  };
+  });
 }
 
 /** The trailers on a shift now or, once it is over, at its end. */

@@ -29,8 +29,9 @@ const overlap = (a, b) => [a, b].every(({ from }) => from < a.until && from < b.
 
 /** Whether two shifts had one driver, vehicle or trailer at the same time. */
 export function shiftsClash(a, b) {
+  if (a.id === b.id) return false;
   const [ours, theirs] = [unitsOf(a), unitsOf(b)];
-  if (a.id === b.id || !overlap(ours[0], theirs[0])) return false;
+  if (!overlap(ours[0], theirs[0])) return false;
   const shared = (unit) => theirs.some((other) => other.vehicle_id === unit.vehicle_id && overlap(unit, other));
   return a.driver_id === b.driver_id || ours.some(shared);
 }
@@ -59,20 +60,23 @@ function activeAmong(shifts) {
   return active;
 }
 
-function withFlags(shift, causes) {
-  const { clashes_with = [], unfit_vehicle_ids = [] } = { ...shift, ...causes };
-  const derived = [clashes_with.length > 0 && 'conflict', unfit_vehicle_ids.length > 0 && 'unfit_vehicle'];
-  const others = shift.flags.filter((flag) => !DERIVED_FLAGS.includes(flag)).sort();
-  return { ...shift, ...causes, flags: [...derived.filter(Boolean), ...others] };
+function flagsOf(shift, clashes, unfitVehicles) {
+  const derived = [clashes.length > 0 && 'conflict', unfitVehicles.length > 0 && 'unfit_vehicle'].filter(Boolean);
+  return [...derived, ...shift.flags.filter((flag) => !DERIVED_FLAGS.includes(flag)).sort()];
+}
+
+function unfitVehiclesOf(shift, unfitSpans) {
+  const unfit = unitsOf(shift).filter((unit) => unfitSpans.some((span) => setOffUnfit(shift, unit, span)));
+  return [...new Set(unfit.map((unit) => unit.vehicle_id))].sort();
 }
 
 /**
- * A shift flagged for those of its vehicle and trailers that set off unfit.
+ * A shift from deriveShifts, now that more is known of when its vehicle and trailers were unfit.
  * @param {UnfitSpan[]} unfitSpans
  */
-export function withUnfitUnits(shift, unfitSpans) {
-  const unfit = unitsOf(shift).filter((unit) => unfitSpans.some((span) => setOffUnfit(shift, unit, span)));
-  return withFlags(shift, { unfit_vehicle_ids: [...new Set(unfit.map((unit) => unit.vehicle_id))].sort() });
+export function withUnfitSpans(shift, unfitSpans) {
+  const unfit_vehicle_ids = unfitVehiclesOf(shift, unfitSpans);
+  return { ...shift, unfit_vehicle_ids, flags: flagsOf(shift, shift.clashes_with, unfit_vehicle_ids) };
 }
 
 /**
@@ -86,15 +90,17 @@ export function withUnfitUnits(shift, unfitSpans) {
  * @returns {object[]} `starts`, and then `unchanged`
  */
 export function deriveShifts(starts, unfitSpans, unchanged = []) {
-  const changed = starts.map((start) => withUnfitUnits(withShiftFacts(start), unfitSpans));
+  const changed = starts.map((start) => withShiftFacts(start));
   const shifts = [...changed, ...unchanged];
   const active = activeAmong(shifts);
   return shifts.map((shift) => {
-    const clashesIn = (others) => others.filter((other) => shiftsClash(shift, other)).map(({ id }) => id);
-    const clashes = changed.includes(shift)
-      ? clashesIn(shifts)
-      : [...shift.clashes_with.filter((id) => !changed.some((other) => other.id === id)), ...clashesIn(changed)];
+    const isChanged = changed.includes(shift);
+    const kept = isChanged ? [] : shift.clashes_with.filter((id) => !changed.some((other) => other.id === id));
+    const found = (isChanged ? shifts : changed).filter((other) => shiftsClash(shift, other));
+    const clashes_with = [...kept, ...found.map(({ id }) => id)].sort();
+    const unfit_vehicle_ids = isChanged ? unfitVehiclesOf(shift, unfitSpans) : shift.unfit_vehicle_ids;
     const status = isUnderWay(shift) ? (active.includes(shift) ? 'active' : 'ended') : shift.status;
-    return withFlags(shift, { status, clashes_with: clashes.sort() });
+    const flags = flagsOf(shift, clashes_with, unfit_vehicle_ids);
+    return Object.assign({}, shift, { status, clashes_with, unfit_vehicle_ids, flags });
   });
 }

@@ -8,7 +8,7 @@ import { problems } from '../core/problems.js';
 import { PERSONAL_CAPS } from '../db/caps.js';
 import { isOutage } from '../db/errors.js';
 import { batchedLookup } from '../db/lookups.js';
-import { isAnyOf, prepared } from '../db/prepared.js';
+import { preparedForEach } from '../db/prepared.js';
 
 /** A token's last use is noted this often at most, so that reads don't each cost a write. */
 const USE_PRECISION = HOUR;
@@ -25,18 +25,18 @@ const MEMBER_COLUMNS = [
   'companies.created_at',
 ];
 
-const tokensByHash = prepared((db, p) =>
+const tokensByHash = preparedForEach({ key: 'text' }, (db, p) =>
   db
     .selectFrom('tokens')
     .innerJoin('accounts', 'accounts.id', 'tokens.account_id')
     .leftJoin('members', 'members.id', 'tokens.member_id')
     .leftJoin('companies', 'companies.id', 'members.company_id')
-    .select(['tokens.id', 'hash', 'account_id', 'member_id', 'last_used_at', 'accounts.phone'])
+    .select(['tokens.id', 'account_id', 'member_id', 'last_used_at', 'accounts.phone'])
     .select(['verified_at', 'ended_at', 'ended_reason', ...MEMBER_COLUMNS])
-    .where(isAnyOf(db, 'hash', p.keys)),
+    .where('hash', '=', p.key),
 );
 
-const findToken = batchedLookup('hash', tokensByHash);
+const findToken = batchedLookup(tokensByHash);
 
 /** @param {{verifiedAt: string}} holder `verifiedAt` is when they last proved their number with a passcode */
 export async function issueToken(db, { accountId, memberId, verifiedAt, now }) {

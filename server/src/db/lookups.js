@@ -1,17 +1,18 @@
 import DataLoader from 'dataloader';
 
 /**
- * Finds one row by a unique column. Lookups made in one turn of the event loop share a query, so a busy server makes
- * fewer. Nothing is cached, and in a transaction each runs on its own.
- * @param {(db: object, values: {keys: string[]}) => Promise<object[]>} query
+ * Finds one row by a unique column. Lookups made in one turn of the event loop share a query on PostgreSQL, and on
+ * either database let their requests go on together.
+ * Nothing is cached, and in a transaction each runs on its own.
+ * @param {(db: object, sets: {key: string}[]) => Promise<object[][]>} query from preparedForEach
  * @returns {(db: object, key: string) => Promise<object|undefined>}
  */
-export function batchedLookup(column, query) {
+export function batchedLookup(query) {
   const loaders = new WeakMap();
 
   async function rowsFor(db, keys) {
-    const rows = new Map((await query(db, { keys })).map((row) => [row[column], row]));
-    return keys.map((key) => rows.get(key));
+    const sets = keys.map((key) => ({ key }));
+    return (await query(db, sets)).map(([row]) => row);
   }
 
   return async (db, key) => {

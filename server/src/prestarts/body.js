@@ -72,7 +72,10 @@ function readFaults({ fault, faults }, path, { item, ids, at, now }) {
       ids.add(read.id);
       // What may be only Still there is left for raiseRepeats.
       const isStillThere = read.repeat_of && !read.worse;
-      return { ...read, item, severity: isStillThere ? read.severity : raisedSeverity(item, read.severity) };
+      return Object.assign(read, {
+        item,
+        severity: isStillThere ? read.severity : raisedSeverity(item, read.severity),
+      });
     });
 }
 
@@ -101,7 +104,7 @@ function readAnswers(body, template, now) {
       reading: given.reading ?? null,
       note: given.note == null ? null : readForm(noteSchema, { note: given.note }, path).note || null,
       photo_count: given.photo_count ?? 0,
-      faults: readFaults(given, path, { item, ids, at: body.submitted_at, now }),
+      faults: faultsOf(given).length === 0 ? [] : readFaults(given, path, { item, ids, at: body.submitted_at, now }),
     };
   });
   const fields = answerProblems(template.items, answers);

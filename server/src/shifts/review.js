@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { LIMITS, deriveShifts, latestReading, unitsOf, withShiftFacts, withUnfitUnits } from '#domain';
+import { LIMITS, deriveShifts, latestReading, unitsOf, withShiftFacts, withUnfitSpans } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { queueInsert } from '../db/prepared.js';
@@ -74,8 +74,9 @@ async function store(tx, before, changed, { others, unfitSpans }) {
  * @returns {Promise<{shift?: object, refused?: string, events: object[]}>}
  */
 export async function addShift(tx, start, { isAlone }) {
-  const shift = withShiftFacts({ status: 'ended', ...start });
-  return store(tx, null, shift, isAlone ? { others: [], unfitSpans: [] } : await readSurroundings(tx, null, shift));
+  const shift = { status: 'ended', ...start };
+  const around = isAlone ? { others: [], unfitSpans: [] } : await readSurroundings(tx, null, withShiftFacts(shift));
+  return store(tx, null, shift, around);
 }
 
 /** @returns {Promise<{shift: object, events: object[]}>} */
@@ -95,7 +96,7 @@ export async function reflagShiftsOn(tx, vehicleId, since) {
   const unfitSpans = await unfitSpansOf(tx, shifts);
   const events = [];
   for (const shift of shifts) {
-    const flagged = withUnfitUnits(shift, unfitSpans);
+    const flagged = withUnfitSpans(shift, unfitSpans);
     await storeState(tx, shift, flagged);
     events.push(...unfitEvents(shift, flagged));
   }
