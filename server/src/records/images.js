@@ -26,7 +26,9 @@ export async function cleanPhoto(bytes) {
   const sharp = await loadSharp();
   try {
     const upload = sharp(bytes, { limitInputPixels: PHOTO_PIXELS, failOn: 'error', autoOrient: true });
-    const image = await upload.resize(within(LIMITS.photoEdge)).jpeg({ quality: 82 }).toBuffer();
+    // Each of Node's four threads keeps the memory that it has used, and the default kernel and coding would add 40 MB.
+    const resized = upload.resize({ ...within(LIMITS.photoEdge), kernel: 'linear' });
+    const image = await resized.jpeg({ quality: 82, optimiseCoding: false }).toBuffer();
     return { image, thumb: await sharp(image).resize(within(THUMB_EDGE)).jpeg({ quality: 70 }).toBuffer() };
   } catch (error) {
     if (!error.message.includes('pixel limit')) throw notJpeg();
