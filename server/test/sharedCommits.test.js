@@ -1,25 +1,33 @@
 import assert from 'node:assert/strict';
+import { statSync } from 'node:fs';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
-import { openDatabase } from '../src/db/open.js';
+import { databaseFile, openDatabase } from '../src/db/open.js';
+import { scratchDatabase } from './support/database.js';
 
-/** SQLite in memory. `write` stores a number in a transaction of its own, then runs `more` in it. */
+/** SQLite in memory. `write` stores a number in a transaction of its own, then runs `more` in it. Only `takeMs` takes time. */
 async function start(t) {
   const db = await openDatabase();
   t.after(() => db.destroy());
   const heard = [];
-  const write = (phone, more) =>
-    db.transact(async (tx) => {
-      await tx.insertInto('passcodes').values({ phone }).execute();
-      tx.afterCommit(() => heard.push(db.sqlite.inTransaction ? 'too early' : phone));
-      return more?.(tx);
-    });
+  let now = performance.now();
+  t.mock.method(performance, 'now', () => now);
+  const takeMs = (ms) => (now += ms);
+  const write = (phone, more, companyId) =>
+    db.transact(
+      async (tx) => {
+        await tx.insertInto('passcodes').values({ phone }).execute();
+        tx.afterCommit(() => heard.push(db.sqlite.inTransaction ? 'too early' : phone));
+        return more?.(tx);
+      },
+      { companyId },
+    );
   const stored = async () =>
     (await db.selectFrom('passcodes').select('phone').execute()).map((row) => row.phone).sort();
-  return { db, heard, write, stored };
+  return { db, heard, write, stored, takeMs };
 }
 
 const outcomesOf = async (writes) =>
@@ -31,6 +39,26 @@ test('transactions asked for together share a commit, and a backlog takes severa
   const phones = Array.from({ length: 70 }, (_, index) => String(100 + index));
   await Promise.all(phones.map((phone) => write(phone, (tx) => commits.add(tx))));
   assert.deepEqual([commits.size, await stored(), heard], [3, phones, phones]);
+});
+
+test('another company waits for only one of a backlog of slow transactions, which keep their order', async (t) => {
+  const { write, heard, takeMs } = await start(t);
+  const slow = ['a1', 'a2', 'a3'].map((phone) => write(phone, () => takeMs(100), 'a'));
+  await Promise.all([...slow, write('b1', undefined, 'b')]);
+  assert.deepEqual(heard, ['a1', 'b1', 'a2', 'a3']);
+});
+
+test('many new pages are copied to the database early, and a few are left in the log', async (t) => {
+  const { env, remove } = await scratchDatabase(null);
+  const db = await openDatabase({ dataDir: env.DATA_DIR });
+  t.after(() => db.destroy().then(remove));
+  async function sizeAfter(phone) {
+    await db.transact((tx) => tx.insertInto('passcodes').values({ phone }).execute());
+    await db.transact(async () => {});
+    return statSync(databaseFile(env.DATA_DIR)).size;
+  }
+  assert.ok((await sizeAfter('x'.repeat(1e6))) < 1e6);
+  assert.ok((await sizeAfter('x'.repeat(7e6))) > 8e6);
 });
 
 test('one that fails leaves nothing, and takes nothing from those beside it', async (t) => {

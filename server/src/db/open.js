@@ -18,7 +18,7 @@ let emptyDatabase;
 async function connect({ databaseUrl, dataDir, log }, contents = ':memory:') {
   if (databaseUrl) return (await import('./postgres.js')).connectPostgres(databaseUrl, log);
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : contents);
+  return (await import('./sqlite.js')).connectSqlite(dataDir ? databaseFile(dataDir) : contents, log);
 }
 
 /** Of PostgreSQL's ten connections. The rest of a company's transactions wait without one. */
@@ -70,7 +70,7 @@ function transactionsOn(db, runTransaction) {
         },
       };
       const write = (tx, found) => work(Object.assign(tx, extras), found);
-      return { result: await runTransaction({ locks, read, write }), hooks, stored };
+      return { result: await runTransaction({ companyId, locks, read, write }), hooks, stored };
     }
     const until = performance.now() + retryFor;
     const run = () => retryWhileLocked(attempt, until);

@@ -85,7 +85,7 @@ function transactionRunner(sqlite, statements) {
 }
 
 /** Every commit is on the disk before it is acknowledged. */
-export function connectSqlite(file) {
+export function connectSqlite(file, log) {
   const sqlite = new Database(file, { timeout: 15_000 });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
@@ -105,8 +105,9 @@ export function connectSqlite(file) {
   });
 
   const runPrepared = transactionRunner(sqlite, statements);
-  const share = sharedCommits(db);
+  const share = sharedCommits(db, log);
   const extras = { isPostgres: false, runPrepared, queuePrepared: runPrepared, forgetStatements: statements.forget };
-  const runTransaction = ({ read, write }) => share(async (tx) => write(Object.assign(tx, extras), await read(tx)));
+  const runTransaction = ({ companyId, read, write }) =>
+    share(async (tx) => write(Object.assign(tx, extras), await read(tx)), companyId);
   return { db, runTransaction };
 }
