@@ -6,7 +6,7 @@ import { timesReceivedAt } from '../records/evidence.js';
 import { reflagShiftsOn } from '../shifts/review.js';
 import { adminEvent, driverEvents } from './events.js';
 import { appendFact, cachedColumns, firstFact } from './facts.js';
-import { findDefect, namedFault, presentReport } from './queries.js';
+import { namedFault, presentReport } from './queries.js';
 
 /**
  * A fault from a request, with what was typed tidied and its time checked.
@@ -55,24 +55,22 @@ const rowOf = (source, fault, named) => ({
   received_at: source.received_at,
 });
 
-const newFault = (report, { worse, follows }) =>
+function addFault(tx, report, { worse, follows }) {
   Object.assign(report, { repeat_of: null, worse, follows }, cachedColumns([firstFact(report)]));
+  queueInsert(tx, 'defects', [report]);
+  return report;
+}
 
 /** A repeat counts as acknowledged only if an admin has seen its fault as it now is. */
 async function joinFault(tx, report, root, kind) {
   const fault = await appendFact(tx, root, { ...firstFact(report), kind });
   const status = joiningStatus(fault);
-  const seen = status === 'open' ? {} : fault;
-  return {
-    ...report,
-    repeat_of: root.id,
-    worse: kind === 'worse',
-    status,
-    acknowledged_at: seen.acknowledged_at ?? null,
-    acknowledged_by: seen.acknowledged_by ?? null,
-    // Only a root's are read, but they can't be null.
-    ...{ severity: report.reported_severity, worst_description: '', repeat_count: 0 },
-  };
+  const { acknowledged_at = null, acknowledged_by = null, acknowledged_by_name } = status === 'open' ? {} : fault;
+  const place = { repeat_of: root.id, worse: kind === 'worse', follows: null, repeat_count: 0 };
+  Object.assign(report, place, { status, acknowledged_at, acknowledged_by });
+  // Only a root's severity and wording are read, but they can't be null.
+  queueInsert(tx, 'defects', [{ severity: report.reported_severity, worst_description: '', ...report }]);
+  return Object.assign(fault, report, { acknowledged_by_name, current_driver_name: null });
 }
 
 /** Still there is no news, so it is not texted. While its fault is deferred, nobody is alerted at all. */
@@ -89,10 +87,9 @@ async function storeReport(tx, source, fault) {
   const report = rowOf(source, fault, named.root);
   const row =
     kind === 'report'
-      ? newFault(report, { worse: fault.worse, follows: named.id })
+      ? addFault(tx, report, { worse: fault.worse, follows: named.id })
       : await joinFault(tx, report, named.root, kind);
-  queueInsert(tx, 'defects', [row]);
-  return { kind, row: row.repeat_of ? await findDefect(tx, row.id) : Object.assign(row, source.names) };
+  return { kind, row: Object.assign(row, source.names) };
 }
 
 /** Whether its driver gave one of these faults as Critical, and so knows that the vehicle is unfit. */

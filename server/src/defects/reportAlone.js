@@ -68,9 +68,10 @@ export function reportAlone({ db, clock, alerts }, caller, body) {
           flags: flagsOf(caller, shift, fault),
           names: { driver_name: member.display_name, registration: vehicle.registration, vehicle_name: vehicle.name },
         };
-        const { defects, events } = await reportFaults(tx, source, [await raiseLoneRepeat(tx, vehicle, fault)]);
+        const { events } = await reportFaults(tx, source, [await raiseLoneRepeat(tx, vehicle, fault)]);
         await alerts.raise(tx, company.id, events);
-        return defects[0];
+        // With the names that it was made under, which may have changed while it waited on the phone.
+        return presentReport(await findDefect(tx, fault.id));
       }),
     find: () => findDefect(db, body.client_id.toLowerCase()),
     isOwn: (stored) => stored.driver_id === member.id,
