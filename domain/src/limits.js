@@ -19,7 +19,7 @@ export const LIMITS = Object.freeze({
   odometer: 9_999_999,
   odometerJump: 2000,
   faultsPerAnswer: 100,
-  repeatsPerFault: 5000,
+  repeatsPerFault: 2000,
   photosPerFault: 4,
   photoEdge: 1600,
   photoBytes: 10 * 1024 * 1024,

@@ -10,6 +10,7 @@ import { problems } from './core/problems.js';
 import { sendError } from './http/errors.js';
 import { validateForms } from './http/forms.js';
 import { describeApi } from './http/openapi.js';
+import { readsInTurns } from './http/readTurns.js';
 import { CONTENT_POLICY, serveWebApp } from './http/webApp.js';
 import { alertRoutes } from './routes/alerts.js';
 import { authRoutes } from './routes/auth.js';
@@ -98,6 +99,7 @@ export async function buildApp(deps) {
   // Writes' answers are under the threshold, and the alert stream writes to its socket itself.
   await app.register(compress, { encodings: ['gzip'], threshold: 8 * 1024, globalDecompression: false });
 
+  app.addHook('preHandler', readsInTurns());
   app.addHook('onRoute', guardRoutes(deps));
   app.addHook('onRoute', validateForms);
   app.addHook('onRoute', admitWrites(deps));

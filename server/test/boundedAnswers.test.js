@@ -137,6 +137,20 @@ test('a shift overlaps only so many others, and the check of one more is still s
   );
 });
 
+test('shifts that have not been ended count as overlapping until they are auto-closed', async (t) => {
+  const { server, clock, sam, submit } = await startFleet(t);
+  const start = (count) =>
+    submit(sam, { submitted_at: clock.iso(-count * 17 * HOUR), shift: { started_offline: true } });
+  await start(1);
+  const { shift } = await start(2);
+  await copy(server.db, 'shifts', shift.id, LIMITS.clashesPerShift - 1, (n) => ({
+    start_at: clock.iso(-(n + 3) * 17 * HOUR),
+  }));
+  assert.equal((await start(0)).shift_refused, 'too_many_clashes');
+  await server.jobs.runNow();
+  assert.equal((await start(0)).shift.status, 'active');
+});
+
 test('a shift takes only so many corrections', async (t) => {
   const { owner, sam, submit, endShift } = await startFleet(t);
   const { shift } = await submit(sam);

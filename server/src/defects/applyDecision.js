@@ -14,10 +14,10 @@ const REPORTER_ALERT_KINDS = {
 
 /** Every decision acknowledges the repeats that were waiting for one. */
 async function answerRepeats(tx, root, { kind, at, member_id }) {
-  const repeats = tx.updateTable('defects').where('repeat_of', '=', root.id);
-  const seen = { status: 'acknowledged', acknowledged_at: at, acknowledged_by: member_id };
-  await repeats.set(seen).where('acknowledged_at', 'is', null).execute();
-  if (kind === 'resolve') await repeats.set({ status: 'resolved' }).execute();
+  const status = kind === 'resolve' ? 'resolved' : 'acknowledged';
+  const repeats = tx.updateTable('defects').set({ status }).where('repeat_of', '=', root.id);
+  await repeats.set({ acknowledged_at: at, acknowledged_by: member_id }).where('acknowledged_at', 'is', null).execute();
+  if (kind === 'resolve') await repeats.where('status', '<>', status).execute();
 }
 
 /** The fault that a duplicate repeats takes the higher severity. If nobody has responded to it, it is raised at that. */

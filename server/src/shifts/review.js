@@ -1,6 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { LIMITS, deriveShifts, latestReading, unitsOf, withShiftFacts, withUnfitSpans } from '#domain';
+import {
+  LIMITS,
+  deriveShifts,
+  isUnderWay,
+  latestReading,
+  shiftsCompete,
+  unitsOf,
+  withShiftFacts,
+  withUnfitSpans,
+} from '#domain';
 
 import { problems } from '../core/problems.js';
 import { queueInsert } from '../db/prepared.js';
@@ -50,15 +59,22 @@ const readSurroundings = async (tx, before, changed) => ({
   unfitSpans: await unfitSpansOf(tx, [changed]),
 });
 
-const gainsTooManyClashes = (before, after) =>
-  after.clashes_with.length > Math.max(LIMITS.clashesPerShift, before?.clashes_with.length ?? 0);
+/**
+ * Every later change must read all that a shift overlaps. Shifts with no end yet count as overlapping, whatever their
+ * dates, until they are auto-closed.
+ */
+function overlapsTooMany(stored, derived) {
+  const most = (before) => Math.max(LIMITS.clashesPerShift, before?.clashes_with.length ?? 0);
+  if (derived.some((after, index) => after.clashes_with.length > most(stored[index]))) return true;
+  const [shift, ...others] = derived;
+  const competing = others.filter((other) => isUnderWay(other) && shiftsCompete(shift, other));
+  return !stored[0] && isUnderWay(shift) && competing.length > LIMITS.clashesPerShift;
+}
 
 /** The changed shift is stored first, since it may be giving up its place as the active one. */
 async function store(tx, before, changed, { others, unfitSpans }) {
   const derived = deriveShifts([changed], unfitSpans, others);
-  if ([before, ...others].some((stored, index) => gainsTooManyClashes(stored, derived[index]))) {
-    return { refused: 'too_many_clashes', events: [] };
-  }
+  if (overlapsTooMany([before, ...others], derived)) return { refused: 'too_many_clashes', events: [] };
   const [shift, ...othersNow] = derived;
   await storeState(tx, before, shift);
   await storeNewFacts(tx, before, shift);
