@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import pLimit from 'p-limit';
 
@@ -28,6 +28,13 @@ export const untilDoneOrSlow = (work, slowMs) =>
     const done = () => resolve(clearTimeout(timer));
     work.then(done, done);
   });
+
+const TURNS_A_REQUEST = 4;
+
+/** Waits for as many turns of the event loop as a request that has arrived takes to ask for its transaction. */
+export async function letRequestsIn() {
+  for (let turn = 0; turn < TURNS_A_REQUEST; turn += 1) await nextTurn();
+}
 
 const LONGEST_REST_MS = 1000;
 

@@ -1,17 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { letRequestsIn } from '../core/queues.js';
 import { earlyCheckpoints } from './checkpoints.js';
 
 /** None of a group is answered before all have run, so a backlog is worked off in parts. */
 const LARGEST_GROUP = 32;
 /** A group that has run for this long takes no more, and other companies then go first. */
 const SLOW_GROUP_MS = 40;
-/** The turns of the event loop in which a request that has arrived gets to ask for its transaction. */
-const TURNS_A_REQUEST = 4;
-
-async function letRequestsIn() {
-  for (let turn = 0; turn < TURNS_A_REQUEST; turn += 1) await nextTurn();
-}
 
 /**
  * SQLite's transactions. A commit stops the server's one thread until the disk has synced, and takes longer than the

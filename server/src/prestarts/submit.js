@@ -1,7 +1,7 @@
 import { SECOND, isDelayed, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { fairQueue } from '../core/queues.js';
+import { fairQueue, letRequestsIn } from '../core/queues.js';
 import { inCompany } from '../db/locks.js';
 import { createOnce } from '../http/idempotency.js';
 import { findPrestart } from '../records/prestarts.js';
@@ -30,6 +30,7 @@ async function submit(deps, caller, body) {
     vehicle_id: body.vehicle_id.toLowerCase(),
   };
   const submission = { ids, body, template, check, faults, now };
+  if (isLargeCheck(body)) await letRequestsIn();
   const outcome = (await deps.submitInBatch(submission)) ?? (await submitAlone(deps, submission));
   // A name may have changed while it waited on the phone, and a record keeps those that it was made under.
   return isDelayed(check.submitted_at, now) ? withOutcome(deps.db, await findPrestart(deps.db, ids.id)) : outcome;
