@@ -1,7 +1,7 @@
 import { MINUTE, SECOND, severityRank, toIso } from '#domain';
 
 import { inCompany } from '../db/locks.js';
-import { alertTextAllowances, capNotice, refund, spend } from '../gateways/caps.js';
+import { alertTextAllowances, capNotice, isSpent, refund, spend, transactToSpend } from '../gateways/caps.js';
 import { sendText } from '../gateways/send.js';
 import { isTrustedRecipient } from '../gateways/strangers.js';
 import { asksForResponse } from './faultKinds.js';
@@ -21,15 +21,25 @@ const isWanted = (alert) => isTest(alert) || severityRank(alert.severity) >= sev
 
 /** One text for the faults of each cause, to each admin whose devices have not confirmed the worst of them. */
 export function textRoute({ db, clock, config, log }, raise) {
-  /** Counts one attempt against the caps. Gives the allowances that it took from, or null if one has run out. */
-  async function pay(tx, { phone, company_id, severity }, now) {
-    const isTrusted = await isTrustedRecipient(tx, config, { phone, company_id }, now);
+  async function tellOfCap(companyId, now) {
+    if (await isSpent(db, capNotice(companyId), now)) return;
+    await inCompany(db, companyId, async (tx) => {
+      const alreadyTold = await spend(tx, [capNotice(companyId)], now);
+      if (!alreadyTold) await raise(tx, companyId, [{ kind: 'text_cap', occurred_at: toIso(now) }]);
+    });
+  }
+
+  /**
+   * Counts one attempt against the caps. Gives the allowances that it took from, or null if one has run out. It may wait
+   * for other senders, so it must not hold the company's lock.
+   */
+  async function pay({ phone, company_id, severity }, now) {
+    const isTrusted = await isTrustedRecipient(db, config, { phone, company_id }, now);
     const allowances = alertTextAllowances(config.caps, { phone, company_id, isTrusted }, severity);
-    const spent = await spend(tx, allowances, now);
+    const spent = await transactToSpend(db, 'alert', (tx) => spend(tx, allowances, now));
     if (!spent) return allowances;
     log.warn({ cap: spent.name, company_id }, 'alert text not sent: daily cap reached');
-    const alreadyTold = await spend(tx, [capNotice(company_id)], now);
-    if (!alreadyTold) await raise(tx, company_id, [{ kind: 'text_cap', occurred_at: toIso(now) }]);
+    await tellOfCap(company_id, now);
     return null;
   }
 
@@ -39,7 +49,7 @@ export function textRoute({ db, clock, config, log }, raise) {
     // The open app always confirms a test.
     if (!worst?.phone || (worst.confirmed_at && !isTest(worst))) return null;
     const now = clock.now();
-    const allowances = await inCompany(db, worst.company_id, (tx) => pay(tx, worst, now));
+    const allowances = await pay(worst, now);
     if (!allowances) return CAPPED;
     const mayBeMore = delivery.alert_ids.length === MOST_ALERTS;
     const { text, carried } = textFor(alerts, { now, publicUrl: config.publicUrl, mayBeMore });

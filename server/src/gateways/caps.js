@@ -3,6 +3,8 @@ import { createHash } from 'node:crypto';
 import { DAY, toIso } from '#domain';
 import { sql } from 'kysely';
 
+import { limitEach } from '../core/queues.js';
+
 // Texts cost money and anyone can create a company, so each one is counted against several daily allowances.
 
 /** An allowance less its last fifth, which is kept for when it matters most, such as a Critical fault. */
@@ -109,6 +111,16 @@ export async function spend(tx, allowances, now) {
   }
   return null;
 }
+
+const fewAtOnce = limitEach(2);
+
+/**
+ * A transaction in which to `spend`. All count against the same caps, so on PostgreSQL a flood of them would wait there
+ * with every connection.
+ * @param {'passcode'|'alert'} kind neither waits behind the other
+ */
+export const transactToSpend = (db, kind, work) =>
+  db.isPostgres ? fewAtOnce(kind, () => db.transact(work)) : db.transact(work);
 
 export async function refund(tx, allowances, now) {
   for (const allowance of allowances) {
