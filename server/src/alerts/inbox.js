@@ -4,6 +4,7 @@ import { ALERT_KINDS, alertKind, isAdminRole, LIMITS, toIso } from '#domain';
 import { sql } from 'kysely';
 
 import { problems } from '../core/problems.js';
+import { checkpoint } from '../db/checkpoints.js';
 import { pageOf, readCursor } from '../http/cursor.js';
 
 /** Counting stops here, so the list stays quick for someone who never marks anything read. */
@@ -111,6 +112,7 @@ async function readAll(db, member, { group, through_seq }, change) {
     if (ids.length > 0) await db.transact((tx) => updateAlerts(tx, (all) => all.where('id', 'in', ids), change));
     if (ids.length < READ_AT_ONCE) return;
     await nextTurn();
+    await checkpoint(db);
   }
 }
 

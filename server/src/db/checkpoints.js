@@ -11,6 +11,11 @@ const pagesInUse = prepared((db) =>
   db.selectFrom(['pragma_page_count', 'pragma_freelist_count']).select(sql`page_count - freelist_count`.as('pages')),
 );
 
+/** Work that changes many old rows in steps calls this after each, or they would add up to one long checkpoint. */
+export async function checkpoint(db) {
+  if (!db.isPostgres) await sql`pragma wal_checkpoint(passive)`.execute(db);
+}
+
 /**
  * A checkpoint stops the server while it copies each page of SQLite's log to the database. The log is allowed to grow
  * long because usual commits change the same pages again and again. Pages that are added or freed all differ, so a
@@ -26,7 +31,7 @@ export function earlyCheckpoints(db, log) {
     pagesAtLast = pages;
     // The commit's answers are sent first.
     await nextTurn();
-    await sql`pragma wal_checkpoint(passive)`.execute(db);
+    await checkpoint(db);
     return true;
   }
 

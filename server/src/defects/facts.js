@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { criticalSpans, faultState } from '#domain';
 
-import { prepared, queueInsert, storable } from '../db/prepared.js';
+import { prepared, preparedByShape, queueInsert, storable } from '../db/prepared.js';
 import { memberNameAt } from '../records/names.js';
 import { SHARED_STATE } from './queries.js';
 
@@ -79,11 +79,19 @@ const latestFactOf = prepared((db, p) =>
   db.selectFrom('fault_facts').select(db.fn.max('seq').as('seq')).where('defect_id', '=', p.id),
 );
 
+const updateOfShape = preparedByShape();
+
 async function storeState(tx, root, state) {
   const changed = STATE.filter((column) => !isDeepStrictEqual(state[column], root[column]));
   if (changed.length === 0) return;
-  const change = Object.fromEntries(changed.map((column) => [column, storable(state[column])]));
-  await tx.updateTable('defects').set(change).where('id', '=', root.id).execute();
+  const eachChanged = (valueOf) => Object.fromEntries(changed.map((column) => [column, valueOf(column)]));
+  const update = updateOfShape(changed.join(), (db, p) =>
+    db
+      .updateTable('defects')
+      .set(eachChanged((column) => p[column]))
+      .where('id', '=', p.id),
+  );
+  await update(tx, { id: root.id, ...eachChanged((column) => storable(state[column])) });
 }
 
 /**

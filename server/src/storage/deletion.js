@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
+import { checkpoint } from '../db/checkpoints.js';
 import { isAnyOf } from '../db/prepared.js';
 import { readTables } from '../db/schema.js';
 
@@ -43,6 +44,7 @@ function stepwiseDelete(db, tables, isStopped) {
     if (took > STEP_MS) batches.set(table, Math.max(FIRST_BATCH, Math.ceil(batchOf(table) * 0.7)));
     else if (count === batchOf(table)) batches.set(table, Math.min(count * 2, largest));
     await sleep(Math.min(took, STEP_MS));
+    await checkpoint(db);
     return count;
   }
 
