@@ -6,12 +6,21 @@ import { together } from './together.js';
 const { INT8, TIMESTAMPTZ } = pg.types.builtins;
 const READERS = { [INT8]: Number, [TIMESTAMPTZ]: (text) => new Date(text).toISOString() };
 
-// A server that freezes in a transaction keeps its locks until PostgreSQL hangs up on it. Its other transactions stop
-// waiting well before that, or each would take those locks in turn and keep them as long again.
-const TIMEOUTS =
-  "set idle_in_transaction_session_timeout = '10s'; set tcp_user_timeout = '10s'; set lock_timeout = '5s'";
-// Queries here are short and meant for an index. By the defaults, a few rows of a thousand are found by reading all.
-const PLANNING = 'set random_page_cost = 1.1; set jit = off';
+const SETTINGS = {
+  // A server that freezes in a transaction keeps its locks until PostgreSQL hangs up on it. Its other transactions stop
+  // waiting well before that, or each would take those locks in turn and keep them as long again.
+  idle_in_transaction_session_timeout: '10s',
+  tcp_user_timeout: '10s',
+  lock_timeout: '5s',
+  // Queries here are short and meant for an index. By the defaults, a few rows of a thousand are found by reading all.
+  random_page_cost: 1.1,
+  jit: 'off',
+  // One company's large writes would otherwise pile up in the kernel, and hold up every commit when it flushes them.
+  backend_flush_after: '256kB',
+};
+const SET_UP = Object.entries(SETTINGS)
+  .map(([name, value]) => `set ${name} = '${value}'`)
+  .join('; ');
 /** More than this leaves at once, so that PostgreSQL works on it while the next statements are built. */
 const PACKET_BYTES = 4096;
 const BEGIN = "begin; set local lock_timeout = '200ms'";
@@ -102,9 +111,7 @@ export function connectPostgres(connectionString, log) {
   });
   // A connection that drops fails its own query; left unheard, its error event would also end the process.
   const reportLoss = (err) => log?.warn({ err }, 'database connection lost');
-  pool
-    .on('error', () => {})
-    .on('connect', (client) => client.on('error', reportLoss).query(`${TIMEOUTS}; ${PLANNING}`).catch(reportLoss));
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', reportLoss).query(SET_UP).catch(reportLoss));
   const runPrepared = async ({ name, sql }, values) => (await pool.query({ name, text: sql, values })).rows;
   return { db: kyselyOn(pool, { pool, runPrepared }), runTransaction: transactionsOn(pool) };
 }

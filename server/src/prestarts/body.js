@@ -79,7 +79,7 @@ function readFaults({ fault, faults }, path, { item, ids, at, now }) {
     });
 }
 
-const faultCount = (body) => body.answers.reduce((count, answer) => count + faultsOf(answer).length, 0);
+export const faultCount = (body) => body.answers.reduce((count, answer) => count + faultsOf(answer).length, 0);
 
 /** Whether storing it takes long enough that others would notice. */
 export const isLargeCheck = (body) => faultCount(body) > LARGE_CHECK_FAULTS;

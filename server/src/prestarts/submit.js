@@ -1,11 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { SECOND, isDelayed, toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
-import { fairQueue, letRequestsIn } from '../core/queues.js';
+import { fairQueue, letRequestsIn, limitEach } from '../core/queues.js';
 import { inCompany } from '../db/locks.js';
 import { createOnce } from '../http/idempotency.js';
 import { findPrestart } from '../records/prestarts.js';
-import { holdsCritical, isLargeCheck, readCheck } from './body.js';
+import { faultCount, holdsCritical, isLargeCheck, readCheck } from './body.js';
 import { withOutcome } from './queries.js';
 import { readContexts, storeSubmits } from './store.js';
 
@@ -38,7 +40,17 @@ async function submit(deps, caller, body) {
 
 const largeChecks = fairQueue({ slowMs: SECOND });
 
-const submitInTurn = (deps, caller, body) => largeChecks(caller.company.id, () => submit(deps, caller, body));
+const ofCompany = limitEach(1);
+/** A long fault and its alerts take about 25 KB of writing, and everyone's commits wait for the same disk. */
+const FAULTS_A_SECOND = 500;
+
+const submitInTurn = (deps, caller, body) =>
+  new Promise((resolve) => {
+    ofCompany(caller.company.id, () => {
+      resolve(largeChecks(caller.company.id, () => submit(deps, caller, body)));
+      return sleep((faultCount(body) / FAULTS_A_SECOND) * SECOND);
+    });
+  });
 
 /** @param {object} deps with `findVersion` from publishedVersions, and `submitInBatch` from batchSubmits */
 export const submitPrestart = (deps, caller, body) =>
