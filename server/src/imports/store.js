@@ -4,7 +4,7 @@ import { groupDigits, isAdminRole, registrationKey } from '#domain';
 
 import { CAPS } from '../db/caps.js';
 import { asCaller } from '../db/locks.js';
-import { insertRows, isAnyOf, prepared } from '../db/prepared.js';
+import { insertRows, isAnyOf } from '../db/prepared.js';
 import { newInvite, pendingInvites } from '../people/invites.js';
 
 // For each kind, `compare` gives every row's `existing`, which is null for a new one, and what stands in their way.
@@ -43,14 +43,14 @@ const vehicles = {
     ),
 };
 
-const revokeExpired = prepared((db, p) =>
-  db
+const revokeExpired = (tx, { companyId, phones }) =>
+  tx
     .updateTable('invites')
     .set({ status: 'revoked' })
-    .where('company_id', '=', p.companyId)
+    .where('company_id', '=', companyId)
     .where('status', '=', 'pending')
-    .where(isAnyOf(db, 'phone', p.phones)),
-);
+    .where(isAnyOf(tx, 'phone', phones))
+    .execute();
 
 const NO_OWNERS = 'Nobody is invited as an owner. Make them an admin, and an owner once they have joined.';
 

@@ -4,7 +4,6 @@ import { toIso } from '#domain';
 
 import { problems } from '../core/problems.js';
 import { lockCompany } from '../db/locks.js';
-import { prepared } from '../db/prepared.js';
 import { refuseIfInTooManyCompanies } from './capacity.js';
 import { detachDeactivated } from './numbers.js';
 
@@ -30,24 +29,21 @@ export const selectMembers = (db, viewerId) =>
         .as('push_token'),
     );
 
-const memberById = prepared((db, p) => selectMembers(db, p.viewerId).where('id', '=', p.id));
-
-export const findMember = async (db, id, viewerId = null) => (await memberById(db, { id, viewerId }))[0];
+export const findMember = (db, id, viewerId = null) =>
+  selectMembers(db, viewerId).where('id', '=', id).executeTakeFirst();
 
 export const findOwnMember = (db, id) => findMember(db, id, id);
 
-const activeMemberships = prepared((db, p) =>
+/** The companies that an account can sign in to, in the order that it joined them. */
+export const membershipsOf = (db, accountId) =>
   db
     .selectFrom('members')
     .innerJoin('companies', 'companies.id', 'members.company_id')
     .select(['members.id as member_id', 'company_id', 'name as company_name', 'role'])
-    .where('auth_uid', '=', p.accountId)
+    .where('auth_uid', '=', accountId)
     .where('active', '=', true)
-    .orderBy('members.created_at'),
-);
-
-/** The companies that an account can sign in to, in the order that it joined them. */
-export const membershipsOf = (db, accountId) => activeMemberships(db, { accountId });
+    .orderBy('members.created_at')
+    .execute();
 
 /**
  * All the members that the caller is, active or not, read with each of their companies locked. It is for changes to all

@@ -1,4 +1,3 @@
-import { prepared } from '../db/prepared.js';
 import { selectRecords } from './queries.js';
 
 export const selectPrestarts = (db) =>
@@ -8,9 +7,7 @@ export const selectPrestarts = (db) =>
     )
     .select(['template.name as template_name', 'vehicles.towed']);
 
-const prestartById = prepared((db, p) => selectPrestarts(db).where('prestarts.id', '=', p.id));
-
-export const findPrestart = async (db, id) => (await prestartById(db, { id }))[0];
+export const findPrestart = (db, id) => selectPrestarts(db).where('prestarts.id', '=', id).executeTakeFirst();
 
 /** Notes on a pre-start, as `{id, shift_refused}`, why it started no shift. */
 export const noteRefusal = (tx, { id, shift_refused }) =>

@@ -16,9 +16,8 @@ function readingChange(p) {
 }
 
 /** Notes `{id, odometer, meter, at}`, a reading of a vehicle's meter. */
-export const recordReading = prepared((db, p) =>
-  db.updateTable('vehicles').set(readingChange(p)).where('id', '=', p.id),
-);
+export const recordReading = (tx, reading) =>
+  tx.updateTable('vehicles').set(readingChange(reading)).where('id', '=', reading.id).execute();
 
 /** Notes a pre-start and its reading, `{id, odometer, meter, at}`, on its vehicle. */
 export const recordCheck = prepared((db, p) =>

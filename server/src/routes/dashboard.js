@@ -4,24 +4,24 @@ import { trailersOn } from '#domain';
 
 import { todayBounds } from '../core/zones.js';
 import { CAPS } from '../db/caps.js';
-import { prepared } from '../db/prepared.js';
 import { route } from '../http/route.js';
 import { shiftsUnderWay } from '../shifts/queries.js';
 
 /** Each count reads one short run of a list index, however long the history. */
-const readCounts = prepared((db, p) =>
-  db.selectNoFrom([
-    sql`(select count(*) from defects
-      where company_id = ${p.companyId} and status = 'open' and repeat_of is null)`.as('open_defects'),
-    sql`(select count(*) from defects
-      where company_id = ${p.companyId} and status in ('open', 'acknowledged') and repeat_of is null)`.as(
-      'unresolved_defects',
-    ),
-    sql`(select count(*) from prestarts
-      where company_id = ${p.companyId} and status in ('passed', 'failed', 'unfit')
-        and submitted_at >= ${p.start} and submitted_at < ${p.end})`.as('prestarts_today'),
-  ]),
-);
+const readCounts = (db, { companyId, start, end }) =>
+  db
+    .selectNoFrom([
+      sql`(select count(*) from defects
+      where company_id = ${companyId} and status = 'open' and repeat_of is null)`.as('open_defects'),
+      sql`(select count(*) from defects
+      where company_id = ${companyId} and status in ('open', 'acknowledged') and repeat_of is null)`.as(
+        'unresolved_defects',
+      ),
+      sql`(select count(*) from prestarts
+      where company_id = ${companyId} and status in ('passed', 'failed', 'unfit')
+        and submitted_at >= ${start} and submitted_at < ${end})`.as('prestarts_today'),
+    ])
+    .executeTakeFirst();
 
 const presentDriver = (shift) => ({
   shift_id: shift.id,
@@ -39,7 +39,7 @@ const presentDriver = (shift) => ({
 export function dashboardRoutes(app, { db, clock, storage }) {
   app.get('/dashboard', route('admin', "Today's counts, and where everyone on shift is"), async ({ caller }) => {
     const { id: companyId, timezone } = caller.company;
-    const [counts] = await readCounts(db, { companyId, ...todayBounds(timezone, clock.now()) });
+    const counts = await readCounts(db, { companyId, ...todayBounds(timezone, clock.now()) });
     const shifts = await shiftsUnderWay(db, companyId);
     const active_shifts = shifts.filter((shift) => shift.status === 'active').length;
     return {

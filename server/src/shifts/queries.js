@@ -33,9 +33,8 @@ export const presentShift = (row) =>
     facts: row.facts,
   });
 
-const shiftById = prepared((db, p) => selectShifts(db).where('shifts.id', '=', p.id));
-
-export const findShift = async (db, id) => (await withFacts(db, await shiftById(db, { id })))[0];
+export const findShift = async (db, id) =>
+  (await withFacts(db, await selectShifts(db).where('shifts.id', '=', id).execute()))[0];
 
 /** Who had what, and when, on each shift that one clashes with. */
 export async function describeClashes(db, { clashes_with }) {

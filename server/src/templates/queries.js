@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 
-import { prepared } from '../db/prepared.js';
 import { ITEM_COLUMNS, presentItem } from './items.js';
 
 const CACHED_ITEMS = 20_000;
@@ -31,9 +30,9 @@ export async function findNewestVersion(db, id) {
 }
 
 /** The latest published version of each template in use, and its draft: all that no later published one replaced. */
-const currentVersions = (db, p) =>
+const currentVersions = (db, companyId) =>
   selectVersions(db)
-    .where('company_id', '=', p.companyId)
+    .where('company_id', '=', companyId)
     .where('retired', '=', false)
     .where(
       sql`not exists (select 1 from template_versions as later where later.template_id = templates.id
@@ -43,27 +42,27 @@ const currentVersions = (db, p) =>
 /** For counting: all the items that `listTemplates` would give. */
 export const itemsInUse = (db, companyId) =>
   db
-    .selectFrom(currentVersions(db, { companyId }).as('current'))
+    .selectFrom(currentVersions(db, companyId).as('current'))
     .innerJoin('template_items as items', (join) =>
       join.onRef('items.template_id', '=', 'current.id').onRef('items.version', '=', 'current.version'),
     );
 
-const currentItems = prepared((db, p) =>
+const currentItems = (db, companyId) =>
   db
-    .selectFrom(currentVersions(db, p).as('current'))
+    .selectFrom(currentVersions(db, companyId).as('current'))
     .leftJoin('template_items as items', (join) =>
       join.onRef('items.template_id', '=', 'current.id').onRef('items.version', '=', 'current.version'),
     )
     .selectAll('current')
     .select(['items.id as item_id', ...ITEM_COLUMNS])
     .orderBy('published_at', (order) => order.desc().nullsFirst())
-    .orderBy('position'),
-);
+    .orderBy('position')
+    .execute();
 
 /** One query, so that a version being published meanwhile is seen whole or not at all. */
 export async function listTemplates(db, companyId) {
   const templates = new Map();
-  for (const row of await currentItems(db, { companyId })) {
+  for (const row of await currentItems(db, companyId)) {
     const { id, company_id, name, vehicle_type, version, published_at } = row;
     const key = `${id} ${version}`;
     if (!templates.has(key))

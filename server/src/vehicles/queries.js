@@ -1,20 +1,19 @@
 import { trailersOn, vehicleCondition } from '#domain';
 
 import { todayBounds } from '../core/zones.js';
-import { prepared } from '../db/prepared.js';
 import { standingFaults } from '../defects/standing.js';
 import { isAdmin } from '../http/access.js';
 import { shiftsUnderWay } from '../shifts/queries.js';
 
-const selectVehicles = (db, p) =>
+const readVehicles = (db, companyId, id) =>
   db
     .selectFrom('vehicles')
     .select(['id', 'company_id', 'registration', 'name', 'type', 'towed', 'meter', 'archived'])
     .select(['last_odometer', 'last_checked_at', 'check_due'])
-    .where('company_id', '=', p.companyId);
-
-const wholeFleet = prepared((db, p) => selectVehicles(db, p).orderBy('registration_key'));
-const oneVehicle = prepared((db, p) => selectVehicles(db, p).where('id', '=', p.id));
+    .where('company_id', '=', companyId)
+    .$if(Boolean(id), (vehicles) => vehicles.where('id', '=', id))
+    .orderBy('registration_key')
+    .execute();
 
 function addDefect(vehicle, { vehicle_id: _, resolution_note, resolved_at, outcome, ...fault }) {
   const { id, item_key, item_label, severity, description } = fault;
@@ -45,7 +44,7 @@ export async function describeVehicles(db, caller, now, id) {
   const admin = isAdmin(caller);
   const today = todayBounds(caller.company.timezone, now);
   const vehicles = new Map();
-  for (const row of await (id ? oneVehicle : wholeFleet)(db, { companyId, id })) {
+  for (const row of await readVehicles(db, companyId, id)) {
     if (row.archived && !admin) continue;
     const checked_today = row.last_checked_at !== null && row.last_checked_at >= today.start;
     vehicles.set(row.id, Object.assign(row, { checked_today, ...FREE, faults: [], unlisted_faults: 0, repairs: [] }));
