@@ -15,6 +15,7 @@ import { assertRefused } from './support/client.js';
 import { scratchDatabase } from './support/database.js';
 import { makeFleet, newPhone, startFleet } from './support/fleet.js';
 import { startServer } from './support/server.js';
+import { runCli } from './support/serverProcess.js';
 import { fillCompany, readCompany } from './support/wholeCompany.js';
 
 async function rowCounts(db) {
@@ -79,4 +80,30 @@ test('a deleted account’s number and a deleted company’s words leave SQLite�
   await server.jobs.runNow();
   assert.deepEqual([await isOnDisk('kangaroo'), await isOnDisk('Wombat')], [false, false]);
   assert.deepEqual(await readCompany(other.owner), before);
+});
+
+test('copies of a deleted company’s words leave the pages that it shared, and the rest of them stay whole', async (t) => {
+  const { env, remove } = await scratchDatabase(null);
+  const server = await startServer({ env: { ...env, DATABASE_URL: '' } });
+  t.after(() => server.close().then(remove));
+  const [doomed, kept] = [await makeFleet(server), await makeFleet(server)];
+  // Rows of many sizes that grow when they are read, which has SQLite move them between pages.
+  for (let count = 0; count < 120; count += 1) {
+    const [fleet, word] = count % 2 ? [doomed, 'kangaroo '] : [kept, 'platypus '];
+    const fault = (step) => ({ severity: 'minor', description: word.repeat(1 + ((count * step) % 11)) });
+    await fleet.submit(fleet.sam, { faults: { Mirrors: fault(3), Tyres: fault(5), Brakes: fault(7) }, shift: null });
+    if (count % 3 === 0) await fleet.owner.post('/alerts/read', { all: true });
+  }
+  const rowsKept = () =>
+    server.db.selectFrom('alerts').selectAll().where('member_id', '=', kept.owner.member.id).execute();
+  const before = [await readCompany(kept.owner), await rowsKept()];
+
+  await doomed.owner.delete(`/companies/${doomed.company.id}`, { name: doomed.company.name });
+  await server.jobs.runNow();
+  // Before the file is read here, which releases this process's locks on it.
+  const moving = await runCli(['move-to-postgres'], { ...env, DATABASE_URL: `postgres://${new URL(server.url).host}` });
+  assert.match(moving.stderr, /Stop/);
+  assert.equal((await readFile(databaseFile(env.DATA_DIR))).includes('kangaroo'), false);
+  assert.equal(server.db.sqlite.pragma('integrity_check', { simple: true }), 'ok');
+  assert.deepEqual([await readCompany(kept.owner), await rowsKept()], before);
 });

@@ -1,3 +1,5 @@
+import { closeSync, openSync } from 'node:fs';
+
 import Database from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver } from 'kysely';
 
@@ -35,7 +37,6 @@ function typedStatement(statement) {
 function withStatementCache(sqlite) {
   const statements = new Map();
   return {
-    close: () => sqlite.close(),
     /** A statement keeps the columns that it first had, so call this when tables change. */
     forget: () => statements.clear(),
     prepare(sql) {
@@ -95,11 +96,18 @@ export function connectSqlite(file, log) {
   // Savepoints copy each page that they change, and would otherwise do so to a file.
   sqlite.pragma('temp_store = MEMORY');
   const statements = withStatementCache(sqlite);
-  const config = { database: statements };
+  // Closing any descriptor of the file would release SQLite's locks on it, so this one outlives the connection.
+  let descriptor;
+  function close() {
+    sqlite.close();
+    if (descriptor) closeSync(descriptor);
+  }
+  const config = { database: { ...statements, close } };
   const dialect = Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config, sqlite) });
   const db = Object.assign(new Kysely({ dialect }), {
     isPostgres: false,
     sqlite,
+    fileDescriptor: () => (descriptor ??= openSync(file, 'r+')),
     // Through Kysely, which waits for the connection, so that nothing is read from a transaction under way.
     runPrepared: async (statement, parameters) => (await db.executeQuery({ ...statement, parameters })).rows,
   });

@@ -5,7 +5,7 @@ import { openDatabase } from '../db/open.js';
 import { isUuid } from '../http/jsonSchemas.js';
 import { markCompanyDeleted } from '../people/companies.js';
 import { removeDeletedCompanies } from '../storage/deletion.js';
-import { emptyLog, rewriteTablesWithNumbers } from '../storage/erasure.js';
+import { emptyLog, rewritePeopleAndCompanies } from '../storage/erasure.js';
 import { existingDatabase } from './sqliteFiles.js';
 
 async function withDatabase({ databaseUrl, dataDir }, work) {
@@ -43,6 +43,6 @@ export const removeCompany = (config, id, name) =>
     await inCompany(db, company.id, (tx) => markCompanyDeleted(tx, company.id, toIso(Date.now())));
     await removeDeletedCompanies(db);
     if (db.isPostgres) return;
-    await rewriteTablesWithNumbers(db);
+    await rewritePeopleAndCompanies(db);
     await emptyLog(db, { waitMs: 2000 });
   });

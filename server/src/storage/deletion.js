@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { checkpoint } from '../db/checkpoints.js';
 import { isAnyOf } from '../db/prepared.js';
 import { readTables } from '../db/schema.js';
+import { zeroPageGaps } from './pageGaps.js';
 
 /** A step is sized to take about this long, and is followed by a rest as long, in which others write. */
 const STEP_MS = 20;
@@ -48,7 +49,13 @@ function stepwiseDelete(db, tables, isStopped) {
     return count;
   }
 
-  return async function remove(table, which) {
+  async function removeChildren(table, rows) {
+    for (const { child, columns, parentColumns } of childrenOf(table)) {
+      await remove(child, matching(db, columns, rows, parentColumns));
+    }
+  }
+
+  async function remove(table, which) {
     const children = childrenOf(table);
     const primaryKey = table.key.length > 0 ? table.key : [db.isPostgres ? 'ctid' : 'rowid'];
     const key = [...new Set([...primaryKey, ...children.flatMap((child) => child.parentColumns)])];
@@ -60,20 +67,28 @@ function stepwiseDelete(db, tables, isStopped) {
         await step(table, sql`(${sql.join(key.map(sql.ref))}) in ${next(batchOf(table))}`, LARGEST_BATCH);
         continue;
       }
-      for (const { child, columns, parentColumns } of children) {
-        await remove(child, matching(db, columns, rows, parentColumns));
-      }
+      await removeChildren(table, rows);
       if (!isStopped()) await step(table, matching(db, primaryKey, rows, primaryKey), LARGEST_BATCH_OF_PARENTS);
     }
-  };
+  }
+
+  return { remove, removeChildren };
 }
 
-/** Removes the records of every company that has been marked as deleted. @returns {Promise<boolean>} if there was one */
+const IS_DELETED = sql`deleted_at is not null`;
+
+/**
+ * Removes every company that has been marked as deleted. Its own row goes last, so that a restart resumes the work.
+ * @returns {Promise<boolean>} if there was one
+ */
 export async function removeDeletedCompanies(db, isStopped = () => false) {
-  const isDeleted = sql`deleted_at is not null`;
-  if (!(await db.selectFrom('companies').select('id').where(isDeleted).limit(1).executeTakeFirst())) return false;
+  const deleted = await db.selectFrom('companies').select('id').where(IS_DELETED).execute();
+  if (deleted.length === 0) return false;
   const tables = await readTables(db);
   const companies = tables.find(({ name }) => name === 'companies');
-  await stepwiseDelete(db, tables, isStopped)(companies, isDeleted);
+  const { remove, removeChildren } = stepwiseDelete(db, tables, isStopped);
+  await removeChildren(companies, deleted);
+  if (db.sqlite?.memory === false) await zeroPageGaps(db, isStopped);
+  await remove(companies, matching(db, ['id'], deleted, ['id']));
   return true;
 }

@@ -29,9 +29,9 @@ const rewrite = (db, table) =>
     sqlite.transaction(() => sqlite.exec(statements)).immediate();
   });
 
-export async function rewriteTablesWithNumbers(db) {
+export async function rewritePeopleAndCompanies(db) {
   for (const { name, columns } of await readTables(db)) {
-    if (!columns.some((column) => column.name === 'phone')) continue;
+    if (name !== 'companies' && !columns.some((column) => column.name === 'phone')) continue;
     await rewrite(db, name);
     await nextTurn();
   }
@@ -53,7 +53,7 @@ export function startErasure({ db, jobs }) {
   async function cleanFiles() {
     if (owed.rewrite) {
       Object.assign(owed, { rewrite: false, emptyLog: true });
-      await rewriteTablesWithNumbers(db).catch((error) => {
+      await rewritePeopleAndCompanies(db).catch((error) => {
         owed.rewrite = true;
         throw error;
       });
