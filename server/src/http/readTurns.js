@@ -1,15 +1,24 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { limitEach } from '../core/queues.js';
+const READING_MS_A_TURN = 15;
 
 /**
- * A `preHandler` hook that starts each company's reads one to a turn of the event loop. A request takes several turns,
- * and would otherwise wait in each for all the long reads that another company had sent at once.
+ * A `preHandler` hook that lets each company's reads start for only a short time in each turn of the event loop. A
+ * request takes several turns, and would otherwise wait in each for all the long reads that another company had sent.
  */
 export function readsInTurns() {
-  const ofCompany = limitEach(1);
+  const firstStarts = new Map();
+
+  async function waitForTurn(companyId) {
+    do await nextTurn();
+    while (performance.now() - firstStarts.get(companyId) > READING_MS_A_TURN);
+    if (firstStarts.has(companyId)) return;
+    firstStarts.set(companyId, performance.now());
+    setImmediate(() => firstStarts.delete(companyId));
+  }
+
   return ({ method, caller }, _, done) => {
-    if (method === 'GET' && caller?.company) ofCompany(caller.company.id, () => nextTurn()).then(() => done());
+    if (['GET', 'HEAD'].includes(method) && caller?.company) waitForTurn(caller.company.id).then(done);
     else done();
   };
 }
