@@ -30,14 +30,15 @@ async function* linesOf({ db, clock }, caller, { read, withDetails, columns }, f
   const cells = Object.values(columns);
   // The byte order mark tells Excel that this is UTF-8.
   yield stringify([[...Object.keys(columns), 'Time zone', 'Record']], { ...FORMAT, bom: true });
+  const rowOf = (record) => [...cells.map((cell) => cell(record, when)), company.timezone, record.id];
   let cursor;
   do {
     const page = await read(db, caller, { ...filters, cursor }, BATCH);
-    const records = page.items.length > 0 ? await withDetails(db, page.items) : [];
-    const rowOf = (record) => [...cells.map((cell) => cell(record, when)), company.timezone, record.id];
-    yield stringify(records.map(rowOf), FORMAT);
+    for await (const records of withDetails(db, page.items)) {
+      yield stringify(records.map(rowOf), FORMAT);
+      await nextTurn();
+    }
     cursor = page.next_cursor;
-    await nextTurn();
   } while (cursor);
 }
 

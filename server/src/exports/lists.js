@@ -23,13 +23,33 @@ import { countShifts, listShifts } from '../shifts/queries.js';
 
 const queryOfShape = preparedByShape();
 
-/** Gives each record its `details`: the rows of `select` whose `column` is its id. */
-const withRows = (column, select) => async (db, records) => {
-  const query = queryOfShape(column, (builder, p) => select(builder).where(isAnyOf(builder, column, p.ids)));
-  const details = new Map(records.map(({ id }) => [id, []]));
-  for (const row of await query(db, { ids: [...details.keys()] })) details.get(row[column]).push(row);
-  return records.map((record) => ({ ...record, details: details.get(record.id) }));
-};
+const ROWS_AT_ONCE = 1000;
+/** More than a cell can show, however short they are. */
+const MOST_REPORTS = 4000;
+
+/**
+ * Gives each record its `details`: the rows of `select` whose `column` is its id. Records that have too many between them
+ * come in several parts.
+ */
+const withRows = (column, select) =>
+  async function* inParts(db, records) {
+    const rowsOf = (builder, p) => select(builder).where(isAnyOf(builder, column, p.ids));
+    const keysOf = (builder, p) =>
+      rowsOf(builder, p)
+        .clearSelect()
+        .clearOrderBy()
+        .select(column)
+        .limit(ROWS_AT_ONCE + 1);
+    const ids = records.map(({ id }) => id);
+    if (ids.length > 1 && (await queryOfShape(`${column} keys`, keysOf)(db, { ids })).length > ROWS_AT_ONCE) {
+      const half = Math.ceil(records.length / 2);
+      yield* inParts(db, records.slice(0, half));
+      return yield* inParts(db, records.slice(half));
+    }
+    const details = new Map(ids.map((id) => [id, []]));
+    for (const row of await queryOfShape(column, rowsOf)(db, { ids })) details.get(row[column]).push(row);
+    yield records.map((record) => ({ ...record, details: details.get(record.id) }));
+  };
 
 const withReports = (column) =>
   withRows(column, (db) =>
@@ -37,7 +57,8 @@ const withReports = (column) =>
       .selectFrom('defects')
       .select([column, 'item_label', 'reported_severity', 'description'])
       .orderBy('created_at')
-      .orderBy('position'),
+      .orderBy('position')
+      .limit(MOST_REPORTS),
   );
 
 const capitalised = (status) => status[0].toUpperCase() + status.slice(1).replace('_', '-');
