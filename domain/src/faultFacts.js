@@ -130,14 +130,14 @@ export function criticalSpans(facts, { before = null } = {}) {
 
 /**
  * What a report is to the fault that it names: `still_there` or `worse` if it joins it, or `report` if it is a new
- * fault. Only Still there, seen before the repair, joins a resolved fault, and nothing joins one that is full.
+ * fault. Only Still there, seen before the repair, joins a resolved fault, and nothing joins an unresolved one that is full.
  * @param {{severity: string, resolved_at?: string|null, repeat_count?: number}|undefined} fault
  * @param {{severity: string, worse?: boolean, created_at: string}} report
  */
 export function placeReport(fault, report) {
-  if (!fault || fault.repeat_count >= LIMITS.repeatsPerFault) return 'report';
+  if (!fault) return 'report';
   const kind = report.worse || isHigher(report.severity, fault.severity) ? 'worse' : 'still_there';
-  if (!fault.resolved_at) return kind;
+  if (!fault.resolved_at) return fault.repeat_count >= LIMITS.repeatsPerFault ? 'report' : kind;
   return kind === 'still_there' && Date.parse(report.created_at) <= Date.parse(fault.resolved_at) ? kind : 'report';
 }
 

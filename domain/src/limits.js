@@ -23,7 +23,6 @@ export const LIMITS = Object.freeze({
   photosPerFault: 4,
   photoEdge: 1600,
   photoBytes: 10 * 1024 * 1024,
-  clashesPerShift: 100,
   pointsPerBatch: 1000,
   writesPerCheck: 500,
   pageSize: 30,

@@ -26,7 +26,6 @@ export const SHIFT_REFUSALS = Object.freeze({
   prestart_used: 'This pre-start has already started a shift. Do a new pre-start.',
   prestart_expired: 'This pre-start is more than 12 hours old. Do a new pre-start.',
   prestart_superseded: 'The vehicle has been used since this pre-start. Do a new pre-start.',
-  too_many_clashes: 'A shift can overlap at most 100 others. Contact admin.',
   not_a_trailer: 'This vehicle is not a trailer, so it can’t be towed.',
   trailer_attached: 'This trailer is already on your shift.',
   too_many_trailers: 'A shift can tow at most 4 trailers. Drop one first.',

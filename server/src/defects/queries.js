@@ -12,6 +12,7 @@ import { presentRecord, selectRecords } from '../records/queries.js';
 // the fault's current state (see facts.js). Each report has its own status and acknowledgement.
 
 const SHOWN_REPORTS = 500;
+const FOLLOWED_DUPLICATES = 5;
 
 /** Read these from the root: a repeat's own are never brought up to date. */
 export const SHARED_STATE = [
@@ -94,7 +95,8 @@ export async function namedFault(tx, vehicleId, { repeat_of }) {
   if (!named) return { id: repeat_of };
   if (named.vehicle_id !== vehicleId) return { id: null };
   let root = await findRoot(tx, named);
-  while (root.duplicate_of) root = await findDefect(tx, root.duplicate_of);
+  for (let step = 0; root.duplicate_of && step < FOLLOWED_DUPLICATES; step += 1)
+    root = await findDefect(tx, root.duplicate_of);
   return { root, id: root.id };
 }
 

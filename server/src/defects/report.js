@@ -3,7 +3,7 @@ import { faultSchema, joiningStatus, placeReport } from '#domain';
 import { queueInsert } from '../db/prepared.js';
 import { readForm } from '../http/forms.js';
 import { timesReceivedAt } from '../records/evidence.js';
-import { reflagShiftsOn } from '../shifts/review.js';
+import { reflagShiftsSince } from '../shifts/lateCriticals.js';
 import { adminEvent, driverEvents } from './events.js';
 import { appendFact, cachedColumns, firstFact } from './facts.js';
 import { namedFault, presentReport } from './queries.js';
@@ -119,6 +119,6 @@ export async function reportFaults(tx, source, faults) {
   }
   events.push(...(await warnDrivers(tx, source, faults, rows)));
   const [since] = rows.flatMap((row) => (row.reported_severity === 'critical' ? row.created_at : [])).sort();
-  if (since) events.push(...(await reflagShiftsOn(tx, source.vehicle_id, since)));
+  if (since) events.push(...(await reflagShiftsSince(tx, source, since)));
   return { defects: rows.map(presentReport), events };
 }

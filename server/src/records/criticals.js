@@ -17,7 +17,7 @@ export const mayHaveBeenUnfit = (vehicleId, since) =>
   sql`(exists (${everCritical(vehicleId)} and resolved_at is null)
     or exists (${everCritical(vehicleId)} and resolved_at > ${since}))`;
 
-/** Of a vehicle's unresolved Critical faults, and again of its resolved ones. Each holds its description. */
+/** The earliest of a vehicle's unresolved Critical faults, and as many resolved ones. Each holds its description. */
 const MOST_READ = 1000;
 
 const criticalsSince = prepared((db, p) => {
@@ -29,6 +29,7 @@ const criticalsSince = prepared((db, p) => {
           .select('critical_spans')
           .where(sql`vehicle_id = ${p.vehicle_id} and critical_spans is not null and ${condition}`)
           .orderBy('resolved_at')
+          .orderBy('created_at')
           .limit(sql.lit(MOST_READ))
           .as('run'),
       )

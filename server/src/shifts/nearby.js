@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { SHIFT_STATUSES, SPANS, isUnderWay, latestEnd, shiftsClash, shiftsCompete, toIso, unitsOf } from '#domain';
+import { SHIFT_STATUSES, SPANS, isUnderWay, latestEnd, shiftsClash, toIso, unitsOf } from '#domain';
 
 import { isAnyOf, prepared } from '../db/prepared.js';
 import { withFacts } from './facts.js';
@@ -22,60 +22,62 @@ const towedDuring = (db, p) => sql`select shift_id from shift_facts join shifts 
   where ${isAnyOf(db, 'shift_facts.vehicle_id', p.unit_ids)} and at >= ${p.earliest} and at < ${p.until}
   and (end_at is null or end_at > ${p.from})`;
 
-/** The casts keep the planner on the few shifts under way. */
-const underWayWith = (p) => sql`select id from shifts where company_id = ${p.company_id} and end_at is null
-  and (cast(driver_id as text) = ${p.driver_id} or cast(vehicle_id as text) = ${p.vehicle_id})`;
+/** A shift is recorded however many others it overlaps, but compared with only this many, the latest to arrive. */
+const MOST_COMPARED = 100;
 
 const rowsNear = prepared((db, p) => {
   const runs = [
     ranDuring(sql`driver_id = ${p.driver_id}`, p),
     ranDuring(isAnyOf(db, 'vehicle_id', p.unit_ids), p),
     towedDuring(db, p),
-    underWayWith(p),
   ];
-  return selectShifts(db)
-    .where('shifts.id', 'in', sql`(${sql.join(runs, sql` union `)})`)
-    .where(sql`(end_at is null or end_at > start_at)`);
+  const latest = sql`select id from shifts where id in (${sql.join(runs, sql` union `)})
+    and (end_at is null or end_at > start_at) order by received_at desc limit ${sql.lit(MOST_COMPARED)}`;
+  const named = sql`select id from shifts where ${isAnyOf(db, 'id', p.clashes_with)}`;
+  return selectShifts(db).where('shifts.id', 'in', sql`(select id from (${latest}) as latest union ${named})`);
 });
 
-function candidatesNear(tx, versions) {
-  const [{ company_id, driver_id, vehicle_id, start_at: from }] = versions;
-  const hours = { from, earliest: earliestStart(from), until: versions.map(latestEnd).sort().at(-1) };
-  const unit_ids = versions.flatMap(unitsOf).map((unit) => unit.vehicle_id);
-  return rowsNear(tx, { company_id, driver_id, vehicle_id, unit_ids, ...hours });
+/** Of those that already name as many clashes, one is enough to flag a shift, and the others' lists stop growing. */
+async function candidatesNear(tx, shift) {
+  const { id, driver_id, start_at: from, clashes_with = [] } = shift;
+  const hours = { from, earliest: earliestStart(from), until: latestEnd(shift) };
+  const unit_ids = unitsOf(shift).map((unit) => unit.vehicle_id);
+  const near = await withFacts(tx, await rowsNear(tx, { driver_id, unit_ids, clashes_with, ...hours }));
+  const linked = near.filter((other) => other.clashes_with.includes(id) || shiftsClash(shift, other));
+  const open = linked.filter((other) => other.clashes_with.length < MOST_COMPARED || other.clashes_with.includes(id));
+  return open.some((other) => shiftsClash(shift, other))
+    ? open
+    : [...open, ...linked.filter((other) => !open.includes(other)).slice(0, 1)];
 }
 
-const dependsOn = (shift, other) =>
-  shiftsClash(shift, other) || (isUnderWay(shift) && isUnderWay(other) && shiftsCompete(shift, other));
-
-/** The active shifts that have the driver or the vehicle of any of these that is waiting. */
-function waitedFor(tx, shifts) {
-  const waiting = shifts.filter((shift) => isUnderWay(shift) && shift.status !== 'active');
-  if (waiting.length === 0) return [];
+/** The shifts under way with the driver or the vehicle of any of these. The casts keep the planner on those few. */
+function competitorsOf(tx, shifts) {
   const sharing = (column) =>
-    sql`select id from shifts where status = 'active' and ${isAnyOf(
-      tx,
-      column,
-      waiting.map((shift) => shift[column]),
-    )}`;
+    sql`cast(${sql.ref(`shifts.${column}`)} as text) in (${sql.join(shifts.map((shift) => shift[column]))})`;
   return selectShifts(tx)
-    .where('shifts.id', 'in', sql`(${sharing('driver_id')} union ${sharing('vehicle_id')})`)
-    .execute();
+    .where('shifts.company_id', '=', shifts[0].company_id)
+    .where('end_at', 'is', null)
+    .where(sql`(${sharing('driver_id')} or ${sharing('vehicle_id')})`);
 }
+
+const isWaiting = (shift) => isUnderWay(shift) && shift.status !== 'active';
 
 /**
- * The stored shifts that deriveShifts needs beside one that has changed.
- * @param {object[]} versions the one shift, before and after the change
+ * The stored shifts that deriveShifts needs beside one that is new or has changed.
+ * @param {object} [before] that shift as it is stored
  */
-export async function shiftsLinkedTo(tx, versions) {
-  const besides = (known, rows) =>
-    withFacts(
-      tx,
-      rows.filter((row) => !known.some(({ id }) => id === row.id)),
-    );
-  const near = await besides(versions, await candidatesNear(tx, versions));
-  const linked = near.filter((other) => versions.some((shift) => dependsOn(shift, other)));
-  return [...linked, ...(await besides([...versions, ...linked], await waitedFor(tx, linked)))];
+export async function shiftsLinkedTo(tx, shift, before) {
+  const found = new Map([[shift.id, shift]]);
+  const add = (shifts) => shifts.forEach((other) => found.has(other.id) || found.set(other.id, other));
+  const read = async (query) => withFacts(tx, await query.execute());
+
+  add(await candidatesNear(tx, shift));
+  if (before?.status === 'active' && !isUnderWay(shift)) {
+    add(await read(competitorsOf(tx, [shift]).orderBy('shifts.received_at').limit(MOST_COMPARED)));
+  }
+  const waiting = [...found.values()].filter(isWaiting);
+  if (waiting.length > 0) add(await read(competitorsOf(tx, waiting).where('status', '=', 'active')));
+  return [...found.values()].slice(1);
 }
 
 const towedSince = (p) => sql`select shift_id from shift_facts where vehicle_id = ${p.vehicleId} and at >= ${p.since}`;
@@ -86,11 +88,12 @@ export async function shiftsThatTowed(db, vehicleId, at) {
   return withFacts(db, await selectShifts(db).where('shifts.id', 'in', ids).execute());
 }
 
-const rowsSetOffSince = prepared((db, p) => {
+/** The ids of the shifts that set off with a vehicle or a trailer at or after a time, `{vehicleId, since}`, latest first. */
+export const idsSetOffSince = prepared((db, p) => {
   const driven = sql`select id from shifts where vehicle_id = ${p.vehicleId} and ${ANY_STATUS} and start_at >= ${p.since}`;
-  return selectShifts(db).where('shifts.id', 'in', sql`(${driven} union ${towedSince(p)})`);
+  return db
+    .selectFrom('shifts')
+    .select('id')
+    .where('id', 'in', sql`(${driven} union ${towedSince(p)})`)
+    .orderBy('start_at', 'desc');
 });
-
-/** The shifts that set off with a vehicle or a trailer at or after a time. */
-export const shiftsSetOffSince = async (db, vehicleId, since) =>
-  withFacts(db, await rowsSetOffSince(db, { vehicleId, since }));

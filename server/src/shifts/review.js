@@ -1,23 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  LIMITS,
-  deriveShifts,
-  isUnderWay,
-  latestReading,
-  shiftsCompete,
-  unitsOf,
-  withShiftFacts,
-  withUnfitSpans,
-} from '#domain';
+import { deriveShifts, latestReading, unitsOf, withShiftFacts, withUnfitSpans } from '#domain';
 
-import { problems } from '../core/problems.js';
 import { queueInsert } from '../db/prepared.js';
 import { unfitSpans as readUnfitSpans } from '../records/criticals.js';
 import { recordReading } from '../records/readings.js';
 import { eventsOfChange, unfitEvents } from './events.js';
 import { storeNewFacts } from './facts.js';
-import { shiftsLinkedTo, shiftsSetOffSince } from './nearby.js';
+import { shiftsLinkedTo } from './nearby.js';
 import { dropLaterPoints } from './points.js';
 
 // Every write to a shift comes through here: its facts are appended, and domain's deriveShifts says what the stored
@@ -55,26 +45,13 @@ function unfitSpansOf(tx, shifts) {
 }
 
 const readSurroundings = async (tx, before, changed) => ({
-  others: await shiftsLinkedTo(tx, before ? [changed, before] : [changed]),
+  others: await shiftsLinkedTo(tx, changed, before),
   unfitSpans: await unfitSpansOf(tx, [changed]),
 });
-
-/**
- * Every later change must read all that a shift overlaps. Shifts with no end yet count as overlapping, whatever their
- * dates, until they are auto-closed.
- */
-function overlapsTooMany(stored, derived) {
-  const most = (before) => Math.max(LIMITS.clashesPerShift, before?.clashes_with.length ?? 0);
-  if (derived.some((after, index) => after.clashes_with.length > most(stored[index]))) return true;
-  const [shift, ...others] = derived;
-  const competing = others.filter((other) => isUnderWay(other) && shiftsCompete(shift, other));
-  return !stored[0] && isUnderWay(shift) && competing.length > LIMITS.clashesPerShift;
-}
 
 /** The changed shift is stored first, since it may be giving up its place as the active one. */
 async function store(tx, before, changed, { others, unfitSpans }) {
   const derived = deriveShifts([changed], unfitSpans, others);
-  if (overlapsTooMany([before, ...others], derived)) return { refused: 'too_many_clashes', events: [] };
   const [shift, ...othersNow] = derived;
   await storeState(tx, before, shift);
   await storeNewFacts(tx, before, shift);
@@ -85,9 +62,9 @@ async function store(tx, before, changed, { others, unfitSpans }) {
 }
 
 /**
- * Stores a new shift, unless it is `refused`.
+ * Stores a new shift.
  * @param {{isAlone: boolean}} known the caller has seen that it meets no other shift and no Critical fault
- * @returns {Promise<{shift?: object, refused?: string, events: object[]}>}
+ * @returns {Promise<{shift: object, events: object[]}>}
  */
 export async function addShift(tx, start, { isAlone }) {
   const shift = { status: 'ended', ...start };
@@ -98,17 +75,14 @@ export async function addShift(tx, start, { isAlone }) {
 /** @returns {Promise<{shift: object, events: object[]}>} */
 export async function addFacts(tx, before, facts) {
   const shift = withShiftFacts(before, facts);
-  const stored = await store(tx, before, shift, await readSurroundings(tx, before, shift));
-  if (stored.refused) throw problems.shiftRefused(stored.refused);
-  return stored;
+  return store(tx, before, shift, await readSurroundings(tx, before, shift));
 }
 
 /**
- * Flags the shifts that turn out to have set off unfit, now that a Critical dated `since` has arrived.
+ * Flags those of some shifts that turn out to have set off unfit.
  * @returns {Promise<object[]>} events for alerts.raise
  */
-export async function reflagShiftsOn(tx, vehicleId, since) {
-  const shifts = await shiftsSetOffSince(tx, vehicleId, since);
+export async function reflagShifts(tx, shifts) {
   const unfitSpans = await unfitSpansOf(tx, shifts);
   const events = [];
   for (const shift of shifts) {

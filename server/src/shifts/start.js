@@ -74,8 +74,8 @@ async function startShift(tx, prestart, request, now, knownChecks) {
   };
   const trailers = request.trailers ? await attachAtStart(tx, start, request.trailers, { hasHappened, now }) : [];
   const isAlone = !hasHappened && !checks.meetsOthers && trailers.length === 0;
-  const added = await addShift(tx, { facts: [...trailers, ...ends], ...start }, { isAlone });
-  return added.refused ? added : { shift: presentShift(added.shift), events: added.events };
+  const { shift, events } = await addShift(tx, { facts: [...trailers, ...ends], ...start }, { isAlone });
+  return { shift: presentShift(shift), events };
 }
 
 /** The shift that a submitted check asks for. One that asks for none only learns whether its vehicle is unfit. */
