@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 
-import Fault from '../components/DefectDetail/Fault';
+import DefectRecord from '../components/DefectDetail/DefectRecord';
 import RecordBlocks from '../components/RecordDetail/RecordBlocks';
 import { recordReport } from '../services/pdf/recordReport';
 import { eventfulRecord } from '../test-utils/eventfulRecord';
@@ -79,7 +79,7 @@ describe('a fault with more steps than the server lists', () => {
     return drawBoth(
       faultModel(fault, { company: sampleCompany, now: Date.now() }),
       <QueryClientProvider client={noReads}>
-        <Fault defect={fault} />
+        <DefectRecord defect={fault} />
       </QueryClientProvider>,
     );
   }

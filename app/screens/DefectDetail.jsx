@@ -1,6 +1,6 @@
 import { Loaded, Page } from '../components/common';
 import DecisionPage from '../components/DefectDetail/DecisionPage';
-import Fault from '../components/DefectDetail/Fault';
+import DefectRecord from '../components/DefectDetail/DefectRecord';
 import useDefectDetail from '../hooks/faults/useDefectDetail';
 
 /** One fault. Admins decide what is done about it; the driver who reported it follows along. */
@@ -9,7 +9,7 @@ export default function DefectDetail({ route: { params } }) {
   if (canDecide) return <DecisionPage key={defect.id} defect={defect} onRefresh={refresh} />;
   return (
     <Page onRefresh={refresh}>
-      <Loaded query={query}>{() => <Fault defect={defect} />}</Loaded>
+      <Loaded query={query}>{() => <DefectRecord defect={defect} />}</Loaded>
     </Page>
   );
 }

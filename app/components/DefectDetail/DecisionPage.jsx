@@ -2,7 +2,7 @@ import { needsResponse } from '@prestart/domain';
 
 import DecisionSheet from './DecisionSheet';
 import DeferSheet from './DeferSheet';
-import Fault from './Fault';
+import DefectRecord from './DefectRecord';
 import RegradeSheet from './RegradeSheet';
 import ResolveSheet from './ResolveSheet';
 import useFaultDecisions from '../../hooks/faults/useFaultDecisions';
@@ -41,7 +41,7 @@ export default function DecisionPage({ defect, onRefresh }) {
   );
   return (
     <Page onRefresh={onRefresh} footer={isUnresolved && footer}>
-      <Fault defect={defect}>
+      <DefectRecord defect={defect}>
         <UnsentPhotos {...uploads} />
         <Row wrap>
           <Action label="Add note" onPress={noting.open} />
@@ -49,7 +49,7 @@ export default function DecisionPage({ defect, onRefresh }) {
           {isUnresolved && defect.severity !== 'critical' && <Action label="Defer" onPress={deferring.open} />}
           <Action label="Export PDF" {...pdf} />
         </Row>
-      </Fault>
+      </DefectRecord>
       <DecisionSheet
         withPhotos
         defect={defect}

@@ -18,7 +18,7 @@ import RecordHead from '../RecordDetail/RecordHead';
 const LONG_HISTORY = 'This fault has a very long history. Some of its older reports and steps are not shown.';
 
 /** All that is known of a fault. Children, an admin's actions, go under its state. */
-export default function Fault({ defect, children }) {
+export default function DefectRecord({ defect, children }) {
   const { isAdmin } = useSession();
   const when = useWhen();
   const repeats = defect.repeats ?? [];
