@@ -1,8 +1,8 @@
 import { needsResponse } from '@prestart/domain';
 
 import DecisionSheet from './DecisionSheet';
-import DeferSheet from './DeferSheet';
 import DefectRecord from './DefectRecord';
+import DeferSheet from './DeferSheet';
 import RegradeSheet from './RegradeSheet';
 import ResolveSheet from './ResolveSheet';
 import useFaultDecisions from '../../hooks/faults/useFaultDecisions';
