@@ -72,13 +72,11 @@ export function stagesBySuite({ matrix }) {
       { name: 'package', args: asNamed(packageTests), needs: WEB_BUILD.name },
       { name: 'native projects', args: asNamed(['e2e/prebuild.test.js']) },
     ],
-    server: [
-      {
-        name: 'domain, and server on SQLite',
-        args: inOneProcess(testsIn(['domain/test', 'server/test'])),
-        env: { TEST_DATABASE_URL: undefined, ...serverEnv },
-      },
-    ],
+    server: inShards(2, testsIn(['domain/test', 'server/test']), (files) => ({
+      name: 'domain, and server on SQLite',
+      args: inOneProcess(files),
+      env: { TEST_DATABASE_URL: undefined, ...serverEnv },
+    })),
     browser: [
       WEB_BUILD,
       ...inChromium('browser tests', 2, testsIn(['e2e/browser']), matrix ? {} : { E2E_SHORT: '1' }),
