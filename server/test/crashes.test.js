@@ -20,7 +20,7 @@ test('killed between a commit and its first word, the server still streams, push
   const stream = await streamOf(server, owner);
   const body = check(CRITICAL);
   await server.ask({ dieAfterCommit: true });
-  await assert.rejects(sam.post('/prestarts', body), /fetch failed/);
+  await assert.rejects(sam.post('/prestarts', body), { code: 'ECONNRESET' });
   await Promise.all([stream.closed(), server.stop()]);
   assert.deepEqual([stream.alerts(), pushes.requests], [[], []]);
 
