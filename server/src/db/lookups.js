@@ -2,8 +2,7 @@ import DataLoader from 'dataloader';
 
 /**
  * Finds one row by a unique column. Lookups made in one turn of the event loop share a query on PostgreSQL, and on
- * either database let their requests go on together.
- * Nothing is cached, and in a transaction each runs on its own.
+ * either database let their requests go on together. Nothing is cached, and in a transaction each runs on its own.
  * @param {(db: object, sets: {key: string}[]) => Promise<object[][]>} query from preparedForEach
  * @returns {(db: object, key: string) => Promise<object|undefined>}
  */

@@ -9,6 +9,8 @@ const LEAF_TYPES = [0x0a, 0x0d];
 const LEAF_HEADER_BYTES = 8;
 /** An overflow page starts with a page's number, which from here on (687 GB) could be taken for a leaf's type. */
 const MOST_PAGES = 0x0a000000;
+/** This page holds nothing, and Windows won't let it be read. */
+const LOCK_BYTES_AT = 2 ** 30;
 const PAGES_A_STEP = 512;
 const REST_MS = 5;
 
@@ -16,12 +18,12 @@ const unallocatedIn = (page) =>
   page.subarray(LEAF_HEADER_BYTES + 2 * page.readUInt16BE(3), page.readUInt16BE(5) || page.length);
 
 function zeroGaps(file, from, pageSize) {
-  const pages = Buffer.alloc(PAGES_A_STEP * pageSize);
-  const length = readSync(file, pages, { position: from * pageSize });
-  for (let start = 0; start < length; start += pageSize) {
-    if (!LEAF_TYPES.includes(pages[start])) continue;
-    const gap = unallocatedIn(pages.subarray(start, start + pageSize));
-    if (gap.some(Boolean)) writeSync(file, gap.fill(0), { position: from * pageSize + gap.byteOffset });
+  const page = Buffer.alloc(pageSize);
+  for (let position = from * pageSize; position < (from + PAGES_A_STEP) * pageSize; position += pageSize) {
+    if (position === LOCK_BYTES_AT || readSync(file, page, { position }) < pageSize) continue;
+    if (!LEAF_TYPES.includes(page[0])) continue;
+    const gap = unallocatedIn(page);
+    if (gap.some(Boolean)) writeSync(file, gap.fill(0), { position: position + gap.byteOffset });
   }
   fdatasyncSync(file);
 }
@@ -49,8 +51,9 @@ export async function zeroPageGaps(db, isStopped) {
 
   async function step() {
     count = sqlite.pragma('page_count', { simple: true });
-    if (count >= MOST_PAGES) next = count;
-    else if (whileNothingWrites(sqlite, () => zeroGaps(db.fileDescriptor(), next, pageSize))) next += PAGES_A_STEP;
+    if (count >= MOST_PAGES) return void (next = count);
+    if (!whileNothingWrites(sqlite, () => zeroGaps(db.fileDescriptor(), next, pageSize))) return;
+    next += PAGES_A_STEP;
     // Its cached pages still have their gaps, and would be written back.
     sqlite.pragma('shrink_memory');
   }
