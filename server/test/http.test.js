@@ -73,4 +73,5 @@ test('the web app and long lists are compressed; short answers and the stream ne
   const stream = await openStream(server.url, owner.token);
   stream.close();
   assert.equal(stream.response.headers['content-encoding'], undefined);
+  assert.equal(stream.response.headers.connection, 'close');
 });

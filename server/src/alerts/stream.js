@@ -13,6 +13,8 @@ const HEADERS = {
   'content-type': 'text/event-stream; charset=utf-8',
   'cache-control': 'no-cache, no-transform',
   'x-accel-buffering': 'no',
+  // The socket ends with the stream, so a client must not send its next request on it.
+  connection: 'close',
 };
 
 const alertsAfter = prepared((db, p) =>
