@@ -113,8 +113,10 @@ scenario('a reading still counts when an admin ends the shift while the driver i
   await phone.fill('End odometer', 1200);
   await phone.tap('End shift');
   await phone.see('End shift now');
+  await phone.untilListening();
   await endForDriver(owner, shift);
   await world.eventually(() => assert.ok(phone.link.requests.includes(`GET /shifts/${shift.id}`)));
+  await phone.untilIdle();
   await phone.tap('End shift now');
   await phone.see('This shift had already ended');
   await phone.see('Your end is kept on its record.');
